@@ -1,0 +1,30 @@
+// A zone with daylight saving, so that the tests of local dates mean something.
+process.env.TZ = 'America/New_York';
+
+const untranspiledPackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@reduxjs',
+  '@sayem314',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  roots: ['<rootDir>/src'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60000,
+};

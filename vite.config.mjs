@@ -1,0 +1,41 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig, transformWithOxc } from 'vite';
+
+const extensions = ['.web.js', '.js', '.mjs', '.json'];
+
+// React Native keeps JSX in .js files, which Vite does not expect.
+const jsxInJs = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform: {
+    filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: 'web',
+  base: './',
+  cacheDir: '../node_modules/.vite',
+  plugins: [jsxInJs, react()],
+  define: { global: 'globalThis', __DEV__: mode !== 'production' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions,
+  },
+  // shimMissingExports: react-native-audio-api re-exports a type as a value.
+  optimizeDeps: {
+    rolldownOptions: {
+      resolve: { extensions },
+      moduleTypes: { '.js': 'jsx' },
+      shimMissingExports: true,
+    },
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    // One chunk on purpose: once loaded, the app needs no network.
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: { shimMissingExports: true },
+  },
+}));
