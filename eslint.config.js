@@ -35,7 +35,7 @@ module.exports = [
   {
     rules: {
       'no-undef': 'error',
-      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'react/react-in-jsx-scope': 'off',
     },
   },

@@ -1,0 +1,97 @@
+import * as v from 'valibot';
+import { MODES } from '../catalogue/catalogue';
+
+const AttemptSchema = v.object({
+  id: v.string(),
+  sessionId: v.string(),
+  itemId: v.string(),
+  mode: v.picklist(MODES),
+  rootMidi: v.number(),
+  /** null is a skip. */
+  answerId: v.nullable(v.string()),
+  correct: v.boolean(),
+  responseMs: v.number(),
+  at: v.string(),
+  /** The local date at the moment of the answer. */
+  date: v.string(),
+});
+
+export const SessionSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(['lesson', 'custom']),
+  lessonId: v.nullable(v.string()),
+  track: v.literal('interval'),
+  itemIds: v.array(v.string()),
+  modes: v.array(v.picklist(MODES)),
+  roundsPlanned: v.number(),
+  startedAt: v.string(),
+  endedAt: v.nullable(v.string()),
+  state: v.picklist(['active', 'completed', 'abandoned']),
+  attempts: v.array(AttemptSchema),
+});
+
+/** @typedef {v.InferOutput<typeof AttemptSchema>} Attempt */
+/** @typedef {v.InferOutput<typeof SessionSchema>} Session */
+/** @typedef {Pick<Session, 'kind' | 'lessonId' | 'track' | 'itemIds' | 'modes' | 'roundsPlanned'>} Setup */
+
+/**
+ * @param {import('../catalogue/catalogue').Lesson} lesson
+ * @returns {Setup}
+ */
+export const lessonSetup = ({ id, itemIds, modes, rounds }) => ({
+  kind: 'lesson',
+  lessonId: id,
+  track: 'interval',
+  itemIds,
+  modes,
+  roundsPlanned: rounds,
+});
+
+/**
+ * @param {Setup} setup
+ * @param {string} id
+ * @param {string} startedAt
+ * @returns {Session}
+ */
+export const newSession = (setup, id, startedAt) => ({
+  id,
+  ...setup,
+  startedAt,
+  endedAt: null,
+  state: 'active',
+  attempts: [],
+});
+
+/**
+ * The last answer completes the session, so a pass is saved with it.
+ * @param {Session} session
+ * @param {Attempt} attempt
+ * @returns {Session}
+ */
+export function withAttempt(session, attempt) {
+  const attempts = [...session.attempts, attempt];
+  return attempts.length < session.roundsPlanned
+    ? { ...session, attempts }
+    : { ...session, attempts, state: 'completed', endedAt: attempt.at };
+}
+
+/**
+ * @param {Session} session
+ * @param {string} endedAt
+ * @returns {Session}
+ */
+export const abandoned = (session, endedAt) => ({
+  ...session,
+  state: 'abandoned',
+  endedAt,
+});
+
+/**
+ * A skip counts as answered and wrong.
+ * @param {Session} session
+ */
+export function scoreOf({ attempts }) {
+  const correct = attempts.filter(attempt => attempt.correct).length;
+  const answered = attempts.length;
+  return { correct, answered, accuracy: correct / answered };
+}

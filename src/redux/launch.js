@@ -1,0 +1,47 @@
+import { AppState } from 'react-native';
+import { pauseDrill } from './drill/drillThunks';
+import { openStorage } from './persistence/openStorage';
+import { localDate } from './progress/dates';
+import { dateObserved } from './progress/todaySlice';
+import { createStore } from './store';
+
+const MINUTE_MS = 60_000;
+
+/**
+ * Follows the date and the interruptions for as long as the app lives.
+ * @returns {import('./store').Thunk}
+ */
+const watchDevice =
+  () =>
+  (dispatch, _getState, { audio, clock, persistence }) => {
+    const observeDate = () => dispatch(dateObserved(localDate(clock.now())));
+
+    // One timer set for midnight would miss after sleep or a change of clock.
+    function observeEachMinute() {
+      observeDate();
+      setTimeout(observeEachMinute, MINUTE_MS - (clock.now() % MINUTE_MS));
+    }
+    observeEachMinute();
+
+    audio.onInterruption(() => dispatch(pauseDrill()));
+    AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        observeDate();
+      } else {
+        dispatch(pauseDrill());
+        // Timers may not run again before the system ends the app.
+        persistence.flush();
+      }
+    });
+  };
+
+/**
+ * Builds the store and starts reading, so that storage works while React mounts.
+ * @param {import('./store').Device} device
+ */
+export function launch(device) {
+  const store = createStore(device);
+  store.dispatch(watchDevice());
+  store.dispatch(openStorage());
+  return store;
+}

@@ -1,0 +1,22 @@
+import { sessionArchived } from '../drill/sessionsSlice';
+import { encode } from './format';
+import { archiveKey } from './keys';
+
+/**
+ * Moves finished sessions out of the practice value, each to a value of its own.
+ * @returns {import('../store').Thunk}
+ */
+export const archiveSessions =
+  () =>
+  (dispatch, getState, { persistence }) => {
+    const { generation, sessions } = getState().practice;
+    sessions.unarchived.forEach(async ({ sequence, session }) => {
+      // Practice goes first, so that no archive holds an answer it has not counted.
+      persistence.flush();
+      await persistence.save(
+        archiveKey(generation, sequence),
+        encode({ session }),
+      );
+      dispatch(sessionArchived({ id: session.id }));
+    });
+  };

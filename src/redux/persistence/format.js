@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { SessionSchema } from '../drill/session';
+import { SessionsSchema } from '../drill/sessionsSlice';
+import { ProgressSchema } from '../progress/tally';
+
+/** A new stored shape raises this, migrates in `decode`, and adds a fixture. */
+export const FORMAT_VERSION = 1;
+
+export const PracticeSchema = v.object({
+  generation: v.number(),
+  sessions: SessionsSchema,
+  progress: ProgressSchema,
+});
+
+/** @typedef {v.InferOutput<typeof PracticeSchema>} Practice */
+
+export const ArchiveSchema = v.object({ session: SessionSchema });
+
+export const GenerationSchema = v.object({
+  generation: v.number(),
+  /** Whether the history of earlier generations has been deleted. */
+  swept: v.boolean(),
+});
+
+export class NewerFormatError extends Error {}
+
+/** @param {object} value */
+export const encode = value =>
+  JSON.stringify({ version: FORMAT_VERSION, ...value });
+
+/**
+ * The value in a stored text, or undefined if it is absent or damaged.
+ * @template {v.GenericSchema} Schema
+ * @param {Schema} schema
+ * @param {string | null} text
+ * @returns {v.InferOutput<Schema> | undefined}
+ * @throws {NewerFormatError} If a later release wrote it.
+ */
+export function decode(schema, text) {
+  let stored;
+  try {
+    stored = JSON.parse(text ?? 'null');
+  } catch {
+    return undefined;
+  }
+  if (stored?.version > FORMAT_VERSION) {
+    throw new NewerFormatError();
+  }
+  const result = v.safeParse(schema, stored);
+  return result.success ? result.output : undefined;
+}

@@ -1,0 +1,171 @@
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { SAMPLE_RATE } from './synthesis/loop';
+
+/** @typedef {import('react-native-audio-api').AudioBuffer} Clip */
+/** @typedef {{clip: Clip, startSeconds: number}} Cue */
+/** @typedef {ReturnType<typeof createAudio>} Audio */
+
+/** Keeps a start or a fade ahead of the audio thread, which would cut into it. */
+const LEAD_SECONDS = 0.005;
+const FADE_SECONDS = 0.02;
+/** A browser's resume() never settles when it does not allow sound. */
+const WAKE_TIMEOUT_MS = 2000;
+/** Longer than the fade and the output buffer together. */
+const RELEASE_DELAY_MS = 200;
+
+/** The device's sound output: the one file that touches react-native-audio-api. */
+export function createAudio() {
+  /** @type {AudioContext | undefined} */
+  let context;
+  let hasFocus = false;
+  /** @type {(() => void) | undefined} */
+  let fadeOut;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let releaseTimer;
+  /** @type {Promise<void> | undefined} */
+  let releasing;
+
+  function open() {
+    if (!context) {
+      // This category sounds through the silent switch, which no API reports.
+      AudioManager.setAudioSessionOptions({ iosCategory: 'playback' });
+      // A phone plays buffers at the context's rate, whatever their own.
+      context = new AudioContext({ sampleRate: SAMPLE_RATE });
+    }
+    return context;
+  }
+
+  /** A context that has failed stays failed, so the next sound gets a new one. */
+  function discardContext() {
+    context?.close().catch(() => {});
+    context = undefined;
+    fadeOut = undefined;
+  }
+
+  function stop() {
+    fadeOut?.();
+    fadeOut = undefined;
+  }
+
+  async function sleep() {
+    await context?.suspend();
+    await AudioManager.setAudioSessionActivity(false);
+  }
+
+  return {
+    stop,
+
+    /** Whether `play` would sound now, with no `wake` first. */
+    isAwake: () => hasFocus && context?.state === 'running',
+
+    /** Takes audio focus and starts the output. Rejects if nothing can sound. */
+    async wake() {
+      clearTimeout(releaseTimer);
+      if (releasing) {
+        await releasing;
+      }
+      /** @type {ReturnType<typeof setTimeout> | undefined} */
+      let timer;
+      const waking = open();
+      try {
+        AudioManager.observeAudioInterruptions('gainTransient');
+        hasFocus = true;
+        await new Promise((resolve, reject) => {
+          timer = setTimeout(reject, WAKE_TIMEOUT_MS, new Error('No sound'));
+          waking.resume().then(resolve, reject);
+        });
+      } catch (error) {
+        if (context === waking) {
+          discardContext();
+        }
+        throw error;
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+
+    /** @param {Float32Array} samples */
+    createClip(samples) {
+      const output = open();
+      const clip = output.createBuffer(1, samples.length, output.sampleRate);
+      clip.getChannelData(0).set(samples);
+      return clip;
+    },
+
+    /**
+     * Plays clips in place of whatever was sounding.
+     * @param {Cue[]} cues In order of their ends.
+     * @param {number} level
+     * @param {() => void} [onEnd] Called if the sound runs to its end.
+     */
+    play(cues, level, onEnd) {
+      stop();
+      const output = open();
+      const fader = output.createGain();
+      fader.gain.value = level;
+      fader.connect(output.destination);
+      const sources = cues.map(({ clip }) => {
+        const source = output.createBufferSource();
+        source.buffer = clip;
+        source.connect(fader);
+        return source;
+      });
+
+      const fadeThisOut = () => {
+        const from = output.currentTime + LEAD_SECONDS;
+        fader.gain.setValueAtTime(level, from);
+        fader.gain.linearRampToValueAtTime(0, from + FADE_SECONDS);
+        sources.forEach(source => source.stop(from + FADE_SECONDS));
+      };
+      const last = sources[sources.length - 1];
+      last.onEnded = () => {
+        last.onEnded = null;
+        fader.disconnect();
+        if (fadeOut === fadeThisOut) {
+          fadeOut = undefined;
+          onEnd?.();
+        }
+      };
+
+      const start = output.currentTime + LEAD_SECONDS;
+      sources.forEach((source, i) =>
+        source.start(start + cues[i].startSeconds),
+      );
+      fadeOut = fadeThisOut;
+    },
+
+    /** Stops the sound, then hands the speaker back to other apps. */
+    release() {
+      stop();
+      // Not on the timer, which Android holds back in the background.
+      hasFocus = false;
+      AudioManager.observeAudioInterruptions(false);
+      clearTimeout(releaseTimer);
+      releaseTimer = setTimeout(() => {
+        releasing = sleep()
+          .catch(discardContext)
+          .finally(() => {
+            releasing = undefined;
+          });
+      }, RELEASE_DELAY_MS);
+    },
+
+    /**
+     * Reports a call, another app's sound, or (on iOS) unplugged headphones.
+     * @param {() => void} listener
+     */
+    onInterruption(listener) {
+      AudioManager.addSystemEventListener('interruption', ({ type }) => {
+        if (type === 'began') {
+          hasFocus = false;
+          listener();
+        }
+      });
+      AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+        if (reason === 'OldDeviceUnavailable') {
+          listener();
+        }
+      });
+    },
+  };
+}

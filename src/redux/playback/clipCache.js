@@ -1,0 +1,44 @@
+import { renderNote } from './synthesis/renderNote';
+
+/** 16 MB of 32-bit samples. */
+const MAX_SAMPLES = 4_000_000;
+
+/**
+ * Rendered notes of the current timbre. The oldest make room for new ones.
+ * @template {{length: number}} Clip
+ * @param {(samples: Float32Array) => Clip} createClip
+ */
+export function createClipCache(createClip) {
+  /** @type {Map<string, Clip>} */
+  const clips = new Map();
+  let cachedTimbre = '';
+  let cachedSamples = 0;
+
+  /**
+   * @param {import('./synthesis/renderNote').Timbre} timbre
+   * @param {{midi: number, seconds: number}} note
+   */
+  return function clipFor(timbre, { midi, seconds }) {
+    if (timbre !== cachedTimbre) {
+      clips.clear();
+      cachedTimbre = timbre;
+      cachedSamples = 0;
+    }
+    const key = `${midi}/${seconds}`;
+    const cached = clips.get(key);
+    if (cached) {
+      return cached;
+    }
+    const clip = createClip(renderNote(timbre, midi, seconds));
+    clips.set(key, clip);
+    cachedSamples += clip.length;
+    for (const [oldKey, old] of clips) {
+      if (cachedSamples <= MAX_SAMPLES) {
+        break;
+      }
+      clips.delete(oldKey);
+      cachedSamples -= old.length;
+    }
+    return clip;
+  };
+}

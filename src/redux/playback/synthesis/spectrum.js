@@ -1,0 +1,60 @@
+const TARGET_LUFS = -21.5;
+const LOW_CUT_HZ = 280;
+
+/**
+ * Gain of a second-order Butterworth low-pass.
+ * @param {number} hz
+ * @param {number} cutoffHz
+ */
+export const lowPass = (hz, cutoffHz) =>
+  1 / Math.hypot(1, (hz / cutoffHz) ** 2);
+
+/**
+ * Amplitudes of a note's first partials. Bass that a phone speaker cannot play
+ * is weakened, so that it does not use up the note's loudness.
+ * @param {number} hz The fundamental.
+ * @param {number} count
+ * @param {(partial: number, partialHz: number) => number} amplitudeOf
+ */
+export const spectrum = (hz, count, amplitudeOf) =>
+  Array.from({ length: count }, (_, index) => {
+    const partialHz = (index + 1) * hz;
+    const lowCut = partialHz / Math.hypot(partialHz, LOW_CUT_HZ);
+    return amplitudeOf(index + 1, partialHz) * lowCut;
+  });
+
+/**
+ * Power gain of the K-weighting of ITU-R BS.1770, in its analogue form: a
+ * high-pass at 38 Hz and a 4 dB shelf at 1682 Hz.
+ * @param {number} hz
+ */
+function kWeighting(hz) {
+  const low = (hz / 38.14) ** 2;
+  const high = (hz / 1682) ** 4;
+  return (low / (1 + low)) ** 2 * ((1 + 2.512 * high) / (1 + high));
+}
+
+/**
+ * The gain that makes a note as loud as every other.
+ * LUFS = −0.691 + 10 log₁₀ Σ K(f) a² / 2
+ * @param {number} hz The fundamental.
+ * @param {number[]} amplitudes Of each partial, as RMS over the first 400 ms.
+ */
+export function loudnessGain(hz, amplitudes) {
+  const power = amplitudes.reduce(
+    (sum, amplitude, index) =>
+      sum + (kWeighting((index + 1) * hz) * amplitude ** 2) / 2,
+    0,
+  );
+  return Math.sqrt(10 ** ((TARGET_LUFS + 0.691) / 10) / power);
+}
+
+/** The window over which loudness is measured. */
+export const LOUDNESS_SECONDS = 0.4;
+
+/**
+ * @param {number[]} amplitudes
+ * @param {number} gain
+ */
+export const scale = (amplitudes, gain) =>
+  amplitudes.map(amplitude => amplitude * gain);

@@ -1,0 +1,42 @@
+import { fillLoop, findLoop, tile, toSamples } from './loop';
+import {
+  LOUDNESS_SECONDS,
+  loudnessGain,
+  lowPass,
+  scale,
+  spectrum,
+} from './spectrum';
+
+const MAX_PARTIALS = 48;
+const TOP_HZ = 9000;
+const CUTOFF_HZ = 2000;
+const OPENING_CUTOFF_HZ = 4500;
+const SWEEP_SECONDS = 0.15;
+
+/**
+ * A low-passed sawtooth whose filter closes as the note begins.
+ * @param {Float32Array} out
+ * @param {number} hz
+ */
+export function synth(out, hz) {
+  const count = Math.min(MAX_PARTIALS, Math.floor(TOP_HZ / hz));
+  /** @param {number} cutoffHz */
+  const saw = cutoffHz =>
+    spectrum(hz, count, (n, partialHz) => lowPass(partialHz, cutoffHz) / n);
+  const body = saw(CUTOFF_HZ);
+  const sparkle = saw(OPENING_CUTOFF_HZ).map((open, k) => open - body[k]);
+  const meanSparkle = SWEEP_SECONDS / 2 / LOUDNESS_SECONDS;
+  const gain = loudnessGain(
+    hz,
+    body.map((amplitude, k) => amplitude + sparkle[k] * meanSparkle),
+  );
+
+  const shape = findLoop(hz);
+  tile(out, fillLoop(shape, scale(body, gain)));
+  const bright = fillLoop(shape, scale(sparkle, gain));
+  const sweep = toSamples(SWEEP_SECONDS);
+  const { length } = shape;
+  for (let i = 0; i < sweep; i++) {
+    out[i] += bright[i % length] * (1 - i / sweep);
+  }
+}

@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { scoreOf } from '../drill/session';
+
+export const PASS_ACCURACY = 0.8;
+const RECENT_RESULTS = 50;
+
+const CountSchema = v.object({ answered: v.number(), correct: v.number() });
+
+export const ProgressSchema = v.object({
+  lessons: v.record(
+    v.string(),
+    v.object({
+      bestAccuracy: v.number(),
+      passedAt: v.nullable(v.string()),
+      updatedAt: v.string(),
+    }),
+  ),
+  days: v.record(v.string(), CountSchema),
+  items: v.record(
+    v.string(),
+    v.object({
+      /** The latest results, oldest first: 1 for right, 0 for wrong. */
+      recent: v.string(),
+      modes: v.record(v.string(), CountSchema),
+      /** How often each other sound was named in its place. */
+      confusions: v.record(v.string(), v.number()),
+    }),
+  ),
+});
+
+/** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
+
+/** @returns {Progress} */
+export const noProgress = () => ({ lessons: {}, days: {}, items: {} });
+
+/**
+ * @param {Progress['days']} counts
+ * @param {string} key
+ * @param {boolean} correct
+ */
+function count(counts, key, correct) {
+  counts[key] ??= { answered: 0, correct: 0 };
+  counts[key].answered++;
+  counts[key].correct += Number(correct);
+}
+
+/**
+ * Folds an attempt into `progress`, in place. The reducer and the rebuild from
+ * archives both call this, so they cannot disagree.
+ * @param {Progress} progress
+ * @param {import('../drill/session').Attempt} attempt
+ */
+export function tallyAttempt(progress, attempt) {
+  const { itemId, mode, answerId, correct, date } = attempt;
+  count(progress.days, date, correct);
+  progress.items[itemId] ??= { recent: '', modes: {}, confusions: {} };
+  const item = progress.items[itemId];
+  item.recent = (item.recent + Number(correct)).slice(-RECENT_RESULTS);
+  count(item.modes, mode, correct);
+  if (!correct && answerId !== null) {
+    item.confusions[answerId] = (item.confusions[answerId] ?? 0) + 1;
+  }
+}
+
+/** @param {import('../drill/session').Session} session */
+export const passes = session => scoreOf(session).accuracy >= PASS_ACCURACY;
+
+/**
+ * Folds a completed lesson's score into `progress`, in place. Any other session
+ * changes nothing.
+ * @param {Progress} progress
+ * @param {import('../drill/session').Session} session
+ */
+export function tallyLesson(progress, session) {
+  const { state, lessonId, endedAt } = session;
+  if (state !== 'completed' || !lessonId || !endedAt) {
+    return;
+  }
+  const { accuracy } = scoreOf(session);
+  const before = progress.lessons[lessonId];
+  progress.lessons[lessonId] = {
+    bestAccuracy: Math.max(accuracy, before?.bestAccuracy ?? 0),
+    passedAt: before?.passedAt ?? (passes(session) ? endedAt : null),
+    updatedAt: endedAt,
+  };
+}

@@ -1,0 +1,57 @@
+import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { TIMBRES } from '../playback/synthesis/renderNote';
+
+/** The MIDI notes from which each range draws its roots. */
+export const ROOT_RANGES = {
+  low: { min: 43, max: 57 },
+  mid: { min: 48, max: 64 },
+  high: { min: 57, max: 69 },
+};
+
+export const RANGES = /** @type {(keyof typeof ROOT_RANGES)[]} */ (
+  Object.keys(ROOT_RANGES)
+);
+
+export const LIMITS = {
+  tempoBpm: { min: 60, max: 160, step: 5 },
+  volume: { min: 0, max: 1, step: 0.05 },
+  dailyGoal: { min: 5, max: 200, step: 5 },
+};
+
+/** @param {{min: number, max: number}} limits */
+const within = ({ min, max }) =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+export const SettingsSchema = v.object({
+  timbre: v.picklist(TIMBRES),
+  tempoBpm: within(LIMITS.tempoBpm),
+  volume: within(LIMITS.volume),
+  dailyGoal: within(LIMITS.dailyGoal),
+  range: v.picklist(RANGES),
+});
+
+/** @typedef {v.InferOutput<typeof SettingsSchema>} Settings */
+
+/** @type {Settings} */
+export const DEFAULT_SETTINGS = {
+  timbre: 'piano',
+  tempoBpm: 100,
+  volume: 0.8,
+  dailyGoal: 20,
+  range: 'mid',
+};
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    /** @param {import('@reduxjs/toolkit').PayloadAction<Partial<Settings>>} event */
+    settingsChanged(state, event) {
+      Object.assign(state, event.payload);
+    },
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const settingsReducer = settingsSlice.reducer;
