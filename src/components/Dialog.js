@@ -1,0 +1,50 @@
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Card } from './Card';
+import { Text } from './Text';
+import { GUTTER, themedStyles } from './theme';
+
+/**
+ * The app's one dialog: `Alert` does nothing in a browser and takes no text on Android.
+ * @param {{title: string, onDismiss: () => void, children: import('react').ReactNode}} props
+ */
+export function Dialog({ title, onDismiss, children }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <SafeAreaView style={styles.safeArea}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.centre}
+          >
+            <Card style={styles.card}>
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+              {children}
+            </Card>
+          </ScrollView>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  safeArea: { flex: 1 },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: GUTTER,
+  },
+  card: { width: '100%', maxWidth: 400, padding: 20 },
+}));

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/**
+ * @param {object} props
+ * @param {string} props.label
+ * @param {import('./Icon').IconName} props.icon
+ * @param {() => void} props.onPress
+ * @param {boolean} [props.disabled]
+ */
+export function IconButton({ icon, ...rest }) {
+  return (
+    <Touchable {...rest} style={styles.button}>
+      <Icon name={icon} size={26} tone={rest.disabled ? 'line' : 'ink'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,59 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+import { GAP, GUTTER, MIN_TARGET } from './theme';
+import { useIsShort } from './useIsShort';
+
+/** @typedef {import('react').ReactNode} Node */
+
+/**
+ * A pinned header and footer, and content that scrolls when it does not fit.
+ * @param {{header: Node, footer?: Node, children: Node}} props
+ */
+export function Screen({ header, footer, children }) {
+  const margin = useIsShort() ? GAP : GUTTER;
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { marginTop: margin - GAP }]}>{header}</View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { gap: (margin + GAP) / 2 },
+          !footer && styles.contentEnd,
+        ]}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: margin }]}>{footer}</View>
+      )}
+    </View>
+  );
+}
+
+/** @param {{title: string, onBack: () => void}} props */
+export function BackHeader({ title, onBack }) {
+  return (
+    <Row gap={0} style={styles.backHeader}>
+      <IconButton label="Go back" icon="chevron-back" onPress={onBack} />
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    minHeight: MIN_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: GUTTER,
+  },
+  backHeader: { marginLeft: -GUTTER + 2 },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 4 },
+  contentEnd: { paddingBottom: GUTTER },
+  footer: { paddingHorizontal: GUTTER, paddingTop: GAP },
+});

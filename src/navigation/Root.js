@@ -1,0 +1,16 @@
+import { AppFrame } from '../components/AppFrame';
+import { useAppSelector } from '../redux/hooks';
+import { Opening } from '../screens/Storage/Opening';
+import { StorageNotices } from '../screens/Storage/StorageNotices';
+import { Stack } from './Stack';
+
+/** No screen shows until the stored practice has been read. */
+export function Root() {
+  const isOpen = useAppSelector(state => state.storage.status === 'open');
+  return (
+    <AppFrame>
+      <StorageNotices />
+      {isOpen ? <Stack /> : <Opening />}
+    </AppFrame>
+  );
+}

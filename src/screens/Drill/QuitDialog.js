@@ -1,0 +1,29 @@
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { plural } from '../../components/format';
+
+/**
+ * @param {object} props
+ * @param {import('../../redux/drill/session').Session} props.session
+ * @param {() => void} props.onQuit
+ * @param {() => void} props.onStay
+ */
+export function QuitDialog({ session, onQuit, onStay }) {
+  const answered = session.attempts.length;
+  return (
+    <Dialog title="Quit this drill?" onDismiss={onStay}>
+      <Text tone="muted">
+        {answered > 0
+          ? `You keep the ${plural(answered, 'round')} you have answered.`
+          : 'You have not answered a round yet.'}
+        {session.kind === 'lesson' && ' Only a finished lesson can be passed.'}
+      </Text>
+      <ButtonRow>
+        <Button title="Quit" tone="wrong" onPress={onQuit} />
+        <Button title="Keep going" filled onPress={onStay} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

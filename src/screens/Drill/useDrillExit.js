@@ -1,0 +1,58 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import {
+  leaveDrill,
+  pauseDrill,
+  playPrompt,
+} from '../../redux/drill/drillThunks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+
+/**
+ * Every way out of a drill: Quit, system back, the iOS swipe and the last Next.
+ * A completed session goes to its summary, and any other asks first.
+ * @param {import('../../navigation/routes').ScreenProps<'Drill'>['navigation']} navigation
+ */
+export function useDrillExit(navigation) {
+  const dispatch = useAppDispatch();
+  const { session, paused } = useAppSelector(state => state.drill);
+  const [step, setStep] = useState(
+    /** @type {'staying' | 'confirming' | 'leaving'} */ ('staying'),
+  );
+  const completed = session?.state === 'completed' ? session : null;
+
+  function confirm() {
+    dispatch(leaveDrill());
+    setStep('leaving');
+  }
+
+  function request() {
+    if (completed) {
+      confirm();
+    } else {
+      dispatch(pauseDrill());
+      setStep('confirming');
+    }
+  }
+
+  function cancel() {
+    setStep('staying');
+    if (paused) {
+      dispatch(playPrompt());
+    }
+  }
+
+  // The guard would stop our own move too, so it is off a render before we go.
+  usePreventRemove(step !== 'leaving', request);
+  useEffect(() => {
+    if (step !== 'leaving') {
+      return;
+    }
+    if (completed) {
+      navigation.replace('Summary', { session: completed });
+    } else {
+      navigation.goBack();
+    }
+  }, [step, completed, navigation]);
+
+  return { isConfirming: step === 'confirming', request, confirm, cancel };
+}

@@ -1,0 +1,85 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { plural } from '../../components/format';
+import { useAppSelector } from '../../redux/hooks';
+import {
+  selectAnsweredToday,
+  selectStreak,
+} from '../../redux/progress/progressSelectors';
+import { STREAK_ROUNDS } from '../../redux/progress/streak';
+
+/**
+ * The goal and the streak have different thresholds, so this says where each stands.
+ * @param {number} answered
+ * @param {number} goal
+ * @param {number} streak
+ */
+function encouragement(answered, goal, streak) {
+  if (answered < STREAK_ROUNDS) {
+    const aim = streak > 0 ? 'keep your streak' : 'start a streak';
+    return answered === 0
+      ? `${STREAK_ROUNDS} rounds a day ${aim}`
+      : `${plural(STREAK_ROUNDS - answered, 'more round')} to ${aim}`;
+  }
+  return answered < goal
+    ? 'Your streak is safe today'
+    : 'Goal met, and your streak is safe';
+}
+
+export function TodayCard() {
+  const streak = useAppSelector(selectStreak);
+  const answered = useAppSelector(selectAnsweredToday);
+  const goal = useAppSelector(state => state.settings.dailyGoal);
+  const flexBasis = 140 * useWindowDimensions().fontScale;
+  return (
+    <Card style={styles.card}>
+      <View
+        accessible
+        role="group"
+        aria-label={`Streak: ${plural(streak, 'day')}`}
+      >
+        <Row gap={4}>
+          <Icon name="flame" size={22} tone={streak > 0 ? 'warm' : 'muted'} />
+          <Text variant="display">{streak}</Text>
+        </Row>
+        <Text variant="caption" tone="muted">
+          day streak
+        </Text>
+      </View>
+      <View style={[styles.today, { flexBasis }]}>
+        <Row
+          spread
+          accessible
+          role="group"
+          aria-label={`Today: ${answered} of ${goal}`}
+        >
+          <Text variant="label">Today</Text>
+          <Text variant="caption" tone="muted">
+            {answered} of {goal}
+          </Text>
+        </Row>
+        <ProgressBar
+          fraction={answered / goal}
+          tone={answered < goal ? 'accent' : 'right'}
+        />
+        <Text variant="caption" tone="muted">
+          {encouragement(answered, goal, streak)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 20,
+  },
+  today: { flexGrow: 1, flexShrink: 1, gap: 6 },
+});

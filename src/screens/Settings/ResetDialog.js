@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { Announced } from '../../components/Announced';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { MIN_TARGET, themedStyles } from '../../components/theme';
+import { useAppDispatch } from '../../redux/hooks';
+import {
+  RESET_WORD,
+  matchResetWord,
+  resetProgress,
+} from '../../redux/persistence/reset';
+
+const FIELD_LABEL = `Type ${RESET_WORD} to confirm`;
+const WRONG_WORD = `That is not ${RESET_WORD}. Type those five Latin letters, in any case.`;
+const NOT_RESET =
+  'Storage could not be written, so nothing was reset. Free some space and try again.';
+
+/** @param {{onCancel: () => void, onDone: () => void}} props */
+export function ResetDialog({ onCancel, onDone }) {
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const [status, setStatus] = useState(
+    /** @type {'ready' | 'working' | 'failed'} */ ('ready'),
+  );
+  const match = matchResetWord(typed);
+  const isWorking = status === 'working';
+  const canReset = match === 'complete' && !isWorking;
+  const problem =
+    match === 'wrong' ? WRONG_WORD : status === 'failed' && NOT_RESET;
+
+  async function reset() {
+    if (!canReset) {
+      return;
+    }
+    setStatus('working');
+    if (await dispatch(resetProgress())) {
+      onDone();
+    } else {
+      setStatus('failed');
+    }
+  }
+
+  return (
+    <Dialog title="Reset all progress?" onDismiss={onCancel}>
+      <Text tone="muted">
+        This deletes your streak, your lesson scores and every answer, for good.
+        Your settings stay.
+      </Text>
+      <Text variant="label">{FIELD_LABEL}</Text>
+      <TextInput
+        aria-label={FIELD_LABEL}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={reset}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        style={styles.field}
+      />
+      {problem && (
+        <Announced message={problem}>
+          <Text variant="caption" tone="wrong">
+            {problem}
+          </Text>
+        </Announced>
+      )}
+      <ButtonRow>
+        <Button title="Cancel" disabled={isWorking} onPress={onCancel} />
+        <Button
+          title={isWorking ? 'Resetting…' : 'Reset'}
+          filled
+          tone="wrong"
+          disabled={!canReset}
+          onPress={reset}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  field: {
+    minHeight: MIN_TARGET,
+    paddingHorizontal: 12,
+    borderRadius: 12,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.background,
+    color: colors.ink,
+    fontSize: 16,
+  },
+}));

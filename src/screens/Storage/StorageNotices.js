@@ -1,0 +1,49 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { plural } from '../../components/format';
+import { GAP, GUTTER } from '../../components/theme';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { repairsAcknowledged } from '../../redux/persistence/storageSlice';
+
+/** @param {import('../../redux/persistence/storageSlice').Repairs} repairs */
+const describe = ({ practice, settings, unreadableSessions }) =>
+  [
+    practice &&
+      'Your progress was rebuilt from your past sessions. Answers from a drill that was still open may be missing.',
+    unreadableSessions > 0 &&
+      `${plural(unreadableSessions, 'session')} could not be read.`,
+    settings && 'Your settings are back at their defaults.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** Trouble with storage, shown above whichever screen is open. */
+export function StorageNotices() {
+  const dispatch = useAppDispatch();
+  const { isWriteFailing, repairs } = useAppSelector(state => state.storage);
+  if (!isWriteFailing && !repairs) {
+    return null;
+  }
+  return (
+    <ScrollView style={styles.area} contentContainerStyle={styles.notices}>
+      {isWriteFailing && (
+        <Notice
+          title="Not saved yet"
+          detail="Storage may be full. Keep the app open and free some space: it will keep trying."
+        />
+      )}
+      {repairs && (
+        <Notice
+          title="Saved data was damaged"
+          detail={describe(repairs)}
+          onDismiss={() => dispatch(repairsAcknowledged())}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  notices: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
+});
