@@ -35,7 +35,10 @@ module.exports = [
   {
     rules: {
       'no-undef': 'error',
-      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
       'react/react-in-jsx-scope': 'off',
     },
   },

@@ -8,6 +8,7 @@ const untranspiledPackages = [
   '@reduxjs',
   '@sayem314',
   'immer',
+  'pitchy',
   'react-redux',
   'standard-navigation',
   'uuid',
@@ -19,6 +20,7 @@ const project = platform => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],

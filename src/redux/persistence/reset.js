@@ -4,13 +4,20 @@ import { GENERATION_KEY, inBatches, predates } from './keys';
 
 export const RESET_WORD = 'RESET';
 
+/** Zero-width and direction marks, which some keyboards add unseen. */
+const INVISIBLE_MARKS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+
 /**
  * Takes the word in any case or letter width, with stray spaces around it.
  * @param {string} typed
  * @returns {'complete' | 'partial' | 'wrong'}
  */
 export function matchResetWord(typed) {
-  const word = typed.normalize('NFKC').trim().toUpperCase();
+  const word = typed
+    .normalize('NFKC')
+    .replace(INVISIBLE_MARKS, '')
+    .trim()
+    .toUpperCase();
   if (word === RESET_WORD) {
     return 'complete';
   }

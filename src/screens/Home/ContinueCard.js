@@ -29,7 +29,9 @@ export function ContinueCard({ path, onStart }) {
     >
       <Fill style={styles.words}>
         <Text variant="caption" tone="onFill">
-          {next ? `Continue path · ${unbroken(place)}` : `${place} · Keep your ear sharp`}
+          {next
+            ? `Continue path · ${unbroken(place)}`
+            : `${place} · Keep your ear sharp`}
         </Text>
         <Text variant="title" tone="onFill">
           {lesson.title}

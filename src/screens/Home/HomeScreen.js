@@ -55,4 +55,6 @@ export function HomeScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginRight: -8, marginVertical: 4 } });
+const styles = StyleSheet.create({
+  header: { marginRight: -8, marginVertical: 4 },
+});

@@ -7,7 +7,7 @@ import { scoreOf } from '../../redux/drill/session';
 
 const VERDICTS = /** @type {const} */ ({
   passed: { title: 'Lesson passed', icon: 'checkmark', fill: 'right' },
-  failed: { title: 'Not passed yet', icon: 'barbell', fill: 'warm' },
+  failed: { title: 'Below the pass mark', icon: 'barbell', fill: 'warm' },
   practice: { title: 'Practice done', icon: 'musical-notes', fill: 'accent' },
 });
 

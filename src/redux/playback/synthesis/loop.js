@@ -58,19 +58,19 @@ export function fillLoop({ length, periods }, amplitudes, firstPartial = 1) {
     const n = firstPartial + k;
     const stepA = 2 * Math.cos(n * radians);
     const stepB = 2 * Math.cos((n + 1) * radians);
-    let a = polarity(n) * amplitudes[k] * Math.sin(n * radians);
-    let b =
+    let oddA = polarity(n) * amplitudes[k] * Math.sin(n * radians);
+    let oddB =
       polarity(n + 1) * (amplitudes[k + 1] ?? 0) * Math.sin((n + 1) * radians);
-    let lastA = 0;
-    let lastB = 0;
-    for (let i = 1; i < half; i++) {
-      loop[i] += a + b;
-      const nextA = stepA * a - lastA;
-      const nextB = stepB * b - lastB;
-      lastA = a;
-      lastB = b;
-      a = nextA;
-      b = nextB;
+    let evenA = 0;
+    let evenB = 0;
+    // Odd and even samples leapfrog, which saves swapping the two.
+    for (let i = 1; i < half; i += 2) {
+      evenA = stepA * oddA - evenA;
+      evenB = stepB * oddB - evenB;
+      loop[i] += oddA + oddB;
+      loop[i + 1] += evenA + evenB;
+      oddA = stepA * evenA - oddA;
+      oddB = stepB * evenB - oddB;
     }
   }
   for (let i = 1; i < half; i++) {

@@ -1,0 +1,28 @@
+import fc from 'fast-check';
+import { ITEMS, MODES } from '../catalogue/catalogue';
+import { guessPrompt, notesOf } from './notes';
+
+test('a guess starts on the first note of the prompt, spans its own interval, and stays in range', () => {
+  const item = fc.constantFrom(...ITEMS);
+  fc.assert(
+    fc.property(
+      item,
+      item,
+      fc.constantFrom(...MODES),
+      fc.integer({ min: 43, max: 69 }),
+      (asked, guessed, mode, rootMidi) => {
+        const prompt = { itemId: asked.id, mode, rootMidi };
+        const [first, second] = notesOf(
+          guessPrompt(prompt, guessed.id),
+          100,
+        ).map(note => note.midi);
+        expect(first).toBe(notesOf(prompt, 100)[0].midi);
+        expect(second - first).toBe(
+          (mode === 'descending' ? -1 : 1) * guessed.semitones[1],
+        );
+        expect(second).toBeGreaterThanOrEqual(32);
+        expect(second).toBeLessThanOrEqual(84);
+      },
+    ),
+  );
+});

@@ -1,0 +1,132 @@
+import { Range } from 'tonal';
+import {
+  between,
+  clickDb,
+  decibels,
+  lufs,
+  peak,
+} from '../../../testing/acoustics';
+import { speaker } from '../../../testing/fakeAudioApi';
+import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
+import { createAudio } from './audio';
+import { createClipCache } from './clipCache';
+import { createPlayer } from './player';
+import { TIMBRES } from './synthesis/renderNote';
+
+const LOUD = { ...DEFAULT_SETTINGS, volume: 1 };
+const fifth = (mode, rootMidi = 60) => ({ itemId: 'int-p5', mode, rootMidi });
+const wait = ms => jest.advanceTimersByTimeAsync(ms);
+
+let player;
+beforeEach(() => {
+  player = createPlayer(createAudio());
+});
+
+test.each([
+  ['ascending', [60, 67], [0, 0.5], 0.5],
+  ['descending', [67, 60], [0, 0.5], 0.5],
+  ['harmonic', [60, 67], [0, 0], 1.5],
+])('a fifth, %s, at 120 BPM', async (mode, pitches, starts, seconds) => {
+  await player.play(fifth(mode), { ...LOUD, tempoBpm: 120 });
+  expect(speaker.lastHeard()).toEqual({ pitches, mode });
+  const { sources } = speaker.sounds[0];
+  sources.forEach(({ startsAt, endsAt }, i) => {
+    expect(startsAt - sources[0].startsAt).toBeCloseTo(starts[i]);
+    expect(endsAt - startsAt).toBeCloseTo(seconds);
+  });
+});
+
+test('two notes together are as loud as one, and volume scales them', async () => {
+  const loudness = async (mode, volume) => {
+    speaker.sounds = [];
+    await player.play(fifth(mode), { ...LOUD, volume });
+    return lufs(speaker.mix(1));
+  };
+  const single = await loudness('ascending', 1);
+  expect(single).toBeGreaterThanOrEqual(-23);
+  expect(Math.abs((await loudness('harmonic', 1)) - single)).toBeLessThan(1);
+  expect(await loudness('ascending', 0.5)).toBeCloseTo(single - 6.02, 1);
+});
+
+test.each(TIMBRES)('%s: no note clicks when cut short', async timbre => {
+  for (const rootMidi of Range.numeric([32, 77])) {
+    speaker.sounds = [];
+    await player.play(fifth('harmonic', rootMidi), { ...LOUD, timbre });
+    await wait(rootMidi);
+    player.stop();
+    const output = speaker.mix(0.2);
+    expect(clickDb(output)).toBeLessThanOrEqual(-55);
+    expect(peak(between(output, 0.11, 0.2))).toBe(0);
+  }
+});
+
+test.each(TIMBRES)(
+  '%s: hammered, it neither clips, clicks nor piles up',
+  async timbre => {
+    for (let tap = 0; tap < 20; tap++) {
+      await player.play(fifth('harmonic', 43), { ...LOUD, timbre });
+      await wait(40 + tap);
+    }
+    expect(speaker.sounding()).toBe(1);
+    expect(speaker.sounds.filter(sound => sound.isConnected)).toHaveLength(1);
+    expect(decibels(peak(speaker.mix(1.2)))).toBeLessThanOrEqual(-1);
+    expect(clickDb(speaker.mix(2.6))).toBeLessThanOrEqual(-55);
+  },
+);
+
+test('it sounds through the silent switch', async () => {
+  await player.play(fifth('ascending'), LOUD);
+  expect(speaker.sessionOptions).toEqual({ iosCategory: 'playback' });
+});
+
+test('while the output wakes, only the latest request survives', async () => {
+  speaker.resume = 100;
+  const requests = [60, 62].map(root =>
+    player.play(fifth('ascending', root), LOUD),
+  );
+  await wait(100);
+  expect(await Promise.all(requests)).toEqual(['superseded', 'started']);
+  expect(speaker.sounds).toHaveLength(1);
+  expect(speaker.lastHeard().pitches).toEqual([62, 69]);
+});
+
+test.each([0, 199, 200, 1000])(
+  'a sound %i ms after a release plays to its end',
+  async ms => {
+    await player.play(fifth('ascending'), LOUD);
+    player.release();
+    await wait(ms);
+    await player.play(fifth('harmonic'), LOUD);
+    await wait(1000);
+    expect(speaker.lastHeard().mode).toBe('harmonic');
+    expect(speaker.contexts.map(({ state }) => state)).toEqual(['running']);
+    expect(speaker.hasFocus).toBe(true);
+  },
+);
+
+describe('the cache', () => {
+  test('renders a note once for each timbre in turn', () => {
+    const clipFor = createClipCache(samples => samples);
+    const note = { midi: 60, seconds: 0.6 };
+    const piano = clipFor('piano', note);
+    expect(clipFor('piano', note)).toBe(piano);
+    expect(clipFor('organ', note)).not.toEqual(piano);
+    expect(clipFor('piano', note)).not.toBe(piano);
+  });
+
+  test('holds at most 20 MB', () => {
+    const clipFor = createClipCache(({ length }) => ({ length }));
+    const rendered = [1.5, 1, 0.75, 0.6].flatMap(seconds =>
+      Range.numeric([32, 84]).map(midi => {
+        const note = { midi, seconds };
+        return { note, clip: clipFor('organ', note) };
+      }),
+    );
+    const kept = rendered
+      .reverse()
+      .filter(({ note, clip }) => clipFor('organ', note) === clip);
+    const bytes = kept.reduce((sum, { clip }) => sum + 4 * clip.length, 0);
+    expect(bytes).toBeGreaterThan(10e6);
+    expect(bytes).toBeLessThanOrEqual(20e6);
+  });
+});

@@ -1,0 +1,134 @@
+import { Note, Range } from 'tonal';
+import {
+  RATE,
+  between,
+  clickDb,
+  decibels,
+  exactHz,
+  highPass,
+  lufs,
+  midiOf,
+  partialAt,
+  peak,
+  strongestAliasDb,
+} from '../../../../testing/acoustics';
+import { ITEMS } from '../../catalogue/catalogue';
+import { gainOf, pitchesOf } from '../notes';
+import { TIMBRES, renderNote } from './renderNote';
+
+const ALL_NOTES = Range.numeric([32, 84]);
+const PROMPT_NOTES = Range.numeric([43, 84]);
+
+const hzOf = midi => Note.freq(Note.fromMidi(midi));
+const notes = Object.fromEntries(
+  TIMBRES.map(timbre => [
+    timbre,
+    Object.fromEntries(
+      ALL_NOTES.map(midi => [midi, renderNote(timbre, midi, 1.5)]),
+    ),
+  ]),
+);
+
+describe('the meters', () => {
+  const wave = shape =>
+    Float32Array.from({ length: 1.5 * RATE }, (_, i) => shape(i / RATE));
+  const sine = hz => wave(time => Math.sin(2 * Math.PI * hz * time));
+
+  test('read a reference sine rightly', () => {
+    expect(lufs(sine(997))).toBeCloseTo(-3.01, 1);
+    expect(exactHz(sine(441.3), 440)).toBeCloseTo(441.3, 2);
+  });
+
+  test('catch a naive saw and a note cut dead', () => {
+    const saw = wave(time => ((time * 440) % 1) - 0.5);
+    expect(strongestAliasDb(saw, 440)).toBeGreaterThan(-40);
+    expect(clickDb(sine(440).subarray(0, 25))).toBeGreaterThan(-20);
+  });
+});
+
+describe.each(TIMBRES)('%s', timbre => {
+  const worst = (midis, measure) =>
+    Math.max(...midis.map(midi => measure(notes[timbre][midi], midi)));
+
+  test('every note is heard as itself, and is within 1 cent', () => {
+    expect(ALL_NOTES.map(midi => midiOf(notes[timbre][midi]))).toEqual(
+      ALL_NOTES,
+    );
+    const cents = (samples, midi) =>
+      Math.abs(1200 * Math.log2(exactHz(samples, hzOf(midi)) / hzOf(midi)));
+    expect(worst(ALL_NOTES, cents)).toBeLessThanOrEqual(1);
+  });
+
+  test('no note has an alias above −90 dB', () => {
+    const alias = (samples, midi) =>
+      strongestAliasDb(samples, exactHz(samples, hzOf(midi)));
+    expect(worst(ALL_NOTES, alias)).toBeLessThanOrEqual(-90);
+  });
+
+  test('no note clicks at its start or end, at the slowest or fastest tempo', () => {
+    const click = (samples, midi) =>
+      Math.max(clickDb(samples), clickDb(renderNote(timbre, midi, 60 / 160)));
+    expect(worst(ALL_NOTES, click)).toBeLessThanOrEqual(-55);
+  });
+
+  test('no note, and no two together, peak above −1 dBFS', () => {
+    expect(decibels(worst(ALL_NOTES, peak))).toBeLessThanOrEqual(-1);
+    // The sum of the two peaks bounds the pair however their phases fall.
+    const peaks = Object.fromEntries(
+      ALL_NOTES.map(midi => [midi, peak(notes[timbre][midi])]),
+    );
+    const pairs = ITEMS.flatMap(({ id }) =>
+      Range.numeric([43, 69]).map(rootMidi => {
+        const prompt = { itemId: id, mode: 'harmonic', rootMidi };
+        const [low, high] = pitchesOf(prompt);
+        return gainOf(prompt) * (peaks[low] + peaks[high]);
+      }),
+    );
+    expect(decibels(Math.max(...pairs))).toBeLessThanOrEqual(-1);
+  });
+
+  test('through a phone speaker, G2 is within 6 dB of C5', () => {
+    const [g2, c5] = [43, 72].map(midi =>
+      lufs(highPass(notes[timbre][midi], 450, 4)),
+    );
+    expect(Math.abs(g2 - c5)).toBeLessThanOrEqual(6);
+  });
+});
+
+test('all notes of all timbres are within 1 LU, and −23 LUFS or louder', () => {
+  const loudness = TIMBRES.flatMap(timbre =>
+    PROMPT_NOTES.map(midi => lufs(notes[timbre][midi])),
+  );
+  expect(Math.max(...loudness) - Math.min(...loudness)).toBeLessThanOrEqual(1);
+  expect(Math.min(...loudness)).toBeGreaterThanOrEqual(-23);
+});
+
+describe('character', () => {
+  const fallPerSecond = (samples, hz) =>
+    decibels(
+      partialAt(samples, hz, 0.2).level / partialAt(samples, hz, 1.2).level,
+    );
+
+  test('the piano dies away, high partials and high notes first', () => {
+    const [c3, c5] = [48, 72].map(midi =>
+      fallPerSecond(notes.piano[midi], hzOf(midi)),
+    );
+    expect(c3).toBeGreaterThan(4);
+    expect(c5).toBeGreaterThan(c3 + 4);
+    expect(fallPerSecond(notes.piano[48], 9 * hzOf(48))).toBeGreaterThan(
+      c3 + 4,
+    );
+  });
+
+  test('the organ holds its level', () => {
+    expect(fallPerSecond(notes.organ[60], hzOf(60))).toBeCloseTo(0, 1);
+  });
+
+  test('the synth opens bright and mellows', () => {
+    const treble = highPass(notes.synth[60], 4000, 4);
+    const [early, late] = [0.01, 0.5].map(from =>
+      peak(between(treble, from, from + 0.02)),
+    );
+    expect(decibels(early / late)).toBeGreaterThan(6);
+  });
+});

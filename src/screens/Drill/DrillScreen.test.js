@@ -1,0 +1,231 @@
+import KeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import { INTERVAL_NAMES } from '../../../testing/intervalNames.mjs';
+import {
+  answerRight,
+  answerWrong,
+  button,
+  heardInterval,
+  openApp,
+  playRounds,
+  pressSystemBack,
+  quit,
+  storageWithPassed,
+  tap,
+  wait,
+} from '../../../testing/learner';
+
+const RED = '#C2332B';
+const GREEN = '#177A4B';
+
+async function startLesson(order = 1) {
+  const storage = await openApp(storageWithPassed(order - 1));
+  await tap(/^Continue path/);
+  return storage;
+}
+
+/** Presses that all land before React can draw the result of the first. */
+async function tapAtOnce(...names) {
+  const buttons = names.map(button);
+  await act(async () => buttons.forEach(each => fireEvent.press(each)));
+  await wait(20);
+}
+
+test.each([
+  [1, 'ascending', 'Ascending'],
+  [7, 'descending', 'Descending'],
+  [10, 'harmonic', 'Harmonic'],
+])(
+  'check 2: a wrong answer in lesson %i, %s, shows red and plays back both sounds',
+  async (order, mode, shown) => {
+    await startLesson(order);
+    const prompt = speaker.lastHeard();
+    const name = heardInterval();
+    expect(prompt.mode).toBe(mode);
+    expect(screen.getByText(shown)).toBeVisible();
+
+    const guess = await answerWrong();
+    expect(screen.getByText(`It was ${name}`)).toHaveStyle({ color: RED });
+    expect(button(`${guess}, your guess, wrong`)).toHaveStyle({
+      backgroundColor: RED,
+    });
+    expect(button(`${name}, right answer`)).toHaveStyle({
+      backgroundColor: GREEN,
+    });
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      new RegExp(
+        `are ${INTERVAL_NAMES.indexOf(name)} .* guess is ${INTERVAL_NAMES.indexOf(guess)} `,
+      ),
+    );
+
+    await tap('Play your guess');
+    expect(heardInterval()).toBe(guess);
+    expect(speaker.lastHeard()).toEqual({
+      mode,
+      pitches: [prompt.pitches[0], expect.any(Number)],
+    });
+    await tap('Play the answer');
+    expect(speaker.lastHeard()).toEqual(prompt);
+  },
+);
+
+test('a right answer is green, locks the answers, and is spoken once the prompt is cut', async () => {
+  await startLesson();
+  expect(button('Next')).toBeDisabled();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  const name = heardInterval();
+  await answerRight();
+  await wait(10);
+
+  expect(screen.getByText(`Correct: ${name}`)).toHaveStyle({ color: GREEN });
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [`Correct: ${name}`],
+  ]);
+  expect(speaker.sounding()).toBe(0);
+  for (const locked of [/^Minor second/, /^Major third/, /^Octave/, 'Skip']) {
+    expect(button(locked)).toBeDisabled();
+  }
+  await tap('Next');
+  expect(screen.getByText('Round 2 of 20')).toBeVisible();
+  expect(speaker.sounding()).toBe(1);
+});
+
+test('a skip reveals the sound and its song for that direction, and counts as wrong', async () => {
+  const storage = await startLesson(7);
+  const name = heardInterval();
+  const song = {
+    'Minor second': /^Für Elise/,
+    'Major second': /^Mary Had a Little Lamb/,
+    'Minor third': /^Hey Jude/,
+    'Major third': /^Symphony No. 5/,
+  }[name];
+  await tap('Skip');
+  expect(screen.getByText(`It was ${name}`)).toBeVisible();
+  expect(screen.getByText(song)).toBeVisible();
+  expect(screen.queryByLabelText('Play your guess')).toBeNull();
+  expect(storage.read('practice').progress.days).toEqual({
+    '2027-01-05': { answered: 1, correct: 0 },
+  });
+});
+
+test('Replay hammered plays the same prompt, one at a time', async () => {
+  await startLesson();
+  const [first] = speaker.sounds;
+  for (let i = 0; i < 15; i++) {
+    await tap('Replay');
+  }
+  await tapAtOnce('Replay', 'Replay', 'Replay');
+  await wait(30);
+  expect(speaker.sounds).toHaveLength(19);
+  expect(speaker.sounding()).toBe(1);
+  expect(speaker.sounds.at(-1).sources[1].samples).toEqual(
+    first.sources[1].samples,
+  );
+  expect(screen.getByText('Round 1 of 20')).toBeVisible();
+});
+
+describe('a double tap acts once', () => {
+  test('on Start, an answer and Next', async () => {
+    const storage = await openApp();
+    await tapAtOnce(/^Continue path/, /^Continue path/);
+    expect(speaker.sounds).toHaveLength(1);
+
+    const name = heardInterval();
+    await tapAtOnce(name, name, 'Skip');
+    expect(screen.getByText(`Correct: ${name}`)).toBeVisible();
+    await tapAtOnce('Next', 'Next');
+    expect(screen.getByText('Round 2 of 20')).toBeVisible();
+    expect(speaker.sounds).toHaveLength(2);
+
+    await quit();
+    expect(screen.getByLabelText('Today: 1 of 20')).toBeVisible();
+    expect(storage.read('archive/0/1').session.attempts).toHaveLength(1);
+  });
+
+  test('on the last Next, and on Retry missed', async () => {
+    await startLesson();
+    await playRounds({ wrong: 19 });
+    await answerRight();
+    await tapAtOnce('Next', 'Next');
+    expect(screen.getByText('1 of 20')).toBeVisible();
+    await tapAtOnce('Retry missed', 'Retry missed');
+    expect(speaker.sounds).toHaveLength(21);
+    await quit();
+    expect(button(/^Continue path/)).toBeVisible();
+  });
+
+  test('when its second half lands on the screen that the first opened', async () => {
+    const touch = timeStamp => ({
+      timeStamp,
+      nativeEvent: { pageX: 100, pageY: 600 },
+    });
+    await openApp();
+    fireEvent.press(button(/^Continue path/), touch(1000));
+    await wait(20);
+    fireEvent.press(button('Octave'), touch(1150));
+    expect(button('Next')).toBeDisabled();
+    fireEvent.press(button('Octave'), touch(1400));
+    expect(button('Next')).toBeEnabled();
+  });
+});
+
+describe('quitting', () => {
+  test.each([
+    ['Quit', () => tap('Quit')],
+    ['System back', pressSystemBack],
+  ])('%s asks first, and Keep going replays the prompt', async (_, leave) => {
+    await startLesson();
+    await playRounds({ right: 2 });
+    const prompt = speaker.lastHeard();
+    await leave();
+    await wait(30);
+    expect(screen.getByText(/You keep the 2 rounds/)).toBeVisible();
+    expect(speaker.sounding()).toBe(0);
+
+    await tap('Keep going');
+    expect(screen.getByText('Round 3 of 20')).toBeVisible();
+    expect(speaker.sounding()).toBe(1);
+    expect(speaker.lastHeard()).toEqual(prompt);
+  });
+
+  test('mid-sound leaves silence, frees the speaker and lets the screen sleep', async () => {
+    await startLesson();
+    expect(speaker.hasFocus).toBe(true);
+    expect(KeepAwake.activate).toHaveBeenCalledTimes(1);
+    expect(KeepAwake.deactivate).not.toHaveBeenCalled();
+    await quit();
+    expect(speaker.sounding()).toBe(0);
+    expect(speaker.hasFocus).toBe(false);
+    expect(KeepAwake.deactivate).toHaveBeenCalledTimes(1);
+  });
+
+  test('before the output has woken, nothing sounds afterwards', async () => {
+    speaker.resume = 500;
+    await startLesson();
+    await quit();
+    await wait(3000);
+    expect(speaker.sounds).toEqual([]);
+    expect(speaker.hasFocus).toBe(false);
+  });
+
+  test('with no answers leaves no trace', async () => {
+    const storage = await openApp();
+    const before = { ...storage.values };
+    await tap(/^Continue path/);
+    await quit();
+    expect(storage.values).toEqual(before);
+  });
+
+  test('after the last answer goes to the summary without asking', async () => {
+    await startLesson();
+    await playRounds({ right: 19 });
+    await answerRight();
+    await tap('Replay');
+    await pressSystemBack();
+    await wait(30);
+    expect(screen.getByText('20 of 20')).toBeVisible();
+    expect(speaker.sounding()).toBe(0);
+  });
+});

@@ -1,0 +1,98 @@
+import { act, screen } from '@testing-library/react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import {
+  answerRight,
+  button,
+  openApp,
+  setAppState,
+  tap,
+  wait,
+} from '../../../testing/learner';
+
+const emit = (name, event) => act(async () => speaker.emit(name, event));
+const phoneRings = () => emit('interruption', { type: 'began' });
+
+async function startLesson() {
+  const storage = await openApp();
+  await tap(/^Continue path/);
+  return storage;
+}
+
+test.each([
+  ['a call', phoneRings],
+  [
+    'unplugging headphones',
+    () => emit('routeChange', { reason: 'OldDeviceUnavailable' }),
+  ],
+  ['going to the background', () => setAppState('background')],
+])(
+  '%s pauses, and Resume replays the prompt with the pause left off the time',
+  async (_, interrupt) => {
+    const storage = await startLesson();
+    const prompt = speaker.lastHeard();
+    await wait(380);
+    await interrupt();
+    await wait(30);
+    expect(speaker.sounding()).toBe(0);
+
+    await wait(60_000);
+    await emit('interruption', { type: 'ended', shouldResume: true });
+    await setAppState('active');
+    expect(speaker.sounds).toHaveLength(1);
+    expect(button('Octave')).toBeDisabled();
+    expect(button('Skip')).toBeDisabled();
+
+    await tap('Resume');
+    expect(speaker.sounding()).toBe(1);
+    expect(speaker.lastHeard()).toEqual(prompt);
+    await wait(580);
+    await answerRight();
+    expect(
+      storage.read('practice').sessions.active.attempts[0].responseMs,
+    ).toBe(1000);
+  },
+);
+
+test('plugging headphones in does not pause', async () => {
+  await startLesson();
+  await emit('routeChange', { reason: 'NewDeviceAvailable' });
+  expect(button('Octave')).toBeEnabled();
+});
+
+test('a call during a result keeps the result, and the next round sounds', async () => {
+  await startLesson();
+  await answerRight();
+  await phoneRings();
+  expect(screen.getByText(/^Correct/)).toBeVisible();
+  await tap('Next');
+  expect(speaker.sounds).toHaveLength(2);
+  expect(button('Octave')).toBeEnabled();
+});
+
+test.each(['rejects', 'hangs'])(
+  'if the output %s, nothing can be answered until Replay brings sound back',
+  async fault => {
+    speaker.resume = fault;
+    await startLesson();
+    expect(button('Octave')).toBeDisabled();
+    await wait(2000);
+    expect(screen.getByText('Sound unavailable')).toBeVisible();
+    expect(button('Octave')).toBeDisabled();
+    expect(button('Skip')).toBeDisabled();
+
+    speaker.resume = 'works';
+    await tap('Replay');
+    expect(screen.queryByText('Sound unavailable')).toBeNull();
+    await answerRight();
+    expect(screen.getByText(/^Correct/)).toBeVisible();
+  },
+);
+
+test('Resume during the call says that sound is unavailable', async () => {
+  await startLesson();
+  await phoneRings();
+  speaker.resume = 'rejects';
+  await tap('Resume');
+  expect(screen.getByText('Sound unavailable')).toBeVisible();
+  expect(button('Octave')).toBeDisabled();
+});

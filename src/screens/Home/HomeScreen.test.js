@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import {
+  button,
+  finishLesson,
+  killAndReopen,
+  openApp,
+  playRounds,
+  practise,
+  quit,
+  setAppState,
+  storageWithPassed,
+  tap,
+  wait,
+} from '../../../testing/learner';
+
+const HOUR_MS = 3_600_000;
+const setClock = localTime => jest.setSystemTime(new Date(localTime));
+const status = () =>
+  [/^Streak/, /^Today/].map(
+    label => screen.getByLabelText(label).props['aria-label'],
+  );
+
+test('check 1: a first launch is silent, with no streak and the first lesson next', async () => {
+  await openApp();
+  expect(status()).toEqual(['Streak: 0 days', 'Today: 0 of 20']);
+  expect(screen.getByText('10 rounds a day start a streak')).toBeVisible();
+  expect(button(/^Continue path/)).toHaveTextContent(
+    /Minor second, major third, octave/,
+  );
+  expect(screen.getAllByRole('button')).toHaveLength(3);
+  expect(speaker.sounds).toEqual([]);
+  expect(speaker.hasFocus).toBe(false);
+});
+
+test('check 7: ten rounds yesterday and ten today make a streak of 2', async () => {
+  const storage = await openApp();
+  await practise(10);
+  setClock('2027-01-06T09:00');
+  await killAndReopen(storage);
+  expect(status()).toEqual(['Streak: 1 day', 'Today: 0 of 20']);
+
+  await practise(9);
+  expect(status()).toEqual(['Streak: 1 day', 'Today: 9 of 20']);
+  expect(screen.getByText('1 more round to keep your streak')).toBeVisible();
+  await practise(1);
+  expect(status()).toEqual(['Streak: 2 days', 'Today: 10 of 20']);
+});
+
+test('Home turns over at midnight, and on return to the foreground', async () => {
+  setClock('2027-01-05T23:59:30');
+  await openApp();
+  await practise(10);
+  expect(status()).toEqual(['Streak: 1 day', 'Today: 10 of 20']);
+  await wait(30_000);
+  expect(status()).toEqual(['Streak: 1 day', 'Today: 0 of 20']);
+
+  await setAppState('background');
+  setClock('2027-01-07T08:00');
+  await setAppState('active');
+  expect(status()).toEqual(['Streak: 0 days', 'Today: 0 of 20']);
+});
+
+test('a drill across midnight dates each answer as it is given', async () => {
+  setClock('2027-01-05T23:59:00');
+  const storage = await openApp();
+  await tap(/^Continue path/);
+  await playRounds({ right: 3 });
+  await wait(60_000);
+  await playRounds({ right: 2 });
+  await quit();
+  expect(status()[1]).toBe('Today: 2 of 20');
+  expect(storage.read('practice').progress.days).toEqual({
+    '2027-01-05': { answered: 3, correct: 3 },
+    '2027-01-06': { answered: 2, correct: 2 },
+  });
+});
+
+test.each([
+  ['23-hour', '2027-03-13T23:30', 23],
+  ['25-hour', '2027-11-06T23:30', 25],
+])('a streak runs through a %s day', async (_, eve, hours) => {
+  setClock(eve);
+  await openApp();
+  await practise(10);
+  await wait(HOUR_MS);
+  await practise(10);
+  await wait((hours - 1) * HOUR_MS);
+  expect(new Date().getHours()).toBe(23);
+  expect(status()).toEqual(['Streak: 2 days', 'Today: 10 of 20']);
+  await wait(HOUR_MS);
+  expect(status()).toEqual(['Streak: 2 days', 'Today: 0 of 20']);
+});
+
+test('practice dated after today waits for its day', async () => {
+  await openApp();
+  await practise(10);
+  setClock('2027-01-04T23:59:30');
+  await setAppState('active');
+  expect(status()).toEqual(['Streak: 0 days', 'Today: 0 of 20']);
+  await wait(90_000);
+  expect(status()).toEqual(['Streak: 1 day', 'Today: 10 of 20']);
+});
+
+test('after the last lesson the path is complete, and can still be practised', async () => {
+  await openApp(storageWithPassed(12));
+  await finishLesson(20);
+  expect(
+    screen.getByText('You have passed every interval lesson.'),
+  ).toBeVisible();
+  await tap('Home');
+  expect(button(/^Continue path/)).toHaveTextContent(/Path complete/);
+  await tap(/^Continue path/);
+  expect(screen.getByText('Round 1 of 20')).toBeVisible();
+});

@@ -1,0 +1,191 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createFakeStorage,
+  delayedBy,
+  failing,
+} from '../../../testing/fakeStorage';
+import {
+  button,
+  killAndReopen,
+  openApp,
+  practise,
+  resetProgress,
+  tap,
+  wait,
+} from '../../../testing/learner';
+import version1 from '../../redux/persistence/fixtures/version-1.json';
+
+const saved = changes => createFakeStorage({ ...version1, ...changes });
+const changesTo = storage =>
+  storage.calls.filter(([method]) => !method.startsWith('get'));
+const truncated = key => version1[key].slice(0, -20);
+
+/** The fixture's learner passed one lesson, and practised on 3 and 4 January. */
+function expectFixtureLearner() {
+  expect(screen.getByLabelText('Streak: 2 days')).toBeVisible();
+  expect(button(/^Continue path, Lesson 2 of/)).toBeVisible();
+}
+
+test('what 0.1.0 stored opens whole', async () => {
+  jest.setSystemTime(new Date('2027-01-04T22:00'));
+  const storage = await openApp(saved());
+  expectFixtureLearner();
+  expect(screen.getByLabelText('Today: 27 of 30')).toBeVisible();
+  expect(screen.queryByText(/damaged/)).toBeNull();
+
+  await tap('Lesson path');
+  expect(
+    button('Minor second, major third, octave, passed, best 85%'),
+  ).toBeVisible();
+  expect(button('Seconds and thirds, available, best 75%')).toBeVisible();
+  await tap(/back/);
+  await tap('Settings');
+  for (const name of ['Organ', 'High']) {
+    expect(screen.getByRole('radio', { name })).toBeChecked();
+  }
+  expect(screen.getByText('120 BPM')).toBeVisible();
+  expect(screen.getByText('75%')).toBeVisible();
+
+  const { practice, ...untouched } = version1;
+  expect(storage.values).toMatchObject(untouched);
+  expect(storage.read('practice').progress).toEqual(
+    JSON.parse(practice).progress,
+  );
+  expect(storage.read('archive/1/5').session.attempts).toEqual(
+    JSON.parse(practice).sessions.active.attempts,
+  );
+});
+
+test('launch makes one read, and it is of no archive', async () => {
+  const storage = await openApp(saved());
+  expect(storage.calls.filter(([method]) => method.startsWith('get'))).toEqual([
+    ['getMany', ['practice', 'settings', 'generation']],
+  ]);
+});
+
+test.each([
+  ['the first read', {}, () => true],
+  [
+    'a read during a rebuild',
+    { practice: '{' },
+    (_, keys) => keys?.[0].startsWith('archive'),
+  ],
+])(
+  'if %s fails, nothing is written and Retry opens it all',
+  async (_, changes, matches) => {
+    const storage = saved(changes);
+    storage.before = failing(matches);
+    await openApp(storage);
+    await tap('Retry');
+    await wait(60_000);
+    expect(screen.getByText('Your practice could not be read')).toBeVisible();
+    expect(changesTo(storage)).toEqual([]);
+
+    storage.before = () => {};
+    await tap('Retry');
+    expectFixtureLearner();
+  },
+);
+
+test('a slow read is waited for, and nothing is written meanwhile', async () => {
+  const storage = saved();
+  storage.before = delayedBy(30_000);
+  await openApp(storage);
+  await wait(29_000);
+  expect(screen.getByText('Opening your practice…')).toBeVisible();
+  expect(changesTo(storage)).toEqual([]);
+  await wait(1000);
+  expectFixtureLearner();
+});
+
+test.each(['practice', 'settings', 'generation'])(
+  'a newer format of %s is never written over',
+  async key => {
+    const storage = await openApp(
+      saved({ [key]: '{"version":2,"unknown":[]}' }),
+    );
+    await tap('Retry');
+    expect(screen.getByText(/saved by a newer version/)).toBeVisible();
+    expect(changesTo(storage)).toEqual([]);
+  },
+);
+
+describe('damage', () => {
+  test.each([
+    ['cut short', truncated('practice')],
+    ['empty', ''],
+    ['null', 'null'],
+    ['of the wrong shape', '{"version":1,"generation":1,"progress":[]}'],
+    [
+      'wrong deep inside',
+      version1.practice.replace('"answered":30', '"answered":"x"'),
+    ],
+  ])('practice that is %s is set aside and rebuilt', async (_, practice) => {
+    const storage = await openApp(saved({ practice }));
+    expect(screen.getByText(/rebuilt from your past sessions/)).toBeVisible();
+    expectFixtureLearner();
+    expect(screen.getByLabelText('Today: 0 of 30')).toBeVisible();
+    expect(storage.keys('damaged').map(key => storage.values[key])).toEqual([
+      practice,
+    ]);
+    expect(changesTo(storage)[0][1]).toMatch(/^damaged/);
+
+    await tap('Dismiss');
+    expect(screen.queryByText(/damaged/)).toBeNull();
+  });
+
+  test('a rebuild gives the very totals that were lost, and later sessions overwrite no archive', async () => {
+    const whole = await openApp(saved());
+    const rebuilt = await killAndReopen({
+      values: { ...whole.values, practice: '{' },
+    });
+    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
+    await practise(1);
+    expect(rebuilt.keys('archive')).toHaveLength(6);
+  });
+
+  test('a rebuild steps over a damaged archive, keeps it, and says so', async () => {
+    const archive = { 'archive/1/4': truncated('archive/1/4') };
+    const storage = await openApp(saved({ practice: '{', ...archive }));
+    expect(screen.getByText(/1 session could not be read/)).toBeVisible();
+    expectFixtureLearner();
+    await practise(1);
+    expect(storage.values).toMatchObject(archive);
+  });
+
+  test.each([
+    truncated('settings'),
+    version1.settings.replace('organ', 'kazoo'),
+  ])(
+    'damaged settings go back to their defaults and cost no practice',
+    async settings => {
+      await openApp(saved({ settings }));
+      expect(
+        screen.getByText('Your settings are back at their defaults.'),
+      ).toBeVisible();
+      expect(screen.getByLabelText('Today: 0 of 20')).toBeVisible();
+      expectFixtureLearner();
+    },
+  );
+
+  test.each([{}, { practice: '{' }])(
+    'a damaged generation deletes no current history',
+    async changes => {
+      const storage = await openApp(saved({ generation: '{', ...changes }));
+      expectFixtureLearner();
+      expect(storage.keys('archive/1/').length).toBeGreaterThanOrEqual(4);
+      expect(storage.values.generation).toBe(version1.generation);
+    },
+  );
+
+  test('reset deletes what was set aside too', async () => {
+    const storage = await openApp(saved({ practice: truncated('practice') }));
+    await tap('Settings');
+    await resetProgress();
+    expect(storage.keys('').sort()).toEqual([
+      'generation',
+      'practice',
+      'settings',
+    ]);
+  });
+});

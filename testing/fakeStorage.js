@@ -1,0 +1,56 @@
+/**
+ * A stand-in for AsyncStorage. Set `before` to delay or fail a call: it gets
+ * the method's name and argument.
+ */
+export function createFakeStorage(initial = {}) {
+  const values = { ...initial };
+  let changesInFlight = 0;
+
+  const call = (method, act) => async (argument, text) => {
+    if (Array.isArray(argument) && argument.length > 500) {
+      throw new Error('Too many SQL variables');
+    }
+    const isChange = !method.startsWith('get');
+    storage.calls.push([method, argument]);
+    changesInFlight += isChange;
+    storage.mostChangesAtOnce = Math.max(
+      storage.mostChangesAtOnce,
+      changesInFlight,
+    );
+    try {
+      await storage.before(method, argument);
+      return act(argument, text);
+    } finally {
+      changesInFlight -= isChange;
+    }
+  };
+
+  const storage = {
+    values,
+    calls: [],
+    mostChangesAtOnce: 0,
+    before: () => {},
+    read: key => JSON.parse(values[key]),
+    keys: prefix => Object.keys(values).filter(key => key.startsWith(prefix)),
+    getAllKeys: call('getAllKeys', () => Object.keys(values).sort()),
+    getMany: call('getMany', keys =>
+      Object.fromEntries(keys.map(key => [key, values[key] ?? null])),
+    ),
+    setItem: call('setItem', (key, text) => {
+      values[key] = text;
+    }),
+    removeMany: call('removeMany', keys =>
+      keys.forEach(key => delete values[key]),
+    ),
+  };
+  return storage;
+}
+
+/** A `before` that fails the calls which `matches` picks. */
+export const failing = matches => (method, argument) => {
+  if (matches(method, argument)) {
+    throw new Error('Storage failure');
+  }
+};
+
+export const delayedBy = ms => () => new Promise(done => setTimeout(done, ms));

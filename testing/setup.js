@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { speaker } from './fakeAudioApi';
+
+jest.mock('react-native-audio-api', () => require('./fakeAudioApi'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
+  activate: jest.fn(),
+  deactivate: jest.fn(),
+}));
+
+fc.configureGlobal({ seed: 440 });
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date(2027, 0, 5, 12),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  jest.clearAllMocks();
+  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'warn');
+  speaker.reset();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});
