@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Ear Training</title>
-    <link rel="icon" href="./icon.svg" />
+    <link rel="icon" href="./icon.svg?inline" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

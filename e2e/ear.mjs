@@ -1,0 +1,96 @@
+import { PitchDetector } from 'pitchy';
+import { INTERVAL_NAMES } from '../testing/intervalNames.mjs';
+
+/**
+ * Runs in the page before the app: records all that reaches the speaker, and
+ * when each note was started. It knows nothing of the app's state.
+ */
+export function installMicrophone() {
+  const recorder = `registerProcessor('recorder', class extends AudioWorkletProcessor {
+    process([[samples]]) {
+      this.port.postMessage([currentFrame, samples ?? []]);
+      return true;
+    }
+  })`;
+  const chunks = [];
+  const microphone = { noteStarts: [], context: null };
+  window.microphone = microphone;
+  let input;
+
+  const { connect } = window.AudioNode.prototype;
+  window.AudioNode.prototype.connect = function (target) {
+    if (target === this.context.destination) {
+      connect.call(this, input);
+    }
+    return connect.call(this, target);
+  };
+
+  const { start } = window.AudioBufferSourceNode.prototype;
+  window.AudioBufferSourceNode.prototype.start = function (when, ...rest) {
+    microphone.noteStarts.push(when);
+    start.call(this, when, ...rest);
+  };
+
+  window.AudioContext = class extends window.AudioContext {
+    constructor(options) {
+      super(options);
+      microphone.context = this;
+      input = this.createGain();
+      const blob = new Blob([recorder], { type: 'text/javascript' });
+      this.audioWorklet.addModule(URL.createObjectURL(blob)).then(() => {
+        const node = new window.AudioWorkletNode(this, 'recorder', {
+          numberOfOutputs: 0,
+        });
+        node.port.onmessage = ({ data }) => chunks.push(data);
+        input.connect(node);
+      });
+    }
+  };
+
+  /** The output between two audio-clock times, once it has been played. */
+  microphone.record = async (from, to) => {
+    const { context } = microphone;
+    const [first, last] = [from, to].map(time =>
+      Math.round(time * context.sampleRate),
+    );
+    while (!(chunks.at(-1)?.[0] >= last) && context.state === 'running') {
+      await new Promise(resolve => setTimeout(resolve, 20));
+    }
+    const out = new Array(last - first).fill(0);
+    for (const [frame, samples] of chunks) {
+      if (frame + samples.length > first && frame < last) {
+        samples.forEach((sample, i) => {
+          if (frame + i >= first && frame + i < last) {
+            out[frame + i - first] = sample;
+          }
+        });
+      }
+    }
+    return out;
+  };
+}
+
+export const record = (page, from, to) =>
+  page.evaluate(times => window.microphone.record(...times), [from, to]);
+
+export const audioTime = page =>
+  page.evaluate(() => window.microphone.context.currentTime);
+
+/** Waits for the next melodic pair of notes, and gives their pitches as MIDI numbers. */
+export async function hearPair(page) {
+  await page.waitForFunction(() => window.microphone.noteStarts.length >= 2);
+  const starts = await page.evaluate(() =>
+    window.microphone.noteStarts.splice(0).slice(-2),
+  );
+  const pitches = [];
+  for (const start of starts) {
+    const samples = await record(page, start + 0.15, start + 0.25);
+    const detector = PitchDetector.forNumberArray(samples.length);
+    const [hz] = detector.findPitch(samples, 44100);
+    pitches.push(69 + 12 * Math.log2(hz / 440));
+  }
+  return pitches;
+}
+
+export const nameInterval = ([first, second]) =>
+  INTERVAL_NAMES[Math.abs(Math.round(second - first))];

@@ -1,0 +1,34 @@
+import { test as base, expect } from '@playwright/test';
+import { installMicrophone } from './ear.mjs';
+
+/** Every test listens to the output, and ends with a clean console and no request to another origin. */
+export const test = base.extend({
+  page: async ({ page, baseURL }, run) => {
+    const complaints = [];
+    page.on('console', message =>
+      complaints.push(`${message.text()} ${message.location().url}`),
+    );
+    page.on('pageerror', error => complaints.push(error.message));
+    page.on('request', request => {
+      if (new URL(request.url()).origin !== new URL(baseURL).origin) {
+        complaints.push(request.url());
+      }
+    });
+    await page.addInitScript(installMicrophone);
+    await run(page);
+    expect(complaints).toEqual([]);
+  },
+});
+
+/** The topmost button of that name, which is a dialog's if one is open. */
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true }).last();
+
+/** Longer than the app's window for a double tap. */
+const UNHURRIED_MS = 350;
+
+/** For a control that appears where the last one tapped was. */
+export async function tapUnhurried(page, name) {
+  await page.waitForTimeout(UNHURRIED_MS);
+  await button(page, name).click();
+}
