@@ -63,6 +63,7 @@ module.exports = [
       globals: {
         AudioBufferSourceNode: 'readonly',
         MutationObserver: 'readonly',
+        crypto: 'readonly',
         indexedDB: 'readonly',
         performance: 'readonly',
       },

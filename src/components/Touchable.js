@@ -22,7 +22,7 @@ function isStrayTap(control, event) {
   };
   const isStray =
     control !== lastTap.control &&
-    tap.at - lastTap.at < DOUBLE_TAP_MS &&
+    Math.abs(tap.at - lastTap.at) < DOUBLE_TAP_MS &&
     Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < DOUBLE_TAP_DISTANCE;
   if (!isStray) {
     lastTap = tap;

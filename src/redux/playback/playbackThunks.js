@@ -24,15 +24,3 @@ export const releaseSound =
     player.release();
     dispatch(soundReleased());
   };
-
-/**
- * Pays for the audio context and the first synthesis before any tap.
- * @returns {Thunk}
- */
-export const warmUpSound =
-  () =>
-  (_dispatch, getState, { player }) =>
-    player.warmUp(
-      { itemId: 'int-p5', mode: 'ascending', rootMidi: 57 },
-      getState().settings,
-    );

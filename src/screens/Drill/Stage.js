@@ -24,7 +24,7 @@ export function Stage({ mode, result, paused }) {
   const isShort = useIsShort();
   // Room for the result is kept from the start, so that the answers never move.
   const minHeight =
-    (isShort ? 208 : 250) * useWindowDimensions().fontScale ** 1.4;
+    (isShort ? 208 : 250) * useWindowDimensions().fontScale ** 1.1;
   const replay = () => dispatch(playPrompt());
 
   return (

@@ -9,9 +9,14 @@ import { GAP, themedStyles } from '../../components/theme';
 /**
  * A row of radio buttons.
  * @template {string} Option
- * @param {{title: string, options: Option[], value: Option, onChange: (option: Option) => void}} props
+ * @param {object} props
+ * @param {string} props.title
+ * @param {Option[]} props.options
+ * @param {Option} props.value
+ * @param {(option: Option) => void} props.onChange
+ * @param {() => void} props.onSettle Called after each tap, on the chosen option too.
  */
-export function Choice({ title, options, value, onChange }) {
+export function Choice({ title, options, value, onChange, onSettle }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={title} style={styles.group}>
@@ -25,7 +30,10 @@ export function Choice({ title, options, value, onChange }) {
               role="radio"
               label={capitalised(option)}
               aria-checked={isChosen}
-              onPress={() => onChange(option)}
+              onPress={() => {
+                onChange(option);
+                onSettle();
+              }}
               style={[styles.option, isChosen && styles.chosen]}
             >
               {isChosen && <Icon name="checkmark" size={16} tone="onFill" />}

@@ -45,7 +45,10 @@ export function ResetDialog({ onCancel, onDone }) {
   }
 
   return (
-    <Dialog title="Reset all progress?" onDismiss={onCancel}>
+    <Dialog
+      title="Reset all progress?"
+      onDismiss={() => isWorking || onCancel()}
+    >
       <Text tone="muted">
         This deletes your streak, your lesson scores and every answer, for good.
         Your settings stay.

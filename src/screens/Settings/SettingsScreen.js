@@ -14,7 +14,7 @@ import {
   RANGES,
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
-import { changeSound } from '../../redux/settings/settingsThunks';
+import { playSample } from '../../redux/settings/sample';
 import { Choice } from './Choice';
 import { ResetDialog } from './ResetDialog';
 import { StepSlider } from './StepSlider';
@@ -28,6 +28,10 @@ export function SettingsScreen({ navigation }) {
     /** @type {'idle' | 'asking' | 'done'} */ ('idle'),
   );
   useEffect(() => () => dispatch(releaseSound()), [dispatch]);
+
+  /** @param {Partial<typeof settings>} changes */
+  const change = changes => dispatch(settingsChanged(changes));
+  const sample = () => dispatch(playSample());
 
   return (
     <Screen header={<BackHeader title="Settings" onBack={navigation.goBack} />}>
@@ -43,13 +47,15 @@ export function SettingsScreen({ navigation }) {
           title="Timbre"
           options={TIMBRES}
           value={settings.timbre}
-          onChange={timbre => dispatch(changeSound({ timbre }))}
+          onChange={timbre => change({ timbre })}
+          onSettle={sample}
         />
         <Choice
           title="Pitch range"
           options={RANGES}
           value={settings.range}
-          onChange={range => dispatch(changeSound({ range }))}
+          onChange={range => change({ range })}
+          onSettle={sample}
         />
       </Card>
       <Card>
@@ -58,14 +64,16 @@ export function SettingsScreen({ navigation }) {
           {...LIMITS.tempoBpm}
           value={settings.tempoBpm}
           format={bpm => `${bpm} BPM`}
-          onChange={tempoBpm => dispatch(changeSound({ tempoBpm }))}
+          onChange={tempoBpm => change({ tempoBpm })}
+          onSettle={sample}
         />
         <StepSlider
           title="Volume"
           {...LIMITS.volume}
           value={settings.volume}
           format={percent}
-          onChange={volume => dispatch(changeSound({ volume }))}
+          onChange={volume => change({ volume })}
+          onSettle={sample}
         />
       </Card>
       <Card>
@@ -74,7 +82,7 @@ export function SettingsScreen({ navigation }) {
           {...LIMITS.dailyGoal}
           value={settings.dailyGoal}
           format={rounds => plural(rounds, 'round')}
-          onChange={dailyGoal => dispatch(settingsChanged({ dailyGoal }))}
+          onChange={dailyGoal => change({ dailyGoal })}
         />
         <Text variant="caption" tone="muted">
           Whatever your goal, {STREAK_ROUNDS} rounds a day keep your streak.

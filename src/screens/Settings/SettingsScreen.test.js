@@ -101,6 +101,14 @@ test('tempo, volume, range and goal outlive the app and shape the drill', async 
   expect(gain.value).toBe(0.3);
 });
 
+test('a slider moved by a screen reader, with no drag, is saved', async () => {
+  const storage = await openSettings();
+  fireEvent(screen.getByLabelText('Daily goal'), 'valueChange', 45);
+  await wait(20);
+  await killAndReopen(storage);
+  expect(screen.getByLabelText('Today: 0 of 45')).toBeVisible();
+});
+
 test('the steps stop at the limits, and the drill says when the volume is 0', async () => {
   await openSettings();
   await slide('Daily goal', 200);

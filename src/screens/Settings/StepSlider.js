@@ -1,5 +1,4 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -15,24 +14,38 @@ import { MIN_TARGET, useColors } from '../../components/theme';
  * @param {number} props.step
  * @param {number} props.value
  * @param {(value: number) => string} props.format
- * @param {(value: number) => void} props.onChange Called when a drag ends.
+ * @param {(value: number) => void} props.onChange
+ * @param {() => void} [props.onSettle] Called when a drag or a step ends.
  */
-export function StepSlider({ title, min, max, step, value, format, onChange }) {
+export function StepSlider({
+  title,
+  min,
+  max,
+  step,
+  value,
+  format,
+  onChange,
+  onSettle,
+}) {
   const colors = useColors();
-  const [dragged, setDragged] = useState(/** @type {number | null} */ (null));
 
   /** @param {number} raw Native sliders report 0.8 as 0.800000011. */
-  function commit(raw) {
+  function change(raw) {
     const stepped = Number((Math.round(raw / step) * step).toFixed(2));
-    setDragged(null);
     onChange(Math.min(max, Math.max(min, stepped)));
+  }
+
+  /** @param {number} raw */
+  function commit(raw) {
+    change(raw);
+    onSettle?.();
   }
 
   return (
     <View>
       <Row spread>
         <Text variant="label">{title}</Text>
-        <Text tone="muted">{format(dragged ?? value)}</Text>
+        <Text tone="muted">{format(value)}</Text>
       </Row>
       <Row gap={0} style={styles.controls}>
         <IconButton
@@ -42,7 +55,7 @@ export function StepSlider({ title, min, max, step, value, format, onChange }) {
           onPress={() => commit(value - step)}
         />
         <Slider
-          aria-label={title}
+          accessibilityLabel={title}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}
@@ -53,7 +66,8 @@ export function StepSlider({ title, min, max, step, value, format, onChange }) {
           step={step}
           value={value}
           tapToSeek
-          onValueChange={setDragged}
+          // A screen reader changes the value with no drag to complete.
+          onValueChange={change}
           onSlidingComplete={commit}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.line}

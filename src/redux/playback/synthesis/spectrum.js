@@ -1,4 +1,5 @@
-const TARGET_LUFS = -21.5;
+/** As loud as leaves headroom for five notes together. */
+const TARGET_LUFS = -19.5;
 const LOW_CUT_HZ = 280;
 
 /**

@@ -1,0 +1,51 @@
+/** Photographs the production build for the README. */
+import { chromium } from '@playwright/test';
+import moment from 'moment';
+import { preview } from 'vite';
+import { PHONE, launchOptions } from '../e2e/chromium.mjs';
+import { hearPair, installMicrophone, nameInterval } from '../e2e/ear.mjs';
+import { seedStorage } from '../e2e/storage.mjs';
+import { passedLessons } from '../testing/passedLessons.mjs';
+
+const server = await preview({ logLevel: 'warn' });
+const [url] = server.resolvedUrls.local;
+const browser = await chromium.launch(launchOptions());
+const page = await browser.newPage({ ...PHONE, reducedMotion: 'reduce' });
+const shots = [];
+
+async function shoot(colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(400);
+  shots.push((await page.screenshot()).toString('base64'));
+}
+const tap = name => page.getByRole('button', { name }).click();
+
+const days = Array.from({ length: 6 }, (_, daysAgo) => [
+  moment().subtract(daysAgo, 'days').format('YYYY-MM-DD'),
+  { answered: 12, correct: 10 },
+]);
+await seedStorage(page, url, passedLessons(2, Object.fromEntries(days)));
+await page.addInitScript(installMicrophone);
+await page.goto(url);
+await shoot('light');
+await tap('Continue path');
+await shoot('dark');
+const heard = nameInterval(await hearPair(page));
+await tap(heard === 'Perfect fourth' ? 'Perfect fifth' : 'Perfect fourth');
+await shoot('light');
+await page.reload();
+await tap('Lesson path');
+await shoot('dark');
+
+const sheet = await browser.newPage();
+await sheet.setContent(
+  `<main style="display:flex;gap:20px;padding:20px;width:max-content;background:#8d8a96">${shots
+    .map(
+      png =>
+        `<img style="border-radius:28px" src="data:image/png;base64,${png}">`,
+    )
+    .join('')}</main>`,
+);
+await sheet.locator('main').screenshot({ path: 'docs/screens.png' });
+await browser.close();
+await server.close();
