@@ -3,18 +3,16 @@ import {
   LOUDNESS_SECONDS,
   loudnessGain,
   lowPass,
+  partialCount,
   scale,
   spectrum,
 } from './spectrum';
-
-const MAX_PARTIALS = 48;
-const TOP_HZ = 9000;
 
 /** Groups of partials that die away together, the highest fastest. */
 const LAYERS = [
   { first: 1, last: 2, dbPerSecondAtMiddleC: 12 },
   { first: 3, last: 6, dbPerSecondAtMiddleC: 16 },
-  { first: 7, last: MAX_PARTIALS, dbPerSecondAtMiddleC: 22 },
+  { first: 7, last: Infinity, dbPerSecondAtMiddleC: 22 },
 ];
 
 const THUMP_SECONDS = 0.14;
@@ -90,7 +88,7 @@ function mixDecaying(out, [low, middle, high], decays) {
  * @param {number} hz
  */
 export function piano(out, hz) {
-  const count = Math.min(MAX_PARTIALS, Math.floor(TOP_HZ / hz));
+  const count = partialCount(hz);
   const amplitudes = spectrum(hz, count, struckString);
   const layers = LAYERS.map(({ first, last, dbPerSecondAtMiddleC }) => {
     const dbPerSecond = dbPerSecondAtMiddleC * (hz / 261.6) ** 0.6;

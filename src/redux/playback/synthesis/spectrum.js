@@ -1,6 +1,15 @@
 /** As loud as leaves headroom for five notes together. */
 const TARGET_LUFS = -19.5;
 const LOW_CUT_HZ = 280;
+const MAX_PARTIALS = 48;
+const TOP_HZ = 9000;
+
+/**
+ * How many partials a bright note gets. None is near enough to Nyquist to alias.
+ * @param {number} hz
+ */
+export const partialCount = hz =>
+  Math.min(MAX_PARTIALS, Math.floor(TOP_HZ / hz));
 
 /**
  * Gain of a second-order Butterworth low-pass.

@@ -3,12 +3,11 @@ import {
   LOUDNESS_SECONDS,
   loudnessGain,
   lowPass,
+  partialCount,
   scale,
   spectrum,
 } from './spectrum';
 
-const MAX_PARTIALS = 48;
-const TOP_HZ = 9000;
 const CUTOFF_HZ = 2000;
 const OPENING_CUTOFF_HZ = 4500;
 const SWEEP_SECONDS = 0.15;
@@ -19,7 +18,7 @@ const SWEEP_SECONDS = 0.15;
  * @param {number} hz
  */
 export function synth(out, hz) {
-  const count = Math.min(MAX_PARTIALS, Math.floor(TOP_HZ / hz));
+  const count = partialCount(hz);
   /** @param {number} cutoffHz */
   const saw = cutoffHz =>
     spectrum(hz, count, (n, partialHz) => lowPass(partialHz, cutoffHz) / n);
