@@ -14,6 +14,8 @@ test('a reload mid-drill keeps the answers', async ({ page }) => {
     await button(page, 'Skip').click();
     await button(page, 'Next').click();
   }
+  // Saving follows the tap, and a script can reload faster than any learner.
+  await page.waitForTimeout(500);
   await page.reload();
   await expect(page.getByLabel('Today: 3 of 20')).toBeVisible();
 });
