@@ -10,6 +10,10 @@ export const archiveSessions =
   () =>
   (dispatch, getState, { persistence }) => {
     const { generation, sessions } = getState().practice;
+    if (sessions.active) {
+      // Mid-drill nothing new has finished, and the writer already holds the rest.
+      return;
+    }
     sessions.unarchived.forEach(async ({ sequence, session }) => {
       // Practice goes first, so that no archive holds an answer it has not counted.
       persistence.flush();
