@@ -1,6 +1,6 @@
 import KeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { INTERVAL_NAMES } from '../../../testing/intervalNames.mjs';
 import {
@@ -125,6 +125,17 @@ test('Replay hammered plays the same prompt, one at a time', async () => {
   );
   expect(screen.getByText('Round 1 of 20')).toBeVisible();
 });
+
+test.each([true, false])(
+  'with reduce motion %s, the speaker moves only if it may',
+  async isReduced => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduced);
+    const timing = jest.spyOn(Animated, 'timing');
+    await startLesson();
+    await playRounds({ right: 2 });
+    expect(timing.mock.calls.length === 0).toBe(isReduced);
+  },
+);
 
 describe('a double tap acts once', () => {
   test('on Start, an answer and Next', async () => {

@@ -18,6 +18,9 @@ export function Speaker({ size, muted, onPress }) {
 
   useEffect(() => {
     scale.setValue(isStill ? 1 : 0.8);
+    if (isStill) {
+      return;
+    }
     const spread = Animated.timing(scale, {
       toValue: 1,
       duration: 700,

@@ -22,7 +22,7 @@ export function Stage({ mode, result, paused }) {
   const isUnavailable = useAppSelector(state => state.playback.unavailable);
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();
-  // Room for the result is kept from the start, so that the answers never move.
+  // Room for the result is kept from the start, so that the answers stay put.
   const minHeight =
     (isShort ? 208 : 250) * useWindowDimensions().fontScale ** 1.1;
   const replay = () => dispatch(playPrompt());
