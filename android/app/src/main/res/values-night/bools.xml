@@ -1,0 +1,3 @@
+<resources>
+    <bool name="is_light">false</bool>
+</resources>
