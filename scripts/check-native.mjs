@@ -1,85 +1,52 @@
-/** Checks what can be checked of the phone builds with no SDK. */
-import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
-import {
-  existsSync,
-  mkdtempSync,
-  readFileSync,
-  readdirSync,
-  rmSync,
-  statSync,
-} from 'node:fs';
+/**
+ * Checks what can be checked of the phone builds with no SDK.
+ * Name checks to run only those: `npm run check:native -- icons privacy`.
+ */
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { checkAutolinking } from './native/autolinking.mjs';
+import { checkBackup } from './native/backup.mjs';
+import { checkBundles } from './native/bundles.mjs';
+import { checkCodegen } from './native/codegen.mjs';
+import { checkIcons } from './native/icons.mjs';
+import { checkIdentity } from './native/identity.mjs';
+import { checkLaunch } from './native/launch.mjs';
+import { checkLibraries } from './native/libraries.mjs';
+import { checkPermissions } from './native/permissions.mjs';
+import { checkPrivacy } from './native/privacy.mjs';
+import { checkSigning } from './native/signing.mjs';
 
-const PLATFORMS = ['ios', 'android'];
-const HERMESC = path.join(
-  'node_modules/hermes-compiler/hermesc',
-  {
-    linux: 'linux64-bin/hermesc',
-    darwin: 'osx-bin/hermesc',
-    win32: 'win64-bin/hermesc.exe',
-  }[process.platform],
-);
+/** Each is given a scratch folder, and throws or returns what it found. */
+const CHECKS = {
+  identity: checkIdentity,
+  icons: checkIcons,
+  launch: checkLaunch,
+  permissions: checkPermissions,
+  privacy: checkPrivacy,
+  backup: checkBackup,
+  signing: checkSigning,
+  libraries: checkLibraries,
+  autolinking: checkAutolinking,
+  codegen: checkCodegen,
+  bundles: checkBundles,
+};
 
-const run = (command, ...args) =>
-  execFileSync(command, args, { encoding: 'utf8', maxBuffer: 2 ** 26 });
-const reactNative = (...args) =>
-  run(process.execPath, 'node_modules/react-native/cli.js', ...args);
-const readJson = file => JSON.parse(readFileSync(file, 'utf8'));
-
-function checkBundle(platform, folder) {
-  const bundle = path.join(folder, `${platform}.js`);
-  const map = `${bundle}.map`;
-  const bytecode = `${bundle}.hbc`;
-  reactNative(
-    'bundle',
-    '--entry-file=index.js',
-    '--dev=false',
-    `--assets-dest=${folder}`,
-    '--minify=false',
-    `--platform=${platform}`,
-    `--bundle-output=${bundle}`,
-    `--sourcemap-output=${map}`,
-  );
-  const browserOnly = readJson(map).sources.filter(source =>
-    /react-native-web|react-dom|\.web\.\w+$/.test(source),
-  );
-  assert.deepEqual(browserOnly, [], `Browser code in the ${platform} bundle`);
-  run(HERMESC, '-O', '-w', '-emit-binary', '-out', bytecode, bundle);
-  const kilobytes = Math.round(statSync(bytecode).size / 1024);
-  console.log(
-    `${platform}: release bundle compiled to ${kilobytes} KB of Hermes bytecode`,
-  );
+const known = Object.keys(CHECKS);
+const asked = process.argv.slice(2);
+if (!asked.every(name => known.includes(name))) {
+  console.error(`The checks are: ${known.join(', ')}`);
+  process.exit(2);
 }
 
-function checkAutolinking() {
-  const hasNativeCode = name => {
-    const folder = path.join('node_modules', name);
-    return (
-      existsSync(path.join(folder, 'android')) ||
-      readdirSync(folder).some(file => file.endsWith('.podspec'))
-    );
-  };
-  const libraries = Object.keys(readJson('package.json').dependencies).filter(
-    name => name !== 'react-native' && hasNativeCode(name),
-  );
-  const linked = JSON.parse(reactNative('config')).dependencies;
-  for (const name of libraries) {
-    for (const platform of PLATFORMS) {
-      assert.ok(
-        linked[name]?.platforms[platform],
-        `${name} is not autolinked on ${platform}`,
-      );
-    }
-    console.log(`autolinked on both platforms: ${name}`);
+for (const name of asked.length > 0 ? asked : known) {
+  const scratch = mkdtempSync(path.join(tmpdir(), 'ear-training-'));
+  try {
+    console.log(`ok   ${name}: ${CHECKS[name](scratch)}`);
+  } catch (error) {
+    console.error(`FAIL ${name}: ${error.message}`);
+    process.exitCode = 1;
+  } finally {
+    rmSync(scratch, { recursive: true });
   }
-}
-
-const folder = mkdtempSync(path.join(tmpdir(), 'ear-training-'));
-try {
-  PLATFORMS.forEach(platform => checkBundle(platform, folder));
-  checkAutolinking();
-} finally {
-  rmSync(folder, { recursive: true });
 }

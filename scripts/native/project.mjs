@@ -15,6 +15,7 @@ export const RES = 'android/app/src/main/res';
 
 export const XCODE_PROJECT = 'ios/EarTraining.xcodeproj/project.pbxproj';
 export const APP_DELEGATE = 'ios/EarTraining/AppDelegate.swift';
+export const SCENE_DELEGATE = 'ios/EarTraining/SceneDelegate.swift';
 export const INFO_PLIST = 'ios/EarTraining/Info.plist';
 export const ASSETS = 'ios/EarTraining/Images.xcassets';
 

@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { existsSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { expectEqual } from './expect.mjs';
+import { PLATFORMS, reactNative, read, readJson, run } from './project.mjs';
+
+const HERMESC = path.join(
+  'node_modules/hermes-compiler/hermesc',
+  {
+    linux: 'linux64-bin/hermesc',
+    darwin: 'osx-bin/hermesc',
+    win32: 'win64-bin/hermesc.exe',
+  }[process.platform],
+);
+const BILLING = 'src/redux/entitlement/billing.js';
+const TEST_STORE_WORDS = 'charges nothing';
+
+function checkContents(platform, code, sources) {
+  const matching = pattern => sources.filter(source => pattern.test(source));
+  expectEqual(
+    `Browser code in the ${platform} bundle`,
+    matching(/react-native-web|react-dom|\.web\.\w+$/),
+    [],
+  );
+  // The browser's test store gives Premium away.
+  expectEqual(
+    `Test store files in the ${platform} bundle`,
+    matching(/testStore/i),
+    [],
+  );
+  assert.ok(
+    !code.includes(TEST_STORE_WORDS),
+    `The ${platform} bundle has the test store's words "${TEST_STORE_WORDS}"`,
+  );
+  if (existsSync(BILLING)) {
+    assert.ok(
+      matching(/node_modules[\\/]react-native-iap[\\/]/).length > 0,
+      `react-native-iap is not in the ${platform} bundle`,
+    );
+  }
+}
+
+function checkBundle(platform, scratch) {
+  const bundle = path.join(scratch, `${platform}.js`);
+  const map = `${bundle}.map`;
+  const bytecode = `${bundle}.hbc`;
+  reactNative(
+    'bundle',
+    '--entry-file=index.js',
+    '--dev=false',
+    `--assets-dest=${scratch}`,
+    '--minify=false',
+    `--platform=${platform}`,
+    `--bundle-output=${bundle}`,
+    `--sourcemap-output=${map}`,
+  );
+  checkContents(platform, read(bundle), readJson(map).sources);
+  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  return `${platform} ${Math.round(statSync(bytecode).size / 1024)} KB`;
+}
+
+export function checkBundles(scratch) {
+  const sizes = PLATFORMS.map(platform => checkBundle(platform, scratch));
+  return `${sizes.join(' and ')} of Hermes bytecode, with no browser code or test store`;
+}

@@ -1,0 +1,77 @@
+import { expectEqual } from './expect.mjs';
+import {
+  INFO_PLIST,
+  MANIFEST,
+  filesUnder,
+  nativeLibraries,
+  readPlist,
+  readXml,
+} from './project.mjs';
+
+const BILLING = 'com.android.vending.BILLING';
+const INTERNET = 'android.permission.INTERNET';
+const NETWORK_STATE = 'android.permission.ACCESS_NETWORK_STATE';
+
+/** Asked for by OpenIAP and Play Billing, which Gradle fetches and so cannot be read here. */
+const FROM_MAVEN = [BILLING, INTERNET, NETWORK_STATE];
+
+/** As Android's manifest merger does it: a later manifest outranks an earlier one. */
+function merge(manifests) {
+  const permissions = new Set(FROM_MAVEN);
+  for (const file of manifests) {
+    for (const entry of readXml(file).manifest[0]['uses-permission'] ?? []) {
+      if (entry['tools:node'] === 'remove') {
+        permissions.delete(entry['android:name']);
+      } else {
+        permissions.add(entry['android:name']);
+      }
+    }
+  }
+  return [...permissions].sort();
+}
+
+function checkAndroid() {
+  const shared = [
+    'node_modules/react-native/ReactAndroid/src/main/AndroidManifest.xml',
+    ...nativeLibraries().flatMap(({ folder }) =>
+      filesUnder(`${folder}/android`, /\/main\/AndroidManifest\w*\.xml$/),
+    ),
+    MANIFEST,
+  ];
+  expectEqual(
+    "Android's release permissions",
+    merge([...shared, 'android/app/src/release/AndroidManifest.xml']),
+    [NETWORK_STATE, BILLING],
+  );
+  expectEqual("Android's debug permissions", merge(shared), [
+    NETWORK_STATE,
+    INTERNET,
+    BILLING,
+  ]);
+}
+
+function checkIos() {
+  const info = readPlist(INFO_PLIST);
+  expectEqual(
+    "Info.plist's requests",
+    Object.keys(info).filter(key =>
+      /UsageDescription$|^UIBackgroundModes$|^UIFileSharingEnabled$/.test(key),
+    ),
+    ['NSMicrophoneUsageDescription'],
+  );
+  expectEqual('App Transport Security', info.NSAppTransportSecurity, {
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+  expectEqual(
+    'ITSAppUsesNonExemptEncryption',
+    info.ITSAppUsesNonExemptEncryption,
+    false,
+  );
+}
+
+export function checkPermissions() {
+  checkAndroid();
+  checkIos();
+  return 'an Android release has billing and network state only';
+}
