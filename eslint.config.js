@@ -1,6 +1,8 @@
 const reactNative = require('@react-native/eslint-config/flat');
 
 const deviceLibraries = {
+  'react-native-iap': 'src/redux/entitlement/iap.js',
+  '@react-native-community/netinfo': 'src/redux/entitlement/billing.js',
   'react-native-audio-api': 'src/redux/playback/audio.js',
   '@react-native-async-storage/async-storage':
     'src/redux/persistence/storage.js',
@@ -54,6 +56,7 @@ module.exports = [
         expect: 'readonly',
         beforeEach: 'readonly',
         afterEach: 'readonly',
+        performance: 'readonly',
       },
     },
   },

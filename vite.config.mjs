@@ -20,7 +20,14 @@ export default defineConfig(({ mode }) => ({
   plugins: [jsxInJs, react()],
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      // The charts demand a gradient package, and ours draw no gradient.
+      {
+        find: 'react-native-linear-gradient',
+        replacement: import.meta.dirname + '/web/noGradient.js',
+      },
+    ],
     extensions,
   },
   // shimMissingExports: react-native-audio-api re-exports a type as a value.

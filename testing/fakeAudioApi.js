@@ -1,4 +1,4 @@
-import { midiOf } from './acoustics';
+import { midiOf } from './acoustics.mjs';
 
 /**
  * A stand-in for react-native-audio-api as it behaves on a phone, and the
@@ -7,7 +7,7 @@ import { midiOf } from './acoustics';
  * interruptions are reported only while they are observed.
  */
 
-const now = () => Date.now() / 1000;
+const now = () => performance.now() / 1000;
 
 export const speaker = {
   reset() {
@@ -36,6 +36,16 @@ export const speaker = {
       pitches,
       mode: first.startsAt === second.startsAt ? 'harmonic' : melodic,
     };
+  },
+
+  /** The latest sound's pitches, grouped where they start together. */
+  lastSteps() {
+    const { sources } = speaker.sounds.at(-1);
+    const { pitches } = speaker.lastHeard();
+    const onsets = [...new Set(sources.map(source => source.startsAt))];
+    return onsets.map(onset =>
+      pitches.filter((_, i) => sources[i].startsAt === onset),
+    );
   },
 
   /** How many sounds are playing or still due. */

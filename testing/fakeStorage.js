@@ -1,3 +1,6 @@
+/** Android writes a longer value, and then fails to read it. */
+const LONGEST_READABLE = 2_000_000;
+
 /**
  * A stand-in for AsyncStorage. Set `before` to delay or fail a call: it gets
  * the method's name and argument.
@@ -29,15 +32,33 @@ export function createFakeStorage(initial = {}) {
     values,
     calls: [],
     mostChangesAtOnce: 0,
+    longestWritten: 0,
     before: () => {},
     read: key => JSON.parse(values[key]),
+    /** The stored day totals, by date. */
+    days: () =>
+      Object.fromEntries(
+        Object.entries(storage.read('practice').progress.calendar).flatMap(
+          ([month, { answered, correct }]) =>
+            answered
+              .map((count, i) => [
+                `${month}-${String(i + 1).padStart(2, '0')}`,
+                { answered: count, correct: correct[i] },
+              ])
+              .filter((_, i) => answered[i] > 0),
+        ),
+      ),
     keys: prefix => Object.keys(values).filter(key => key.startsWith(prefix)),
     getAllKeys: call('getAllKeys', () => Object.keys(values).sort()),
-    getMany: call('getMany', keys =>
-      Object.fromEntries(keys.map(key => [key, values[key] ?? null])),
-    ),
+    getMany: call('getMany', keys => {
+      if (keys.some(key => values[key]?.length > LONGEST_READABLE)) {
+        throw new Error('Row too big to fit into CursorWindow');
+      }
+      return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
+    }),
     setItem: call('setItem', (key, text) => {
       values[key] = text;
+      storage.longestWritten = Math.max(storage.longestWritten, text.length);
     }),
     removeMany: call('removeMany', keys =>
       keys.forEach(key => delete values[key]),

@@ -1,11 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 import { App } from '../src/App';
+import { ITEMS } from '../src/redux/catalogue/catalogue';
+import { createBilling } from '../src/redux/entitlement/billing';
+import { createTestStore } from '../src/redux/entitlement/testStore';
 import { launch } from '../src/redux/launch';
 import { createAudio } from '../src/redux/playback/audio';
 import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
-import { INTERVAL_NAMES } from './intervalNames.mjs';
+import { identify } from './identify.mjs';
 import { passedLessons } from './passedLessons.mjs';
 import { seededRandom } from './seededRandom';
 
@@ -13,10 +16,32 @@ import { seededRandom } from './seededRandom';
 
 export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function openApp(storage = createFakeStorage()) {
+/** The store behind the app that was opened last. */
+export let appStore;
+
+export const storeWith = rows =>
+  createTestStore({ platform: Platform.OS, rows });
+
+/** A store at which the learner has already bought these plans. */
+export const storeOwning = (...plans) =>
+  storeWith(
+    plans.map(plan => ({
+      plan,
+      state: 'purchased',
+      boughtAt: Date.now(),
+      isFinished: true,
+    })),
+  );
+
+export async function openApp(
+  storage = createFakeStorage(),
+  store = storeWith([]),
+) {
+  appStore = store;
   jest.spyOn(BackHandler, 'addEventListener');
   const device = {
     audio: createAudio(),
+    billing: createBilling(store.iap),
     storage,
     clock: Date,
     random: seededRandom(7),
@@ -26,9 +51,8 @@ export async function openApp(storage = createFakeStorage()) {
   return storage;
 }
 
-/** Ends the app with no warning, and opens it again on what had been written. */
-export async function killAndReopen(storage) {
-  const written = createFakeStorage(storage.values);
+/** Ends the app with no warning. */
+export function kill() {
   screen.unmount();
   // Clearing the timers also winds the fake clock back.
   const now = Date.now();
@@ -36,7 +60,13 @@ export async function killAndReopen(storage) {
   jest.setSystemTime(now);
   jest.clearAllMocks();
   speaker.reset();
-  return openApp(written);
+}
+
+/** Kills the app, and opens it again on what had been written. */
+export function killAndReopen(storage, store = storeWith(appStore.rows())) {
+  const written = createFakeStorage(storage.values);
+  kill();
+  return openApp(written, store);
 }
 
 /** The topmost button of that name, which is a dialog's if one is open. */
@@ -49,6 +79,14 @@ export async function tap(name) {
   await wait(20);
 }
 
+export const openWithPremium = storage =>
+  openApp(storage, storeOwning('lifetime'));
+
+export const tick = name => tap(screen.getByRole('checkbox', { name }));
+
+export const type = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
 export const choose = name => tap(screen.getByRole('radio', { name }));
 
 export const setAppState = state =>
@@ -58,22 +96,33 @@ export const setAppState = state =>
     ),
   );
 
+export async function leaveAndReturn() {
+  await setAppState('background');
+  await setAppState('active');
+  await wait(20);
+}
+
 export const pressSystemBack = () =>
   act(async () => BackHandler.addEventListener.mock.calls.at(-1)[1]());
 
-export function heardInterval() {
-  const [first, second] = speaker.lastHeard().pitches;
-  return INTERVAL_NAMES[Math.abs(second - first)];
-}
+/** The sound that the speaker last played, told from its samples alone. */
+export const heardItem = () => identify(speaker.lastSteps(), ITEMS);
 
-export const answerRight = () => tap(heardInterval());
+export const heardName = () => heardItem().spoken;
+
+export const answerRight = () => tap(heardName());
 
 /** @returns the name that was tapped. */
 export async function answerWrong() {
-  const others = INTERVAL_NAMES.filter(name => name !== heardInterval());
-  const name = others.find(other => screen.queryByLabelText(other));
-  await tap(name);
-  return name;
+  const heard = heardItem();
+  const { spoken } = ITEMS.find(
+    item =>
+      item !== heard &&
+      item.track === heard.track &&
+      screen.queryByLabelText(item.spoken),
+  );
+  await tap(spoken);
+  return spoken;
 }
 
 export async function playRounds({ right = 0, wrong = 0 }) {
@@ -103,7 +152,7 @@ export async function finishLesson(right) {
 
 export async function resetProgress(typed = 'RESET') {
   await tap('Reset all progress');
-  fireEvent.changeText(screen.getByLabelText('Type RESET to confirm'), typed);
+  type('Type RESET to confirm', typed);
   await tap('Reset');
 }
 

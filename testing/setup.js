@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { speaker } from './fakeAudioApi';
+import { network } from './fakeNetwork';
 
 jest.mock('react-native-audio-api', () => require('./fakeAudioApi'));
 jest.mock(
@@ -22,10 +23,13 @@ beforeEach(() => {
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
   speaker.reset();
+  network.reset();
+  global.fetch = jest.fn();
 });
 
 afterEach(() => {
   jest.clearAllTimers();
+  expect(fetch).not.toHaveBeenCalled();
   expect(console.error).not.toHaveBeenCalled();
   expect(console.warn).not.toHaveBeenCalled();
 });

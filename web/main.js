@@ -1,10 +1,19 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createDevice } from '../src/redux/device';
+import { testStore } from '../src/redux/entitlement/iap.web';
 import { launch } from '../src/redux/launch';
+import { TestStoreSheet } from '../src/screens/Paywall/TestStoreSheet';
+
+// For scripting the store from the console, and from the browser tests.
+Object.assign(window, { testStore });
 
 const store = launch(createDevice());
 
 const root = /** @type {HTMLElement} */ (document.getElementById('root'));
 
-createRoot(root).render(<App store={store} />);
+createRoot(root).render(
+  <App store={store}>
+    <TestStoreSheet testStore={testStore} />
+  </App>,
+);

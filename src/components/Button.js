@@ -13,6 +13,7 @@ import { useColors } from './theme';
  * @param {import('./theme').Tone} [props.tone] Of the text, or of the fill if filled.
  * @param {boolean} [props.filled]
  * @param {boolean} [props.disabled]
+ * @param {boolean} [props.takesFocus]
  */
 export function Button({
   title,
@@ -22,6 +23,7 @@ export function Button({
   filled,
   tone = filled ? 'accent' : 'ink',
   disabled,
+  takesFocus,
 }) {
   const colors = useColors();
   const textTone = filled ? 'onFill' : tone;
@@ -30,6 +32,7 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={disabled}
+      takesFocus={takesFocus}
       style={[
         styles.button,
         filled

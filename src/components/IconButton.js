@@ -6,13 +6,14 @@ import { Touchable } from './Touchable';
  * @param {object} props
  * @param {string} props.label
  * @param {import('./Icon').IconName} props.icon
+ * @param {number} [props.size]
  * @param {() => void} props.onPress
  * @param {boolean} [props.disabled]
  */
-export function IconButton({ icon, ...rest }) {
+export function IconButton({ icon, size = 26, ...rest }) {
   return (
     <Touchable {...rest} style={styles.button}>
-      <Icon name={icon} size={26} tone={rest.disabled ? 'line' : 'ink'} />
+      <Icon name={icon} size={size} tone={rest.disabled ? 'line' : 'ink'} />
     </Touchable>
   );
 }

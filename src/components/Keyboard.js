@@ -1,63 +1,84 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
-import { themedStyles, useColors } from './theme';
+import { themedStyles } from './theme';
 
 /** Enough for an octave from any note, when the first key is a C or an F. */
-const WHITE_KEYS = 11;
+const MIN_WHITE_KEYS = 11;
 const BLACK_KEY_WIDTH = 0.66;
+
+/** @typedef {'right' | 'wrong' | 'sounding' | 'resting'} Mark */
 
 /** @param {number} midi */
 const isBlack = midi => [1, 3, 6, 8, 10].includes(midi % 12);
 
 /**
- * The keys from the C or F at or below a note, with their left edges in white keys.
- * @param {number} lowest
+ * The keys from the C or F at or below the lowest note to past the highest,
+ * with their left edges in white keys.
+ * @param {number[]} pitches
  */
-function keysFrom(lowest) {
+function keysAround(pitches) {
+  const [lowest, highest] = [Math.min(...pitches), Math.max(...pitches)];
   const c = lowest - (lowest % 12);
+  const last = isBlack(highest) ? highest + 1 : highest;
   const keys = [];
   let whites = 0;
-  for (let midi = lowest - c < 5 ? c : c + 5; whites < WHITE_KEYS; midi++) {
+  let midi = lowest - c < 5 ? c : c + 5;
+  for (; whites < MIN_WHITE_KEYS || midi <= last; midi++) {
     const left = isBlack(midi) ? whites - BLACK_KEY_WIDTH / 2 : whites++;
     keys.push({ midi, left });
   }
-  return keys;
+  return { keys, whites };
 }
 
-/** @param {number} whiteKeys */
-const across = whiteKeys =>
-  /** @type {const} */ (`${(100 * whiteKeys) / WHITE_KEYS}%`);
+/**
+ * `marked([60, 64], 'right')` → `{60: 'right', 64: 'right'}`
+ * @param {number[]} pitches
+ * @param {Mark} mark
+ */
+export const marked = (pitches, mark) =>
+  Object.fromEntries(pitches.map(midi => [midi, mark]));
 
 /**
- * A small piano. A key in both lists shows as right.
- * @param {{label: string, right: number[], wrong: number[], height: number}} props
+ * A small piano.
+ * @param {object} props
+ * @param {string} props.label
+ * @param {Record<number, Mark>} props.marks By MIDI number.
+ * @param {number[]} [props.range] Pitches to make room for, if not the marked ones.
+ * @param {number} props.height
  */
-export function Keyboard({ label, right, wrong, height }) {
+export function Keyboard({
+  label,
+  marks,
+  range = Object.keys(marks).map(Number),
+  height,
+}) {
   const styles = useStyles();
-  const colors = useColors();
+  const { keys, whites } = keysAround(range);
+  /** @param {number} whiteKeys */
+  const across = whiteKeys =>
+    /** @type {const} */ (`${(100 * whiteKeys) / whites}%`);
+
   return (
     <View accessible role="img" aria-label={label} style={{ height }}>
-      {keysFrom(Math.min(...right, ...wrong)).map(({ midi, left }) => {
-        const isRight = right.includes(midi);
-        const isMarked = isRight || wrong.includes(midi);
+      {keys.map(({ midi, left }) => {
+        const mark = marks[midi];
+        const width = across(isBlack(midi) ? BLACK_KEY_WIDTH : 1);
         return (
           <View
             key={midi}
             style={[
               styles.key,
               isBlack(midi) ? styles.black : styles.white,
-              { left: across(left) },
-              isMarked && {
-                backgroundColor: isRight ? colors.right : colors.wrong,
-              },
+              { left: across(left), width },
+              mark && styles[mark],
             ]}
           >
-            {isMarked && (
-              <Icon
-                name={isRight ? 'ellipse' : 'close'}
-                size={isRight ? 8 : 13}
-                tone="onFill"
-              />
+            {mark === 'wrong' ? (
+              <Icon name="close" size={13} tone="onFill" />
+            ) : (
+              mark && (
+                <View style={[styles.dot, mark === 'resting' && styles.dark]} />
+              )
             )}
           </View>
         );
@@ -77,16 +98,27 @@ const useStyles = themedStyles(colors => ({
     borderBottomRightRadius: 4,
   },
   white: {
-    width: across(1),
     height: '100%',
     borderColor: colors.keyEdge,
     backgroundColor: colors.whiteKey,
   },
   black: {
     zIndex: 1,
-    width: across(BLACK_KEY_WIDTH),
     height: '60%',
     borderColor: colors.blackKey,
     backgroundColor: colors.blackKey,
   },
+  right: { backgroundColor: colors.right },
+  wrong: { backgroundColor: colors.wrong },
+  sounding: { backgroundColor: colors.litKey },
+  resting: { backgroundColor: colors.restingKey },
+  dot: {
+    width: '55%',
+    maxWidth: 7,
+    aspectRatio: 1,
+    marginBottom: 1,
+    borderRadius: 4,
+    backgroundColor: colors.onFill,
+  },
+  dark: { backgroundColor: colors.blackKey },
 }));

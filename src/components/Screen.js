@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -9,14 +10,24 @@ import { useIsShort } from './useIsShort';
 
 /**
  * A pinned header and footer, and content that scrolls when it does not fit.
- * @param {{header: Node, footer?: Node, children: Node}} props
+ * @param {{header: Node, footer?: Node, scrollKey?: unknown, children: Node}} props
+ * A new `scrollKey` scrolls back to the top.
  */
-export function Screen({ header, footer, children }) {
+export function Screen({ header, footer, scrollKey, children }) {
+  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+  useEffect(() => {
+    if (scrollKey !== undefined) {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [scrollKey]);
   const margin = useIsShort() ? GAP : GUTTER;
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { marginTop: margin - GAP }]}>{header}</View>
       <ScrollView
+        ref={scroller}
+        // So that a keyboard can scroll a page that has no controls.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

@@ -8,6 +8,7 @@ const variants = StyleSheet.create({
   label: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },
   caption: { fontSize: 13, lineHeight: 17 },
+  captionBold: { fontSize: 13, lineHeight: 17, fontWeight: '700' },
 });
 
 /**

@@ -1,6 +1,7 @@
 import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { MIN_TARGET } from './theme';
+import { useKeyboardFocus } from './useKeyboardFocus';
 
 const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_DISTANCE = 24;
@@ -9,7 +10,8 @@ let lastTap = { control: '', at: -Infinity, x: NaN, y: NaN };
 
 /**
  * Whether a press is the second half of a double tap, landing on whatever the
- * first half brought under the finger.
+ * first half brought under the finger. A key press, which has no place or
+ * reports 0, never is.
  * @param {string} control
  * @param {import('react-native').GestureResponderEvent | undefined} event
  */
@@ -17,8 +19,8 @@ function isStrayTap(control, event) {
   const tap = {
     control,
     at: event?.timeStamp ?? NaN,
-    x: event?.nativeEvent.pageX ?? NaN,
-    y: event?.nativeEvent.pageY ?? NaN,
+    x: event?.nativeEvent?.pageX || NaN,
+    y: event?.nativeEvent?.pageY || NaN,
   };
   const isStray =
     control !== lastTap.control &&
@@ -35,15 +37,17 @@ function isStrayTap(control, event) {
  * @param {Omit<import('react-native').PressableProps, 'style' | 'onPress'> & {
  *   label: string,
  *   onPress: () => void,
+ *   takesFocus?: boolean,
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
  * }} props
  */
-export function Touchable({ label, onPress, style, ...rest }) {
+export function Touchable({ label, onPress, takesFocus, style, ...rest }) {
   const control = useId();
   return (
     <Pressable
       role="button"
       aria-label={label}
+      ref={useKeyboardFocus(takesFocus)}
       {...rest}
       onPress={event => isStrayTap(control, event) || onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

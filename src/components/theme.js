@@ -15,6 +15,8 @@ const light = {
   whiteKey: '#FFFFFF',
   blackKey: '#2A2735',
   keyEdge: '#C9C4D2',
+  litKey: '#4F3CC9',
+  restingKey: '#D6CFFB',
   scrim: '#14131A99',
 };
 
@@ -36,6 +38,8 @@ const dark = {
   whiteKey: '#E9E6F1',
   blackKey: '#14131A',
   keyEdge: '#211F2B',
+  litKey: '#7A63FF',
+  restingKey: '#C3BAF5',
   scrim: '#000000B3',
 };
 

@@ -1,5 +1,6 @@
 import { AppFrame } from '../components/AppFrame';
 import { useAppSelector } from '../redux/hooks';
+import { CrashGuard } from '../screens/Crash/CrashGuard';
 import { Opening } from '../screens/Storage/Opening';
 import { StorageNotices } from '../screens/Storage/StorageNotices';
 import { Stack } from './Stack';
@@ -10,7 +11,13 @@ export function Root() {
   return (
     <AppFrame>
       <StorageNotices />
-      {isOpen ? <Stack /> : <Opening />}
+      {isOpen ? (
+        <CrashGuard>
+          <Stack />
+        </CrashGuard>
+      ) : (
+        <Opening />
+      )}
     </AppFrame>
   );
 }

@@ -3,9 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useColors } from '../components/theme';
 import { useReducedMotion } from '../components/useReducedMotion';
+import { CustomScreen } from '../screens/Custom/CustomScreen';
 import { DrillScreen } from '../screens/Drill/DrillScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { InsightsScreen } from '../screens/Insights/InsightsScreen';
+import { LearnScreen } from '../screens/Learn/LearnScreen';
+import { SoundScreen } from '../screens/Learn/SoundScreen';
 import { LessonPathScreen } from '../screens/LessonPath/LessonPathScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { PolicyScreen } from '../screens/Paywall/PolicyScreen';
+import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SummaryScreen } from '../screens/Summary/SummaryScreen';
 
@@ -27,6 +34,13 @@ export function Stack() {
         <Screen name="Drill" component={DrillScreen} />
         <Screen name="Summary" component={SummaryScreen} />
         <Screen name="Settings" component={SettingsScreen} />
+        <Screen name="Custom" component={CustomScreen} />
+        <Screen name="Learn" component={LearnScreen} />
+        <Screen name="Sound" component={SoundScreen} />
+        <Screen name="Progress" component={ProgressScreen} />
+        <Screen name="Insights" component={InsightsScreen} />
+        <Screen name="Paywall" component={PaywallScreen} />
+        <Screen name="Policy" component={PolicyScreen} />
       </Navigator>
     </NavigationContainer>
   );

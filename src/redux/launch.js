@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { pauseDrill } from './drill/drillThunks';
+import { refreshShop } from './entitlement/shopThunks';
 import { openStorage } from './persistence/openStorage';
 import { localDate } from './progress/dates';
 import { dateObserved } from './progress/todaySlice';
@@ -13,7 +14,7 @@ const MINUTE_MS = 60_000;
  */
 const watchDevice =
   () =>
-  (dispatch, _getState, { audio, clock, persistence }) => {
+  (dispatch, getState, { audio, clock, persistence }) => {
     const observeDate = () => dispatch(dateObserved(localDate(clock.now())));
 
     // One timer set for midnight would miss after sleep or a change of clock.
@@ -27,6 +28,10 @@ const watchDevice =
     AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         observeDate();
+        // Refunds and lapses send no event.
+        if (getState().storage.status === 'open') {
+          dispatch(refreshShop());
+        }
       } else {
         dispatch(pauseDrill());
         // Timers may not run again before the system ends the app.

@@ -1,10 +1,18 @@
 import { combineReducers, createReducer } from '@reduxjs/toolkit';
 import { acceptsAnswer, drillReducer } from './drill/drillSlice';
 import { sessionsReducer } from './drill/sessionsSlice';
+import { entitlementReducer } from './entitlement/entitlementSlice';
+import { shopReducer } from './entitlement/shopSlice';
 import { progressReset, roundAnswered } from './events';
-import { PRACTICE_KEY, SETTINGS_KEY } from './persistence/keys';
+import {
+  ENTITLEMENT_KEY,
+  PRACTICE_KEY,
+  PRESETS_KEY,
+  SETTINGS_KEY,
+} from './persistence/keys';
 import { storageReducer } from './persistence/storageSlice';
 import { playbackReducer } from './playback/playbackSlice';
+import { presetsReducer } from './presets/presetsSlice';
 import { progressReducer } from './progress/progressSlice';
 import { todayReducer } from './progress/todaySlice';
 import { settingsReducer } from './settings/settingsSlice';
@@ -25,6 +33,9 @@ export function createRootReducer(keep) {
   const reducer = combineReducers({
     practice: keep(PRACTICE_KEY, practiceReducer),
     settings: keep(SETTINGS_KEY, settingsReducer),
+    presets: keep(PRESETS_KEY, presetsReducer),
+    entitlement: keep(ENTITLEMENT_KEY, entitlementReducer),
+    shop: shopReducer,
     drill: drillReducer,
     playback: playbackReducer,
     storage: storageReducer,

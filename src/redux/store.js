@@ -3,6 +3,7 @@ import {
   createListenerMiddleware,
   isAnyOf,
 } from '@reduxjs/toolkit';
+import { openShop } from './entitlement/shopThunks';
 import { roundAnswered, sessionAbandoned } from './events';
 import { archiveSessions } from './persistence/archive';
 import { createPersistence } from './persistence/persistence';
@@ -14,6 +15,7 @@ import { createRootReducer } from './rootReducer';
  * All that the app takes from the device.
  * @typedef {object} Device
  * @property {import('./playback/audio').Audio} audio
+ * @property {import('./entitlement/billing').Billing} billing
  * @property {import('./persistence/storage').Storage} storage
  * @property {{now: () => number}} clock
  * @property {() => number} random
@@ -48,6 +50,11 @@ export function createStore(device) {
   listeners.startListening({
     matcher: isAnyOf(roundAnswered, sessionAbandoned, storageOpened),
     effect: () => store.dispatch(archiveSessions()),
+  });
+  // Not sooner, or the stored entitlement would land on top of the store's answer.
+  listeners.startListening({
+    actionCreator: storageOpened,
+    effect: () => store.dispatch(openShop()),
   });
 
   /** @type {Store} */

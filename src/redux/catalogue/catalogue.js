@@ -7,18 +7,40 @@ export const MODES = /** @type {const} */ ([
   'harmonic',
 ]);
 
+export const TRACKS = /** @type {const} */ ([
+  'interval',
+  'chord',
+  'scale',
+  'progression',
+]);
+
 /** @typedef {typeof MODES[number]} Mode */
+/** @typedef {typeof TRACKS[number]} Track */
+
+/**
+ * The modes that each track can play in.
+ * @type {Record<Track, Mode[]>}
+ */
+export const TRACK_MODES = {
+  interval: [...MODES],
+  chord: [...MODES],
+  scale: ['ascending', 'descending'],
+  progression: ['harmonic'],
+};
 
 /**
  * A sound that the learner names.
  * @typedef {object} Item
  * @property {string} id
+ * @property {Track} track
  * @property {string} name
  * @property {string} abbrev
  * @property {string} spoken What a screen reader calls it.
- * @property {number[]} semitones Steps above the root, low to high.
+ * @property {number[]} semitones Steps above the root, low to high. A progression has none.
+ * @property {number[][]} [voicings] A progression's chords, as steps from the tonic.
  * @property {string} description
- * @property {{direction: string, title: string, by: string, where: string}[]} hooks
+ * @property {{direction?: string, title: string, by: string, where: string}[]} hooks
+ * @property {boolean} premium
  */
 
 /**
@@ -31,8 +53,7 @@ export const MODES = /** @type {const} */ ([
  * @property {number} rounds
  */
 
-/** @type {Item[]} */
-export const ITEMS = itemData;
+export const ITEMS = /** @type {Item[]} */ (itemData);
 
 export const LESSONS = /** @type {Lesson[]} */ (lessonData);
 
@@ -41,21 +62,60 @@ const itemsById = Object.fromEntries(ITEMS.map(item => [item.id, item]));
 /** @param {string} id */
 export const getItem = id => itemsById[id];
 
-/**
- * Semitones from an item's lowest note to its highest.
- * @param {Item} item
- */
-export const spanOf = item => Math.max(...item.semitones);
+/** @param {Track} track */
+export const idsOfTrack = track =>
+  ITEMS.filter(item => item.track === track).map(item => item.id);
 
 /**
+ * Those of `itemIds` that could be taken for a sound: the ones of its track, itself included.
+ * @param {string} itemId
+ * @param {string[]} itemIds
+ */
+export const peersOf = (itemId, itemIds) =>
+  itemIds.filter(id => getItem(id).track === getItem(itemId).track);
+
+/**
+ * The track that some sounds share, if they do.
+ * @param {string[]} itemIds
+ * @returns {Track | 'mixed'}
+ */
+export const trackOf = itemIds =>
+  peersOf(itemIds[0], itemIds).length === itemIds.length
+    ? getItem(itemIds[0]).track
+    : 'mixed';
+
+/**
+ * Semitones from an item's root to its highest note.
+ * @param {Item} item
+ */
+export const spanOf = item =>
+  Math.max(...(item.voicings?.flat() ?? item.semitones));
+
+/**
+ * A progression's numeral for each chord. The last one stands for its repeats too.
+ * `ii7–V7–Imaj7` → `['ii7', 'V7', 'Imaj7', 'Imaj7']`
+ * @param {Item} item
+ */
+export function numeralsOf({ abbrev, voicings = [] }) {
+  const numerals = abbrev.split('–');
+  return voicings.map((_, i) => numerals[Math.min(i, numerals.length - 1)]);
+}
+
+/**
+ * Progressions go by name, since a row of their numerals cannot be read.
  * `abbreviate(['int-maj3', 'int-p5'])` → `'M3 · P5'`
  * @param {string[]} itemIds
  */
 export const abbreviate = itemIds =>
-  itemIds.map(id => getItem(id).abbrev).join('\u00A0· ');
+  itemIds
+    .map(getItem)
+    .map(item =>
+      item.voicings ? item.name : item.abbrev.replace(' ', '\u00A0'),
+    )
+    .join('\u00A0· ');
 
 /**
- * The song to remember a sound by. Notes played together borrow the rising one.
+ * The song to remember a sound by. A direction with none of its own borrows the first.
  * @param {Item} item
  * @param {Mode} mode
  */

@@ -1,5 +1,20 @@
-import { Interval, Range } from 'tonal';
-import { ITEMS, LESSONS, MODES, getItem, hookText } from './catalogue';
+import { Chord, Interval, Note, Range, RomanNumeral, Scale } from 'tonal';
+import {
+  ITEMS,
+  LESSONS,
+  MODES,
+  TRACKS,
+  TRACK_MODES,
+  getItem,
+  hookText,
+  idsOfTrack,
+  numeralsOf,
+  trackOf,
+} from './catalogue';
+
+const itemsOf = track => idsOfTrack(track).map(getItem);
+const INTERVALS = itemsOf('interval');
+const stepsOf = ({ intervals }) => intervals.map(Interval.semitones);
 
 const QUALITIES = { Minor: 'm', Major: 'M', Perfect: 'P' };
 const NUMBERS = {
@@ -19,7 +34,7 @@ function tonalName(name) {
   );
 }
 
-test.each(ITEMS)(
+test.each(INTERVALS)(
   'tonal agrees on $name',
   ({ name, abbrev, spoken, semitones }) => {
     expect(semitones).toEqual([0, Interval.semitones(tonalName(name))]);
@@ -28,12 +43,80 @@ test.each(ITEMS)(
   },
 );
 
+test.each(itemsOf('chord'))(
+  'tonal agrees on $name',
+  ({ abbrev, semitones }) => {
+    expect(semitones).toEqual(
+      stepsOf(Chord.get(`C${abbrev.replace('♭', 'b')}`)),
+    );
+  },
+);
+
+test.each(itemsOf('scale'))('tonal agrees on $name', ({ name, semitones }) => {
+  const type = name.toLowerCase().replace(/natural | scale| \(.*/g, '');
+  expect(semitones).toEqual([...stepsOf(Scale.get(`C ${type}`)), 12]);
+});
+
+test.each(itemsOf('progression'))(
+  'tonal agrees on the voicings of $name',
+  item => {
+    const classes = pitches => new Set(pitches.map(pitch => (pitch + 12) % 12));
+    expect(item.voicings).toHaveLength(4);
+    numeralsOf(item).forEach((numeral, i) => {
+      const { interval, major, chordType } = RomanNumeral.get(
+        numeral.replace('♭', 'b'),
+      );
+      const type =
+        chordType === 'ø7' ? 'm7b5' : `${major ? '' : 'm'}${chordType}`;
+      const chroma = Chord.getChord(
+        type,
+        Note.transpose('C', interval),
+      ).notes.map(Note.chroma);
+      const voicing = item.voicings[i];
+      expect(classes(voicing)).toEqual(classes(chroma));
+      expect((voicing[0] + 12) % 12).toBe(chroma[0]);
+      expect(voicing).toEqual([...voicing].sort((a, b) => a - b));
+    });
+  },
+);
+
+test.each([
+  ['interval', 12],
+  ['chord', 10],
+  ['scale', 10],
+  ['progression', 8],
+])(
+  'no two of the %s track’s %i sounds are the same in another key',
+  (track, count) => {
+    const shapes = itemsOf(track).map(({ semitones, voicings = [semitones] }) =>
+      voicings.map(chord => chord.map(step => step - voicings[0][0])).join('|'),
+    );
+    expect(new Set(shapes).size).toBe(count);
+  },
+);
+
+test('the 24 lessons are in order, each on one track, and teach every sound', () => {
+  expect(LESSONS.map(lesson => lesson.order)).toEqual(Range.numeric([1, 24]));
+  for (const { itemIds, modes, premium } of LESSONS) {
+    expect(TRACKS).toContain(trackOf(itemIds));
+    expect(TRACK_MODES[trackOf(itemIds)]).toEqual(
+      expect.arrayContaining(modes),
+    );
+    expect(itemIds.map(id => getItem(id).premium)).not.toContain(!premium);
+  }
+  expect(new Set(LESSONS.flatMap(lesson => lesson.itemIds)).size).toBe(
+    ITEMS.length,
+  );
+});
+
 test('the twelve intervals each appear once, in order', () => {
-  expect(ITEMS.map(item => item.semitones[1])).toEqual(Range.numeric([1, 12]));
+  expect(INTERVALS.map(item => item.semitones[1])).toEqual(
+    Range.numeric([1, 12]),
+  );
 });
 
 test('each direction has its own song, and harmonic borrows the rising one', () => {
-  for (const item of ITEMS) {
+  for (const item of INTERVALS) {
     expect(item.hooks.map(hook => hook.direction)).toEqual([
       'ascending',
       'descending',
@@ -46,13 +129,12 @@ test('each direction has its own song, and harmonic borrows the rising one', () 
   ]);
 });
 
-test('the 13 lessons are in order, and teach every interval in every direction before the last', () => {
-  expect(LESSONS.map(lesson => lesson.order)).toEqual(Range.numeric([1, 13]));
+test('12 lessons teach every interval in every direction, and the 13th has them all', () => {
   const pairsOf = ({ itemIds, modes }) =>
     itemIds.flatMap(id => modes.map(mode => `${id} ${mode}`));
   const everything = new Set(
-    pairsOf({ itemIds: ITEMS.map(item => item.id), modes: MODES }),
+    pairsOf({ itemIds: idsOfTrack('interval'), modes: MODES }),
   );
-  expect(new Set(LESSONS.slice(0, -1).flatMap(pairsOf))).toEqual(everything);
-  expect(new Set(pairsOf(LESSONS.at(-1)))).toEqual(everything);
+  expect(new Set(LESSONS.slice(0, 12).flatMap(pairsOf))).toEqual(everything);
+  expect(new Set(pairsOf(LESSONS[12]))).toEqual(everything);
 });

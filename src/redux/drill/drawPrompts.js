@@ -1,8 +1,22 @@
-import { getItem, spanOf } from '../catalogue/catalogue';
+import { TRACK_MODES, getItem, spanOf } from '../catalogue/catalogue';
 
 /** @typedef {import('../playback/notes').Prompt} Prompt */
 
 const HIGHEST_MIDI = 84;
+/** A progression's bass goes a fifth below its tonic, and must stay at G2 or above. */
+const LOWEST_TONIC = 50;
+
+/**
+ * The roots of a range from which an item can be played.
+ * @param {import('../catalogue/catalogue').Item} item
+ * @param {{min: number, max: number}} range
+ */
+function rootsFor(item, { min, max }) {
+  const highest = Math.min(max, HIGHEST_MIDI - spanOf(item));
+  return Array.from({ length: highest - min + 1 }, (_, step) => min + step).map(
+    root => (item.voicings && root < LOWEST_TONIC ? root + 12 : root),
+  );
+}
 
 /**
  * Draws every round of a session. Each is drawn afresh, since a shuffled bag
@@ -15,7 +29,9 @@ export function drawPrompts({ itemIds, modes, roundsPlanned }, roots, random) {
   /** @type {<T>(choices: T[]) => T} */
   const pick = choices => choices[Math.floor(random() * choices.length)];
   const pairs = itemIds.flatMap(itemId =>
-    modes.map(mode => ({ itemId, mode })),
+    modes
+      .filter(mode => TRACK_MODES[getItem(itemId).track].includes(mode))
+      .map(mode => ({ itemId, mode })),
   );
   // Two pairs that never repeated would alternate, and need no listening.
   const mayRepeat = pairs.length <= 2;
@@ -30,15 +46,10 @@ export function drawPrompts({ itemIds, modes, roundsPlanned }, roots, random) {
           mayRepeat || itemId !== last?.itemId || mode !== last.mode,
       ),
     );
-    const highestRoot = Math.min(
-      roots.max,
-      HIGHEST_MIDI - spanOf(getItem(pair.itemId)),
-    );
     const rootMidi = pick(
-      Array.from(
-        { length: highestRoot - roots.min + 1 },
-        (_, step) => roots.min + step,
-      ).filter(root => root !== last?.rootMidi),
+      rootsFor(getItem(pair.itemId), roots).filter(
+        root => root !== last?.rootMidi,
+      ),
     );
     prompts.push({ ...pair, rootMidi });
   }

@@ -1,6 +1,8 @@
 import { v4 as uuid } from 'uuid';
+import { isLocked } from '../entitlement/access';
 import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
 import { guessPrompt } from '../playback/notes';
+import { soundEnded } from '../playback/playbackSlice';
 import { playSound, releaseSound } from '../playback/playbackThunks';
 import { localDate, timestamp } from '../progress/dates';
 import { ROOT_RANGES } from '../settings/settingsSlice';
@@ -35,17 +37,20 @@ export const playGuess = () => (dispatch, getState) => {
 };
 
 /**
- * The one way to start a session. It sounds from the tap itself, without
- * waiting for the Drill screen to mount.
+ * The one way to start a session, and so the one check for Premium. It sounds
+ * from the tap itself, without waiting for the Drill screen to mount.
  * @param {import('./session').Setup} setup
- * @returns {Thunk}
+ * @returns {import('../store').Thunk<'started' | 'locked' | 'ignored'>}
  */
 export const startSession =
   setup =>
   (dispatch, getState, { clock, random }) => {
-    const { drill, settings } = getState();
+    const { drill, settings, entitlement } = getState();
     if (isRunning(drill)) {
-      return;
+      return 'ignored';
+    }
+    if (isLocked(entitlement, setup)) {
+      return 'locked';
     }
     dispatch(
       sessionStarted({
@@ -54,6 +59,7 @@ export const startSession =
       }),
     );
     dispatch(playPrompt());
+    return 'started';
   };
 
 /**
@@ -116,6 +122,7 @@ export const pauseDrill =
   () =>
   (dispatch, _getState, { clock, player }) => {
     player.release();
+    dispatch(soundEnded());
     dispatch(drillPaused({ at: clock.now() }));
   };
 

@@ -1,3 +1,5 @@
+import { peersOf, trackOf } from '../catalogue/catalogue';
+
 /** @typedef {import('./session').Session} Session */
 
 const RETRY_ROUNDS = 10;
@@ -23,7 +25,7 @@ export function missedItems({ itemIds, attempts }) {
 
 /**
  * A short session of the missed sounds and of what they were taken for, topped
- * up so that there is still something to choose between.
+ * up so that every round has something to choose between.
  * @param {Session} session
  * @returns {import('./session').Setup}
  */
@@ -36,11 +38,18 @@ export function retrySetup(session) {
       chosen.add(itemId);
     }
   }
+  // In a mixed session, that can leave a sound alone in its track.
+  for (const itemId of session.itemIds) {
+    if (peersOf(itemId, [...chosen]).length === 1) {
+      chosen.add(itemId);
+    }
+  }
+  const itemIds = session.itemIds.filter(itemId => chosen.has(itemId));
   return {
     kind: 'custom',
     lessonId: null,
-    track: session.track,
-    itemIds: session.itemIds.filter(itemId => chosen.has(itemId)),
+    track: trackOf(itemIds),
+    itemIds,
     modes: session.modes,
     roundsPlanned: RETRY_ROUNDS,
   };

@@ -1,10 +1,17 @@
+import { idsOfTrack } from '../catalogue/catalogue';
 import { missedItems, retrySetup } from './missed';
 
-const session = (itemIds, answers) => ({
-  track: 'interval',
-  itemIds: [...itemIds],
+/** Small letters are intervals, and capitals are chords. */
+const IDS = Object.fromEntries([
+  ...[...'abcdef'].map((letter, i) => [letter, idsOfTrack('interval')[i]]),
+  ...[...'ABC'].map((letter, i) => [letter, idsOfTrack('chord')[i]]),
+]);
+const ids = letters => [...letters].map(letter => IDS[letter]);
+
+const session = (letters, answers) => ({
+  itemIds: ids(letters),
   modes: ['descending'],
-  attempts: answers.map(([itemId, answerId = null]) => ({
+  attempts: answers.map(ids).map(([itemId, answerId = null]) => ({
     itemId,
     answerId,
     correct: itemId === answerId,
@@ -13,8 +20,8 @@ const session = (itemIds, answers) => ({
 
 test('misses are listed most first, and a skip is no confusion', () => {
   expect(missedItems(session('abc', ['aa', 'ab', 'bb', 'c', 'ca']))).toEqual([
-    { itemId: 'c', asked: 2, missed: 2, takenFor: ['a'] },
-    { itemId: 'a', asked: 2, missed: 1, takenFor: ['b'] },
+    { itemId: IDS.c, asked: 2, missed: 2, takenFor: [IDS.a] },
+    { itemId: IDS.a, asked: 2, missed: 1, takenFor: [IDS.b] },
   ]);
 });
 
@@ -32,8 +39,15 @@ test.each([
     kind: 'custom',
     lessonId: null,
     track: 'interval',
-    itemIds: [...expected],
+    itemIds: ids(expected),
     modes: ['descending'],
     roundsPlanned: 10,
+  });
+});
+
+test('a retry of a mixed session leaves no sound alone in its track', () => {
+  expect(retrySetup(session('abcABC', ['ab', 'ca', 'C']))).toMatchObject({
+    track: 'mixed',
+    itemIds: ids('abcAC'),
   });
 });

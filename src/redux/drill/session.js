@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MODES } from '../catalogue/catalogue';
+import { MODES, TRACKS, trackOf } from '../catalogue/catalogue';
 
 const AttemptSchema = v.object({
   id: v.string(),
@@ -18,9 +18,9 @@ const AttemptSchema = v.object({
 
 export const SessionSchema = v.object({
   id: v.string(),
-  kind: v.picklist(['lesson', 'custom']),
+  kind: v.picklist(['lesson', 'custom', 'weak']),
   lessonId: v.nullable(v.string()),
-  track: v.literal('interval'),
+  track: v.picklist([...TRACKS, 'mixed']),
   itemIds: v.array(v.string()),
   modes: v.array(v.picklist(MODES)),
   roundsPlanned: v.number(),
@@ -41,7 +41,7 @@ export const SessionSchema = v.object({
 export const lessonSetup = ({ id, itemIds, modes, rounds }) => ({
   kind: 'lesson',
   lessonId: id,
-  track: 'interval',
+  track: trackOf(itemIds),
   itemIds,
   modes,
   roundsPlanned: rounds,

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 import { SessionSchema } from '../drill/session';
 import { SessionsSchema } from '../drill/sessionsSlice';
 import { ProgressSchema } from '../progress/tally';
+import { MIGRATIONS } from './migrations';
 
-/** A new stored shape raises this, migrates in `decode`, and adds a fixture. */
-export const FORMAT_VERSION = 1;
+/** A new stored shape adds a migration, which raises this, and a fixture. */
+export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 export const PracticeSchema = v.object({
   generation: v.number(),
@@ -29,7 +30,8 @@ export const encode = value =>
   JSON.stringify({ version: FORMAT_VERSION, ...value });
 
 /**
- * The value in a stored text, or undefined if it is absent or damaged.
+ * The value in a stored text, in the current format, or undefined if it is
+ * absent or damaged.
  * @template {v.GenericSchema} Schema
  * @param {Schema} schema
  * @param {string | null} text
@@ -39,11 +41,14 @@ export const encode = value =>
 export function decode(schema, text) {
   let stored;
   try {
-    stored = JSON.parse(text ?? 'null');
+    stored = JSON.parse(text ?? '');
+    for (const migrate of MIGRATIONS.slice(stored.version - 1)) {
+      stored = migrate(stored);
+    }
   } catch {
     return undefined;
   }
-  if (stored?.version > FORMAT_VERSION) {
+  if (stored.version > FORMAT_VERSION) {
     throw new NewerFormatError();
   }
   const result = v.safeParse(schema, stored);

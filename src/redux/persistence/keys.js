@@ -1,9 +1,19 @@
-/** The most keys that one native call takes. */
-const BATCH_KEYS = 500;
+/** A native call takes 500 keys at most, and this many keep the screen moving. */
+const BATCH_KEYS = 200;
 
 export const PRACTICE_KEY = 'practice';
 export const SETTINGS_KEY = 'settings';
+export const PRESETS_KEY = 'presets';
+export const ENTITLEMENT_KEY = 'entitlement';
 export const GENERATION_KEY = 'generation';
+
+export const LAUNCH_KEYS = [
+  PRACTICE_KEY,
+  SETTINGS_KEY,
+  PRESETS_KEY,
+  ENTITLEMENT_KEY,
+  GENERATION_KEY,
+];
 
 /**
  * @param {number} generation

@@ -1,19 +1,28 @@
+import {
+  EntitlementSchema,
+  NO_ENTITLEMENT,
+} from '../entitlement/entitlementSlice';
+import { PresetsSchema, noPresets } from '../presets/presetsSlice';
 import { DEFAULT_SETTINGS, SettingsSchema } from '../settings/settingsSlice';
 import { GenerationSchema, PracticeSchema, decode } from './format';
-import { GENERATION_KEY, PRACTICE_KEY, SETTINGS_KEY } from './keys';
+import {
+  ENTITLEMENT_KEY,
+  GENERATION_KEY,
+  LAUNCH_KEYS,
+  PRACTICE_KEY,
+  PRESETS_KEY,
+  SETTINGS_KEY,
+} from './keys';
 import { rebuildPractice } from './rebuild';
 
 /**
  * Reads and checks all that launch needs, and writes nothing. It rejects if
  * storage cannot be read or holds a newer format.
  * @param {import('./storage').Storage} storage
+ * @param {(fraction: number) => void} onRebuildProgress
  */
-export async function load(storage) {
-  const texts = await storage.getMany([
-    PRACTICE_KEY,
-    SETTINGS_KEY,
-    GENERATION_KEY,
-  ]);
+export async function load(storage, onRebuildProgress) {
+  const texts = await storage.getMany(LAUNCH_KEYS);
   /** @type {Record<string, string>} */
   const damaged = {};
   /**
@@ -30,18 +39,29 @@ export async function load(storage) {
     return value;
   }
 
-  const settings = read(SettingsSchema, SETTINGS_KEY) ?? DEFAULT_SETTINGS;
+  const settings = read(SettingsSchema, SETTINGS_KEY);
+  const entitlement = read(EntitlementSchema, ENTITLEMENT_KEY);
+  const presets = read(PresetsSchema, PRESETS_KEY);
   const lastReset = read(GenerationSchema, GENERATION_KEY);
   const stored = read(PracticeSchema, PRACTICE_KEY);
-  // Practice from an earlier generation is what a reset was killed clearing.
+
+  // A value from an earlier generation is what a reset was killed clearing.
   const isCurrent = stored && stored.generation >= (lastReset?.generation ?? 0);
   const { practice, unreadable } = isCurrent
     ? { practice: stored, unreadable: 0 }
-    : await rebuildPractice(storage, lastReset?.generation);
+    : await rebuildPractice(storage, lastReset?.generation, onRebuildProgress);
+  const { generation } = practice;
 
   return {
-    settings,
-    practice,
+    values: {
+      [PRACTICE_KEY]: practice,
+      [SETTINGS_KEY]: settings ?? DEFAULT_SETTINGS,
+      [ENTITLEMENT_KEY]: entitlement ?? NO_ENTITLEMENT,
+      [PRESETS_KEY]:
+        presets && presets.generation >= generation
+          ? presets
+          : noPresets(generation),
+    },
     damaged,
     unreadableSessions: unreadable,
     needsSweep: lastReset ? !lastReset.swept : GENERATION_KEY in damaged,

@@ -1,10 +1,17 @@
 import { abandoned } from '../drill/session';
 import { sessionAbandoned } from '../events';
+import { claimStorage } from './claim';
 import { NewerFormatError } from './format';
-import { PRACTICE_KEY, SETTINGS_KEY, damagedKey } from './keys';
+import { GENERATION_KEY, damagedKey } from './keys';
 import { load } from './load';
 import { sweepOldHistory } from './reset';
-import { storageOpened, storageOpening, storageRefused } from './storageSlice';
+import {
+  rebuildAdvanced,
+  storageClaimed,
+  storageOpened,
+  storageOpening,
+  storageRefused,
+} from './storageSlice';
 
 /**
  * The launch step. If it fails nothing has been written, and it can run again.
@@ -13,28 +20,30 @@ import { storageOpened, storageOpening, storageRefused } from './storageSlice';
 export const openStorage =
   () =>
   async (dispatch, getState, { storage, persistence, clock }) => {
-    if (['opening', 'open'].includes(getState().storage.status)) {
+    if (['claiming', 'opening', 'open'].includes(getState().storage.status)) {
       return;
     }
     dispatch(storageOpening());
     let loaded;
     try {
-      loaded = await load(storage);
+      await claimStorage();
+      dispatch(storageClaimed());
+      loaded = await load(storage, fraction =>
+        dispatch(rebuildAdvanced(fraction)),
+      );
     } catch (error) {
       const isNewer = error instanceof NewerFormatError;
       dispatch(storageRefused(isNewer ? 'newer' : 'unreadable'));
       return;
     }
 
-    const { practice, settings, damaged } = loaded;
+    const { values, damaged } = loaded;
+    const { practice } = values;
     // First in the writer's line, so each copy is safe before its value is replaced.
     for (const [key, text] of Object.entries(damaged)) {
       persistence.save(damagedKey(practice.generation, key, clock.now()), text);
     }
-    await persistence.start({
-      [PRACTICE_KEY]: practice,
-      [SETTINGS_KEY]: settings,
-    });
+    await persistence.start(values);
 
     const { active } = practice.sessions;
     if (active) {
@@ -43,8 +52,7 @@ export const openStorage =
     }
     dispatch(
       storageOpened({
-        practice: PRACTICE_KEY in damaged,
-        settings: SETTINGS_KEY in damaged,
+        keys: Object.keys(damaged).filter(key => key !== GENERATION_KEY),
         unreadableSessions: loaded.unreadableSessions,
       }),
     );

@@ -65,7 +65,7 @@ export function createPersistence(storage, getStore) {
         persistor = persistStore(getStore(), null, resolve);
       }),
 
-    /** Hands the latest state to the writer now, not on redux-persist's timer. */
+    /** Hands the latest state to the writer now, and resolves once it is saved. */
     flush: () => persistor?.flush(),
   };
 }

@@ -7,8 +7,9 @@ import { archivesAmong, inBatches } from './keys';
  * Recounts the practice from the archived sessions. It only reads.
  * @param {import('./storage').Storage} storage
  * @param {number | undefined} knownGeneration Without it, the newest archived one.
+ * @param {(fraction: number) => void} onProgress Called before each batch.
  */
-export async function rebuildPractice(storage, knownGeneration) {
+export async function rebuildPractice(storage, knownGeneration, onProgress) {
   const all = archivesAmong(await storage.getAllKeys());
   const generation =
     knownGeneration ??
@@ -17,7 +18,9 @@ export async function rebuildPractice(storage, knownGeneration) {
 
   const progress = noProgress();
   let unreadable = 0;
-  for (const keys of inBatches(archives.map(({ key }) => key))) {
+  const batches = inBatches(archives.map(({ key }) => key));
+  for (const [done, keys] of batches.entries()) {
+    onProgress(done / batches.length);
     const texts = await storage.getMany(keys);
     for (const key of keys) {
       const session = decode(ArchiveSchema, texts[key])?.session;

@@ -1,11 +1,9 @@
 import { progressReset } from '../events';
+import { asSeen } from '../typedText';
 import { encode } from './format';
 import { GENERATION_KEY, inBatches, predates } from './keys';
 
 export const RESET_WORD = 'RESET';
-
-/** Zero-width and direction marks, which some keyboards add unseen. */
-const INVISIBLE_MARKS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
 
 /**
  * Takes the word in any case or letter width, with stray spaces around it.
@@ -13,11 +11,7 @@ const INVISIBLE_MARKS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
  * @returns {'complete' | 'partial' | 'wrong'}
  */
 export function matchResetWord(typed) {
-  const word = typed
-    .normalize('NFKC')
-    .replace(INVISIBLE_MARKS, '')
-    .trim()
-    .toUpperCase();
+  const word = asSeen(typed).toUpperCase();
   if (word === RESET_WORD) {
     return 'complete';
   }

@@ -2,18 +2,24 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /**
  * What launch found damaged and put right.
- * @typedef {{practice: boolean, settings: boolean, unreadableSessions: number}} Repairs
+ * @typedef {{keys: string[], unreadableSessions: number}} Repairs
  */
 
 /**
  * @typedef {object} StorageState
- * @property {'closed' | 'opening' | 'open' | 'unreadable' | 'newer'} status
+ * @property {'closed' | 'claiming' | 'opening' | 'open' | 'unreadable' | 'newer'} status
+ * @property {number | null} rebuilt How far a recount of the archives has come, from 0 to 1.
  * @property {boolean} isWriteFailing
  * @property {Repairs | null} repairs
  */
 
 /** @type {StorageState} */
-const initialState = { status: 'closed', isWriteFailing: false, repairs: null };
+const initialState = {
+  status: 'closed',
+  rebuilt: null,
+  isWriteFailing: false,
+  repairs: null,
+};
 
 /**
  * @template Payload
@@ -25,7 +31,15 @@ const storageSlice = createSlice({
   initialState,
   reducers: {
     storageOpening(state) {
+      state.status = 'claiming';
+      state.rebuilt = null;
+    },
+    storageClaimed(state) {
       state.status = 'opening';
+    },
+    /** @param {Event<number>} event */
+    rebuildAdvanced(state, event) {
+      state.rebuilt = event.payload;
     },
     /** @param {Event<'unreadable' | 'newer'>} event */
     storageRefused(state, event) {
@@ -34,7 +48,8 @@ const storageSlice = createSlice({
     /** @param {Event<Repairs>} event */
     storageOpened(state, event) {
       state.status = 'open';
-      const isRepaired = Object.values(event.payload).some(Boolean);
+      const { keys, unreadableSessions } = event.payload;
+      const isRepaired = keys.length > 0 || unreadableSessions > 0;
       state.repairs = isRepaired ? event.payload : null;
     },
     repairsAcknowledged(state) {
@@ -49,6 +64,8 @@ const storageSlice = createSlice({
 
 export const {
   storageOpening,
+  storageClaimed,
+  rebuildAdvanced,
   storageRefused,
   storageOpened,
   repairsAcknowledged,

@@ -1,4 +1,6 @@
 const RETRY_MS = 2000;
+/** A write that takes this long is reported as one that has failed is. */
+const HUNG_MS = 5000;
 
 /**
  * Sends changes to storage one at a time, since native calls are not ordered.
@@ -25,18 +27,23 @@ export function createWriter(storage, onHealthChange) {
 
   async function saveAll() {
     let hasFailed = false;
+    const reportFailure = () => {
+      hasFailed = true;
+      onHealthChange(true);
+    };
     while (unsaved.size > 0) {
       const [[key, text]] = unsaved;
+      const watchdog = setTimeout(reportFailure, HUNG_MS);
       try {
         await inTurn(() => storage.setItem(key, text));
         if (unsaved.get(key) === text) {
           unsaved.delete(key);
         }
       } catch {
-        hasFailed = true;
-        onHealthChange(true);
+        reportFailure();
         await new Promise(resolve => setTimeout(() => resolve(null), RETRY_MS));
       }
+      clearTimeout(watchdog);
     }
     saving = undefined;
     if (hasFailed) {

@@ -2,7 +2,7 @@ import { AudioContext, AudioManager } from 'react-native-audio-api';
 import { SAMPLE_RATE } from './synthesis/loop';
 
 /** @typedef {import('react-native-audio-api').AudioBuffer} Clip */
-/** @typedef {{clip: Clip, startSeconds: number}} Cue */
+/** @typedef {{getClip: () => Clip, startSeconds: number}} Cue */
 /** @typedef {ReturnType<typeof createAudio>} Audio */
 
 /** Keeps a start or a fade ahead of the audio thread, which would cut into it. */
@@ -94,7 +94,7 @@ export function createAudio() {
 
     /**
      * Plays clips in place of whatever was sounding.
-     * @param {Cue[]} cues In order of their ends.
+     * @param {Cue[]} cues In order, and all of one length.
      * @param {number} level
      * @param {() => void} [onEnd] Called if the sound runs to its end.
      */
@@ -104,19 +104,34 @@ export function createAudio() {
       const fader = output.createGain();
       fader.gain.value = level;
       fader.connect(output.destination);
-      const sources = cues.map(({ clip }) => {
+      /** @param {Cue} cue */
+      const sourceFor = ({ getClip }) => {
         const source = output.createBufferSource();
-        source.buffer = clip;
+        source.buffer = getClip();
         source.connect(fader);
         return source;
-      });
-
+      };
+      /** @type {ReturnType<typeof sourceFor>[]} */
+      const sources = [];
       const fadeThisOut = () => {
         const from = output.currentTime + LEAD_SECONDS;
         fader.gain.setValueAtTime(level, from);
         fader.gain.linearRampToValueAtTime(0, from + FADE_SECONDS);
         sources.forEach(source => source.stop(from + FADE_SECONDS));
       };
+      fadeOut = fadeThisOut;
+
+      // Later notes are rendered while the opening ones already sound.
+      const opening = cues
+        .filter(cue => cue.startSeconds === cues[0].startSeconds)
+        .map(sourceFor);
+      const start = output.currentTime + LEAD_SECONDS;
+      cues.forEach((cue, i) => {
+        const source = opening[i] ?? sourceFor(cue);
+        source.start(start + cue.startSeconds);
+        sources.push(source);
+      });
+
       const last = sources[sources.length - 1];
       last.onEnded = () => {
         last.onEnded = null;
@@ -126,12 +141,6 @@ export function createAudio() {
           onEnd?.();
         }
       };
-
-      const start = output.currentTime + LEAD_SECONDS;
-      sources.forEach((source, i) =>
-        source.start(start + cues[i].startSeconds),
-      );
-      fadeOut = fadeThisOut;
     },
 
     /** Stops the sound, then hands the speaker back to other apps. */

@@ -1,7 +1,8 @@
 import { getItem, spanOf } from '../catalogue/catalogue';
 
 /**
- * What a round plays. `rootMidi` is the lowest note, in every mode.
+ * What a round plays. `rootMidi` is a progression's tonic, and otherwise the
+ * lowest note, in every mode.
  * @typedef {object} Prompt
  * @property {string} itemId
  * @property {import('../catalogue/catalogue').Mode} mode
@@ -16,13 +17,37 @@ import { getItem, spanOf } from '../catalogue/catalogue';
  */
 
 const HARMONIC_SECONDS = 1.5;
+const BEATS_A_CHORD = 2;
 
 /**
- * A prompt's MIDI numbers, low to high.
+ * A prompt's MIDI numbers in playing order, grouped where they sound together.
+ * A falling fifth from middle C's G is `[[67], [60]]`.
  * @param {Prompt} prompt
  */
-export const pitchesOf = ({ itemId, rootMidi }) =>
-  getItem(itemId).semitones.map(step => rootMidi + step);
+export function stepsOf({ itemId, mode, rootMidi }) {
+  const { voicings, semitones } = getItem(itemId);
+  const steps =
+    voicings ??
+    (mode === 'harmonic' ? [semitones] : semitones.map(step => [step]));
+  const rising = steps.map(step => step.map(semitone => rootMidi + semitone));
+  return mode === 'descending' ? rising.reverse() : rising;
+}
+
+/** @param {Prompt} prompt */
+export const pitchesOf = prompt => stepsOf(prompt).flat();
+
+/**
+ * How long each of a prompt's steps lasts.
+ * @param {Prompt} prompt
+ * @param {number} tempoBpm
+ */
+export function stepSeconds({ itemId, mode }, tempoBpm) {
+  const beat = 60 / tempoBpm;
+  if (getItem(itemId).voicings) {
+    return BEATS_A_CHORD * beat;
+  }
+  return mode === 'harmonic' ? HARMONIC_SECONDS : beat;
+}
 
 /**
  * @param {Prompt} prompt
@@ -30,34 +55,24 @@ export const pitchesOf = ({ itemId, rootMidi }) =>
  * @returns {Note[]}
  */
 export function notesOf(prompt, tempoBpm) {
-  const pitches = pitchesOf(prompt);
-  if (prompt.mode === 'harmonic') {
-    return pitches.map(midi => ({
-      midi,
-      startSeconds: 0,
-      seconds: HARMONIC_SECONDS,
-    }));
-  }
-  const seconds = 60 / tempoBpm;
-  const ordered = prompt.mode === 'descending' ? pitches.reverse() : pitches;
-  return ordered.map((midi, beat) => ({
-    midi,
-    startSeconds: beat * seconds,
-    seconds,
-  }));
+  const seconds = stepSeconds(prompt, tempoBpm);
+  return stepsOf(prompt).flatMap((pitches, step) =>
+    pitches.map(midi => ({ midi, startSeconds: step * seconds, seconds })),
+  );
 }
 
 /**
- * A guess as it would have sounded. It starts on the prompt's first note, so
- * that the two differ in one note only.
+ * A guess as it would have sounded, from the prompt's root. A falling interval
+ * starts on the prompt's first note, so that the two differ in one note only.
  * @param {Prompt} prompt
  * @param {string} guessId
  * @returns {Prompt}
  */
 export function guessPrompt({ itemId, mode, rootMidi }, guessId) {
+  const item = getItem(itemId);
   const shift =
-    mode === 'descending'
-      ? spanOf(getItem(itemId)) - spanOf(getItem(guessId))
+    mode === 'descending' && item.track === 'interval'
+      ? spanOf(item) - spanOf(getItem(guessId))
       : 0;
   return { itemId: guessId, mode, rootMidi: rootMidi + shift };
 }
@@ -66,5 +81,4 @@ export function guessPrompt({ itemId, mode, rootMidi }, guessId) {
  * Powers add, so 1/√n keeps n notes together as loud as one.
  * @param {Prompt} prompt
  */
-export const gainOf = prompt =>
-  prompt.mode === 'harmonic' ? 1 / Math.sqrt(pitchesOf(prompt).length) : 1;
+export const gainOf = prompt => 1 / Math.sqrt(stepsOf(prompt)[0].length);

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { ITEMS, MODES } from '../catalogue/catalogue';
-import { guessPrompt, notesOf } from './notes';
+import { ITEMS, MODES, TRACK_MODES, idsOfTrack } from '../catalogue/catalogue';
+import { guessPrompt, notesOf, pitchesOf } from './notes';
 
 test('a guess starts on the first note of the prompt, spans its own interval, and stays in range', () => {
-  const item = fc.constantFrom(...ITEMS);
+  const item = fc.constantFrom(...ITEMS.slice(0, 12));
   fc.assert(
     fc.property(
       item,
@@ -26,3 +26,15 @@ test('a guess starts on the first note of the prompt, spans its own interval, an
     ),
   );
 });
+
+test.each(['chord', 'scale', 'progression'])(
+  'a guessed %s keeps the root and the mode',
+  track => {
+    const [itemId, guessId] = idsOfTrack(track).slice(-2);
+    for (const mode of TRACK_MODES[track]) {
+      const guess = guessPrompt({ itemId, mode, rootMidi: 69 }, guessId);
+      expect(guess).toEqual({ itemId: guessId, mode, rootMidi: 69 });
+      expect(Math.max(...pitchesOf(guess))).toBeLessThanOrEqual(84);
+    }
+  },
+);

@@ -1,19 +1,32 @@
-import { soundFailed, soundReleased, soundStarted } from './playbackSlice';
+import {
+  soundEnded,
+  soundFailed,
+  soundReleased,
+  soundStarted,
+} from './playbackSlice';
 
 /** @typedef {import('../store').Thunk} Thunk */
 
 /**
  * @param {import('./notes').Prompt} prompt
- * @param {() => void} [onEnd]
+ * @param {import('./player').PlayOptions} [options]
  * @returns {Thunk}
  */
 export const playSound =
-  (prompt, onEnd) =>
+  (prompt, { restSeconds, onEnd } = {}) =>
   async (dispatch, getState, { player, clock }) => {
-    const outcome = await player.play(prompt, getState().settings, onEnd);
-    if (outcome !== 'superseded') {
-      const event = outcome === 'started' ? soundStarted : soundFailed;
-      dispatch(event({ at: clock.now() }));
+    const outcome = await player.play(prompt, getState().settings, {
+      restSeconds,
+      onEnd() {
+        dispatch(soundEnded());
+        onEnd?.();
+      },
+    });
+    const at = clock.now();
+    if (outcome === 'started') {
+      dispatch(soundStarted({ prompt, at }));
+    } else if (outcome === 'failed') {
+      dispatch(soundFailed({ at }));
     }
   };
 

@@ -4,6 +4,11 @@ import { gainOf, notesOf } from './notes';
 /** @typedef {import('./notes').Prompt} Prompt */
 /** @typedef {import('../settings/settingsSlice').Settings} Settings */
 /** @typedef {ReturnType<typeof createPlayer>} Player */
+/**
+ * @typedef {object} PlayOptions
+ * @property {number} [restSeconds] Silence before the first note.
+ * @property {() => void} [onEnd] Called if the sound runs to its end.
+ */
 
 /**
  * Owns all sound: one prompt at a time, and the latest request wins.
@@ -14,14 +19,14 @@ export function createPlayer(audio) {
   let latestRequest = 0;
 
   /**
-   * Renders whichever of a prompt's notes are not cached yet.
+   * Each cue renders its note when asked, unless that is cached.
    * @param {Prompt} prompt
    * @param {Settings} settings
    */
-  function cuesFor(prompt, { timbre, tempoBpm }) {
+  function cuesFor(prompt, { timbre, tempoBpm }, restSeconds = 0) {
     return notesOf(prompt, tempoBpm).map(note => ({
-      clip: clipFor(timbre, note),
-      startSeconds: note.startSeconds,
+      getClip: () => clipFor(timbre, note),
+      startSeconds: restSeconds + note.startSeconds,
     }));
   }
 
@@ -33,7 +38,7 @@ export function createPlayer(audio) {
      */
     warmUp(prompt, settings) {
       try {
-        cuesFor(prompt, settings);
+        cuesFor(prompt, settings).forEach(cue => cue.getClip());
       } catch {
         // Playing meets the same fault, and reports it.
       }
@@ -43,10 +48,10 @@ export function createPlayer(audio) {
      * With the output awake, the sound is scheduled before this returns.
      * @param {Prompt} prompt
      * @param {Settings} settings
-     * @param {() => void} [onEnd]
+     * @param {PlayOptions} [options]
      * @returns {Promise<'started' | 'failed' | 'superseded'>}
      */
-    async play(prompt, settings, onEnd) {
+    async play(prompt, settings, { restSeconds, onEnd } = {}) {
       const request = ++latestRequest;
       const isLatest = () => request === latestRequest;
       try {
@@ -57,7 +62,7 @@ export function createPlayer(audio) {
           return 'superseded';
         }
         const level = gainOf(prompt) * settings.volume;
-        audio.play(cuesFor(prompt, settings), level, onEnd);
+        audio.play(cuesFor(prompt, settings, restSeconds), level, onEnd);
         return 'started';
       } catch {
         return isLatest() ? 'failed' : 'superseded';

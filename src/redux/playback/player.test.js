@@ -5,7 +5,7 @@ import {
   decibels,
   lufs,
   peak,
-} from '../../../testing/acoustics';
+} from '../../../testing/acoustics.mjs';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
 import { createAudio } from './audio';
@@ -34,6 +34,37 @@ test.each([
     expect(startsAt - sources[0].startsAt).toBeCloseTo(starts[i]);
     expect(endsAt - startsAt).toBeCloseTo(seconds);
   });
+});
+
+test('a progression plays its voicings, two beats each', async () => {
+  const prompt = { itemId: 'prog-2-5-1', mode: 'harmonic', rootMidi: 60 };
+  await player.play(prompt, { ...LOUD, tempoBpm: 80 });
+  expect(speaker.lastSteps()).toEqual([
+    [62, 65, 69, 72],
+    [55, 62, 65, 71],
+    [60, 64, 67, 71],
+    [60, 64, 67, 71],
+  ]);
+  const { sources } = speaker.sounds[0];
+  sources.forEach(({ startsAt, endsAt }, i) => {
+    expect(startsAt - sources[0].startsAt).toBeCloseTo(1.5 * Math.floor(i / 4));
+    expect(endsAt - startsAt).toBeCloseTo(1.5);
+  });
+});
+
+test('a thousand sounds in a row leave no node connected', async () => {
+  for (let round = 0; round < 1000; round++) {
+    await player.play(fifth('ascending'), {
+      ...LOUD,
+      timbre: 'organ',
+      tempoBpm: 160,
+    });
+    await wait(round % 3 ? 100 : 800);
+    speaker.sounds = speaker.sounds.filter(sound => sound.isConnected);
+    expect(speaker.sounds.length).toBeLessThanOrEqual(1);
+  }
+  expect(speaker.sounds).toEqual([]);
+  expect(speaker.contexts).toHaveLength(1);
 });
 
 test('two notes together are as loud as one, and volume scales them', async () => {

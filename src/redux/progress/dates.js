@@ -17,3 +17,23 @@ export const timestamp = epochMs => new Date(epochMs).toISOString();
  * @param {string} date
  */
 export const dayNumber = date => Date.parse(date) / DAY_MS;
+
+/**
+ * `addDays('2027-03-01', -1)` → `'2027-02-28'`
+ * @param {string} date
+ * @param {number} days
+ */
+export const addDays = (date, days) =>
+  timestamp((dayNumber(date) + days) * DAY_MS).slice(0, 10);
+
+/**
+ * `shortDate('2026-12-07')` → `'7 Dec'`
+ * @param {string} date
+ */
+export const shortDate = date => moment(date).format('D MMM');
+
+/**
+ * A moment's date on the device's calendar, as in `7 December 2026`.
+ * @param {string} time
+ */
+export const longDate = time => moment(time).format('D MMMM YYYY');

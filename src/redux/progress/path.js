@@ -54,3 +54,10 @@ export function lessonOutcome(results, session) {
 /** @param {PathStep[]} steps */
 export const countPassed = steps =>
   steps.filter(({ state }) => state === 'passed').length;
+
+/**
+ * The next lesson to pass, or the last one once the path is complete.
+ * @param {PathStep[]} path
+ */
+export const nextStep = path =>
+  path.find(({ state }) => state === 'available') ?? path[path.length - 1];

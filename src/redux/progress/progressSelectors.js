@@ -1,25 +1,47 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { accuracyByTrack, recentDays } from './accuracy';
+import { countOn } from './calendar';
 import { lessonPath } from './path';
-import { currentStreak } from './streak';
+import { streaksOf } from './streak';
+import { rankWeakest } from './weakSpots';
 
 /** @typedef {import('../rootReducer').RootState} RootState */
 
 /** @param {RootState} state */
-const selectDays = state => state.practice.progress.days;
+const selectCalendar = state => state.practice.progress.calendar;
 
 /** @param {RootState} state */
 const selectToday = state => state.today;
+
+/** @param {RootState} state */
+export const selectTallies = state => state.practice.progress.items;
 
 /** @param {RootState} state */
 export const selectLessonResults = state => state.practice.progress.lessons;
 
 export const selectPath = createSelector([selectLessonResults], lessonPath);
 
-export const selectStreak = createSelector(
-  [selectDays, selectToday],
-  currentStreak,
+export const selectStreaks = createSelector(
+  [selectCalendar, selectToday],
+  streaksOf,
 );
+
+export const selectRecentDays = createSelector(
+  [selectCalendar, selectToday],
+  recentDays,
+);
+
+export const selectTrackAccuracy = createSelector(
+  [selectTallies],
+  accuracyByTrack,
+);
+
+export const selectWeakest = createSelector([selectTallies], rankWeakest);
+
+/** @param {RootState} state */
+export const selectHasPractised = state =>
+  Object.keys(selectCalendar(state)).length > 0;
 
 /** @param {RootState} state */
 export const selectAnsweredToday = state =>
-  selectDays(state)[state.today]?.answered ?? 0;
+  countOn(selectCalendar(state), state.today).answered;

@@ -4,22 +4,25 @@ import { dayNumber } from './dates';
 export const STREAK_ROUNDS = 10;
 
 /**
- * Consecutive qualifying days ending today or yesterday.
- * @param {import('./tally').Progress['days']} days
+ * Runs of consecutive qualifying days: the one that ends today or yesterday,
+ * and the longest. Days after today do not count yet.
+ * @param {import('./calendar').Calendar} calendar
  * @param {string} today
  */
-export function currentStreak(days, today) {
-  const qualifying = new Set();
-  for (const date of Object.keys(days)) {
-    if (days[date].answered >= STREAK_ROUNDS) {
-      qualifying.add(dayNumber(date));
+export function streaksOf(calendar, today) {
+  const todayNumber = dayNumber(today);
+  let [run, longest, lastDay] = [0, 0, -Infinity];
+  for (const month of Object.keys(calendar).sort()) {
+    const { answered } = calendar[month];
+    const first = dayNumber(`${month}-01`);
+    const days = Math.min(answered.length, todayNumber - first + 1);
+    for (let i = 0; i < days; i++) {
+      if (answered[i] >= STREAK_ROUNDS) {
+        run = first + i === lastDay + 1 ? run + 1 : 1;
+        lastDay = first + i;
+        longest = Math.max(longest, run);
+      }
     }
   }
-  const todayNumber = dayNumber(today);
-  const last = qualifying.has(todayNumber) ? todayNumber : todayNumber - 1;
-  let streak = 0;
-  while (qualifying.has(last - streak)) {
-    streak++;
-  }
-  return streak;
+  return { current: lastDay >= todayNumber - 1 ? run : 0, longest };
 }

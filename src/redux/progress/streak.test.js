@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import moment from 'moment';
-import { currentStreak } from './streak';
+import { addToDay } from './calendar';
+import { streaksOf } from './streak';
 
-test('the streak equals a plain walk back through the calendar, and ignores days to come', () => {
+test('both streaks equal a plain walk back through the calendar, and ignore days to come', () => {
   const FUTURE_DAYS = 3;
   // Each has a leap day, a new year or a clock change just behind it.
   const todays = fc.constantFrom(
@@ -12,23 +13,33 @@ test('the streak equals a plain walk back through the calendar, and ignores days
     '2027-11-09',
   );
   const counts = fc.array(fc.constantFrom(0, 9, 10, 10, 10, 11, 40, 200), {
-    maxLength: 40,
+    maxLength: 90,
     size: 'max',
   });
   fc.assert(
     fc.property(todays, counts, (today, newestFirst) => {
-      const days = {};
+      const calendar = {};
       newestFirst.forEach((answered, i) => {
         if (answered > 0) {
           const date = moment(today).add(FUTURE_DAYS - i, 'days');
-          days[date.format('YYYY-MM-DD')] = { answered, correct: 0 };
+          addToDay(calendar, date.format('YYYY-MM-DD'), {
+            answered,
+            correct: 0,
+          });
         }
       });
       const [isToday, ...earlier] = newestFirst
         .slice(FUTURE_DAYS)
         .map(answered => answered >= 10);
       const expected = (isToday ? 1 : 0) + [...earlier, false].indexOf(false);
-      expect(currentStreak(days, today)).toBe(expected);
+      const runs = [isToday, ...earlier]
+        .map(counted => (counted ? 'x' : ' '))
+        .join('')
+        .split(' ');
+      expect(streaksOf(calendar, today)).toEqual({
+        current: expected,
+        longest: Math.max(...runs.map(run => run.length)),
+      });
     }),
     { numRuns: 300 },
   );

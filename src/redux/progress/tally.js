@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { scoreOf } from '../drill/session';
+import { CalendarSchema, addToDay } from './calendar';
 
 export const PASS_ACCURACY = 0.8;
 const RECENT_RESULTS = 50;
@@ -15,7 +16,7 @@ export const ProgressSchema = v.object({
       updatedAt: v.string(),
     }),
   ),
-  days: v.record(v.string(), CountSchema),
+  calendar: CalendarSchema,
   items: v.record(
     v.string(),
     v.object({
@@ -31,18 +32,7 @@ export const ProgressSchema = v.object({
 /** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
 
 /** @returns {Progress} */
-export const noProgress = () => ({ lessons: {}, days: {}, items: {} });
-
-/**
- * @param {Progress['days']} counts
- * @param {string} key
- * @param {boolean} correct
- */
-function count(counts, key, correct) {
-  counts[key] ??= { answered: 0, correct: 0 };
-  counts[key].answered++;
-  counts[key].correct += Number(correct);
-}
+export const noProgress = () => ({ lessons: {}, calendar: {}, items: {} });
 
 /**
  * Folds an attempt into `progress`, in place. The reducer and the rebuild from
@@ -52,11 +42,13 @@ function count(counts, key, correct) {
  */
 export function tallyAttempt(progress, attempt) {
   const { itemId, mode, answerId, correct, date } = attempt;
-  count(progress.days, date, correct);
+  addToDay(progress.calendar, date, { answered: 1, correct: Number(correct) });
   progress.items[itemId] ??= { recent: '', modes: {}, confusions: {} };
   const item = progress.items[itemId];
   item.recent = (item.recent + Number(correct)).slice(-RECENT_RESULTS);
-  count(item.modes, mode, correct);
+  item.modes[mode] ??= { answered: 0, correct: 0 };
+  item.modes[mode].answered++;
+  item.modes[mode].correct += Number(correct);
   if (!correct && answerId !== null) {
     item.confusions[answerId] = (item.confusions[answerId] ?? 0) + 1;
   }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { MODES } from '../catalogue/catalogue';
+import { countOn } from './calendar';
 import { lessonPath } from './path';
 import { noProgress, tallyAttempt, tallyLesson } from './tally';
 
@@ -41,7 +42,9 @@ test('the tallies equal a plain recount', () => {
       history.forEach(attempt => tallyAttempt(progress, attempt));
       const ofA = history.filter(attempt => attempt.itemId === 'a');
       const takenForB = ofA.filter(attempt => attempt.answerId === 'b').length;
-      expect(progress.days).toEqual(countBy(history, 'date'));
+      for (const [date, count] of Object.entries(countBy(history, 'date'))) {
+        expect(countOn(progress.calendar, date)).toEqual(count);
+      }
       expect(progress.items.a).toEqual({
         recent: ofA
           .slice(-50)

@@ -1,4 +1,4 @@
-import { playSound, releaseSound } from '../playback/playbackThunks';
+import { playExample } from '../playback/examples';
 import { ROOT_RANGES } from './settingsSlice';
 
 /**
@@ -16,10 +16,8 @@ function samplePrompt({ range }) {
  * Shows how drills will sound.
  * @returns {import('../store').Thunk}
  */
-export const playSample = () => (dispatch, getState) => {
-  const prompt = samplePrompt(getState().settings);
-  dispatch(playSound(prompt, () => dispatch(releaseSound())));
-};
+export const playSample = () => (dispatch, getState) =>
+  dispatch(playExample(samplePrompt(getState().settings)));
 
 /**
  * Pays for the audio context and the first synthesis before any tap.

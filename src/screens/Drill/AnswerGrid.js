@@ -1,111 +1,72 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { GAP, MIN_TARGET, RADIUS, useColors } from '../../components/theme';
+import { GAP, MIN_TARGET } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
-
-/** @typedef {import('../../components/theme').Tone} Tone */
-/** @typedef {import('../../redux/drill/session').Attempt} Attempt */
+import { Answer, isWordy } from './Answer';
 
 /**
- * @type {Record<'open' | 'other' | 'right' | 'wrong', {
- *   fill: Tone, edge: Tone, abbrev: Tone, name: Tone,
- *   icon?: import('../../components/Icon').IconName, spoken?: string,
- * }>}
+ * @param {import('../../redux/catalogue/catalogue').Item[]} items
+ * @param {number} fontScale
  */
-const LOOKS = {
-  open: { fill: 'surface', edge: 'line', abbrev: 'ink', name: 'muted' },
-  other: { fill: 'background', edge: 'line', abbrev: 'muted', name: 'muted' },
-  right: {
-    fill: 'right',
-    edge: 'right',
-    abbrev: 'onFill',
-    name: 'onFill',
-    icon: 'checkmark',
-    spoken: 'right answer',
-  },
-  wrong: {
-    fill: 'wrong',
-    edge: 'wrong',
-    abbrev: 'onFill',
-    name: 'onFill',
-    icon: 'close',
-    spoken: 'your guess, wrong',
-  },
-};
+function columnsFor(items, fontScale) {
+  if (fontScale > 1.3) {
+    return items[0].track === 'interval' ? 2 : 1;
+  }
+  const fillsPairs = items.length % 2 === 0 && items.length % 3 !== 0;
+  return fillsPairs || isWordy(items[0]) ? 2 : 3;
+}
 
 /**
- * @param {string} itemId
- * @param {Attempt | undefined} result
- * @param {boolean} disabled
+ * The fewer the rows, the taller each can be.
+ * @param {number} rows
+ * @param {boolean} isShort
  */
-function lookOf(itemId, result, disabled) {
-  if (itemId === result?.itemId) {
-    return LOOKS.right;
+function heightFor(rows, isShort) {
+  if (isShort) {
+    return rows > 2 ? MIN_TARGET : 68;
   }
-  if (itemId === result?.answerId) {
-    return LOOKS.wrong;
-  }
-  return disabled ? LOOKS.other : LOOKS.open;
+  return rows > 4 ? 54 : rows > 2 ? 64 : 92;
 }
 
 /**
  * @param {object} props
  * @param {string[]} props.itemIds
- * @param {Attempt | undefined} props.result
+ * @param {import('../../redux/drill/session').Attempt | undefined} props.result
  * @param {boolean} props.disabled
  * @param {(itemId: string) => void} props.onAnswer
  */
 export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
-  const colors = useColors();
   const isShort = useIsShort();
-  const isLargeText = useWindowDimensions().fontScale > 1.3;
-  const columns = isLargeText || [2, 4].includes(itemIds.length) ? 2 : 3;
-  const isDense = itemIds.length > 6;
-  const shortHeight = isDense ? MIN_TARGET : 76;
-  const minHeight = isShort ? shortHeight : isDense ? 64 : 92;
-  const flexBasis = /** @type {const} */ (`${100 / columns - 5}%`);
+  const items = itemIds.map(getItem);
+  const columns = columnsFor(items, useWindowDimensions().fontScale);
+  const size = {
+    flexBasis: /** @type {const} */ (`${100 / columns - 5}%`),
+    minHeight: heightFor(Math.ceil(items.length / columns), isShort),
+  };
+
+  /** @param {string} id */
+  function stateOf(id) {
+    if (id === result?.itemId) {
+      return 'right';
+    }
+    if (id === result?.answerId) {
+      return 'wrong';
+    }
+    return disabled ? 'other' : 'open';
+  }
 
   return (
     <View style={[styles.grid, isShort && styles.tight]}>
-      {itemIds.map(getItem).map(({ id, abbrev, name, spoken }) => {
-        const look = lookOf(id, result, disabled);
-        return (
-          <Touchable
-            key={id}
-            label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
-            disabled={disabled}
-            onPress={() => onAnswer(id)}
-            style={[
-              styles.answer,
-              {
-                flexBasis,
-                minHeight,
-                backgroundColor: colors[look.fill],
-                borderColor: colors[look.edge],
-              },
-            ]}
-          >
-            <Row gap={4}>
-              <Text variant="title" tone={look.abbrev}>
-                {abbrev}
-              </Text>
-              {look.icon && <Icon name={look.icon} size={18} tone="onFill" />}
-            </Row>
-            <Text
-              variant="caption"
-              tone={look.name}
-              centered
-              style={isShort && columns === 3 && styles.smallName}
-            >
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {items.map((item, place) => (
+        <Answer
+          key={item.id}
+          item={item}
+          state={stateOf(item.id)}
+          takesFocus={place === 0 && !disabled}
+          size={size}
+          onPress={() => onAnswer(item.id)}
+        />
+      ))}
     </View>
   );
 }
@@ -113,14 +74,4 @@ export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   tight: { gap: 6 },
-  answer: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    paddingVertical: 1,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-  },
-  smallName: { fontSize: 12 },
 });

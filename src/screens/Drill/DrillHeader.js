@@ -18,7 +18,7 @@ export function DrillHeader({ session, round, onQuit }) {
       <Fill style={styles.bar}>
         <ProgressBar fraction={attempts.length / roundsPlanned} />
       </Fill>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" role="heading">
         Round {round + 1} of {roundsPlanned}
       </Text>
     </Row>

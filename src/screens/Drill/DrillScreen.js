@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
+import { peersOf } from '../../redux/catalogue/catalogue';
 import { acceptsAnswer, resultOf } from '../../redux/drill/drillSlice';
 import {
   answerRound,
@@ -35,6 +36,7 @@ export function DrillScreen({ navigation }) {
   if (!session) {
     return null;
   }
+  const prompt = drill.prompts[round];
   const isLocked = !acceptsAnswer(drill);
   const isComplete = session.state === 'completed';
 
@@ -60,18 +62,15 @@ export function DrillScreen({ navigation }) {
             title="Next"
             filled
             disabled={!result}
+            takesFocus={Boolean(result)}
             onPress={isComplete ? exit.request : () => dispatch(nextRound())}
           />
         </ButtonRow>
       }
     >
-      <Stage
-        mode={drill.prompts[round].mode}
-        result={result}
-        paused={drill.paused}
-      />
+      <Stage prompt={prompt} result={result} paused={drill.paused} />
       <AnswerGrid
-        itemIds={session.itemIds}
+        itemIds={peersOf(prompt.itemId, session.itemIds)}
         result={result}
         disabled={isLocked}
         onAnswer={itemId => dispatch(answerRound(itemId))}

@@ -2,12 +2,11 @@ import KeepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
-import { INTERVAL_NAMES } from '../../../testing/intervalNames.mjs';
 import {
   answerRight,
   answerWrong,
   button,
-  heardInterval,
+  heardName,
   openApp,
   playRounds,
   pressSystemBack,
@@ -16,6 +15,9 @@ import {
   tap,
   wait,
 } from '../../../testing/learner';
+import { ITEMS } from '../../redux/catalogue/catalogue';
+
+const semitonesOf = name => ITEMS.find(item => item.name === name).semitones[1];
 
 const RED = '#C2332B';
 const GREEN = '#177A4B';
@@ -42,7 +44,7 @@ test.each([
   async (order, mode, shown) => {
     await startLesson(order);
     const prompt = speaker.lastHeard();
-    const name = heardInterval();
+    const name = heardName();
     expect(prompt.mode).toBe(mode);
     expect(screen.getByText(shown)).toBeVisible();
 
@@ -55,13 +57,11 @@ test.each([
       backgroundColor: GREEN,
     });
     expect(screen.getByRole('img')).toHaveAccessibleName(
-      new RegExp(
-        `are ${INTERVAL_NAMES.indexOf(name)} .* guess is ${INTERVAL_NAMES.indexOf(guess)} `,
-      ),
+      new RegExp(`are ${semitonesOf(name)} .* guess is ${semitonesOf(guess)} `),
     );
 
     await tap('Play your guess');
-    expect(heardInterval()).toBe(guess);
+    expect(heardName()).toBe(guess);
     expect(speaker.lastHeard()).toEqual({
       mode,
       pitches: [prompt.pitches[0], expect.any(Number)],
@@ -75,7 +75,7 @@ test('a right answer is green, locks the answers, and is spoken once the prompt 
   await startLesson();
   expect(button('Next')).toBeDisabled();
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
-  const name = heardInterval();
+  const name = heardName();
   await answerRight();
   await wait(10);
 
@@ -94,7 +94,7 @@ test('a right answer is green, locks the answers, and is spoken once the prompt 
 
 test('a skip reveals the sound and its song for that direction, and counts as wrong', async () => {
   const storage = await startLesson(7);
-  const name = heardInterval();
+  const name = heardName();
   const song = {
     'Minor second': /^Für Elise/,
     'Major second': /^Mary Had a Little Lamb/,
@@ -105,7 +105,7 @@ test('a skip reveals the sound and its song for that direction, and counts as wr
   expect(screen.getByText(`It was ${name}`)).toBeVisible();
   expect(screen.getByText(song)).toBeVisible();
   expect(screen.queryByLabelText('Play your guess')).toBeNull();
-  expect(storage.read('practice').progress.days).toEqual({
+  expect(storage.days()).toEqual({
     '2027-01-05': { answered: 1, correct: 0 },
   });
 });
@@ -143,7 +143,7 @@ describe('a double tap acts once', () => {
     await tapAtOnce(/^Continue path/, /^Continue path/);
     expect(speaker.sounds).toHaveLength(1);
 
-    const name = heardInterval();
+    const name = heardName();
     await tapAtOnce(name, name, 'Skip');
     expect(screen.getByText(`Correct: ${name}`)).toBeVisible();
     await tapAtOnce('Next', 'Next');

@@ -4,15 +4,14 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Keyboard } from '../../components/Keyboard';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { plural } from '../../components/format';
 import { useIsShort } from '../../components/useIsShort';
-import { getItem, hookText, spanOf } from '../../redux/catalogue/catalogue';
+import { getItem, hookText } from '../../redux/catalogue/catalogue';
 import { playGuess, playPrompt } from '../../redux/drill/drillThunks';
 import { useAppDispatch } from '../../redux/hooks';
-import { guessPrompt, pitchesOf } from '../../redux/playback/notes';
+import { ChordByChord } from './ChordByChord';
+import { ResultKeys } from './ResultKeys';
 
 /** @param {{attempt: import('../../redux/drill/session').Attempt}} props */
 export function ResultCard({ attempt }) {
@@ -23,8 +22,15 @@ export function ResultCard({ attempt }) {
   const wrongId = correct ? null : answerId;
   const verdict = correct ? `Correct: ${item.name}` : `It was ${item.name}`;
   const tone = correct ? 'right' : 'wrong';
-  /** @param {string} id */
-  const distance = id => plural(spanOf(getItem(id)), 'semitone');
+  const Notes = item.voicings ? ChordByChord : ResultKeys;
+  const hook = (
+    <Row gap={6}>
+      <Icon name="musical-notes" size={15} tone="muted" />
+      <Text variant="caption" tone="muted">
+        {hookText(item, attempt.mode)}
+      </Text>
+    </Row>
+  );
 
   return (
     <Card style={isShort && styles.short}>
@@ -44,20 +50,8 @@ export function ResultCard({ attempt }) {
           </Text>
         </Row>
       </Announced>
-      <Keyboard
-        label={`Keyboard: the notes are ${distance(item.id)} apart${
-          wrongId ? `, and your guess is ${distance(wrongId)}` : ''
-        }`}
-        right={pitchesOf(attempt)}
-        wrong={wrongId ? pitchesOf(guessPrompt(attempt, wrongId)) : []}
-        height={isShort ? 44 : 68}
-      />
-      <Row gap={6}>
-        <Icon name="musical-notes" size={15} tone="muted" />
-        <Text variant="caption" tone="muted">
-          {hookText(item, attempt.mode)}
-        </Text>
-      </Row>
+      <Notes prompt={attempt} wrongId={wrongId} />
+      {!isShort && hook}
       <ButtonRow>
         {wrongId && (
           <Button
@@ -76,6 +70,8 @@ export function ResultCard({ attempt }) {
           onPress={() => dispatch(playPrompt())}
         />
       </ButtonRow>
+      {/* Last, where the card may have to scroll. */}
+      {isShort && hook}
     </Card>
   );
 }

@@ -1,78 +1,90 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { capitalised } from '../../components/format';
 import { GAP } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { playPrompt } from '../../redux/drill/drillThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { MutedNote, SoundNotice } from '../SoundNotice';
 import { ResultCard } from './ResultCard';
 import { Speaker } from './Speaker';
 
 /**
- * The space above the answers: the question, the pause or the result.
+ * The space above the answers: the question, the pause or the result. Its size
+ * does not follow its content, so that the answers stay put.
  * @param {object} props
- * @param {import('../../redux/catalogue/catalogue').Mode} props.mode
+ * @param {import('../../redux/playback/notes').Prompt} props.prompt
  * @param {import('../../redux/drill/session').Attempt | undefined} props.result
  * @param {boolean} props.paused
  */
-export function Stage({ mode, result, paused }) {
+export function Stage({ prompt, result, paused }) {
   const dispatch = useAppDispatch();
   const isUnavailable = useAppSelector(state => state.playback.unavailable);
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();
-  // Room for the result is kept from the start, so that the answers stay put.
+  const { track, voicings } = getItem(prompt.itemId);
   const minHeight =
-    (isShort ? 208 : 250) * useWindowDimensions().fontScale ** 1.1;
+    (isShort ? 176 : 270) * useWindowDimensions().fontScale ** 1.1;
   const replay = () => dispatch(playPrompt());
 
   return (
     <View style={[styles.stage, { minHeight }]}>
-      {isUnavailable && (
-        <Notice
-          title="Sound unavailable"
-          detail="A call or another app may be using the speaker. Tap Replay to try again."
-          icon="volume-mute"
-        />
-      )}
-      {result ? (
-        <ResultCard attempt={result} />
-      ) : paused ? (
-        <View style={styles.centre}>
-          <Text variant="title">Paused</Text>
-          <View style={styles.resume}>
-            <Button title="Resume" icon="play" filled onPress={replay} />
+      <ScrollView
+        nestedScrollEnabled
+        style={StyleSheet.absoluteFill}
+        contentContainerStyle={styles.content}
+      >
+        <SoundNotice retry="Tap Replay to try again." />
+        {result ? (
+          <ResultCard attempt={result} />
+        ) : paused ? (
+          <View style={styles.centre}>
+            <Text variant="title">Paused</Text>
+            <View style={styles.resume}>
+              <Button
+                title="Resume"
+                icon="play"
+                filled
+                takesFocus
+                onPress={replay}
+              />
+            </View>
           </View>
-        </View>
-      ) : (
-        <View style={styles.centre}>
-          {!isUnavailable && (
-            <Speaker
-              size={isShort ? 108 : 172}
-              muted={isMuted}
-              onPress={replay}
-            />
-          )}
-          <Text variant="title" centered>
-            Which interval?
-          </Text>
-          <Text variant="caption" tone="muted">
-            {capitalised(mode)}
-          </Text>
-          {isMuted && (
-            <Text variant="caption" tone="warm" centered>
-              Volume is 0. Turn it up in Settings.
+        ) : (
+          <View style={styles.centre}>
+            {!isUnavailable && (
+              <Speaker
+                size={isShort ? 108 : 172}
+                muted={isMuted}
+                onPress={replay}
+              />
+            )}
+            <Text variant="title" centered>
+              Which {track}?
             </Text>
-          )}
-        </View>
-      )}
+            <Text variant="caption" tone="muted">
+              {voicings
+                ? `${voicings.length} chords`
+                : capitalised(prompt.mode)}
+            </Text>
+            <MutedNote />
+          </View>
+        )}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, gap: GAP },
+  stage: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: GAP },
   centre: {
     flexGrow: 1,
     alignItems: 'center',

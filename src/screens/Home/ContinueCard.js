@@ -3,44 +3,55 @@ import { Fill } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, themedStyles } from '../../components/theme';
+import { useIsShort } from '../../components/useIsShort';
 import { abbreviate } from '../../redux/catalogue/catalogue';
+import { lessonSetup } from '../../redux/drill/session';
+import { useAppSelector } from '../../redux/hooks';
+import { nextStep } from '../../redux/progress/path';
+import { selectPath } from '../../redux/progress/progressSelectors';
+import { useIsLocked, useStartSession } from '../usePremium';
 
 /** @param {string} words */
 const unbroken = words => words.replaceAll(' ', '\u00A0');
 
-/**
- * Starts the next lesson, or the last one again once the path is complete.
- * @param {object} props
- * @param {import('../../redux/progress/path').PathStep[]} props.path
- * @param {(lesson: import('../../redux/catalogue/catalogue').Lesson) => void} props.onStart
- */
-export function ContinueCard({ path, onStart }) {
+/** Starts the next lesson, or the last one again once the path is complete. */
+export function ContinueCard() {
   const styles = useStyles();
-  const next = path.find(({ state }) => state === 'available');
-  const { lesson } = next ?? path[path.length - 1];
-  const place = next
-    ? `Lesson ${lesson.order} of ${path.length}`
-    : 'Path complete';
+  const isShort = useIsShort();
+  const path = useAppSelector(selectPath);
+  const start = useStartSession();
+  const { lesson, state } = nextStep(path);
+  const isLocked = useIsLocked()(lesson);
+  const isComplete = state === 'passed';
+  const place = isComplete
+    ? 'Path complete'
+    : `Lesson ${lesson.order} of ${path.length}`;
   return (
     <Touchable
-      label={`Continue path, ${place}: ${lesson.title}`}
-      onPress={() => onStart(lesson)}
-      style={styles.card}
+      label={`Continue path, ${place}: ${lesson.title}${isLocked ? ', Premium' : ''}`}
+      onPress={() => start(lessonSetup(lesson))}
+      style={[styles.card, isShort && styles.short]}
     >
       <Fill style={styles.words}>
         <Text variant="caption" tone="onFill">
-          {next
-            ? `Continue path · ${unbroken(place)}`
-            : `${place} · Keep your ear sharp`}
+          {isComplete
+            ? `${place} · Keep your ear sharp`
+            : `Continue path · ${unbroken(place)}`}
         </Text>
         <Text variant="title" tone="onFill">
           {lesson.title}
         </Text>
         <Text variant="caption" tone="onFill">
+          {isLocked && 'Premium · '}
           {abbreviate(lesson.itemIds)}
         </Text>
       </Fill>
-      <Disc icon="play" fill="onFill" tone="accent" size={56} />
+      <Disc
+        icon={isLocked ? 'lock-closed' : 'play'}
+        fill="onFill"
+        tone="accent"
+        size={56}
+      />
     </Touchable>
   );
 }
@@ -55,5 +66,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: RADIUS,
     backgroundColor: colors.accent,
   },
+  short: { paddingHorizontal: 16, paddingVertical: 14 },
   words: { gap: 6 },
 }));

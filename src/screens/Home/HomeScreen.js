@@ -1,16 +1,23 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Fill, Row } from '../../components/Row';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
+import { StackedButton } from '../../components/StackedButton';
 import { Text } from '../../components/Text';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { selectPath } from '../../redux/progress/progressSelectors';
+import { Touchable } from '../../components/Touchable';
+import { useAppDispatch } from '../../redux/hooks';
 import { warmUpSound } from '../../redux/settings/sample';
-import { useStartLesson } from '../useStartLesson';
 import { ContinueCard } from './ContinueCard';
-import { PathOverview } from './PathOverview';
 import { TodayCard } from './TodayCard';
+import { TrackTiles } from './TrackTiles';
+
+const PLACES = /** @type {const} */ ([
+  ['Custom', 'options-outline'],
+  ['Learn', 'book-outline'],
+  ['Progress', 'stats-chart-outline'],
+  ['Settings', 'settings-outline'],
+]);
 
 /** Opening the audio output takes about 50 ms, so it waits for the first paint. */
 function useWarmSound() {
@@ -25,36 +32,53 @@ function useWarmSound() {
 
 /** @param {import('../../navigation/routes').ScreenProps<'Home'>} props */
 export function HomeScreen({ navigation }) {
-  const path = useAppSelector(selectPath);
-  const startLesson = useStartLesson();
   useWarmSound();
   return (
     <Screen
       header={
-        <Row style={styles.header}>
-          <Fill>
-            <Text variant="display" role="heading">
-              Ear Training
-            </Text>
-          </Fill>
-          <IconButton
-            label="Settings"
-            icon="settings-outline"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </Row>
+        <Text variant="display" role="heading">
+          Ear Training
+        </Text>
+      }
+      footer={
+        <ButtonRow minWidth={64}>
+          {PLACES.map(([route, icon]) => (
+            <StackedButton
+              key={route}
+              title={route}
+              icon={icon}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </ButtonRow>
       }
     >
       <TodayCard />
-      <ContinueCard path={path} onStart={startLesson} />
-      <PathOverview
-        path={path}
+      <ContinueCard />
+      <Touchable
+        label="Lesson path"
         onPress={() => navigation.navigate('LessonPath')}
+        style={styles.pathLink}
+      >
+        <Text variant="label" tone="accent">
+          Lesson path
+        </Text>
+        <Icon name="chevron-forward" tone="accent" />
+      </Touchable>
+      <TrackTiles
+        onOpen={track => navigation.navigate('Custom', { track })}
+        onLocked={() => navigation.navigate('Paywall')}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginRight: -8, marginVertical: 4 },
+  pathLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -6,
+    paddingHorizontal: 6,
+  },
 });

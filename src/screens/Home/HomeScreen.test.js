@@ -5,6 +5,7 @@ import {
   finishLesson,
   killAndReopen,
   openApp,
+  openWithPremium,
   playRounds,
   practise,
   quit,
@@ -28,7 +29,10 @@ test('check 1: a first launch is silent, with no streak and the first lesson nex
   expect(button(/^Continue path/)).toHaveTextContent(
     /Minor second, major third, octave/,
   );
-  expect(screen.getAllByRole('button')).toHaveLength(3);
+  expect(button('Intervals, 12 sounds')).toBeVisible();
+  for (const track of ['Chords', 'Scales', 'Progressions']) {
+    expect(button(`${track}, Premium`)).toBeVisible();
+  }
   expect(speaker.sounds).toEqual([]);
   expect(speaker.hasFocus).toBe(false);
 });
@@ -70,7 +74,7 @@ test('a drill across midnight dates each answer as it is given', async () => {
   await playRounds({ right: 2 });
   await quit();
   expect(status()[1]).toBe('Today: 2 of 20');
-  expect(storage.read('practice').progress.days).toEqual({
+  expect(storage.days()).toEqual({
     '2027-01-05': { answered: 3, correct: 3 },
     '2027-01-06': { answered: 2, correct: 2 },
   });
@@ -103,11 +107,9 @@ test('practice dated after today waits for its day', async () => {
 });
 
 test('after the last lesson the path is complete, and can still be practised', async () => {
-  await openApp(storageWithPassed(12));
+  await openWithPremium(storageWithPassed(23));
   await finishLesson(20);
-  expect(
-    screen.getByText('You have passed every interval lesson.'),
-  ).toBeVisible();
+  expect(screen.getByText('You have passed every lesson.')).toBeVisible();
   await tap('Home');
   expect(button(/^Continue path/)).toHaveTextContent(/Path complete/);
   await tap(/^Continue path/);

@@ -8,7 +8,7 @@ import { plural } from '../../components/format';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectAnsweredToday,
-  selectStreak,
+  selectStreaks,
 } from '../../redux/progress/progressSelectors';
 import { STREAK_ROUNDS } from '../../redux/progress/streak';
 
@@ -31,7 +31,7 @@ function encouragement(answered, goal, streak) {
 }
 
 export function TodayCard() {
-  const streak = useAppSelector(selectStreak);
+  const streak = useAppSelector(state => selectStreaks(state).current);
   const answered = useAppSelector(selectAnsweredToday);
   const goal = useAppSelector(state => state.settings.dailyGoal);
   const flexBasis = 140 * useWindowDimensions().fontScale;

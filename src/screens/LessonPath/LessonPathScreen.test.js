@@ -19,11 +19,11 @@ async function openPathFromSummary() {
   await tap('Lesson path');
 }
 
-test('check 1: at first only the first of 13 lessons is available', async () => {
+test('check 1: at first only the first of 24 lessons is available', async () => {
   await openApp();
   await tap('Lesson path');
   expect(lessons('available')).toEqual([button(`${FIRST}, available`)]);
-  expect(lessons('locked')).toHaveLength(12);
+  expect(lessons('locked')).toHaveLength(23);
   expect(button('Fourths and fifths, locked')).toHaveTextContent(
     /M3 · P4 · P5 · P8/,
   );

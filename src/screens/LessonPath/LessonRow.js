@@ -12,17 +12,24 @@ const DISCS = /** @type {const} */ ({
   locked: { icon: 'lock-closed', fill: 'line', tone: 'muted' },
 });
 
-/** @param {import('../../redux/progress/path').PathStep & {onPress: () => void}} props */
-export function LessonRow({ lesson, state, bestAccuracy, onPress }) {
+/** @param {import('../../redux/progress/path').PathStep & {needsPremium: boolean, onPress: () => void}} props */
+export function LessonRow({
+  lesson,
+  state,
+  bestAccuracy,
+  needsPremium,
+  onPress,
+}) {
   const styles = useStyles();
   const best = bestAccuracy === undefined ? '' : percent(bestAccuracy);
   return (
     <Touchable
-      label={`${lesson.title}, ${state}${best && `, best ${best}`}`}
+      label={`${lesson.title}, ${state}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
       accessibilityHint={lesson.itemIds
         .map(id => getItem(id).spoken)
         .join(', ')}
-      disabled={state === 'locked'}
+      // A Premium lesson leads to the Paywall from anywhere on the path.
+      disabled={state === 'locked' && !needsPremium}
       onPress={onPress}
       style={[styles.row, state === 'available' && styles.available]}
     >
@@ -34,6 +41,11 @@ export function LessonRow({ lesson, state, bestAccuracy, onPress }) {
         <Text variant="caption" tone="muted">
           {abbreviate(lesson.itemIds)}
         </Text>
+        {needsPremium && (
+          <Text variant="captionBold" tone="accent">
+            Premium
+          </Text>
+        )}{' '}
       </Fill>
       {best !== '' && <Text variant="label">{best}</Text>}
     </Touchable>

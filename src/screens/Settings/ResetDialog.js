@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
-import { Announced } from '../../components/Announced';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { Problem } from '../../components/Problem';
 import { Text } from '../../components/Text';
-import { MIN_TARGET, themedStyles } from '../../components/theme';
 import { useAppDispatch } from '../../redux/hooks';
 import {
   RESET_WORD,
@@ -21,7 +20,6 @@ const NOT_RESET =
 /** @param {{onCancel: () => void, onDone: () => void}} props */
 export function ResetDialog({ onCancel, onDone }) {
   const dispatch = useAppDispatch();
-  const styles = useStyles();
   const [typed, setTyped] = useState('');
   const [status, setStatus] = useState(
     /** @type {'ready' | 'working' | 'failed'} */ ('ready'),
@@ -50,28 +48,18 @@ export function ResetDialog({ onCancel, onDone }) {
       onDismiss={() => isWorking || onCancel()}
     >
       <Text tone="muted">
-        This deletes your streak, your lesson scores and every answer, for good.
-        Your settings stay.
+        This deletes your streak, your lesson scores, your presets and every
+        answer, for good. Your settings and Premium stay.
       </Text>
       <Text variant="label">{FIELD_LABEL}</Text>
-      <TextInput
-        aria-label={FIELD_LABEL}
+      <Field
+        label={FIELD_LABEL}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={reset}
         autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        style={styles.field}
       />
-      {problem && (
-        <Announced message={problem}>
-          <Text variant="caption" tone="wrong">
-            {problem}
-          </Text>
-        </Announced>
-      )}
+      <Problem>{problem}</Problem>
       <ButtonRow>
         <Button title="Cancel" disabled={isWorking} onPress={onCancel} />
         <Button
@@ -85,16 +73,3 @@ export function ResetDialog({ onCancel, onDone }) {
     </Dialog>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  field: {
-    minHeight: MIN_TARGET,
-    paddingHorizontal: 12,
-    borderRadius: 12,
-    borderWidth: 1,
-    borderColor: colors.muted,
-    backgroundColor: colors.background,
-    color: colors.ink,
-    fontSize: 16,
-  },
-}));

@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Choice } from '../../components/Choice';
 import { Notice } from '../../components/Notice';
 import { BackHeader, Screen } from '../../components/Screen';
+import { StepSlider } from '../../components/StepSlider';
 import { Text } from '../../components/Text';
 import { percent, plural } from '../../components/format';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { releaseSound } from '../../redux/playback/playbackThunks';
 import { TIMBRES } from '../../redux/playback/synthesis/renderNote';
 import { STREAK_ROUNDS } from '../../redux/progress/streak';
 import {
@@ -15,19 +16,19 @@ import {
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
 import { playSample } from '../../redux/settings/sample';
-import { Choice } from './Choice';
+import { SoundNotice } from '../SoundNotice';
+import { useSilenceOnLeaving } from '../useSound';
+import { PlanCard } from './PlanCard';
 import { ResetDialog } from './ResetDialog';
-import { StepSlider } from './StepSlider';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Settings'>} props */
 export function SettingsScreen({ navigation }) {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
-  const isUnavailable = useAppSelector(state => state.playback.unavailable);
   const [reset, setReset] = useState(
     /** @type {'idle' | 'asking' | 'done'} */ ('idle'),
   );
-  useEffect(() => () => dispatch(releaseSound()), [dispatch]);
+  useSilenceOnLeaving();
 
   /** @param {Partial<typeof settings>} changes */
   const change = changes => dispatch(settingsChanged(changes));
@@ -35,13 +36,7 @@ export function SettingsScreen({ navigation }) {
 
   return (
     <Screen header={<BackHeader title="Settings" onBack={navigation.goBack} />}>
-      {isUnavailable && (
-        <Notice
-          title="Sound unavailable"
-          detail="Your setting has changed, but its sample could not play. Tap a timbre to try again."
-          icon="volume-mute"
-        />
-      )}
+      <SoundNotice retry="Tap a timbre to try again." />
       <Card>
         <Choice
           title="Timbre"
@@ -88,6 +83,7 @@ export function SettingsScreen({ navigation }) {
           Whatever your goal, {STREAK_ROUNDS} rounds a day keep your streak.
         </Text>
       </Card>
+      <PlanCard onSeePlans={() => navigation.navigate('Paywall')} />
       {reset === 'done' && (
         <Notice
           title="Progress reset"

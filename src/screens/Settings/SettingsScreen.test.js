@@ -134,13 +134,13 @@ describe('reset', () => {
     expect(storage.keys('archive')).toEqual([]);
     expect(storage.read('practice').progress).toEqual({
       lessons: {},
-      days: {},
+      calendar: {},
       items: {},
     });
 
     await killAndReopen(storage);
     expect(screen.getByLabelText('Today: 0 of 20')).toBeVisible();
-    await tap(/^Continue path, Lesson 1 of 13/);
+    await tap(/^Continue path, Lesson 1 of 24/);
     expect(timbreHeard()).toBe('organ');
   });
 

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { GUTTER, useColors } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -21,44 +22,80 @@ const REFUSALS = {
   },
 };
 
-/** Stays blank at first, so that an ordinary launch does not flash. */
-function Waiting() {
-  const { accent } = useColors();
+const ELSEWHERE = {
+  title: 'Ear Training is open in another tab',
+  detail: 'Close that tab, and your practice opens here.',
+};
+
+/** @param {{fraction: number}} props */
+function Rebuilding({ fraction }) {
+  const title = 'Rebuilding your progress';
+  return (
+    <>
+      <Text tone="muted" centered>
+        {title} from your past sessions…
+      </Text>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(100 * fraction)}
+      >
+        <ProgressBar fraction={fraction} />
+      </View>
+    </>
+  );
+}
+
+/** Whether launch has taken long enough to need a word. An ordinary one stays blank. */
+function useIsSlow() {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), SLOW_MS);
     return () => clearTimeout(timer);
   }, []);
-  return (
-    isSlow && (
+  return isSlow;
+}
+
+/** What shows in place of the app while storage is not open. */
+export function Opening() {
+  const dispatch = useAppDispatch();
+  const { accent } = useColors();
+  const { status, rebuilt } = useAppSelector(state => state.storage);
+  const isSlow = useIsSlow();
+
+  let content;
+  if (status === 'unreadable' || status === 'newer') {
+    content = (
+      <>
+        <Notice {...REFUSALS[status]} />
+        <Button title="Retry" filled onPress={() => dispatch(openStorage())} />
+      </>
+    );
+  } else if (rebuilt !== null) {
+    content = <Rebuilding fraction={rebuilt} />;
+  } else if (!isSlow) {
+    return null;
+  } else if (status === 'claiming') {
+    content = <Notice {...ELSEWHERE} icon="browsers" />;
+  } else {
+    content = (
       <>
         <ActivityIndicator color={accent} size="large" aria-label="Opening" />
         <Text tone="muted" centered>
           Opening your practice…
         </Text>
       </>
-    )
-  );
-}
-
-/** What shows in place of the app while storage is not open. */
-export function Opening() {
-  const dispatch = useAppDispatch();
-  const status = useAppSelector(state => state.storage.status);
+    );
+  }
   return (
     <ScrollView contentContainerStyle={styles.centre}>
-      {status === 'unreadable' || status === 'newer' ? (
-        <>
-          <Notice {...REFUSALS[status]} />
-          <Button
-            title="Retry"
-            filled
-            onPress={() => dispatch(openStorage())}
-          />
-        </>
-      ) : (
-        <Waiting />
-      )}
+      <Text variant="title" role="heading" centered>
+        Ear Training
+      </Text>
+      {content}
     </ScrollView>
   );
 }

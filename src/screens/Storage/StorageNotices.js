@@ -3,16 +3,30 @@ import { Notice } from '../../components/Notice';
 import { plural } from '../../components/format';
 import { GAP, GUTTER } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import {
+  ENTITLEMENT_KEY,
+  PRACTICE_KEY,
+  PRESETS_KEY,
+  SETTINGS_KEY,
+} from '../../redux/persistence/keys';
 import { repairsAcknowledged } from '../../redux/persistence/storageSlice';
 
+/** @type {Record<string, string>} */
+const REPAIRS = {
+  [PRACTICE_KEY]:
+    'Your progress was rebuilt from your past sessions. Answers from a drill that was still open may be missing.',
+  [SETTINGS_KEY]: 'Your settings are back at their defaults.',
+  [PRESETS_KEY]: 'Your presets could not be read.',
+  [ENTITLEMENT_KEY]:
+    'Your plan is being checked with the store. If Premium stays locked, use Restore purchases in Settings.',
+};
+
 /** @param {import('../../redux/persistence/storageSlice').Repairs} repairs */
-const describe = ({ practice, settings, unreadableSessions }) =>
+const describe = ({ keys, unreadableSessions }) =>
   [
-    practice &&
-      'Your progress was rebuilt from your past sessions. Answers from a drill that was still open may be missing.',
+    ...keys.map(key => REPAIRS[key]),
     unreadableSessions > 0 &&
       `${plural(unreadableSessions, 'session')} could not be read.`,
-    settings && 'Your settings are back at their defaults.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -44,9 +44,9 @@ test('a kill at any write after the last answer leaves the pass whole or not beg
   const outcomes = [];
   for (const values of moments) {
     const reopened = await killAndReopen({ values });
-    const { days, lessons } = reopened.read('practice').progress;
+    const { lessons } = reopened.read('practice').progress;
     outcomes.push([
-      days['2027-01-05'].answered,
+      reopened.days()['2027-01-05'].answered,
       archivedAnswers(reopened),
       'lesson-01' in lessons,
     ]);
@@ -75,6 +75,17 @@ test('a failed write is shown and retried, and practice goes on meanwhile', asyn
   expect(screen.getByLabelText('Today: 5 of 20')).toBeVisible();
 });
 
+test('a write that hangs is shown too, until it lands', async () => {
+  const storage = await openApp();
+  storage.before = delayedBy(8000);
+  await practise(1);
+  await wait(5000);
+  expect(screen.getByText('Not saved yet')).toBeVisible();
+  storage.before = () => {};
+  await wait(4000);
+  expect(screen.queryByText('Not saved yet')).toBeNull();
+});
+
 test('a session stays in the practice value until its archive is written', async () => {
   const storage = await openApp();
   storage.before = failing((_, key) => key.startsWith('archive'));
@@ -93,7 +104,7 @@ test('slow writes go one at a time, and an old archive cannot outlive a reset', 
   await wait(60_000);
   expect(storage.mostChangesAtOnce).toBe(1);
   expect(storage.keys('archive')).toEqual([]);
-  expect(storage.read('practice').progress.days).toEqual({});
+  expect(storage.days()).toEqual({});
 });
 
 describe('a reset killed halfway', () => {

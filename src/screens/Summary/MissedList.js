@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -9,9 +10,7 @@ import { getItem } from '../../redux/catalogue/catalogue';
 export function MissedList({ missed }) {
   return (
     <Card style={styles.card}>
-      <Text variant="label" role="heading" aria-level={2}>
-        Sounds missed
-      </Text>
+      <Heading>Sounds missed</Heading>
       {missed.map(({ itemId, asked, missed: times, takenFor }) => (
         <View key={itemId} accessible style={styles.item}>
           <Row spread>
@@ -23,7 +22,7 @@ export function MissedList({ missed }) {
           <ProgressBar fraction={times / asked} tone="warm" />
           <Text variant="caption" tone="muted">
             {takenFor.length > 0
-              ? `Taken for ${takenFor.map(id => getItem(id).name.toLowerCase()).join(', ')}`
+              ? `Taken for ${takenFor.map(id => getItem(id).name).join(', ')}`
               : 'Skipped'}
           </Text>
         </View>

@@ -2,25 +2,21 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { BackHeader, Screen } from '../../components/Screen';
-import { startSession } from '../../redux/drill/drillThunks';
 import { missedItems, retrySetup } from '../../redux/drill/missed';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { lessonOutcome } from '../../redux/progress/path';
 import { selectLessonResults } from '../../redux/progress/progressSelectors';
+import { useIsLocked, useStartSession } from '../usePremium';
 import { MissedList } from './MissedList';
 import { ScoreCard } from './ScoreCard';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Summary'>} props */
 export function SummaryScreen({ navigation, route }) {
-  const dispatch = useAppDispatch();
+  const start = useStartSession('replace');
+  const isLocked = useIsLocked();
   const { session } = route.params;
   const outcome = lessonOutcome(useAppSelector(selectLessonResults), session);
   const missed = missedItems(session);
-
-  function retryMissed() {
-    dispatch(startSession(retrySetup(session)));
-    navigation.replace('Drill');
-  }
 
   return (
     <Screen
@@ -28,9 +24,18 @@ export function SummaryScreen({ navigation, route }) {
       footer={
         <ButtonRow>
           {missed.length > 0 && (
-            <Button title="Retry missed" icon="refresh" onPress={retryMissed} />
+            <Button
+              title="Retry missed"
+              icon="refresh"
+              onPress={() => start(retrySetup(session))}
+            />
           )}
-          <Button title="Home" filled onPress={() => navigation.popToTop()} />
+          <Button
+            title="Home"
+            filled
+            takesFocus
+            onPress={() => navigation.popToTop()}
+          />
         </ButtonRow>
       }
     >
@@ -38,7 +43,7 @@ export function SummaryScreen({ navigation, route }) {
       {outcome?.unlocked && (
         <Notice
           title="Lesson unlocked"
-          detail={outcome.unlocked.title}
+          detail={`${outcome.unlocked.title}${isLocked(outcome.unlocked) ? ' · Premium' : ''}`}
           icon="lock-open"
           tone="accent"
         />
@@ -46,7 +51,7 @@ export function SummaryScreen({ navigation, route }) {
       {outcome?.completedPath && (
         <Notice
           title="Path complete"
-          detail="You have passed every interval lesson."
+          detail="You have passed every lesson."
           icon="trophy"
           tone="accent"
         />

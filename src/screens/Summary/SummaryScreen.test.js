@@ -3,7 +3,7 @@ import {
   answerWrong,
   button,
   finishLesson,
-  heardInterval,
+  heardName,
   openApp,
   playRounds,
   storageWithPassed,
@@ -13,7 +13,7 @@ import {
 test('a pass shows the score, what was missed and the lesson unlocked', async () => {
   await openApp();
   await tap(/^Continue path/);
-  const missed = heardInterval();
+  const missed = heardName();
   const guess = await answerWrong();
   await tap('Next');
   await playRounds({ right: 19 });
@@ -26,7 +26,7 @@ test('a pass shows the score, what was missed and the lesson unlocked', async ()
     'Seconds and thirds',
     missed,
     /^Missed 1 of \d+$/,
-    `Taken for ${guess.toLowerCase()}`,
+    `Taken for ${guess}`,
   ]) {
     expect(screen.getByText(text)).toBeVisible();
   }
@@ -59,5 +59,5 @@ test('Retry missed is ten rounds that count for the day but not for the lesson',
   expect(screen.getByText('10 of 10')).toBeVisible();
   await tap('Home');
   expect(screen.getByLabelText('Today: 30 of 20')).toBeVisible();
-  expect(button(/^Continue path, Lesson 1 of 13/)).toBeVisible();
+  expect(button(/^Continue path, Lesson 1 of 24/)).toBeVisible();
 });

@@ -11,9 +11,9 @@ import {
   partialAt,
   peak,
   strongestAliasDb,
-} from '../../../../testing/acoustics';
+} from '../../../../testing/acoustics.mjs';
 import { ITEMS } from '../../catalogue/catalogue';
-import { gainOf, pitchesOf } from '../notes';
+import { gainOf, stepsOf } from '../notes';
 import { TIMBRES, renderNote } from './renderNote';
 
 const ALL_NOTES = Range.numeric([32, 84]);
@@ -71,20 +71,26 @@ describe.each(TIMBRES)('%s', timbre => {
     expect(worst(ALL_NOTES, click)).toBeLessThanOrEqual(-55);
   });
 
-  test('no note, and no two together, peak above −1 dBFS', () => {
+  test('no note, chord or progression peaks above −1 dBFS', () => {
     expect(decibels(worst(ALL_NOTES, peak))).toBeLessThanOrEqual(-1);
-    // The sum of the two peaks bounds the pair however their phases fall.
+    // The sum of its notes' peaks bounds a chord however their phases fall.
     const peaks = Object.fromEntries(
       ALL_NOTES.map(midi => [midi, peak(notes[timbre][midi])]),
     );
-    const pairs = ITEMS.flatMap(({ id }) =>
-      Range.numeric([43, 69]).map(rootMidi => {
+    const chords = ITEMS.flatMap(({ id, voicings }) =>
+      Range.numeric([voicings ? 50 : 43, 69]).flatMap(rootMidi => {
+        // A scale's notes never sound together.
         const prompt = { itemId: id, mode: 'harmonic', rootMidi };
-        const [low, high] = pitchesOf(prompt);
-        return gainOf(prompt) * (peaks[low] + peaks[high]);
+        return stepsOf(prompt)
+          .filter(pitches => pitches.length <= 4)
+          .map(
+            pitches =>
+              gainOf(prompt) *
+              pitches.reduce((sum, midi) => sum + peaks[midi], 0),
+          );
       }),
     );
-    expect(decibels(Math.max(...pairs))).toBeLessThanOrEqual(-1);
+    expect(decibels(Math.max(...chords))).toBeLessThanOrEqual(-1);
   });
 
   test('through a phone speaker, G2 is within 6 dB of C5', () => {

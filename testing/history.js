@@ -1,4 +1,5 @@
-import { seededRandom } from '../testing/seededRandom';
+import { v4 as uuid } from 'uuid';
+import { seededRandom } from './seededRandom';
 import { LESSONS } from '../src/redux/catalogue/catalogue';
 import { drawPrompts } from '../src/redux/drill/drawPrompts';
 import {
@@ -20,8 +21,12 @@ import { ROOT_RANGES } from '../src/redux/settings/settingsSlice';
 const DAY_MS = 86_400_000;
 const LESSONS_A_DAY = 5;
 
-/** The stored values after 100 answers a day up to yesterday, made by the app's own rules. */
-export function history(days) {
+/**
+ * The stored values after 100 answers a day up to yesterday, over every lesson
+ * in turn, made by the app's own rules.
+ */
+export function history(answers) {
+  const days = answers / 100;
   const random = seededRandom(days);
   const progress = noProgress();
   const values = {};
@@ -30,13 +35,13 @@ export function history(days) {
     const daysAgo = days - Math.floor((sequence - 1) / LESSONS_A_DAY);
     const now = Date.now() - daysAgo * DAY_MS;
     const [at, date] = [timestamp(now), localDate(now)];
-    const setup = lessonSetup(LESSONS[sequence % LESSONS.length]);
-    let session = newSession(setup, crypto.randomUUID(), at);
+    const setup = lessonSetup(LESSONS[(sequence - 1) % LESSONS.length]);
+    let session = newSession(setup, uuid(), at);
     for (const prompt of drawPrompts(setup, ROOT_RANGES.mid, random)) {
       const guess = setup.itemIds[Math.floor(random() * setup.itemIds.length)];
       const answerId = random() < 0.75 ? prompt.itemId : guess;
       const attempt = {
-        id: crypto.randomUUID(),
+        id: uuid(),
         sessionId: session.id,
         ...prompt,
         answerId,

@@ -1,9 +1,9 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { MIN_TARGET, useColors } from '../../components/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+import { MIN_TARGET, useColors } from './theme';
 
 /**
  * A slider between step buttons, since the browser's slider takes no keyboard focus.

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from './ButtonRow';
+import { Option } from './Option';
+import { Text } from './Text';
+import { capitalised } from './format';
+import { GAP } from './theme';
+
+/**
+ * A row of radio buttons.
+ * @template {string} Value
+ * @param {object} props
+ * @param {string} props.title
+ * @param {Value[]} props.options
+ * @param {Value} props.value
+ * @param {(option: Value) => void} props.onChange
+ * @param {() => void} props.onSettle Called after each tap, on the chosen option too.
+ */
+export function Choice({ title, options, value, onChange, onSettle }) {
+  return (
+    <View role="radiogroup" aria-label={title} style={styles.group}>
+      <Text variant="label">{title}</Text>
+      <ButtonRow minWidth={76}>
+        {options.map(option => (
+          <Option
+            key={option}
+            role="radio"
+            title={capitalised(option)}
+            checked={option === value}
+            onPress={() => {
+              onChange(option);
+              onSettle();
+            }}
+          />
+        ))}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: GAP } });

@@ -1,0 +1,49 @@
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { themedStyles } from './theme';
+
+/**
+ * A radio button or a checkbox, drawn as a pill that fills when chosen.
+ * @param {object} props
+ * @param {'radio' | 'checkbox'} props.role
+ * @param {string} props.title
+ * @param {boolean} props.checked
+ * @param {boolean} [props.locked] Marks it as Premium.
+ * @param {() => void} props.onPress
+ */
+export function Option({ role, title, checked, locked, onPress }) {
+  const styles = useStyles();
+  const tone = checked ? 'onFill' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      label={locked ? `${title}, Premium` : title}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.option, checked && styles.chosen]}
+    >
+      {checked && <Icon name="checkmark" size={16} tone={tone} />}
+      <Text variant="label" tone={tone}>
+        {title}
+      </Text>
+      {locked && (
+        <Icon name="lock-closed" size={13} tone={checked ? tone : 'muted'} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,22 @@
+/** What the owner sets up in App Store Connect and the Play Console. */
+
+export const PRODUCTS = /** @type {const} */ ({
+  weekly: { id: 'premium.weekly', type: 'subs' },
+  yearly: { id: 'premium.yearly', type: 'subs' },
+  lifetime: { id: 'premium.lifetime', type: 'in-app' },
+});
+
+/**
+ * Where the owner publishes the policies. The app shows its own copies offline,
+ * and links to these once they are filled in.
+ * @type {Record<'terms' | 'privacy', string | null>}
+ */
+export const POLICY_LINKS = { terms: null, privacy: null };
+
+/** @typedef {keyof typeof PRODUCTS} Plan */
+
+export const PLANS = /** @type {Plan[]} */ (Object.keys(PRODUCTS));
+
+/** @param {string} productId */
+export const planOf = productId =>
+  PLANS.find(plan => PRODUCTS[plan].id === productId);

@@ -1,0 +1,45 @@
+import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { SelectionSchema, isPlayable } from '../drill/custom';
+import { progressReset } from '../events';
+
+const PresetSchema = v.pipe(
+  v.object({ id: v.string(), name: v.string(), ...SelectionSchema.entries }),
+  v.check(preset => isPlayable(preset)),
+);
+
+export const PresetsSchema = v.object({
+  /** Lets a launch clear the presets of a reset that was killed halfway. */
+  generation: v.number(),
+  list: v.array(PresetSchema),
+});
+
+/** @typedef {v.InferOutput<typeof PresetSchema>} Preset */
+
+/**
+ * @param {number} generation
+ * @returns {v.InferOutput<typeof PresetsSchema>}
+ */
+export const noPresets = generation => ({ generation, list: [] });
+
+const presetsSlice = createSlice({
+  name: 'presets',
+  initialState: noPresets(0),
+  reducers: {
+    /** @param {import('@reduxjs/toolkit').PayloadAction<Preset>} event */
+    presetSaved(state, event) {
+      state.list.push(event.payload);
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<{id: string}>} event */
+    presetDeleted(state, event) {
+      state.list = state.list.filter(({ id }) => id !== event.payload.id);
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(progressReset, (_state, { payload }) =>
+      noPresets(payload.generation),
+    ),
+});
+
+export const { presetSaved, presetDeleted } = presetsSlice.actions;
+export const presetsReducer = presetsSlice.reducer;

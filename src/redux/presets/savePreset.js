@@ -1,0 +1,46 @@
+import { v4 as uuid } from 'uuid';
+import { problemsOf } from '../drill/custom';
+import { caseless, tidy } from '../typedText';
+import { presetSaved } from './presetsSlice';
+
+export const MAX_PRESETS = 20;
+const MAX_NAME_LENGTH = 30;
+
+/**
+ * Why a new preset cannot take a name, or null if it can.
+ * @param {string} name Tidied.
+ * @param {{name: string}[]} presets
+ */
+function nameProblem(name, presets) {
+  const length = [...name].length;
+  const key = caseless(name);
+  if (presets.length >= MAX_PRESETS) {
+    return `You have ${MAX_PRESETS} presets, which is the limit. Delete one first.`;
+  }
+  if (key === '') {
+    return 'Give the preset a name.';
+  }
+  if (length > MAX_NAME_LENGTH) {
+    return `A name can have ${MAX_NAME_LENGTH} characters, and this has ${length}.`;
+  }
+  return presets.some(preset => caseless(preset.name) === key)
+    ? 'You already have a preset with this name.'
+    : null;
+}
+
+/**
+ * @param {string} typedName
+ * @param {import('../drill/custom').Selection} selection
+ * @returns {import('../store').Thunk<string | null>} The reason, if it was refused.
+ */
+export const savePreset = (typedName, selection) => (dispatch, getState) => {
+  const name = tidy(typedName);
+  const problem =
+    Object.values(problemsOf(selection)).find(Boolean) ??
+    nameProblem(name, getState().presets.list);
+  if (!problem) {
+    const { track, itemIds, modes, rounds } = selection;
+    dispatch(presetSaved({ id: uuid(), name, track, itemIds, modes, rounds }));
+  }
+  return problem;
+};

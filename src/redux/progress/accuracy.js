@@ -1,0 +1,43 @@
+import { TRACKS, idsOfTrack } from '../catalogue/catalogue';
+import { countOn } from './calendar';
+import { addDays } from './dates';
+
+/** @typedef {import('./calendar').Count} Count */
+
+export const CHART_DAYS = 30;
+
+/**
+ * Undefined where nothing was answered, which is not the same as 0%.
+ * @param {Count | undefined} count
+ */
+export const accuracyOf = count =>
+  count?.answered ? count.correct / count.answered : undefined;
+
+/** @param {Count[]} counts */
+export const total = counts => ({
+  answered: counts.reduce((sum, count) => sum + count.answered, 0),
+  correct: counts.reduce((sum, count) => sum + count.correct, 0),
+});
+
+/**
+ * The 30 days that end today, oldest first.
+ * @param {import('./calendar').Calendar} calendar
+ * @param {string} today
+ */
+export const recentDays = (calendar, today) =>
+  Array.from({ length: CHART_DAYS }, (_, i) => {
+    const date = addDays(today, i + 1 - CHART_DAYS);
+    return { date, accuracy: accuracyOf(countOn(calendar, date)) };
+  });
+
+/**
+ * Every track's accuracy over all its answers.
+ * @param {import('./tally').Progress['items']} items
+ */
+export const accuracyByTrack = items =>
+  TRACKS.map(track => {
+    const counts = idsOfTrack(track).flatMap(id =>
+      Object.values(items[id]?.modes ?? {}),
+    );
+    return { track, accuracy: accuracyOf(total(counts)) };
+  });

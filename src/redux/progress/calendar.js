@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+
+const MONTH_DAYS = 31;
+
+/** One check for the whole list, which keeps ten years quick to open on Hermes. */
+const DailyCounts = /** @type {v.GenericSchema<number[]>} */ (
+  v.custom(
+    counts =>
+      Array.isArray(counts) &&
+      counts.length === MONTH_DAYS &&
+      counts.every(Number.isInteger),
+  )
+);
+
+/**
+ * Day totals by YYYY-MM, the 1st at index 0. An answer then copies one month,
+ * and not a table of every day.
+ */
+export const CalendarSchema = v.record(
+  v.string(),
+  v.object({ answered: DailyCounts, correct: DailyCounts }),
+);
+
+/** @typedef {v.InferOutput<typeof CalendarSchema>} Calendar */
+/** @typedef {{answered: number, correct: number}} Count */
+
+/** @param {string} date */
+const monthOf = date => date.slice(0, 7);
+
+/** @param {string} date */
+const indexOf = date => Number(date.slice(8)) - 1;
+
+/**
+ * Adds to a date's totals, in place.
+ * @param {Calendar} calendar
+ * @param {string} date
+ * @param {Count} count
+ */
+export function addToDay(calendar, date, { answered, correct }) {
+  calendar[monthOf(date)] ??= {
+    answered: Array(MONTH_DAYS).fill(0),
+    correct: Array(MONTH_DAYS).fill(0),
+  };
+  const month = calendar[monthOf(date)];
+  month.answered[indexOf(date)] += answered;
+  month.correct[indexOf(date)] += correct;
+}
+
+/**
+ * @param {Calendar} calendar
+ * @param {string} date
+ * @returns {Count}
+ */
+export function countOn(calendar, date) {
+  const month = calendar[monthOf(date)];
+  return {
+    answered: month?.answered[indexOf(date)] ?? 0,
+    correct: month?.correct[indexOf(date)] ?? 0,
+  };
+}

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Dialog } from '../../components/Dialog';
+import { Heading } from '../../components/Heading';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Link } from '../../components/Link';
+import { Fill, Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { plural } from '../../components/format';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { presetDeleted } from '../../redux/presets/presetsSlice';
+import { MAX_PRESETS } from '../../redux/presets/savePreset';
+
+/** @typedef {import('../../redux/drill/custom').Selection} Selection */
+/** @typedef {import('../../redux/presets/presetsSlice').Preset} Preset */
+
+/** More would push the form out of sight. */
+const SHOWN_AT_FIRST = 3;
+
+/**
+ * `'4 chords · harmonic · 20 rounds'`
+ * @param {Selection} selection
+ */
+export const describeSelection = ({ track, itemIds, modes, rounds }) =>
+  [
+    plural(itemIds.length, track),
+    track !== 'progression' && modes.join(', '),
+    plural(rounds, 'round'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** @param {Selection} selection */
+const contentOf = ({ itemIds, modes, rounds }) =>
+  String([itemIds, modes, rounds]);
+
+/**
+ * The saved presets, newest first. The one that the form holds is ticked.
+ * @param {{selection: Selection, onLoad: (preset: Selection) => void}} props
+ */
+export function PresetList({ selection, onLoad }) {
+  const dispatch = useAppDispatch();
+  const presets = useAppSelector(state => state.presets.list);
+  const [showsAll, setShowsAll] = useState(false);
+  const [doomed, setDoomed] = useState(/** @type {Preset | null} */ (null));
+  if (presets.length === 0) {
+    return null;
+  }
+  const shown = presets.slice(showsAll ? 0 : -SHOWN_AT_FIRST).reverse();
+
+  /** @param {Preset} preset */
+  function remove({ id }) {
+    dispatch(presetDeleted({ id }));
+    setDoomed(null);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row spread>
+        <Heading>Presets</Heading>
+        <Text variant="caption" tone="muted">
+          {presets.length} of {MAX_PRESETS}
+        </Text>
+      </Row>
+      {shown.map(preset => {
+        const isLoaded = contentOf(preset) === contentOf(selection);
+        return (
+          <Row key={preset.id} gap={0} style={styles.row}>
+            <Touchable
+              label={`Load ${preset.name}${isLoaded ? ', loaded' : ''}`}
+              onPress={() => {
+                onLoad(preset);
+                setShowsAll(false);
+              }}
+              style={styles.load}
+            >
+              <Icon
+                name={isLoaded ? 'checkmark-circle' : 'bookmark-outline'}
+                tone={isLoaded ? 'accent' : 'muted'}
+              />
+              <Fill>
+                <Text variant="label">{preset.name}</Text>
+                <Text variant="caption" tone="muted">
+                  {describeSelection(preset)}
+                </Text>
+              </Fill>
+            </Touchable>
+            <IconButton
+              label={`Delete ${preset.name}`}
+              icon="trash-outline"
+              size={20}
+              onPress={() => setDoomed(preset)}
+            />
+          </Row>
+        );
+      })}
+      {shown.length < presets.length && (
+        <Link title="Show all presets" onPress={() => setShowsAll(true)} />
+      )}
+      {doomed && (
+        <Dialog title="Delete this preset?" onDismiss={() => setDoomed(null)}>
+          <Text tone="muted">{doomed.name}</Text>
+          <ButtonRow>
+            <Button title="Cancel" onPress={() => setDoomed(null)} />
+            <Button
+              title="Delete"
+              filled
+              tone="wrong"
+              onPress={() => remove(doomed)}
+            />
+          </ButtonRow>
+        </Dialog>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingBottom: 8 },
+  row: { marginRight: -12 },
+  load: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+});

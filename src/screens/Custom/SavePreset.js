@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Field } from '../../components/Field';
+import { Problem } from '../../components/Problem';
+import { Text } from '../../components/Text';
+import { isPlayable } from '../../redux/drill/custom';
+import { useAppDispatch } from '../../redux/hooks';
+import { savePreset } from '../../redux/presets/savePreset';
+import { describeSelection } from './PresetList';
+
+const FIELD_LABEL = 'Preset name';
+
+/**
+ * The button and its dialog. A name outlasts a refusal and a Cancel.
+ * @param {{selection: import('../../redux/drill/custom').Selection}} props
+ */
+export function SavePreset({ selection }) {
+  const dispatch = useAppDispatch();
+  const [isOpen, setIsOpen] = useState(false);
+  const [name, setName] = useState('');
+  const [problem, setProblem] = useState(/** @type {string | null} */ (null));
+  const [saved, setSaved] = useState(/** @type {unknown} */ (null));
+
+  function close() {
+    setIsOpen(false);
+    setProblem(null);
+  }
+
+  function save() {
+    const refusal = dispatch(savePreset(name, selection));
+    setProblem(refusal);
+    if (!refusal) {
+      AccessibilityInfo.announceForAccessibility('Preset saved');
+      setSaved(selection);
+      setName('');
+      close();
+    }
+  }
+
+  return (
+    <>
+      <Button
+        title="Save preset"
+        icon={saved === selection ? 'checkmark' : 'bookmark-outline'}
+        disabled={!isPlayable(selection)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title="Save as a preset" onDismiss={close}>
+          <Text tone="muted">{describeSelection(selection)}</Text>
+          <Text variant="label">{FIELD_LABEL}</Text>
+          <Field
+            label={FIELD_LABEL}
+            autoFocus
+            blurOnSubmit={false}
+            value={name}
+            onChangeText={typed => {
+              setName(typed);
+              setProblem(null);
+            }}
+            onSubmitEditing={save}
+          />
+          <Problem>{problem}</Problem>
+          <ButtonRow>
+            <Button title="Cancel" onPress={close} />
+            <Button title="Save" filled onPress={save} />
+          </ButtonRow>
+        </Dialog>
+      )}
+    </>
+  );
+}

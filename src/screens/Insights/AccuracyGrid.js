@@ -1,0 +1,122 @@
+import { View, useWindowDimensions } from 'react-native';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { Text } from '../../components/Text';
+import { percent } from '../../components/format';
+import { themedStyles } from '../../components/theme';
+import {
+  TRACK_MODES,
+  getItem,
+  idsOfTrack,
+} from '../../redux/catalogue/catalogue';
+import { accuracyOf } from '../../redux/progress/accuracy';
+import { PASS_ACCURACY } from '../../redux/progress/tally';
+import { TRACK_LOOKS } from '../tracks';
+
+const COLUMN_TITLES = {
+  ascending: 'Up',
+  descending: 'Down',
+  harmonic: 'At once',
+};
+const SHAKY_ACCURACY = 0.6;
+
+/**
+ * The weaker a cell, the heavier its fill, so that it stands out without colour too.
+ * @param {number | undefined} accuracy
+ * @returns {'untried' | 'weak' | 'shaky' | 'solid'}
+ */
+function bandOf(accuracy) {
+  if (accuracy === undefined) {
+    return 'untried';
+  }
+  if (accuracy < SHAKY_ACCURACY) {
+    return 'weak';
+  }
+  return accuracy < PASS_ACCURACY ? 'shaky' : 'solid';
+}
+
+/**
+ * A track's practised sounds against its directions.
+ * @param {object} props
+ * @param {import('../../redux/catalogue/catalogue').Track} props.track
+ * @param {import('../../redux/progress/weakSpots').Tallies} props.tallies
+ */
+export function AccuracyGrid({ track, tallies }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const itemIds = idsOfTrack(track).filter(id => tallies[id]);
+  const modes = TRACK_MODES[track];
+  // With large text, the cells go under the name.
+  const isStacked = fontScale > 1.3;
+  const nameStyle = isStacked ? styles.stackedName : styles.name;
+  const cellStyle = isStacked ? styles.stackedCell : styles.cell;
+  if (itemIds.length === 0) {
+    return null;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={nameStyle}>
+          <Heading>{TRACK_LOOKS[track].title}</Heading>
+        </View>
+        {modes.length > 1 &&
+          modes.map(mode => (
+            <View key={mode} aria-hidden style={cellStyle}>
+              <Text variant="caption" tone="muted" centered>
+                {COLUMN_TITLES[mode]}
+              </Text>
+            </View>
+          ))}
+      </View>
+      {itemIds.map(id => {
+        const cells = modes.map(mode => {
+          const accuracy = accuracyOf(tallies[id].modes[mode]);
+          const figure = accuracy === undefined ? null : percent(accuracy);
+          return { mode, figure, band: bandOf(accuracy) };
+        });
+        const inWords = cells.map(
+          ({ mode, figure }) => `${mode} ${figure ?? 'not tried'}`,
+        );
+        return (
+          <View
+            key={id}
+            accessible
+            role="img"
+            aria-label={`${getItem(id).name}: ${inWords.join(', ')}`}
+            style={styles.row}
+          >
+            <Text variant="caption" style={nameStyle}>
+              {getItem(id).name}
+            </Text>
+            {cells.map(({ mode, figure, band }) => (
+              <Text
+                key={mode}
+                variant="captionBold"
+                tone={band === 'weak' ? 'onFill' : figure ? 'ink' : 'muted'}
+                centered
+                style={[cellStyle, styles.filled, styles[band]]}
+              >
+                {figure ?? '–'}
+              </Text>
+            ))}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: { gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  name: { flex: 1 },
+  cell: { width: '19%' },
+  stackedName: { width: '100%' },
+  stackedCell: { flex: 1 },
+  filled: { paddingVertical: 7, borderRadius: 8, overflow: 'hidden' },
+  untried: { backgroundColor: colors.background },
+  solid: { backgroundColor: `${colors.right}26` },
+  shaky: { backgroundColor: `${colors.warm}59` },
+  weak: { backgroundColor: colors.wrong },
+}));

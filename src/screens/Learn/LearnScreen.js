@@ -1,0 +1,70 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Announced } from '../../components/Announced';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Field } from '../../components/Field';
+import { Heading } from '../../components/Heading';
+import { BackHeader, Screen } from '../../components/Screen';
+import { GAP } from '../../components/theme';
+import { searchItems } from '../../redux/catalogue/search';
+import { TRACK_LOOKS } from '../tracks';
+import { SoundRow } from './SoundRow';
+
+const NO_MATCH = 'No sound matches';
+
+/** @param {import('../../navigation/routes').ScreenProps<'Learn'>} props */
+export function LearnScreen({ navigation }) {
+  const [query, setQuery] = useState('');
+  const found = searchItems(query);
+  // The track of the closest match comes first.
+  const tracks = [...new Set(found.map(item => item.track))];
+  const open = useCallback(
+    (/** @type {string} */ itemId) => navigation.navigate('Sound', { itemId }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      scrollKey={query}
+      header={
+        <>
+          <BackHeader title="Learn" onBack={navigation.goBack} />
+          <Field
+            label="Search"
+            placeholder="Search a name, symbol or song"
+            autoCapitalize="none"
+            returnKeyType="search"
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+        </>
+      }
+    >
+      {tracks.map(track => (
+        <View key={track}>
+          <Heading tone="muted">{TRACK_LOOKS[track].title}</Heading>
+          {found
+            .filter(item => item.track === track)
+            .map(item => (
+              <SoundRow key={item.id} item={item} onOpen={open} />
+            ))}
+        </View>
+      ))}
+      {found.length === 0 && (
+        <Announced message={NO_MATCH}>
+          <EmptyState
+            icon="search"
+            title={NO_MATCH}
+            detail="Try a name such as minor third, a symbol such as m7b5, or a song."
+          >
+            <Button title="Clear search" onPress={() => setQuery('')} />
+          </EmptyState>
+        </Announced>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginBottom: GAP } });

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { Icon } from '../../components/Icon';
+import { Fill, Row } from '../../components/Row';
+import { BackHeader, Screen } from '../../components/Screen';
+import { StackedButton } from '../../components/StackedButton';
+import { Text } from '../../components/Text';
+import { capitalised } from '../../components/format';
+import { TRACK_MODES, getItem } from '../../redux/catalogue/catalogue';
+import { useAppDispatch } from '../../redux/hooks';
+import { fromMiddleC, playExample } from '../../redux/playback/examples';
+import { MutedNote, SoundNotice } from '../SoundNotice';
+import { useSilenceOnLeaving } from '../useSound';
+import { LitKeys } from './LitKeys';
+
+/** @param {import('../../navigation/routes').ScreenProps<'Sound'>} props */
+export function SoundScreen({ navigation, route }) {
+  const dispatch = useAppDispatch();
+  const item = getItem(route.params.itemId);
+  const modes = TRACK_MODES[item.track];
+  useSilenceOnLeaving();
+
+  return (
+    <Screen
+      header={<BackHeader title={item.name} onBack={navigation.goBack} />}
+      footer={
+        <ButtonRow minWidth={84}>
+          {modes.map(mode => (
+            <StackedButton
+              key={mode}
+              title={modes.length > 1 ? capitalised(mode) : 'Play'}
+              label={modes.length > 1 ? `Play ${mode}` : 'Play'}
+              icon="play"
+              filled
+              onPress={() => dispatch(playExample(fromMiddleC(item.id, mode)))}
+            />
+          ))}
+        </ButtonRow>
+      }
+    >
+      <SoundNotice retry="Tap Play to try again." />
+      <MutedNote />
+      <Card>
+        <View style={styles.summary}>
+          <Text variant={item.voicings ? 'title' : 'display'} tone="accent">
+            {item.abbrev}
+          </Text>
+          <Text>{item.description}</Text>
+        </View>
+        <LitKeys item={item} />
+      </Card>
+      <Card>
+        <Heading>Listen for it in</Heading>
+        {item.hooks.map(({ direction, title, by, where }) => (
+          <Row key={title} style={styles.hook}>
+            <Icon name="musical-notes" tone="accent" />
+            <Fill>
+              <Text variant="label">{title}</Text>
+              <Text variant="caption" tone="muted">
+                {direction ? `${capitalised(direction)} · ${by}` : by}
+              </Text>
+              <Text>{capitalised(where)}</Text>
+            </Fill>
+          </Row>
+        ))}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 4 },
+  hook: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Link } from '../../components/Link';
+import { Row } from '../../components/Row';
+import { BackHeader, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { paywallClosed } from '../../redux/entitlement/shopSlice';
+import { refreshShop } from '../../redux/entitlement/shopThunks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { Benefits } from './Benefits';
+import { Plans } from './Plans';
+import { RestoreButton } from './RestoreButton';
+import { StoreLabel } from './StoreLabel';
+import { RENEWAL_TERMS } from './policies';
+
+/**
+ * Goes back once the learner holds a plan that they did not come with.
+ * @param {() => void} goBack
+ */
+function useReturnWhenBought(goBack) {
+  const plan = useAppSelector(
+    ({ entitlement }) => entitlement.active && entitlement.plan,
+  );
+  const [planOnArrival] = useState(plan);
+  const shouldReturn = useIsFocused() && plan && plan !== planOnArrival;
+  useEffect(() => {
+    if (shouldReturn) {
+      goBack();
+    }
+  }, [shouldReturn, goBack]);
+}
+
+/** @param {import('../../navigation/routes').ScreenProps<'Paywall'>} props */
+export function PaywallScreen({ navigation }) {
+  const dispatch = useAppDispatch();
+  useReturnWhenBought(navigation.goBack);
+  useEffect(() => {
+    dispatch(refreshShop());
+    return () => {
+      dispatch(paywallClosed());
+    };
+  }, [dispatch]);
+
+  return (
+    <Screen header={<BackHeader title="Premium" onBack={navigation.goBack} />}>
+      <Benefits />
+      <StoreLabel />
+      <Plans />
+      <Text variant="caption" tone="muted">
+        {RENEWAL_TERMS}
+      </Text>
+      <RestoreButton />
+      <Row style={styles.policies}>
+        <Link
+          title="Terms"
+          onPress={() => navigation.navigate('Policy', { policy: 'terms' })}
+        />
+        <Link
+          title="Privacy"
+          onPress={() => navigation.navigate('Policy', { policy: 'privacy' })}
+        />
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  policies: { justifyContent: 'center', marginTop: -8 },
+});

@@ -1,0 +1,123 @@
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Fill, Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { capitalised } from '../../components/format';
+import { GAP, RADIUS, themedStyles, useColors } from '../../components/theme';
+import { buy, refreshShop } from '../../redux/entitlement/shopThunks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+
+const WORDS = {
+  weekly: { period: 'a week', terms: 'Renews every week' },
+  yearly: { period: 'a year', terms: 'Renews every year' },
+  lifetime: { period: 'once', terms: 'Yours for good' },
+};
+
+const NOTICES = /** @type {const} */ ({
+  idle: null,
+  buying: null,
+  pending: {
+    title: 'Awaiting approval',
+    detail: 'Premium opens by itself once the payment is approved.',
+    icon: 'hourglass',
+  },
+  failed: {
+    title: 'The purchase did not go through',
+    detail: 'Try again. If the store did charge you, tap Restore purchases.',
+  },
+});
+
+export function Plans() {
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  const { accent } = useColors();
+  const { offers, purchase } = useAppSelector(state => state.shop);
+  const subscription = useAppSelector(state => state.entitlement.subscription);
+  const notice = NOTICES[purchase];
+  const isBuying = purchase === 'buying';
+
+  if (!offers) {
+    return (
+      <Card style={styles.waiting}>
+        <ActivityIndicator color={accent} aria-label="Loading prices" />
+        <Text tone="muted">Asking the store for its prices…</Text>
+      </Card>
+    );
+  }
+  if (offers.length === 0) {
+    return (
+      <>
+        <Notice
+          title="Store unavailable, try later"
+          detail="Check your connection. All that you already have keeps working."
+          icon="cloud-offline"
+        />
+        <Button title="Try again" onPress={() => dispatch(refreshShop())} />
+      </>
+    );
+  }
+
+  // Android would run a second subscription beside the first, and charge for both.
+  const buyable = offers.filter(
+    ({ plan }) => !subscription || plan === 'lifetime',
+  );
+  return (
+    <View style={styles.plans}>
+      {notice && <Notice {...notice} />}
+      {subscription && (
+        <Text tone="muted">
+          You have the {subscription} plan. Buying Lifetime does not cancel it:
+          do that under Manage subscription, in Settings.
+        </Text>
+      )}
+      {buyable.map(offer => {
+        const title = capitalised(offer.plan);
+        const { period, terms } = WORDS[offer.plan];
+        return (
+          <Touchable
+            key={offer.plan}
+            label={`${title}, ${offer.price} ${period}. ${terms}`}
+            disabled={isBuying}
+            onPress={() => dispatch(buy(offer))}
+            style={[styles.plan, isBuying && styles.busy]}
+          >
+            <Fill>
+              <Row spread>
+                <Text variant="label">{title}</Text>
+                <Text variant="label" tone="accent">
+                  {offer.price} {period}
+                </Text>
+              </Row>
+              <Text variant="caption" tone="muted">
+                {terms}
+              </Text>
+            </Fill>
+            <Icon name="chevron-forward" size={18} tone="accent" />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  waiting: { minHeight: 214, alignItems: 'center', justifyContent: 'center' },
+  plans: { gap: GAP },
+  plan: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 16,
+    paddingRight: 10,
+    paddingVertical: 12,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  busy: { opacity: 0.5 },
+}));

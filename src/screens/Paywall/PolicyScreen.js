@@ -1,0 +1,28 @@
+import { Linking, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Heading } from '../../components/Heading';
+import { BackHeader, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { POLICY_LINKS } from '../../redux/entitlement/products';
+import { POLICIES } from './policies';
+
+/** @param {import('../../navigation/routes').ScreenProps<'Policy'>} props */
+export function PolicyScreen({ navigation, route }) {
+  const { title, sections } = POLICIES[route.params.policy];
+  const link = POLICY_LINKS[route.params.policy];
+  return (
+    <Screen header={<BackHeader title={title} onBack={navigation.goBack} />}>
+      {Object.entries(sections).map(([heading, words]) => (
+        <View key={heading} style={styles.section}>
+          <Heading>{heading}</Heading>
+          <Text tone="muted">{words}</Text>
+        </View>
+      ))}
+      {link && (
+        <Button title="Read online" onPress={() => Linking.openURL(link)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 4, marginBottom: 6 } });

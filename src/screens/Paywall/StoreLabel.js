@@ -1,0 +1,2 @@
+/** On a phone the store is the real one, and needs no label. */
+export const StoreLabel = () => null;

@@ -1,0 +1,7 @@
+import { Text } from '../../components/Text';
+
+export const StoreLabel = () => (
+  <Text variant="captionBold" tone="warm" centered>
+    This is a test store that charges nothing.
+  </Text>
+);

@@ -1,0 +1,35 @@
+export const RENEWAL_TERMS =
+  'Weekly and Yearly are charged to your store account, and renew at the price shown unless you cancel there at least 24 hours before the period ends. Lifetime is one payment. Intervals stay free.';
+
+/** Bundled, so that they can be read offline. */
+export const POLICIES = {
+  terms: {
+    title: 'Terms',
+    sections: {
+      'Using the app':
+        'You may use Ear Training on the devices that your store account allows, for your own practice or teaching. The standard terms of the store that you got it from apply too.',
+      Premium:
+        'Premium opens the chord, scale and progression drills, their lessons, and Insights. The store shows the price before you pay, and takes the payment.',
+      Renewal: RENEWAL_TERMS,
+      'Cancelling and refunds':
+        'Cancel in your store account, which Manage subscription in Settings opens. Premium lasts to the end of the period that you paid for. Deleting the app or buying Lifetime cancels nothing. Refunds are the store’s to give, and end Premium.',
+      'When Premium ends':
+        'Its drills and Insights lock again. Your progress, lesson scores and presets stay.',
+      'No warranty':
+        'The app is provided as it is, as far as the law allows. Your rights as a consumer are not affected.',
+    },
+  },
+  privacy: {
+    title: 'Privacy',
+    sections: {
+      'What is collected':
+        'Nothing. Ear Training has no account, no analytics, no advertising and no server. It never records sound.',
+      'What stays on this device':
+        'Your answers, lesson scores, presets and settings, and which plan you hold. They are left out of backups.',
+      'The store':
+        'The app asks the store for prices and for what you have bought, and makes no other network call. The store handles payment under its own privacy policy, and the app never sees your payment details.',
+      'Deleting your data':
+        'Reset all progress, in Settings, deletes your practice and presets. Deleting the app removes everything.',
+    },
+  },
+};

@@ -1,0 +1,34 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { percent } from '../../components/format';
+
+/**
+ * A name, its bar and its figure. With large text the bar moves under the name.
+ * @param {{name: string, accuracy: number, children: import('react').ReactNode}} props
+ */
+export function BarRow({ name, accuracy, children }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row spread gap={8}>
+      <Text style={[styles.name, { flexBasis: 116 * fontScale }]}>{name}</Text>
+      <Row gap={8} style={[styles.measure, { flexBasis: 120 * fontScale }]}>
+        <View style={styles.bar}>{children}</View>
+        <Text
+          variant="caption"
+          tone="muted"
+          style={[styles.figure, { width: 34 * fontScale }]}
+        >
+          {percent(accuracy)}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1 },
+  measure: { flexGrow: 3, flexShrink: 1 },
+  bar: { flex: 1 },
+  figure: { textAlign: 'right' },
+});

@@ -1,0 +1,90 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { BackHeader, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { plural } from '../../components/format';
+import { lessonSetup } from '../../redux/drill/session';
+import { useAppSelector } from '../../redux/hooks';
+import { nextStep } from '../../redux/progress/path';
+import {
+  selectHasPractised,
+  selectPath,
+  selectStreaks,
+} from '../../redux/progress/progressSelectors';
+import { useIsLocked, useStartSession } from '../usePremium';
+import { AccuracyLine } from './AccuracyLine';
+import { TrackBars } from './TrackBars';
+import { WeakestList } from './WeakestList';
+
+/** @param {{title: string, days: number}} props */
+function Streak({ title, days }) {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${title}: ${plural(days, 'day')}`}
+      style={styles.streak}
+    >
+      <Text variant="title">{plural(days, 'day')}</Text>
+      <Text variant="caption" tone="muted">
+        {title}
+      </Text>
+    </Card>
+  );
+}
+
+/** @param {import('../../navigation/routes').ScreenProps<'Progress'>} props */
+export function ProgressScreen({ navigation }) {
+  const hasPractised = useAppSelector(selectHasPractised);
+  const { current, longest } = useAppSelector(selectStreaks);
+  const { lesson } = nextStep(useAppSelector(selectPath));
+  const isLocked = useIsLocked()('insights');
+  const start = useStartSession();
+
+  return (
+    <Screen
+      header={<BackHeader title="Progress" onBack={navigation.goBack} />}
+      footer={
+        <Button
+          title="Insights"
+          label={isLocked ? 'Insights, Premium' : 'Insights'}
+          icon={isLocked ? 'lock-closed' : undefined}
+          filled={hasPractised}
+          onPress={() => navigation.navigate(isLocked ? 'Paywall' : 'Insights')}
+        />
+      }
+    >
+      {hasPractised ? (
+        <>
+          <ButtonRow minWidth={120}>
+            <Streak title="Current streak" days={current} />
+            <Streak title="Longest streak" days={longest} />
+          </ButtonRow>
+          <AccuracyLine />
+          <TrackBars />
+          <WeakestList
+            onOpen={itemId => navigation.navigate('Sound', { itemId })}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="stats-chart"
+          title="No practice yet"
+          detail="Your streak, accuracy and weakest sounds will show here."
+        >
+          <Button
+            title="Start"
+            icon="play"
+            filled
+            onPress={() => start(lessonSetup(lesson))}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ streak: { gap: 2 } });

@@ -1,0 +1,99 @@
+import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { percent } from '../../components/format';
+import { themedStyles, useColors } from '../../components/theme';
+import { useWidth } from '../../components/useWidth';
+import { useAppSelector } from '../../redux/hooks';
+import { selectTrackAccuracy } from '../../redux/progress/progressSelectors';
+import { TRACK_LOOKS } from '../tracks';
+import { BarRow } from './BarRow';
+
+const THICKNESS = 8;
+
+/**
+ * One upright bar, laid on its side. A chart for each row lets the names wrap
+ * and grow as ordinary text, which a chart's own labels cannot.
+ * @param {{accuracy: number}} props
+ */
+function Bar({ accuracy }) {
+  const styles = useStyles();
+  const { accent } = useColors();
+  const [length, onLayout] = useWidth();
+  const centred = {
+    height: length,
+    left: (length - THICKNESS) / 2,
+    top: (THICKNESS - length) / 2,
+  };
+  return (
+    <View testID="chart" onLayout={onLayout} style={styles.track}>
+      {length > 0 && (
+        <View style={[styles.turned, centred]}>
+          <BarChart
+            data={[{ value: accuracy * 100 }]}
+            maxValue={100}
+            height={length}
+            width={THICKNESS}
+            barWidth={THICKNESS}
+            barBorderRadius={THICKNESS / 2}
+            frontColor={accent}
+            initialSpacing={0}
+            endSpacing={0}
+            spacing={0}
+            yAxisExtraHeight={0}
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            animationDuration={0}
+            hideAxesAndRules
+            hideYAxisText
+            disablePress
+            disableScroll
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function TrackBars() {
+  const tracks = useAppSelector(selectTrackAccuracy);
+  return (
+    <Card>
+      <Heading>By track</Heading>
+      {tracks.map(({ track, accuracy }) => {
+        const { title } = TRACK_LOOKS[track];
+        return (
+          accuracy !== undefined && (
+            <View
+              key={track}
+              accessible
+              role="img"
+              aria-label={`${title}: ${percent(accuracy)} right`}
+            >
+              <BarRow name={title} accuracy={accuracy}>
+                <Bar accuracy={accuracy} />
+              </BarRow>
+            </View>
+          )
+        );
+      })}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  track: {
+    height: THICKNESS,
+    borderRadius: THICKNESS / 2,
+    backgroundColor: colors.line,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  turned: {
+    position: 'absolute',
+    width: THICKNESS,
+    transform: [{ rotate: '90deg' }],
+  },
+}));

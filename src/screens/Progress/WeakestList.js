@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Fill } from '../../components/Row';
+import { Touchable } from '../../components/Touchable';
+import { percent } from '../../components/format';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { useAppSelector } from '../../redux/hooks';
+import { selectWeakest } from '../../redux/progress/progressSelectors';
+import { TooFewRanked } from '../TooFewRanked';
+import { BarRow } from './BarRow';
+
+const SHOWN = 5;
+
+/** @param {{onOpen: (itemId: string) => void}} props */
+export function WeakestList({ onOpen }) {
+  const weakest = useAppSelector(selectWeakest).slice(0, SHOWN);
+  return (
+    <Card style={styles.card}>
+      <Heading>Weakest sounds</Heading>
+      {weakest.length === 0 && <TooFewRanked />}
+      {weakest.map(({ itemId, accuracy }) => (
+        <Touchable
+          key={itemId}
+          label={`${getItem(itemId).name}, ${percent(accuracy)} right`}
+          accessibilityHint="Opens it in Learn"
+          onPress={() => onOpen(itemId)}
+          style={styles.row}
+        >
+          <Fill>
+            <BarRow name={getItem(itemId).name} accuracy={accuracy}>
+              <ProgressBar fraction={accuracy} tone="warm" />
+            </BarRow>
+          </Fill>
+          <Icon name="chevron-forward" size={14} tone="muted" />
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingBottom: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -10 },
+});

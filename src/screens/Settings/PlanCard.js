@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Disc } from '../../components/Disc';
+import { Heading } from '../../components/Heading';
+import { Problem } from '../../components/Problem';
+import { Fill, Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { hasLifetime } from '../../redux/entitlement/entitlementSlice';
+import { manageSubscription } from '../../redux/entitlement/shopThunks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { longDate } from '../../redux/progress/dates';
+import { RestoreButton } from '../Paywall/RestoreButton';
+
+/** @param {import('../../redux/entitlement/entitlementSlice').Entitlement} entitlement */
+function describe({ plan, active, subscription, expiresAt }) {
+  if (!active) {
+    return plan === 'none'
+      ? 'Intervals, their lessons and Learn.'
+      : `Your ${plan} plan has ended. Your history stays.`;
+  }
+  if (plan === 'lifetime') {
+    return subscription
+      ? `You also have the ${subscription} subscription. Cancel it to stop its payments.`
+      : 'Everything is yours for good.';
+  }
+  return expiresAt
+    ? `Renews or ends on ${longDate(expiresAt)}.`
+    : 'Renews unless you cancel.';
+}
+
+/** @param {{onSeePlans: () => void}} props */
+export function PlanCard({ onSeePlans }) {
+  const dispatch = useAppDispatch();
+  const entitlement = useAppSelector(state => state.entitlement);
+  const [hasFailed, setHasFailed] = useState(false);
+  const { plan, active, subscription } = entitlement;
+
+  const manage = async () =>
+    setHasFailed(!(await dispatch(manageSubscription())));
+
+  return (
+    <Card>
+      <Row>
+        <Disc
+          icon="star"
+          fill={active ? 'accent' : 'line'}
+          tone={active ? 'onFill' : 'muted'}
+        />
+        <Fill>
+          <Heading>{active ? `Premium, ${plan}` : 'Free plan'}</Heading>
+          <Text variant="caption" tone="muted">
+            {describe(entitlement)}
+          </Text>
+        </Fill>
+      </Row>
+      {!hasLifetime(entitlement) && (
+        <Button title="See plans" filled={!active} onPress={onSeePlans} />
+      )}
+      {subscription && <Button title="Manage subscription" onPress={manage} />}
+      <Problem>
+        {hasFailed &&
+          'The store did not open. Your subscriptions are also in the store’s own app.'}
+      </Problem>
+      <RestoreButton />
+    </Card>
+  );
+}
