@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import { network } from '../../../testing/fakeNetwork';
+import {
+  appStore,
+  heardItem,
+  leaveAndReturn,
+  openApp,
+  pressSystemBack,
+  setAppState,
+  storageWithPassed,
+  tap,
+  wait,
+} from '../../../testing/learner';
+import { seededRandom } from '../../../testing/seededRandom';
+
+const STEPS = 2000;
+const MAY_SOUND = ['Drill', 'Sound', 'Settings', 'Insights'];
+const TYPED = ['', 'reset', 'm3', 'Set A', '🎷(', 'x'.repeat(40)];
+
+const nameOf = node => node.props.accessibilityLabel;
+
+/** What can be reached: the open dialog, or else the top screen. */
+function look() {
+  const hosts = (root, matches) =>
+    root.findAll(node => typeof node.type === 'string' && matches(node));
+  const top = hosts(screen.root, node => node.type === 'RNSScreen').at(-1);
+  const dialog = hosts(top, node => node.type === 'Modal').at(-1);
+  const reachable = matches => hosts(dialog ?? top, matches);
+  return {
+    place: top.props.screenId.split('-')[0],
+    dialog,
+    fields: reachable(node => node.type === 'TextInput'),
+    controls: reachable(
+      ({ props }) =>
+        ['button', 'radio', 'checkbox'].includes(props.role) &&
+        !props.accessibilityState.disabled,
+    ),
+  };
+}
+
+const goBack = ({ dialog }) =>
+  dialog ? act(async () => dialog.props.onRequestClose()) : pressSystemBack();
+
+async function findTheWayHome() {
+  for (let move = 0; move < 12 && look().place !== 'Home'; move++) {
+    const view = look();
+    const quit =
+      view.dialog && view.controls.find(control => nameOf(control) === 'Quit');
+    await (quit ? tap(quit) : goBack(view));
+    await wait(40);
+  }
+  expect(look().place).toBe('Home');
+}
+
+test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothing`, async () => {
+  const random = seededRandom(Platform.OS === 'ios' ? 1 : 2);
+  const pick = list => list[Math.floor(random() * list.length)];
+  const storage = await openApp(storageWithPassed(13));
+  appStore.script.choose = () =>
+    pick(['approve', 'approve', 'cancel', 'pending', 'fail']);
+
+  const mishaps = [
+    goBack,
+    goBack,
+    goBack,
+    ({ fields }) =>
+      fields.forEach(field => fireEvent.changeText(field, pick(TYPED))),
+    () => act(async () => speaker.emit('interruption', { type: 'began' })),
+    () => jest.setSystemTime(Date.now() + (random() - 0.4) * 5 * 86_400_000),
+    () => wait(random() * 4000),
+    () => network.set(pick(['wifi', 'wifi', 'wifi', 'none'])),
+    () =>
+      (speaker.resume = pick([
+        'works',
+        'works',
+        'works',
+        'works',
+        'rejects',
+        10,
+      ])),
+    async () => {
+      await act(async () =>
+        pick([appStore.refund, appStore.lapse, appStore.approvePending])(),
+      );
+      await leaveAndReturn();
+    },
+    async () => {
+      await setAppState('background');
+      await wait(40);
+      expect(speaker.sounding()).toBe(0);
+      await setAppState('active');
+    },
+  ];
+
+  /** Leans toward moving on, or no drill would ever end. */
+  function tapSomething({ controls }) {
+    const onward = controls.filter(control =>
+      /^(Next|Skip|Keep going|Insights.*|Start)$/.test(nameOf(control)),
+    );
+    return tap(pick(onward.length > 0 && random() < 0.7 ? onward : controls));
+  }
+
+  const visited = new Set();
+  const premiumDrills = [];
+  let [view, startedFree] = [look(), false];
+  for (let step = 1; step <= STEPS; step++) {
+    const [wasDrilling, wasFree] = [
+      view.place === 'Drill',
+      !storage.read('entitlement').active,
+    ];
+    speaker.sounds = speaker.sounds.filter(sound => sound.isConnected);
+    const before = speaker.sounds.at(-1);
+    await (random() < 0.8 ? tapSomething(view) : pick(mishaps)(view));
+    await wait(40);
+
+    view = look();
+    visited.add(view.place);
+    expect(view.controls.length).toBeGreaterThan(0);
+    expect(speaker.sounding()).toBeLessThanOrEqual(
+      MAY_SOUND.includes(view.place) ? 1 : 0,
+    );
+    startedFree = wasDrilling ? startedFree : wasFree;
+    if (
+      view.place === 'Drill' &&
+      speaker.sounds.at(-1) !== before &&
+      heardItem().premium
+    ) {
+      premiumDrills.push(startedFree ? 'free' : 'paid');
+    }
+    if (step % 80 === 0) {
+      await findTheWayHome();
+      view = look();
+    }
+  }
+  expect(new Set(premiumDrills)).toEqual(new Set(['paid']));
+  expect(visited.size).toBe(12);
+}, 300_000);

@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import {
+  answerRight,
+  button,
+  choose,
+  heardName,
+  killAndReopen,
+  openApp,
+  openWithPremium,
+  resetProgress,
+  tap,
+  tick,
+  type,
+} from '../../../testing/learner';
+
+const ticked = () =>
+  screen
+    .queryAllByRole('checkbox', { checked: true })
+    .map(box => box.props.accessibilityLabel);
+
+async function openCustom(open = openApp) {
+  const storage = await open();
+  await tap('Custom');
+  return storage;
+}
+
+async function save(name) {
+  await tap('Save preset');
+  type('Preset name', name);
+  await tap('Save');
+}
+
+test('check 6: with one sound, Start is disabled and the message says why', async () => {
+  await openCustom();
+  await tap('None');
+  await tick('Octave');
+  expect(screen.getByText('Pick at least 2 sounds')).toBeVisible();
+  expect(button('Start')).toBeDisabled();
+  expect(button('Save preset')).toBeDisabled();
+  await tap('Start');
+  expect(speaker.sounds).toEqual([]);
+
+  await tap('All sounds');
+  expect(screen.queryByText('Pick at least 2 sounds')).toBeNull();
+  await tick('Ascending');
+  expect(screen.getByText('Pick at least 1 direction')).toBeVisible();
+  expect(button('Start')).toBeDisabled();
+});
+
+test('a session plays just what was picked, for the rounds asked', async () => {
+  await openCustom();
+  await tap('None');
+  for (const name of ['Tritone', 'Minor sixth', 'Descending', 'Ascending']) {
+    await tick(name);
+  }
+  for (let step = 0; step < 3; step++) {
+    await tap('Decrease rounds');
+  }
+  expect(button('Decrease rounds')).toBeDisabled();
+  await tap('Start');
+  for (let round = 0; round < 5; round++) {
+    expect(['Tritone', 'Minor sixth']).toContain(heardName());
+    expect(speaker.lastHeard().mode).toBe('descending');
+    await answerRight();
+    await tap('Next');
+  }
+  expect(screen.getByText('5 of 5')).toBeVisible();
+});
+
+test('changing track drops what is illegal there', async () => {
+  await openCustom(openWithPremium);
+  await tick('Descending');
+  await tick('Harmonic');
+  await choose('Scales');
+  expect(ticked().slice(-3)).toEqual([
+    'Blues scale',
+    'Ascending',
+    'Descending',
+  ]);
+  expect(screen.queryByLabelText('Harmonic')).toBeNull();
+  await choose('Progressions');
+  expect(screen.queryByText('Directions')).toBeNull();
+  await tap('Start');
+  expect(screen.getByText('Which progression?')).toBeVisible();
+});
+
+describe('presets', () => {
+  test('one is saved, outlasts a relaunch, loads and is deleted', async () => {
+    const storage = await openCustom();
+    await tap('None');
+    for (const name of ['Octave', 'Tritone', 'Harmonic']) {
+      await tick(name);
+    }
+    await tap('Increase rounds');
+    await save('Wide');
+    const reopened = await killAndReopen(storage);
+    await tap('Custom');
+    await tap('Load Wide');
+    expect(ticked()).toEqual(['Tritone', 'Octave', 'Ascending', 'Harmonic']);
+    expect(screen.getByText('25')).toBeVisible();
+
+    await tap('Delete Wide');
+    await tap('Cancel');
+    await tap('Delete Wide');
+    await tap('Delete');
+    expect(screen.queryByText('Wide')).toBeNull();
+    expect(reopened.read('presets').list).toEqual([]);
+  });
+
+  test('names are tidied, and stay text', async () => {
+    const names = [
+      ['  Warm \t up ', 'Warm up'],
+      ['Cafe\u0301', 'Café'],
+      ['🎷'.repeat(30)],
+      ['👩‍🎤'],
+      ['תרגול בוקר'],
+      ['<b>bold</b> &amp;'],
+      ['('],
+      ['m7b5'],
+      ['__proto__'],
+    ];
+    const storage = await openCustom();
+    for (const [typed, shown = typed] of names) {
+      await save(typed);
+      expect(screen.getByText(shown)).toBeVisible();
+      expect(storage.read('presets').list.at(-1).name).toBe(shown);
+    }
+  });
+
+  test('a refusal names its cause and keeps what was typed', async () => {
+    const DUPLICATE = 'You already have a preset with this name.';
+    const storage = await openCustom();
+    await save('Große Café');
+    for (const [typed, problem] of [
+      ['', 'Give the preset a name.'],
+      [' \u200B\u00A0', 'Give the preset a name.'],
+      ['é'.repeat(31), 'A name can have 30 characters, and this has 31.'],
+      [' große  CAFE\u0301', DUPLICATE],
+      ['GROSSE CAFÉ\u200E', DUPLICATE],
+    ]) {
+      await save(typed);
+      expect(screen.getByText(problem)).toBeVisible();
+      await tap('Cancel');
+      await tap('Save preset');
+      expect(screen.getByLabelText('Preset name').props.value).toBe(typed);
+      await tap('Cancel');
+    }
+    expect(storage.read('presets').list).toHaveLength(1);
+  });
+
+  test('the 21st is refused until one is deleted, and reset clears them all', async () => {
+    const storage = await openCustom();
+    for (let count = 1; count <= 21; count++) {
+      await save(`Set ${count}`);
+    }
+    expect(screen.getByText(/20 presets, which is the limit/)).toBeVisible();
+    await tap('Cancel');
+    await tap('Show all presets');
+    await tap('Delete Set 1');
+    await tap('Delete');
+    await tap('Save preset');
+    await tap('Save');
+    expect(screen.getByText('Set 21')).toBeVisible();
+
+    await tap(/back/);
+    await tap('Settings');
+    await resetProgress();
+    await killAndReopen(storage);
+    await tap('Custom');
+    expect(screen.queryByText('Presets')).toBeNull();
+  });
+});

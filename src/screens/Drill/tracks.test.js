@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import {
+  answerWrong,
+  finishLesson,
+  heardItem,
+  heardName,
+  openWithPremium,
+  storageWithPassed,
+  tap,
+} from '../../../testing/learner';
+
+test.each([
+  [14, 'Chords that want to resolve'],
+  [18, 'Dorian and Mixolydian'],
+  [22, 'Two-five-one'],
+])('lesson %i is passed by ear, and opens "%s"', async (order, next) => {
+  await openWithPremium(storageWithPassed(order - 1));
+  await finishLesson(16);
+  expect(screen.getByText('16 of 20')).toBeVisible();
+  expect(screen.getByText(next)).toBeVisible();
+});
+
+test.each([
+  ['Chords', 'Which chord?'],
+  ['Scales', 'Which scale?'],
+  ['Progressions', 'Which progression?'],
+])(
+  'the %s tile is ready to start, and a wrong guess plays back',
+  async (tile, question) => {
+    await openWithPremium();
+    await tap(new RegExp(`^${tile}`));
+    await tap('Start');
+    expect(screen.getByText(question)).toBeVisible();
+    const [asked, prompt] = [heardItem(), speaker.lastSteps()];
+    const guess = await answerWrong();
+    expect(screen.getByText(`It was ${asked.name}`)).toBeVisible();
+    await tap('Play your guess');
+    expect(heardName()).toBe(guess);
+    await tap('Play the answer');
+    expect(speaker.lastSteps()).toEqual(prompt);
+  },
+);
+
+test('a progression’s result goes chord by chord, and marks where the guess differs', async () => {
+  await openWithPremium(storageWithPassed(21));
+  await tap(/^Continue path/);
+  while (heardItem().id !== 'prog-1-6-4-5') {
+    await tap('Skip');
+    await tap('Next');
+  }
+  await tap(/^Pop progression/);
+  for (const chord of ['1. I', '2. vi not V', '3. IV not vi', '4. V not IV']) {
+    expect(screen.getByText(chord)).toBeVisible();
+  }
+  expect(screen.getAllByLabelText(/^Keyboard: chord/)).toHaveLength(4);
+});

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import {
+  answerRight,
+  button,
+  heardItem,
+  openWithPremium,
+  tap,
+  wait,
+} from '../../../testing/learner';
+import { storageAfter } from '../../../testing/practised';
+import { ITEMS } from '../../redux/catalogue/catalogue';
+
+async function openInsights(runs) {
+  await openWithPremium(storageAfter(runs));
+  await tap('Progress');
+  await tap('Insights');
+}
+
+/** Plays the drill out, and gives the answers that each sound was asked with. */
+async function playDrill() {
+  const asked = {};
+  for (let round = 0; round < 20; round++) {
+    asked[heardItem().id] = ITEMS.filter(item =>
+      screen.queryByLabelText(item.spoken),
+    ).map(item => item.id);
+    await answerRight();
+    await tap('Next');
+  }
+  return asked;
+}
+
+test('check 10: "Drill weak spots" plays the three weak sounds', async () => {
+  const ids = ['int-min3', 'int-p4', 'int-maj6'];
+  await openInsights(ids.map(itemId => ({ itemId, right: 3, wrong: 2 })));
+  await tap('Drill weak spots');
+  await wait(300);
+  expect(speaker.sounding()).toBe(1);
+  expect(await playDrill()).toEqual(
+    Object.fromEntries(ids.map(id => [id, ids])),
+  );
+  expect(screen.getByText('20 of 20')).toBeVisible();
+});
+
+test('across tracks, each round shows the answers of its own track', async () => {
+  await openInsights([
+    { itemId: 'int-p4', wrong: 5 },
+    { itemId: 'int-p5', wrong: 5 },
+    { itemId: 'chord-dim', wrong: 5, takenFor: 'chord-dim7' },
+  ]);
+  await tap('Drill weak spots');
+  const [intervals, chords] = [
+    ['int-p4', 'int-p5'],
+    ['chord-dim', 'chord-dim7'],
+  ];
+  expect(await playDrill()).toEqual({
+    'int-p4': intervals,
+    'int-p5': intervals,
+    'chord-dim': chords,
+    'chord-dim7': chords,
+  });
+});
+
+test('it shows accuracy by direction, and plays a confusion back to back in its weakest one', async () => {
+  await openInsights([
+    { itemId: 'int-p4', right: 4, wrong: 1, takenFor: 'int-maj3' },
+    {
+      itemId: 'int-p4',
+      right: 1,
+      wrong: 3,
+      takenFor: 'int-p5',
+      mode: 'descending',
+    },
+  ]);
+  expect(
+    screen.getByLabelText(
+      'Perfect fourth: ascending 80%, descending 25%, harmonic not tried',
+    ),
+  ).toBeVisible();
+  expect(button('Drill weak spots')).toBeDisabled();
+  expect(screen.getByText('Practice more to see weak spots')).toBeVisible();
+
+  const [commonest] = screen.getAllByRole('button', { name: /Play both/ });
+  expect(commonest).toHaveAccessibleName(
+    /^Perfect fourth, taken for Perfect fifth 3 times/,
+  );
+  await tap(commonest);
+  expect(speaker.lastHeard().pitches).toEqual([65, 60]);
+  await wait(1300);
+  expect(speaker.lastHeard().pitches).toEqual([65, 58]);
+  const [first, second] = speaker.sounds.map(sound => sound.sources);
+  expect(second[0].startsAt - first[1].endsAt).toBeCloseTo(0.4, 1);
+
+  await tap(commonest);
+  await tap(/back/);
+  await wait(5000);
+  expect(speaker.sounds).toHaveLength(3);
+});

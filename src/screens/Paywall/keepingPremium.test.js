@@ -1,0 +1,182 @@
+import { screen } from '@testing-library/react-native';
+import { speaker } from '../../../testing/fakeAudioApi';
+import { network } from '../../../testing/fakeNetwork';
+import {
+  appStore,
+  button,
+  choose,
+  finishLesson,
+  killAndReopen,
+  leaveAndReturn,
+  openApp,
+  playRounds,
+  resetProgress,
+  storageWithPassed,
+  storeOwning,
+  storeWith,
+  tap,
+  type,
+  wait,
+} from '../../../testing/learner';
+
+const hasPremium = () => !screen.queryByLabelText('Chords, Premium');
+const openOwning = (plan, storage) => openApp(storage, storeOwning(plan));
+
+async function expectPaywallFrom(name) {
+  const soundsBefore = speaker.sounds.length;
+  await tap(name);
+  expect(button(/^Lifetime/)).toBeVisible();
+  expect(speaker.sounds).toHaveLength(soundsBefore);
+  await tap(/back/);
+}
+
+describe('a paying learner keeps Premium', () => {
+  test('offline across a renewal, however late the clock', async () => {
+    const storage = await openOwning('weekly');
+    const before = storage.read('entitlement');
+    network.set('none');
+    jest.setSystemTime(new Date(2028, 0, 1));
+    const reopened = await killAndReopen(storage, storeWith([]));
+    await leaveAndReturn();
+    expect(hasPremium()).toBe(true);
+    expect(reopened.read('entitlement')).toEqual(before);
+  });
+
+  test.each([
+    { failing: ['initConnection'] },
+    { failing: ['fetchProducts'] },
+    { failing: ['getAvailablePurchases'] },
+    { failing: ['getActiveSubscriptions'] },
+    { hasProducts: false },
+    { delayMs: 11_000 },
+  ])('when an empty store also has %j', async script => {
+    await openOwning('yearly');
+    Object.assign(appStore.script, script, { listsPurchases: false });
+    await leaveAndReturn();
+    await wait(60_000);
+    expect(hasPremium()).toBe(true);
+  });
+
+  test('on one empty reply for Lifetime, each time', async () => {
+    await openOwning('lifetime');
+    for (const listsPurchases of [false, true, false, true]) {
+      appStore.script.listsPurchases = listsPurchases;
+      await leaveAndReturn();
+      expect(hasPremium()).toBe(true);
+    }
+  });
+
+  test('when two refreshes overlap on that empty reply', async () => {
+    await openOwning('lifetime');
+    Object.assign(appStore.script, { listsPurchases: false, delayMs: 500 });
+    await leaveAndReturn();
+    await leaveAndReturn();
+    await wait(5000);
+    expect(hasPremium()).toBe(true);
+  });
+
+  test('in a grace period', async () => {
+    await openOwning('weekly');
+    jest.setSystemTime(new Date(2027, 0, 14));
+    appStore.enterGrace();
+    await leaveAndReturn();
+    expect(hasPremium()).toBe(true);
+  });
+
+  test('when a purchase overtakes a slow refresh', async () => {
+    await openApp();
+    appStore.script.delayMs = 2000;
+    await tap('Chords, Premium');
+    await wait(2500);
+    await tap(/^Weekly/);
+    await wait(10_000);
+    expect(hasPremium()).toBe(true);
+  });
+
+  test('through a reset', async () => {
+    const storage = await openOwning('lifetime');
+    await tap('Settings');
+    await resetProgress();
+    network.set('none');
+    await killAndReopen(storage, storeWith([]));
+    expect(hasPremium()).toBe(true);
+  });
+
+  test('to the end of a drill, though not for Retry missed', async () => {
+    await openOwning('weekly', storageWithPassed(13));
+    await tap(/^Continue path/);
+    await playRounds({ right: 2 });
+    appStore.lapse();
+    await leaveAndReturn();
+    await tap('Resume');
+    await playRounds({ right: 16, wrong: 2 });
+    expect(screen.getByText('Lesson passed')).toBeVisible();
+    await expectPaywallFrom('Retry missed');
+  });
+});
+
+test.each([
+  ['weekly', 'lapse', 1],
+  ['yearly', 'refund', 1],
+  ['lifetime', 'refund', 2],
+])('%s locks after a %s, on refresh %i', async (plan, event, refreshes) => {
+  const storage = await openOwning(plan);
+  appStore[event]();
+  for (let refresh = 0; refresh < refreshes; refresh++) {
+    expect(hasPremium()).toBe(true);
+    await leaveAndReturn();
+  }
+  expect(hasPremium()).toBe(false);
+  network.set('none');
+  await killAndReopen(storage);
+  await tap('Settings');
+  expect(
+    screen.getByText(`Your ${plan} plan has ended. Your history stays.`),
+  ).toBeVisible();
+});
+
+test('after a lapse every way in leads to the Paywall, and the history stays', async () => {
+  await openOwning('yearly', storageWithPassed(13));
+  await finishLesson(17);
+  await tap('Home');
+  await tap(/^Scales/);
+  await tap('Save preset');
+  type('Preset name', 'Modes');
+  await tap('Save');
+  await tap(/back/);
+  await tap('Progress');
+  await tap('Insights');
+  appStore.lapse();
+  await leaveAndReturn();
+  expect(screen.queryByText(/Confusions|Drill weak spots/)).toBeNull();
+  await expectPaywallFrom('See plans');
+  await tap(/back/);
+  expect(screen.getByLabelText('Chords: 85% right')).toBeVisible();
+  await expectPaywallFrom('Insights, Premium');
+  await tap(/back/);
+
+  await expectPaywallFrom(/^Continue path.*Premium$/);
+  await expectPaywallFrom('Progressions, Premium');
+  await tap('Lesson path');
+  await expectPaywallFrom('The four triads, passed, best 85%, Premium');
+  await expectPaywallFrom('Jazz turnarounds, locked, Premium');
+  await tap(/back/);
+  await tap('Custom');
+  await tap('Load Modes');
+  await expectPaywallFrom('Start');
+  await choose('Chords, Premium');
+  await expectPaywallFrom('Start');
+});
+
+test('the last free lesson opens a Premium one, and buying does not skip the order', async () => {
+  await openApp(storageWithPassed(12));
+  await finishLesson(20);
+  expect(screen.getByText('The four triads · Premium')).toBeVisible();
+  await tap('Home');
+  await tap('Lesson path');
+  await tap('The four triads, available, Premium');
+  await tap(/^Yearly/);
+  expect(button('Chords that want to resolve, locked')).toBeDisabled();
+  await tap('The four triads, available');
+  expect(screen.getByText('Which chord?')).toBeVisible();
+});

@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { network } from '../../../testing/fakeNetwork';
+import {
+  createFakeStorage,
+  delayedBy,
+  failing,
+} from '../../../testing/fakeStorage';
+import {
+  appStore,
+  finishLesson,
+  kill,
+  openApp,
+  practise,
+  resetProgress,
+  storeWith,
+  tap,
+  type,
+  wait,
+} from '../../../testing/learner';
+import { seededRandom } from '../../../testing/seededRandom';
+
+/** What a stored state holds, read without the app's code. */
+function contentsOf(values) {
+  const read = key => JSON.parse(values[key] ?? 'null');
+  const [practice, presets] = [read('practice'), read('presets')];
+  const generation = read('generation')?.generation ?? 0;
+  const archived = Object.keys(values)
+    .filter(key => key.startsWith(`archive/${generation}/`))
+    .map(key => read(key).session);
+  const { active, unarchived } =
+    practice.generation === generation ? practice.sessions : { unarchived: [] };
+  const sessions = [
+    ...archived,
+    ...unarchived.map(each => each.session),
+    active ?? [],
+  ].flat();
+  const idsOf = list =>
+    list.flatMap(session => session.attempts.map(({ id }) => id)).sort();
+  return {
+    generation,
+    answers: [...new Set(idsOf(sessions))],
+    archivedAnswers: idsOf(archived),
+    hasPassed: sessions.some(session => session.state === 'completed'),
+    presets: presets.generation === generation ? presets.list.length : 0,
+    isPremium: read('entitlement').active,
+  };
+}
+
+/** Buys, passes a lesson, saves a preset, resets and practises on. Gives the state before each write. */
+async function liveALittle(seed, failureRate) {
+  const random = seededRandom(seed + Platform.OS.length);
+  const storage = await openApp();
+  const moments = [];
+  const remember = () =>
+    moments.push({ values: { ...storage.values }, rows: appStore.rows() });
+  storage.before = async method => {
+    remember();
+    await delayedBy(random() * 60)();
+    // A reset whose own write fails is refused, which its screen's tests cover.
+    failing(
+      () =>
+        method !== 'getAllKeys' &&
+        !screen.queryByText('Resetting…') &&
+        random() < failureRate,
+    )();
+  };
+  await tap('Chords, Premium');
+  await tap(random() < 0.5 ? /^Lifetime/ : /^Yearly/);
+  await finishLesson(16 + Math.floor(random() * 5));
+  await tap('Home');
+  await tap('Custom');
+  await tap('Save preset');
+  type('Preset name', 'All');
+  await tap('Save');
+  await tap(/back/);
+  await practise(2);
+  await wait(failureRate * 60_000);
+  expect(contentsOf(storage.values).answers.length).toBeGreaterThanOrEqual(
+    failureRate ? 22 : 20,
+  );
+  await tap('Settings');
+  await resetProgress();
+  await wait(500);
+  await tap(/back/);
+  await practise(3);
+  await wait(60_000);
+  remember();
+  expect(contentsOf(storage.values)).toMatchObject({
+    generation: 1,
+    isPremium: true,
+    presets: 0,
+  });
+  expect(contentsOf(storage.values).archivedAnswers).toHaveLength(3);
+  return moments;
+}
+
+const RELAUNCHES = {
+  'as usual': openApp,
+  'with a full disk at first': async (storage, store) => {
+    storage.before = failing(method => method === 'setItem');
+    await openApp(storage, store);
+    expect(screen.getByText('Not saved yet')).toBeVisible();
+    storage.before = () => {};
+    await wait(2100);
+  },
+  'with a read that fails at first': async (storage, store) => {
+    const before = { ...storage.values };
+    storage.before = failing(method => method === 'getMany');
+    await openApp(storage, store);
+    expect(storage.values).toEqual(before);
+    storage.before = () => {};
+    await tap('Retry');
+  },
+};
+
+test.each([
+  [1, 'as usual', 0],
+  [2, 'with a full disk at first', 0.3],
+  [3, 'with a read that fails at first', 0],
+])(
+  'seed %i: cut at every write, and opened %s',
+  async (seed, way, failureRate) => {
+    const moments = await liveALittle(seed, failureRate);
+    expect(moments.length).toBeGreaterThan(15);
+
+    for (const { values, rows } of moments) {
+      const saved = contentsOf(values);
+      const storage = createFakeStorage(values);
+      // Once the store has been told that a purchase is delivered, the app must stand alone.
+      const standsAlone = saved.isPremium || rows.some(row => row.isFinished);
+      network.set(standsAlone ? 'none' : 'wifi');
+      kill();
+      await RELAUNCHES[way](storage, storeWith(standsAlone ? [] : rows));
+
+      expect(contentsOf(storage.values)).toEqual({
+        ...saved,
+        archivedAnswers: saved.answers,
+        isPremium: rows.length > 0,
+      });
+      expect(
+        screen.getByLabelText(`Today: ${saved.answers.length} of 20`),
+      ).toBeVisible();
+      expect(
+        screen.getByLabelText(
+          new RegExp(`^Continue path, Lesson ${saved.hasPassed ? 2 : 1} `),
+        ),
+      ).toBeVisible();
+      expect(storage.keys('archive')).toEqual(
+        storage.keys(`archive/${saved.generation}/`),
+      );
+      expect(storage.read('presets').list).toHaveLength(saved.presets);
+      expect(screen.queryByText(/damaged|Not saved/)).toBeNull();
+    }
+  },
+);

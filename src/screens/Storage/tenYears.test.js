@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeStorage, delayedBy } from '../../../testing/fakeStorage';
+import { history } from '../../../testing/history';
+import {
+  openWithPremium,
+  practise,
+  resetProgress,
+  tap,
+  wait,
+} from '../../../testing/learner';
+
+let tenYears;
+beforeEach(() => {
+  tenYears ??= history(365_000);
+}, 120_000);
+
+test('ten years open, take more practice and reset, with no value over 500 KB', async () => {
+  const longest = Object.values(tenYears).reduce(
+    (most, text) => Math.max(most, text.length),
+    0,
+  );
+  const storage = await openWithPremium(createFakeStorage(tenYears));
+  expect(screen.getByLabelText('Streak: 3650 days')).toBeVisible();
+  await practise(10);
+  expect(screen.getByLabelText('Streak: 3651 days')).toBeVisible();
+  expect(Math.max(longest, storage.longestWritten)).toBeLessThan(500_000);
+
+  await tap('Settings');
+  await resetProgress();
+  expect(screen.getByText('Progress reset')).toBeVisible();
+  expect(storage.keys('archive')).toHaveLength(0);
+});
+
+test('ten years are rebuilt under a moving bar to the same totals, past a damaged archive', async () => {
+  const storage = createFakeStorage({
+    ...tenYears,
+    practice: tenYears.practice.slice(0, 999),
+    // One more than the totals hold, so that they are unchanged without it.
+    'archive/0/9000.5': '{"version":2,"session":{',
+  });
+  storage.before = delayedBy(10);
+  await openWithPremium(storage);
+  const shown = [];
+  for (let look = 0; look < 4; look++) {
+    shown.push(screen.getByRole('progressbar').props['aria-valuenow']);
+    await wait(250);
+  }
+  expect(shown.map(percent => Math.floor(percent / 25))).toEqual([0, 1, 2, 3]);
+
+  await wait(1000);
+  expect(screen.getByText(/1 session could not be read/)).toBeVisible();
+  expect(storage.read('practice')).toEqual(JSON.parse(tenYears.practice));
+});
