@@ -5,7 +5,7 @@ const PORT = 4719;
 
 export default defineConfig({
   testDir: 'e2e',
-  timeout: 120_000,
+  timeout: 180_000,
   // Busy cores make the recorded audio drop out.
   workers: 1,
   reporter: 'list',

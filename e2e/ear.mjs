@@ -1,5 +1,11 @@
 import { PitchDetector } from 'pitchy';
-import { INTERVAL_NAMES } from '../testing/intervalNames.mjs';
+import { readFileSync } from 'node:fs';
+import { partialAt } from '../testing/acoustics.mjs';
+import { identify } from '../testing/identify.mjs';
+
+const ITEMS = JSON.parse(
+  readFileSync('src/redux/catalogue/items.json', 'utf8'),
+);
 
 /**
  * Runs in the page before the app: records all that reaches the speaker, and
@@ -73,6 +79,9 @@ export function installMicrophone() {
 export const record = (page, from, to) =>
   page.evaluate(times => window.microphone.record(...times), [from, to]);
 
+export const forgetNotes = page =>
+  page.evaluate(() => window.microphone.noteStarts.splice(0));
+
 export const audioTime = page =>
   page.evaluate(() => window.microphone.context.currentTime);
 
@@ -92,5 +101,51 @@ export async function hearPair(page) {
   return pitches;
 }
 
-export const nameInterval = ([first, second]) =>
-  INTERVAL_NAMES[Math.abs(Math.round(second - first))];
+export const nameInterval = pitches =>
+  identify(
+    pitches.map(pitch => [Math.round(pitch)]),
+    ITEMS,
+  ).name;
+
+/** A note's second and third partials, in semitones above it. */
+const OVERTONES = [12, 19];
+const WIDEST_CHORD = 19;
+
+/** A note that lies on a lower one's overtone cannot be told from that overtone. */
+const unmasked = pitches =>
+  pitches.filter(
+    pitch => !OVERTONES.some(step => pitches.includes(pitch - step)),
+  );
+
+/** The notes in a quarter of a second of sound, low to high. */
+function notesIn(samples) {
+  const midis = Array.from({ length: 44 }, (_, i) => 42 + i);
+  const levels = midis.map(
+    midi => partialAt(samples, 440 * 2 ** ((midi - 69) / 12), 0).level,
+  );
+  const floor = Math.max(...levels) / 20;
+  const peaks = midis.filter(
+    (_, i) =>
+      levels[i] > Math.max(floor, levels[i - 1] ?? 0, levels[i + 1] ?? 0),
+  );
+  return unmasked(peaks.filter(midi => midi <= peaks[0] + WIDEST_CHORD));
+}
+
+/** Listens to the whole of the next prompt, and gives the sound of that track that it was. */
+export async function hearItem(page, track) {
+  await page.waitForFunction(() => window.microphone.noteStarts.length > 0);
+  const starts = await forgetNotes(page);
+  const steps = [];
+  for (const start of new Set(starts)) {
+    steps.push(notesIn(await record(page, start + 0.05, start + 0.31)));
+  }
+  const audible = ITEMS.filter(item => item.track === track).map(item => ({
+    ...item,
+    voicings: item.voicings?.map(unmasked),
+  }));
+  const item = identify(steps, audible);
+  if (!item) {
+    throw new Error(`No ${track} sounds like ${JSON.stringify(steps)}`);
+  }
+  return item;
+}

@@ -1,13 +1,29 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { passedLessons } from '../testing/passedLessons.mjs';
-import { button, test } from './learner.mjs';
-import { seedStorage } from './storage.mjs';
+import { button, tapUnhurried, test } from './learner.mjs';
+import { seedLifetime } from './storage.mjs';
+import { tour } from './tour.mjs';
 
 const controlBoxes = page =>
   page
-    .locator('[role=button]:visible, [role=radio]:visible')
+    .locator(':is([role=button], [role=radio], [role=checkbox], input):visible')
     .evaluateAll(controls =>
       controls.map(each => each.getBoundingClientRect().toJSON()),
+    );
+
+/** Words that spill out of their box, or off the screen. */
+const spills = page =>
+  page
+    .locator('[dir=auto]:visible')
+    .evaluateAll(texts =>
+      texts
+        .filter(
+          text =>
+            text.textContent &&
+            (text.scrollWidth > text.clientWidth + 1 ||
+              text.getBoundingClientRect().right > window.innerWidth),
+        )
+        .map(text => text.textContent),
     );
 
 for (const [width, height, colorScheme] of [
@@ -17,44 +33,55 @@ for (const [width, height, colorScheme] of [
   test.describe(`at ${width}x${height}, ${colorScheme}`, () => {
     test.use({ viewport: { width, height }, colorScheme });
 
-    test('controls fit a thumb and the screen', async ({ page }) => {
-      for (const way of [null, 'Lesson path', 'Settings', /^Continue path/]) {
-        await page.goto('./');
-        await (way
-          ? button(page, way).click()
-          : button(page, 'Settings').waitFor());
-        const boxes = await controlBoxes(page);
-        expect(boxes.length).toBeGreaterThan(2);
-        expect(
-          boxes.filter(
-            box =>
-              box.width < 48 ||
-              box.height < 48 ||
-              box.left < 0 ||
-              box.right > width,
-          ),
-        ).toEqual([]);
-      }
-    });
-
-    test('twelve answers stay in view and in place when the result appears', async ({
+    test('on every screen, axe finds nothing, controls fit a thumb and no words spill', async ({
       page,
       baseURL,
     }) => {
-      await seedStorage(page, baseURL, passedLessons(12));
-      await page.goto('./');
-      await button(page, /^Continue path/).click();
-      const answersAndFooter = async () =>
-        (await controlBoxes(page)).slice(-15);
-      await expect(button(page, 'Skip')).toBeEnabled();
-      const before = await answersAndFooter();
-      expect(before[11].bottom).toBeLessThan(before[12].top);
-      for (let round = 0; round < 19; round++) {
-        await button(page, 'Tritone').click();
-        await expect(page.getByRole('alert')).toBeVisible();
-        expect(await answersAndFooter()).toEqual(before);
-        await button(page, 'Next').click();
-      }
+      await tour(page, baseURL, async name => {
+        const { violations } = await new AxeBuilder({ page })
+          .setLegacyMode()
+          .analyze();
+        const faults = violations.flatMap(({ id, nodes }) =>
+          nodes.map(node => `${id}: ${node.html}`),
+        );
+        const misfits = (await controlBoxes(page)).filter(
+          box =>
+            box.width < 48 ||
+            box.height < 48 ||
+            box.left < 0 ||
+            box.right > width,
+        );
+        expect
+          .soft([...faults, ...misfits, ...(await spills(page))], name)
+          .toEqual([]);
+      });
     });
+
+    for (const [track, count] of [
+      ['Intervals', 12],
+      ['Chords', 10],
+      ['Scales', 10],
+      ['Progressions', 8],
+    ]) {
+      test(`all ${track} stay in view and in place when the result appears`, async ({
+        page,
+      }) => {
+        await seedLifetime(page);
+        await page.goto('./');
+        await button(page, new RegExp(`^${track}, \\d`)).click();
+        await tapUnhurried(page, 'Start');
+        const answersAndFooter = async () =>
+          (await controlBoxes(page)).slice(-count - 3);
+        await expect(button(page, 'Skip')).toBeEnabled();
+        const before = await answersAndFooter();
+        expect(before[count - 1].bottom).toBeLessThan(before[count].top);
+        for (let round = 0; round < 10; round++) {
+          await page.locator('[role=button]:visible').nth(2).click();
+          await expect(page.getByRole('alert')).toBeVisible();
+          expect(await answersAndFooter()).toEqual(before);
+          await button(page, 'Next').click();
+        }
+      });
+    }
   });
 }

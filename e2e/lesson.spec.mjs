@@ -1,18 +1,35 @@
 import { expect } from '@playwright/test';
+import moment from 'moment';
 import { passedLessons } from '../testing/passedLessons.mjs';
-import { audioTime, hearPair, nameInterval, record } from './ear.mjs';
+import {
+  audioTime,
+  forgetNotes,
+  hearItem,
+  hearPair,
+  nameInterval,
+  record,
+} from './ear.mjs';
 import { button, tapUnhurried, test } from './learner.mjs';
-import { seedStorage } from './storage.mjs';
+import { seedLifetime, seedStorage } from './storage.mjs';
 
 const peak = samples => Math.max(...samples.map(Math.abs));
 
-test('checks 4 and 9: a lesson is passed by ear, offline, and is there after a reload', async ({
+test('checks 1, 4 and 9: a lesson is passed by ear, offline, and is there after a reload', async ({
   page,
   context,
 }) => {
   await page.goto('./', { waitUntil: 'networkidle' });
   await expect(page.getByLabel('Streak: 0 days')).toBeVisible();
   await context.setOffline(true);
+  await expect(button(page, 'Chords, Premium')).toBeVisible();
+  await button(page, 'Lesson path').click();
+  await expect(page.getByRole('button', { name: ', available' })).toHaveCount(
+    1,
+  );
+  await button(page, /back/).click();
+  await button(page, 'Progress').click();
+  await expect(page.getByText('No practice yet')).toBeVisible();
+  await button(page, /back/).click();
 
   await button(page, /^Continue path/).click();
   for (let round = 1; round <= 20; round++) {
@@ -29,6 +46,11 @@ test('checks 4 and 9: a lesson is passed by ear, offline, and is there after a r
   await expect(page.getByText('Lesson unlocked')).toBeVisible();
   await tapUnhurried(page, 'Home');
   await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();
+  await button(page, 'Progress').click();
+  const chart = page.getByLabel(
+    `Daily accuracy: ${moment().format('D MMM')} 100%`,
+  );
+  await expect(chart.locator('circle')).toHaveCount(1);
 
   await context.setOffline(false);
   await page.reload();
@@ -36,6 +58,96 @@ test('checks 4 and 9: a lesson is passed by ear, offline, and is there after a r
   await button(page, 'Lesson path').click();
   await expect(button(page, /octave, passed, best 100%/)).toBeVisible();
   await expect(button(page, 'Seconds and thirds, available')).toBeEnabled();
+});
+
+const QUICK_TEMPO = {
+  settings: JSON.stringify({
+    version: 1,
+    timbre: 'piano',
+    tempoBpm: 160,
+    volume: 0.8,
+    dailyGoal: 20,
+    range: 'mid',
+  }),
+};
+
+/** Answers by ear, but skips the first `skips` rounds. */
+async function playLesson(page, track, skips) {
+  await button(page, /^Continue path(?!.*Premium)/).click();
+  for (let round = 0; round < 20; round++) {
+    if (round < skips) {
+      await button(page, 'Skip').click();
+    } else {
+      await button(page, (await hearItem(page, track)).spoken).click();
+      await expect(page.getByRole('alert')).toContainText('Correct');
+    }
+    await forgetNotes(page);
+    await button(page, 'Next').click();
+  }
+}
+
+for (const [track, order] of [
+  ['chord', 14],
+  ['scale', 18],
+  ['progression', 22],
+]) {
+  test(`check 4: a ${track} lesson is passed by ear with 16 of 20`, async ({
+    page,
+    baseURL,
+  }) => {
+    await seedStorage(page, baseURL, {
+      ...passedLessons(order - 1),
+      ...QUICK_TEMPO,
+    });
+    await seedLifetime(page);
+    await page.goto('./');
+    await playLesson(page, track, 4);
+    await expect(page.getByText('16 of 20', { exact: true })).toBeVisible();
+    await tapUnhurried(page, 'Home');
+    await expect(
+      button(page, new RegExp(`^Continue path, Lesson ${order + 1} `)),
+    ).toBeVisible();
+  });
+}
+
+test('checks 5 and 7: 15 of 20 unlocks nothing, and carries on yesterday’s streak', async ({
+  page,
+  baseURL,
+}) => {
+  const yesterday = moment().subtract(1, 'day').format('YYYY-MM-DD');
+  await seedStorage(page, baseURL, {
+    ...passedLessons(0, { [yesterday]: { answered: 10, correct: 5 } }),
+    ...QUICK_TEMPO,
+  });
+  await page.goto('./');
+  await playLesson(page, 'interval', 5);
+  await tapUnhurried(page, 'Home');
+  await expect(page.getByLabel('Streak: 2 days')).toBeVisible();
+  await button(page, 'Lesson path').click();
+  await expect(button(page, /octave, available, best 75%/)).toBeVisible();
+  await expect(button(page, 'Seconds and thirds, locked')).toBeDisabled();
+});
+
+test('check 3: a piano note dies away, and after choosing the organ a prompt holds', async ({
+  page,
+}) => {
+  async function decay() {
+    await forgetNotes(page);
+    await button(page, /^Continue path/).click();
+    await page.waitForFunction(() => window.microphone.noteStarts.length > 0);
+    const start = await page.evaluate(() => window.microphone.noteStarts[0]);
+    const level = async from =>
+      peak(await record(page, start + from, start + from + 0.05));
+    const ratio = (await level(0.5)) / (await level(0.02));
+    await page.reload();
+    return ratio;
+  }
+  await page.goto('./');
+  expect(await decay()).toBeLessThan(0.7);
+  await button(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Organ' }).click();
+  await button(page, /back/).click();
+  expect(await decay()).toBeCloseTo(1, 1);
 });
 
 test('check 2: a falling guess and its answer play back from the same first note', async ({

@@ -1,3 +1,5 @@
+import { runnerImport } from 'vite';
+
 /** Runs in the page, and writes as AsyncStorage does. */
 const putEntries = entries =>
   new Promise(resolve => {
@@ -29,4 +31,18 @@ export async function seedStorage(page, url, values) {
   for (let first = 0; first < entries.length; first += 1000) {
     await page.evaluate(putEntries, entries.slice(first, first + 1000));
   }
+}
+
+/** Gives the next load of the page a Lifetime purchase, as the store remembers it. */
+export const seedLifetime = page =>
+  page.addInitScript(() => {
+    window.localStorage['ear-training-test-store'] ??= JSON.stringify([
+      { plan: 'lifetime', state: 'purchased', boughtAt: 0, isFinished: true },
+    ]);
+  });
+
+/** The stored values after that many answers. */
+export async function historyOf(answers) {
+  const { module } = await runnerImport('./testing/history.js');
+  return module.history(answers);
 }

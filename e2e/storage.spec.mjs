@@ -20,6 +20,26 @@ test('a reload mid-drill keeps the answers', async ({ page }) => {
   await expect(page.getByLabel('Today: 3 of 20')).toBeVisible();
 });
 
+test('a second tab waits for the first to close, and then has its practice', async ({
+  page,
+  context,
+}) => {
+  const first = await context.newPage();
+  await first.goto('./');
+  await button(first, /^Continue path/).waitFor();
+  await page.goto('./');
+  await expect(
+    page.getByText('Ear Training is open in another tab'),
+  ).toBeVisible();
+  await expect(page.getByRole('button')).toHaveCount(0);
+
+  await button(first, /^Continue path/).click();
+  await button(first, 'Skip').click();
+  await first.waitForTimeout(500);
+  await first.close();
+  await expect(page.getByLabel('Today: 1 of 20')).toBeVisible();
+});
+
 test('damaged progress is rebuilt from the archives', async ({
   page,
   baseURL,

@@ -1,0 +1,28 @@
+import { expect } from '@playwright/test';
+import { button, test } from './learner.mjs';
+
+test('check 6: one sound disables Start, and says why', async ({ page }) => {
+  await page.goto('./');
+  await button(page, 'Custom').click();
+  await button(page, 'None').click();
+  await page.getByRole('checkbox', { name: 'Octave' }).click();
+  await expect(button(page, 'Start')).toBeDisabled();
+  await expect(page.getByText('Pick at least 2 sounds')).toBeInViewport();
+});
+
+test('a preset named in markup stays text, and is there after a reload', async ({
+  page,
+}) => {
+  const name = '<img src=x> שלום 🎷';
+  await page.goto('./');
+  await button(page, 'Custom').click();
+  await button(page, 'Save preset').click();
+  await page.getByLabel('Preset name').fill(` ${name} `);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText(name)).toBeVisible();
+  await page.waitForTimeout(500);
+  await page.reload();
+  await button(page, 'Custom').click();
+  await expect(page.getByText(name)).toBeVisible();
+  await expect(page.locator('img')).toHaveCount(0);
+});

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { hearPair, nameInterval } from './ear.mjs';
+import { button, test } from './learner.mjs';
+
+/** Presses Tab until the control has the focus, as a learner with no pointer does. */
+async function tabTo(page, control) {
+  await expect(control).toBeEnabled();
+  for (let presses = 0; presses < 30; presses++) {
+    if (await control.evaluate(element => element === document.activeElement)) {
+      return;
+    }
+    await page.keyboard.press('Tab');
+  }
+  throw new Error('Tab never reached the control');
+}
+
+test('a whole lesson is done from the keyboard, with the focus moving on by itself', async ({
+  page,
+}) => {
+  await page.goto('./');
+  await tabTo(page, button(page, /^Continue path/));
+  await page.keyboard.press('Enter');
+  for (let round = 0; round < 20; round++) {
+    await expect(button(page, 'Minor second')).toBeFocused();
+    await tabTo(page, button(page, nameInterval(await hearPair(page))));
+    await page.keyboard.press('Space');
+    await expect(button(page, 'Next')).toBeFocused();
+    await page.keyboard.press('Enter');
+  }
+  await expect(page.getByText('100% accuracy')).toBeVisible();
+  await expect(button(page, 'Home')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();
+});
+
+test('Enter held down answers one round, and no more', async ({ page }) => {
+  await page.goto('./');
+  await tabTo(page, button(page, /^Continue path/));
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Minor second')).toBeFocused();
+  for (let repeat = 0; repeat < 6; repeat++) {
+    await page.keyboard.down('Enter');
+  }
+  await expect(button(page, 'Next')).toBeFocused();
+  await expect(page.getByText('Round 1 of 20')).toBeVisible();
+});
+
+test('Space and Enter work radios and checkboxes, and Escape closes a dialog', async ({
+  page,
+}) => {
+  await page.goto('./');
+  await tabTo(page, button(page, 'Custom'));
+  await page.keyboard.press('Enter');
+  await tabTo(page, page.getByRole('radio', { name: 'Chords' }));
+  await page.keyboard.press('Space');
+  const triad = page.getByRole('checkbox', { name: 'Major triad' });
+  await tabTo(page, triad);
+  await page.keyboard.press('Space');
+  await expect(triad).not.toBeChecked();
+  await page.keyboard.press('Enter');
+  await expect(triad).toBeChecked();
+
+  await tabTo(page, button(page, 'Save preset'));
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Preset name')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Save preset')).toBeFocused();
+});

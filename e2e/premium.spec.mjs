@@ -1,0 +1,94 @@
+import { expect } from '@playwright/test';
+import { hearItem } from './ear.mjs';
+import { button, tapUnhurried, test } from './learner.mjs';
+import { seedLifetime, seedStorage } from './storage.mjs';
+
+for (const platform of ['ios', 'android']) {
+  test(`check 8, in the ${platform} shapes: only an approved purchase opens Scales, and the store remembers it`, async ({
+    page,
+  }) => {
+    await page.goto(`./?${platform}`);
+    await button(page, 'Scales, Premium').click();
+    await expect(
+      page.getByText('test store that charges nothing'),
+    ).toBeVisible();
+    for (const [choice, message] of [
+      ['Fail', 'The purchase did not go through'],
+      ['Cancel', 'Yours for good'],
+      ['Leave pending', 'Awaiting approval'],
+    ]) {
+      await tapUnhurried(page, /^Lifetime/);
+      await tapUnhurried(page, choice);
+      await expect(page.getByText(message)).toBeVisible();
+    }
+    await tapUnhurried(page, /^Lifetime/);
+    await tapUnhurried(page, 'Approve');
+    await tapUnhurried(page, 'Scales, 10 sounds');
+    await button(page, 'Start').click();
+    await button(page, (await hearItem(page, 'scale')).spoken).click();
+    await expect(page.getByRole('alert')).toContainText('Correct');
+
+    await page.reload();
+    await button(page, 'Settings').click();
+    await button(page, 'Restore purchases').click();
+    await expect(page.getByText('Purchases restored')).toBeVisible();
+  });
+}
+
+test('with no connection the Paywall says so at once, and a lapse locks again', async ({
+  page,
+  context,
+}) => {
+  await page.goto('./', { waitUntil: 'networkidle' });
+  await context.setOffline(true);
+  await button(page, 'Chords, Premium').click();
+  await expect(page.getByText('Store unavailable, try later')).toBeVisible({
+    timeout: 2000,
+  });
+  await context.setOffline(false);
+  for (const name of [
+    'Try again',
+    /^Weekly/,
+    'Approve',
+    'Settings',
+    'Manage subscription',
+    'Let it lapse',
+  ]) {
+    await tapUnhurried(page, name);
+  }
+  await expect(page.getByText(/Your weekly plan has ended/)).toBeVisible();
+  await button(page, /back/).click();
+  await expect(button(page, 'Chords, Premium')).toBeVisible();
+});
+
+test('check 10: "Drill weak spots" holds the three weak sounds', async ({
+  page,
+  baseURL,
+}) => {
+  const count = { answered: 5, correct: 2 };
+  const tally = {
+    recent: '10100',
+    modes: { ascending: count },
+    confusions: {},
+  };
+  await seedStorage(page, baseURL, {
+    practice: JSON.stringify({
+      version: 1,
+      generation: 0,
+      sessions: { active: null, unarchived: [], nextSequence: 1 },
+      progress: {
+        lessons: {},
+        days: { '2026-12-01': { answered: 15, correct: 6 } },
+        items: { 'int-min3': tally, 'int-p4': tally, 'int-maj6': tally },
+      },
+    }),
+  });
+  await seedLifetime(page);
+  await page.goto('./');
+  for (const name of ['Progress', 'Insights', 'Drill weak spots']) {
+    await tapUnhurried(page, name);
+  }
+  await expect(
+    page.getByRole('button', { name: /^(Minor|Major|Perfect|Tritone|Octave)/ }),
+  ).toHaveText([/Minor third/, /Perfect fourth/, /Major sixth/]);
+});

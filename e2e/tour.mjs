@@ -1,0 +1,67 @@
+import { button, tapUnhurried } from './learner.mjs';
+import { historyOf, seedStorage } from './storage.mjs';
+
+/** Visits every screen, dialog and empty state, and calls `look` with the name of each. */
+export async function tour(page, url, look) {
+  async function visit(name, ...buttons) {
+    for (const each of buttons) {
+      await tapUnhurried(page, each);
+    }
+    await look(name);
+  }
+  async function visitDrill(track) {
+    await visit(`${track} setup`, new RegExp(`^${track}`));
+    await visit(`${track} question`, 'Start');
+    await page.locator('[role=button]:visible').nth(2).click();
+    await visit(`${track} result`);
+    await page.reload();
+  }
+
+  await page.goto(url);
+  await button(page, 'Settings').waitFor();
+  await visit('first Home');
+  await visit('empty Progress', 'Progress');
+  await visit('Paywall', /^Insights/);
+  await visit('Terms', 'Terms');
+  await visit('store sheet', /back/, /^Yearly/);
+  await visit('pending', 'Leave pending');
+  await visit('empty Insights', /^Yearly/, 'Approve', 'Insights');
+
+  await seedStorage(page, url, await historyOf(1000));
+  await page.goto(url);
+  await button(page, /^Chords, \d/).waitFor();
+  await visit('Home');
+  await visit('Lesson Path', 'Lesson path');
+  await visit('Progress', /back/, 'Progress');
+  await visit('Insights', 'Insights');
+  await page.reload();
+  await visit('Learn', 'Learn');
+  await visit('an interval', 'Minor sixth', 'Play descending');
+  await visit('a scale', /back/, 'Harmonic minor');
+  await visit('a progression', /back/, /^Lady Bird/, 'Play');
+  await tapUnhurried(page, /back/);
+  await page.getByLabel('Search').fill('zzz');
+  await visit('no match');
+  await visit('Settings', /back/, 'Settings');
+  await visit('reset dialog', 'Reset all progress');
+  await page.reload();
+
+  await visit('preset refused', 'Custom', 'Save preset', 'Save');
+  await page.getByLabel('Preset name').fill('Warm-up before choir rehearsal');
+  await visit('Custom with a preset', 'Save', 'None');
+  for (const name of ['Minor third', 'Major third']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await button(page, 'Decrease rounds').click({ clickCount: 3 });
+  await visit('quit dialog', 'Start', 'Quit');
+  await tapUnhurried(page, 'Keep going');
+  for (let round = 0; round < 5; round++) {
+    await button(page, 'Skip').click();
+    await button(page, 'Next').click();
+  }
+  await visit('Summary');
+  await page.reload();
+  for (const track of ['Intervals', 'Chords', 'Scales', 'Progressions']) {
+    await visitDrill(track);
+  }
+}
