@@ -28,7 +28,7 @@ export const button = (page, name) =>
 const UNHURRIED_MS = 350;
 
 /** For a control that appears where the last one tapped was. */
-export async function tapUnhurried(page, name) {
+export async function tapUnhurried(page, name, role = 'button') {
   await page.waitForTimeout(UNHURRIED_MS);
-  await button(page, name).click();
+  await page.getByRole(role, { name, exact: true }).last().click();
 }

@@ -50,7 +50,7 @@ export async function tour(page, url, look) {
   await page.getByLabel('Preset name').fill('Warm-up before choir rehearsal');
   await visit('Custom with a preset', 'Save', 'None');
   for (const name of ['Minor third', 'Major third']) {
-    await page.getByRole('checkbox', { name }).click();
+    await tapUnhurried(page, name, 'checkbox');
   }
   await button(page, 'Decrease rounds').click({ clickCount: 3 });
   await visit('quit dialog', 'Start', 'Quit');

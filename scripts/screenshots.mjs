@@ -1,11 +1,9 @@
 /** Photographs the production build for the README. */
 import { chromium } from '@playwright/test';
-import moment from 'moment';
 import { preview } from 'vite';
 import { PHONE, launchOptions } from '../e2e/chromium.mjs';
 import { hearPair, installMicrophone, nameInterval } from '../e2e/ear.mjs';
-import { seedStorage } from '../e2e/storage.mjs';
-import { passedLessons } from '../testing/passedLessons.mjs';
+import { historyOf, seedLifetime, seedStorage } from '../e2e/storage.mjs';
 
 const server = await preview({ logLevel: 'warn' });
 const [url] = server.resolvedUrls.local;
@@ -18,24 +16,28 @@ async function shoot(colorScheme) {
   await page.waitForTimeout(400);
   shots.push((await page.screenshot()).toString('base64'));
 }
-const tap = name => page.getByRole('button', { name }).click();
+const tap = name =>
+  page.getByRole('button', { name }).last().click({ delay: 350 });
 
-const days = Array.from({ length: 6 }, (_, daysAgo) => [
-  moment().subtract(daysAgo, 'days').format('YYYY-MM-DD'),
-  { answered: 12, correct: 10 },
-]);
-await seedStorage(page, url, passedLessons(2, Object.fromEntries(days)));
+await seedStorage(page, url, await historyOf(2600));
+await seedLifetime(page);
 await page.addInitScript(installMicrophone);
 await page.goto(url);
 await shoot('light');
-await tap('Continue path');
+await tap(/^Intervals, /);
+await tap('Start');
 await shoot('dark');
 const heard = nameInterval(await hearPair(page));
 await tap(heard === 'Perfect fourth' ? 'Perfect fifth' : 'Perfect fourth');
 await shoot('light');
 await page.reload();
-await tap('Lesson path');
+await tap(/^Progress$/);
 await shoot('dark');
+await page.reload();
+await tap('Learn');
+await tap('Dominant seventh');
+await tap('Play harmonic');
+await shoot('light');
 
 const sheet = await browser.newPage();
 await sheet.setContent(

@@ -46,7 +46,7 @@ export function CustomScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<BackHeader title="Custom session" onBack={navigation.goBack} />}
+      header={<BackHeader title="Custom" onBack={navigation.goBack} />}
       footer={
         <ButtonRow>
           <SavePreset selection={selection} />

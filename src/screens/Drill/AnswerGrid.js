@@ -1,15 +1,16 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GAP, MIN_TARGET } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { Answer, isWordy } from './Answer';
 
 /**
  * @param {import('../../redux/catalogue/catalogue').Item[]} items
- * @param {number} fontScale
+ * @param {boolean} isLargeText
  */
-function columnsFor(items, fontScale) {
-  if (fontScale > 1.3) {
+function columnsFor(items, isLargeText) {
+  if (isLargeText) {
     return items[0].track === 'interval' ? 2 : 1;
   }
   const fillsPairs = items.length % 2 === 0 && items.length % 3 !== 0;
@@ -38,7 +39,7 @@ function heightFor(rows, isShort) {
 export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
   const isShort = useIsShort();
   const items = itemIds.map(getItem);
-  const columns = columnsFor(items, useWindowDimensions().fontScale);
+  const columns = columnsFor(items, useIsLargeText());
   const size = {
     flexBasis: /** @type {const} */ (`${100 / columns - 5}%`),
     minHeight: heightFor(Math.ceil(items.length / columns), isShort),

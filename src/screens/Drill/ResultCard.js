@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem, hookText } from '../../redux/catalogue/catalogue';
 import { playGuess, playPrompt } from '../../redux/drill/drillThunks';
@@ -17,6 +18,7 @@ import { ResultKeys } from './ResultKeys';
 export function ResultCard({ attempt }) {
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
+  const mayScroll = useIsLargeText() || isShort;
   const { correct, answerId } = attempt;
   const item = getItem(attempt.itemId);
   const wrongId = correct ? null : answerId;
@@ -51,7 +53,7 @@ export function ResultCard({ attempt }) {
         </Row>
       </Announced>
       <Notes prompt={attempt} wrongId={wrongId} />
-      {!isShort && hook}
+      {!mayScroll && hook}
       <ButtonRow>
         {wrongId && (
           <Button
@@ -70,13 +72,13 @@ export function ResultCard({ attempt }) {
           onPress={() => dispatch(playPrompt())}
         />
       </ButtonRow>
-      {/* Last, where the card may have to scroll. */}
-      {isShort && hook}
+      {/* Last, so that the buttons stay in view. */}
+      {mayScroll && hook}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  short: { padding: 10, gap: 6 },
+  short: { paddingHorizontal: 10, paddingVertical: 8, gap: 4 },
   shortTitle: { fontSize: 18, lineHeight: 24 },
 });

@@ -35,7 +35,7 @@ export function ResultKeys({ prompt, wrongId }) {
         ...marked(guessed, 'wrong'),
         ...marked(pitchesOf(prompt), 'right'),
       }}
-      height={useIsShort() ? 44 : 68}
+      height={useIsShort() ? 40 : 68}
     />
   );
 }

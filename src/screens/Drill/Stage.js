@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { capitalised } from '../../components/format';
 import { GAP } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { playPrompt } from '../../redux/drill/drillThunks';
@@ -30,13 +31,16 @@ export function Stage({ prompt, result, paused }) {
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();
   const { track, voicings } = getItem(prompt.itemId);
-  const minHeight =
-    (isShort ? 176 : 270) * useWindowDimensions().fontScale ** 1.1;
+  const isLargeText = useIsLargeText();
+  const { fontScale, height } = useWindowDimensions();
+  // However large the text, the first answers show below it.
+  const minHeight = Math.min((isShort ? 176 : 270) * fontScale, 0.42 * height);
   const replay = () => dispatch(playPrompt());
 
   return (
     <View style={[styles.stage, { minHeight }]}>
       <ScrollView
+        key={result?.id}
         nestedScrollEnabled
         style={StyleSheet.absoluteFill}
         contentContainerStyle={styles.content}
@@ -59,7 +63,7 @@ export function Stage({ prompt, result, paused }) {
           </View>
         ) : (
           <View style={styles.centre}>
-            {!isUnavailable && (
+            {!isUnavailable && !(isShort && isLargeText) && (
               <Speaker
                 size={isShort ? 108 : 172}
                 muted={isMuted}

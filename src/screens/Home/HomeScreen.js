@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { StackedButton } from '../../components/StackedButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useAppDispatch } from '../../redux/hooks';
 import { warmUpSound } from '../../redux/settings/sample';
 import { ContinueCard } from './ContinueCard';
@@ -32,16 +33,17 @@ function useWarmSound() {
 
 /** @param {import('../../navigation/routes').ScreenProps<'Home'>} props */
 export function HomeScreen({ navigation }) {
+  const isLargeText = useIsLargeText();
   useWarmSound();
   return (
     <Screen
       header={
-        <Text variant="display" role="heading">
+        <Text variant={isLargeText ? 'title' : 'display'} role="heading">
           Ear Training
         </Text>
       }
       footer={
-        <ButtonRow minWidth={64}>
+        <ButtonRow minWidth={64} columns={isLargeText ? 2 : 4}>
           {PLACES.map(([route, icon]) => (
             <StackedButton
               key={route}

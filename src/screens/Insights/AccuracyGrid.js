@@ -1,9 +1,10 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import {
   TRACK_MODES,
   getItem,
@@ -43,11 +44,10 @@ function bandOf(accuracy) {
  */
 export function AccuracyGrid({ track, tallies }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const itemIds = idsOfTrack(track).filter(id => tallies[id]);
   const modes = TRACK_MODES[track];
   // With large text, the cells go under the name.
-  const isStacked = fontScale > 1.3;
+  const isStacked = useIsLargeText();
   const nameStyle = isStacked ? styles.stackedName : styles.name;
   const cellStyle = isStacked ? styles.stackedCell : styles.cell;
   if (itemIds.length === 0) {

@@ -85,5 +85,10 @@ export function Confusions({ tallies }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 3,
+  },
 });

@@ -7,6 +7,7 @@ import { Field } from '../../components/Field';
 import { Heading } from '../../components/Heading';
 import { BackHeader, Screen } from '../../components/Screen';
 import { GAP } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { searchItems } from '../../redux/catalogue/search';
 import { TRACK_LOOKS } from '../tracks';
 import { SoundRow } from './SoundRow';
@@ -16,6 +17,7 @@ const NO_MATCH = 'No sound matches';
 /** @param {import('../../navigation/routes').ScreenProps<'Learn'>} props */
 export function LearnScreen({ navigation }) {
   const [query, setQuery] = useState('');
+  const isLargeText = useIsLargeText();
   const found = searchItems(query);
   // The track of the closest match comes first.
   const tracks = [...new Set(found.map(item => item.track))];
@@ -32,7 +34,9 @@ export function LearnScreen({ navigation }) {
           <BackHeader title="Learn" onBack={navigation.goBack} />
           <Field
             label="Search"
-            placeholder="Search a name, symbol or song"
+            placeholder={
+              isLargeText ? 'Search' : 'Search a name, symbol or song'
+            }
             autoCapitalize="none"
             returnKeyType="search"
             value={query}

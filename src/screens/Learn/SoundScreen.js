@@ -8,6 +8,7 @@ import { BackHeader, Screen } from '../../components/Screen';
 import { StackedButton } from '../../components/StackedButton';
 import { Text } from '../../components/Text';
 import { capitalised } from '../../components/format';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { TRACK_MODES, getItem } from '../../redux/catalogue/catalogue';
 import { useAppDispatch } from '../../redux/hooks';
 import { fromMiddleC, playExample } from '../../redux/playback/examples';
@@ -20,25 +21,28 @@ export function SoundScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const item = getItem(route.params.itemId);
   const modes = TRACK_MODES[item.track];
+  const isLargeText = useIsLargeText();
   useSilenceOnLeaving();
+
+  const playButtons = (
+    <ButtonRow minWidth={90}>
+      {modes.map(mode => (
+        <StackedButton
+          key={mode}
+          title={modes.length > 1 ? capitalised(mode) : 'Play'}
+          label={modes.length > 1 ? `Play ${mode}` : 'Play'}
+          icon="play"
+          filled
+          onPress={() => dispatch(playExample(fromMiddleC(item.id, mode)))}
+        />
+      ))}
+    </ButtonRow>
+  );
 
   return (
     <Screen
       header={<BackHeader title={item.name} onBack={navigation.goBack} />}
-      footer={
-        <ButtonRow minWidth={84}>
-          {modes.map(mode => (
-            <StackedButton
-              key={mode}
-              title={modes.length > 1 ? capitalised(mode) : 'Play'}
-              label={modes.length > 1 ? `Play ${mode}` : 'Play'}
-              icon="play"
-              filled
-              onPress={() => dispatch(playExample(fromMiddleC(item.id, mode)))}
-            />
-          ))}
-        </ButtonRow>
-      }
+      footer={!isLargeText && playButtons}
     >
       <SoundNotice retry="Tap Play to try again." />
       <MutedNote />
@@ -50,6 +54,8 @@ export function SoundScreen({ navigation, route }) {
           <Text>{item.description}</Text>
         </View>
         <LitKeys item={item} />
+        {/* Pinned, they would take most of the screen. */}
+        {isLargeText && playButtons}
       </Card>
       <Card>
         <Heading>Listen for it in</Heading>

@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { percent } from '../../components/format';
 import { RADIUS, themedStyles } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { abbreviate, getItem } from '../../redux/catalogue/catalogue';
 
 const DISCS = /** @type {const} */ ({
@@ -21,7 +22,9 @@ export function LessonRow({
   onPress,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const best = bestAccuracy === undefined ? '' : percent(bestAccuracy);
+  const score = best !== '' && <Text variant="label">{best}</Text>;
   return (
     <Touchable
       label={`${lesson.title}, ${state}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
@@ -46,8 +49,9 @@ export function LessonRow({
             Premium
           </Text>
         )}{' '}
+        {isLargeText && score}
       </Fill>
-      {best !== '' && <Text variant="label">{best}</Text>}
+      {!isLargeText && score}
     </Touchable>
   );
 }

@@ -43,5 +43,11 @@ export function WeakestList({ onOpen }) {
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingBottom: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginRight: -10,
+    paddingVertical: 4,
+  },
 });
