@@ -19,19 +19,19 @@ async function shoot(colorScheme) {
 const tap = name =>
   page.getByRole('button', { name }).last().click({ delay: 350 });
 
-await seedStorage(page, url, await historyOf(2600));
+await seedStorage(page, url, await historyOf(1200));
 await seedLifetime(page);
 await page.addInitScript(installMicrophone);
 await page.goto(url);
 await shoot('light');
+await tap(/^Progress$/);
+await shoot('dark');
+await page.reload();
 await tap(/^Intervals, /);
 await tap('Start');
-await shoot('dark');
+await shoot('light');
 const heard = nameInterval(await hearPair(page));
 await tap(heard === 'Perfect fourth' ? 'Perfect fifth' : 'Perfect fourth');
-await shoot('light');
-await page.reload();
-await tap(/^Progress$/);
 await shoot('dark');
 await page.reload();
 await tap('Learn');

@@ -18,3 +18,8 @@ body,
 html {
   background: light-dark(#faf7f2, #14131a);
 }
+
+/* As on a phone. Otherwise the chart shrinks, and cuts a dot at 0% in half. */
+svg {
+  flex-shrink: 0;
+}
