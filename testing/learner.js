@@ -16,6 +16,8 @@ import { seededRandom } from './seededRandom';
 
 export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
+let app;
+
 /** The store behind the app that was opened last. */
 export let appStore;
 
@@ -46,9 +48,17 @@ export async function openApp(
     clock: Date,
     random: seededRandom(7),
   };
-  render(<App store={launch(device)} />);
+  app = <App store={launch(device)} />;
+  render(app);
   await wait(50);
   return storage;
+}
+
+/** As Android does for a change of text size: new screens on the same JavaScript. */
+export async function recreateScreens() {
+  screen.unmount();
+  render(app);
+  await wait(50);
 }
 
 /** Ends the app with no warning. */

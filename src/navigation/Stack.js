@@ -1,8 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useColors } from '../components/theme';
 import { useReducedMotion } from '../components/useReducedMotion';
+import { leaveDrill } from '../redux/drill/drillThunks';
+import { useAppDispatch } from '../redux/hooks';
 import { CustomScreen } from '../screens/Custom/CustomScreen';
 import { DrillScreen } from '../screens/Drill/DrillScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -20,6 +22,10 @@ import { SummaryScreen } from '../screens/Summary/SummaryScreen';
 const { Navigator, Screen } = createNativeStackNavigator();
 
 export function Stack() {
+  const dispatch = useAppDispatch();
+  // The store outlives the screens after a crash, and when Android recreates the activity.
+  useEffect(() => () => dispatch(leaveDrill()), [dispatch]);
+
   const { background } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),

@@ -28,14 +28,18 @@ const watchDevice =
     AppState.addEventListener('change', appState => {
       if (appState === 'active') {
         observeDate();
-        // Refunds and lapses send no event.
-        if (getState().storage.status === 'open') {
+        // Refunds and lapses send no event. On iOS the question would queue behind a purchase.
+        const { storage, shop } = getState();
+        if (storage.status === 'open' && shop.purchase !== 'buying') {
           dispatch(refreshShop());
         }
       } else {
         dispatch(pauseDrill());
         // Timers may not run again before the system ends the app.
         persistence.flush();
+        if (appState === 'background') {
+          audio.sleep();
+        }
       }
     });
   };

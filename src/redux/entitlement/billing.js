@@ -143,15 +143,20 @@ export function createBilling(iap) {
       await iap.getAvailablePurchases(),
       row => row.isAcknowledgedAndroid === false,
     );
-    // In a grace period iOS drops the row, and shows the subscription only here.
-    const inGrace = (await iap.getActiveSubscriptions()).flatMap(row => {
-      const until = row.renewalInfoIOS?.gracePeriodExpirationDate;
+    // iOS drops a row once the phone's clock passes its expiry, as in a grace
+    // period, but lists it here for as long as the learner is entitled.
+    const entitled = (await iap.getActiveSubscriptions()).flatMap(row => {
+      const until =
+        row.renewalInfoIOS?.gracePeriodExpirationDate ?? row.expirationDateIOS;
       return until ? holdingsOf(row.productId, until) : [];
     });
-    return { ...receipts, held: [...receipts.held, ...inGrace] };
+    return { ...receipts, held: [...entitled, ...receipts.held] };
   }
 
   return {
+    /** Whether a purchase that awaits approval shows among the receipts. */
+    listsPending: Platform.OS === 'android',
+
     /**
      * Only these tell how a purchase went. Call it once, before anything else.
      * @param {(receipts: Receipts) => void} onPurchase

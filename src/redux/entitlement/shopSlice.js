@@ -44,6 +44,9 @@ const shopSlice = createSlice({
     approvalAwaited(shop) {
       shop.purchase = 'pending';
     },
+    approvalSettled(shop) {
+      shop.purchase = shop.purchase === 'pending' ? 'idle' : shop.purchase;
+    },
     /** @param {Event<'idle' | 'failed'>} event */
     purchaseStopped(shop, event) {
       // The store reports failures that are no purchase in the same way.
@@ -63,6 +66,7 @@ export const {
   purchaseStarted,
   purchaseDelivered,
   approvalAwaited,
+  approvalSettled,
   purchaseStopped,
   paywallClosed,
 } = shopSlice.actions;

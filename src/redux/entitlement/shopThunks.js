@@ -2,6 +2,7 @@ import { timestamp } from '../progress/dates';
 import { storeReported } from './entitlementSlice';
 import {
   approvalAwaited,
+  approvalSettled,
   offersLoaded,
   purchaseDelivered,
   purchaseStarted,
@@ -56,9 +57,17 @@ export const refreshShop =
     // An empty list is also what a subscriber gets offline, or just before a purchase.
     const canRevoke =
       isReachable && isLatest() && getState().shop.deliveries === deliveries;
+    const before = getState().entitlement;
     dispatch(accept(receipts, canRevoke ? timestamp(clock.now()) : undefined));
+    const { active, plan } = getState().entitlement;
+    const hasGained = active && (!before.active || plan !== before.plan);
     if (receipts.isPending && getState().shop.purchase === 'idle') {
       dispatch(approvalAwaited());
+    } else if (
+      !receipts.isPending &&
+      (hasGained || (canRevoke && billing.listsPending))
+    ) {
+      dispatch(approvalSettled());
     }
     if (receipts.held.length > 0) {
       return 'restored';
@@ -104,10 +113,24 @@ export const openShop =
  */
 export const buy =
   offer =>
-  (dispatch, getState, { billing }) => {
-    if (getState().shop.purchase !== 'buying') {
-      dispatch(purchaseStarted());
-      billing.buy(offer).catch(() => dispatch(purchaseStopped('failed')));
+  async (dispatch, getState, { billing }) => {
+    const isBuying = () => getState().shop.purchase === 'buying';
+    if (isBuying()) {
+      return;
+    }
+    dispatch(purchaseStarted());
+    try {
+      await billing.buy(offer);
+    } catch {
+      dispatch(purchaseStopped('failed'));
+    }
+    // The store's sheet has closed with no word, as for a purchase it has reported before.
+    if (isBuying()) {
+      await dispatch(refreshShop());
+      const { active, plan } = getState().entitlement;
+      dispatch(
+        purchaseStopped(active && plan === offer.plan ? 'idle' : 'failed'),
+      );
     }
   };
 

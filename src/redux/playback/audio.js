@@ -47,13 +47,21 @@ export function createAudio() {
     fadeOut = undefined;
   }
 
-  async function sleep() {
-    await context?.suspend();
-    await AudioManager.setAudioSessionActivity(false);
+  function sleep() {
+    clearTimeout(releaseTimer);
+    releasing ??= Promise.resolve(context?.suspend())
+      .then(() => AudioManager.setAudioSessionActivity(false))
+      .catch(discardContext)
+      .finally(() => {
+        releasing = undefined;
+      });
   }
 
   return {
     stop,
+
+    /** Closes the output now, without waiting for a release's fade. */
+    sleep,
 
     /** Whether `play` would sound now, with no `wake` first. */
     isAwake: () => hasFocus && context?.state === 'running',
@@ -150,13 +158,7 @@ export function createAudio() {
       hasFocus = false;
       AudioManager.observeAudioInterruptions(false);
       clearTimeout(releaseTimer);
-      releaseTimer = setTimeout(() => {
-        releasing = sleep()
-          .catch(discardContext)
-          .finally(() => {
-            releasing = undefined;
-          });
-      }, RELEASE_DELAY_MS);
+      releaseTimer = setTimeout(sleep, RELEASE_DELAY_MS);
     },
 
     /**

@@ -3,8 +3,6 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { leaveDrill } from '../../redux/drill/drillThunks';
-import { useAppDispatch } from '../../redux/hooks';
 
 /** @param {import('react-error-boundary').FallbackProps} props */
 function Crashed({ resetErrorBoundary }) {
@@ -28,17 +26,9 @@ function Crashed({ resetErrorBoundary }) {
 }
 
 /**
- * Ends any drill when a screen throws, and offers a new stack, which starts at Home.
+ * When a screen throws, offers a new stack, which starts at Home.
  * @param {{children: import('react').ReactNode}} props
  */
 export function CrashGuard({ children }) {
-  const dispatch = useAppDispatch();
-  return (
-    <ErrorBoundary
-      FallbackComponent={Crashed}
-      onError={() => dispatch(leaveDrill())}
-    >
-      {children}
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
 }

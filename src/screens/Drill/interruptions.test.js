@@ -4,6 +4,8 @@ import {
   answerRight,
   button,
   openApp,
+  playRounds,
+  recreateScreens,
   setAppState,
   tap,
   wait,
@@ -95,4 +97,22 @@ test('Resume during the call says that sound is unavailable', async () => {
   await tap('Resume');
   expect(screen.getByText('Sound unavailable')).toBeVisible();
   expect(button('Octave')).toBeDisabled();
+});
+
+test('in the background the output closes without waiting for a timer', async () => {
+  await openApp();
+  await tap(/^Continue path/);
+  await setAppState('background');
+  expect(speaker.contexts.map(({ state }) => state)).toEqual(['suspended']);
+});
+
+test('when Android recreates the screens mid-drill, the answers stay and a new drill starts', async () => {
+  await openApp();
+  await tap(/^Continue path/);
+  await playRounds({ right: 2 });
+  await recreateScreens();
+  expect(speaker.sounding()).toBe(0);
+  expect(screen.getByLabelText('Today: 2 of 20')).toBeVisible();
+  await tap(/^Continue path/);
+  expect(screen.getByText('Round 1 of 20')).toBeVisible();
 });

@@ -139,6 +139,28 @@ test.each([{ choose: () => 'fail' }, { failing: ['requestPurchase'] }])(
   },
 );
 
+test('leaving the app mid-purchase does not make the store unavailable', async () => {
+  await openPaywall({
+    choose: () => new Promise(done => setTimeout(done, 30_000, 'fail')),
+  });
+  await tap(/^Weekly/);
+  // iOS answers nothing else until the purchase is over.
+  appStore.script.delayMs = 30_000;
+  await leaveAndReturn();
+  await wait(31_000);
+  expect(screen.getByText('The purchase did not go through')).toBeVisible();
+  expect(screen.queryByText(UNAVAILABLE)).toBeNull();
+});
+
+test('a purchase that sends no word is looked up, and never leaves the plans disabled', async () => {
+  await openPaywall({ sendsPurchases: false });
+  jest.spyOn(appStore.iap, 'requestPurchase').mockResolvedValueOnce(null);
+  await tap(/^Weekly/);
+  expect(screen.getByText('The purchase did not go through')).toBeVisible();
+  await tap(/^Weekly/);
+  expect(button('Scales, 10 sounds')).toBeVisible();
+});
+
 describe('a pending purchase', () => {
   const leavePending = async () => {
     const storage = await openPaywall({ choose: () => 'pending' });
@@ -152,6 +174,25 @@ describe('a pending purchase', () => {
     expect(button(/^Lifetime/)).toBeEnabled();
     await expectStillFree();
     expect(isFinished()).toEqual([false]);
+  });
+
+  test('stops being awaited once a refresh finds it approved', async () => {
+    await leavePending();
+    appStore.script.sendsPurchases = false;
+    appStore.approvePending();
+    await leaveAndReturn();
+    await tap('Settings');
+    await tap('See plans');
+    expect(screen.queryByText('Awaiting approval')).toBeNull();
+  });
+
+  test('stops being awaited when refused, where the store lets that be seen', async () => {
+    await leavePending();
+    appStore.refund();
+    await leaveAndReturn();
+    expect(screen.queryAllByText('Awaiting approval')).toHaveLength(
+      Platform.OS === 'ios' ? 1 : 0,
+    );
   });
 
   test('unlocks when it is approved', async () => {

@@ -51,6 +51,7 @@ export function Plans() {
   if (offers.length === 0) {
     return (
       <>
+        {notice && <Notice {...notice} />}
         <Notice
           title="Store unavailable, try later"
           detail="Check your connection. All that you already have keeps working."

@@ -75,6 +75,13 @@ describe('a paying learner keeps Premium', () => {
     expect(hasPremium()).toBe(true);
   });
 
+  test('online, with a clock that runs far ahead of the store', async () => {
+    await openOwning('weekly');
+    jest.setSystemTime(new Date(2030, 0, 1));
+    await leaveAndReturn();
+    expect(hasPremium()).toBe(true);
+  });
+
   test('in a grace period', async () => {
     await openOwning('weekly');
     jest.setSystemTime(new Date(2027, 0, 14));
