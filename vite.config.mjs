@@ -41,8 +41,21 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist',
     emptyOutDir: true,
-    // One chunk on purpose: once loaded, the app needs no network.
-    chunkSizeWarningLimit: 1200,
-    rolldownOptions: { shimMissingExports: true },
+    rolldownOptions: {
+      shimMissingExports: true,
+      // Chunks are parsed side by side. All load at once, so the app then needs no network.
+      output: {
+        codeSplitting: {
+          groups: [
+            {
+              name: 'react',
+              test: /node_modules[\\/](react|react-dom|scheduler)[\\/]/,
+            },
+            { name: 'native', test: /react-native-web/ },
+            { name: 'charts', test: /gifted-charts|react-native-svg/ },
+          ],
+        },
+      },
+    },
   },
 }));
