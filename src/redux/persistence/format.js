@@ -5,7 +5,7 @@ import { ProgressSchema } from '../progress/tally';
 import { MIGRATIONS } from './migrations';
 
 /** A new stored shape adds a migration, which raises this, and a fixture. */
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
+const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 export const PracticeSchema = v.object({
   generation: v.number(),

@@ -42,7 +42,7 @@ export function rankWeakest(tallies) {
  * @param {Tallies} tallies
  * @param {string} itemId
  */
-export const confusionsOf = (tallies, itemId) =>
+const confusionsOf = (tallies, itemId) =>
   idsOfTrack(getItem(itemId).track)
     .map(answerId => ({
       itemId,
