@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import path from 'node:path';
 import { expectEqual } from './expect.mjs';
 import { PLATFORMS, reactNative, read, readJson, run } from './project.mjs';
@@ -12,7 +12,6 @@ const HERMESC = path.join(
     win32: 'win64-bin/hermesc.exe',
   }[process.platform],
 );
-const BILLING = 'src/redux/entitlement/billing.js';
 const TEST_STORE_WORDS = 'charges nothing';
 
 function checkContents(platform, code, sources) {
@@ -32,12 +31,10 @@ function checkContents(platform, code, sources) {
     !code.includes(TEST_STORE_WORDS),
     `The ${platform} bundle has the test store's words "${TEST_STORE_WORDS}"`,
   );
-  if (existsSync(BILLING)) {
-    assert.ok(
-      matching(/node_modules[\\/]react-native-iap[\\/]/).length > 0,
-      `react-native-iap is not in the ${platform} bundle`,
-    );
-  }
+  assert.ok(
+    matching(/node_modules[\\/]react-native-iap[\\/]/).length > 0,
+    `react-native-iap is not in the ${platform} bundle`,
+  );
 }
 
 function checkBundle(platform, scratch) {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MODES, TRACKS, TRACK_MODES, idsOfTrack } from '../catalogue/catalogue';
+import { within } from '../settings/settingsSlice';
 
 /** @typedef {import('../catalogue/catalogue').Track} Track */
 
@@ -12,11 +13,7 @@ export const SelectionSchema = v.object({
   track: v.picklist(TRACKS),
   itemIds: v.array(v.string()),
   modes: v.array(v.picklist(MODES)),
-  rounds: v.pipe(
-    v.number(),
-    v.minValue(ROUND_LIMITS.min),
-    v.maxValue(ROUND_LIMITS.max),
-  ),
+  rounds: within(ROUND_LIMITS),
 });
 
 /** @typedef {v.InferOutput<typeof SelectionSchema>} Selection */

@@ -20,7 +20,7 @@ export const LIMITS = {
 };
 
 /** @param {{min: number, max: number}} limits */
-const within = ({ min, max }) =>
+export const within = ({ min, max }) =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 export const SettingsSchema = v.object({
