@@ -9,17 +9,18 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { plural } from '../../components/format';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch } from '../../redux/hooks';
 import { fromMiddleC, playComparison } from '../../redux/playback/examples';
 import { commonConfusions, weakestMode } from '../../redux/progress/weakSpots';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { useShownSelector } from '../useShownSelector';
 
 const SHOWN_AT_FIRST = 4;
 
 /** @param {{tallies: import('../../redux/progress/weakSpots').Tallies}} props */
 export function Confusions({ tallies }) {
   const dispatch = useAppDispatch();
-  const soundingId = useAppSelector(
+  const soundingId = useShownSelector(
     state => state.playback.sounding?.prompt.itemId,
   );
   const [tapped, setTapped] = useState('');

@@ -4,11 +4,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { Heading } from '../../components/Heading';
 import { BackHeader, Screen } from '../../components/Screen';
 import { TRACKS } from '../../redux/catalogue/catalogue';
-import { useAppSelector } from '../../redux/hooks';
 import { selectTallies } from '../../redux/progress/progressSelectors';
 import { weakSpotSetup } from '../../redux/progress/weakSpots';
 import { TooFewRanked } from '../TooFewRanked';
 import { useIsLocked, useStartSession } from '../usePremium';
+import { useShownSelector } from '../useShownSelector';
 import { useSilenceOnLeaving } from '../useSound';
 import { AccuracyGrid } from './AccuracyGrid';
 import { Confusions } from './Confusions';
@@ -16,7 +16,7 @@ import { WeakSpots } from './WeakSpots';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Insights'>} props */
 export function InsightsScreen({ navigation }) {
-  const tallies = useAppSelector(selectTallies);
+  const tallies = useShownSelector(selectTallies);
   const start = useStartSession();
   const setup = weakSpotSetup(tallies);
   const header = <BackHeader title="Insights" onBack={navigation.goBack} />;

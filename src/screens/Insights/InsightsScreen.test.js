@@ -5,6 +5,7 @@ import {
   button,
   heardItem,
   openWithPremium,
+  quit,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -40,6 +41,20 @@ test('check 10: "Drill weak spots" plays the three weak sounds', async () => {
     Object.fromEntries(ids.map(id => [id, ids])),
   );
   expect(screen.getByText('20 of 20')).toBeVisible();
+});
+
+test('back from the drill, Insights and Progress show its answers', async () => {
+  const ids = ['int-min3', 'int-p4', 'int-maj6'];
+  await openInsights(ids.map(itemId => ({ itemId, wrong: 5 })));
+  await tap('Drill weak spots');
+  const { name } = heardItem();
+  await answerRight();
+  await quit();
+  expect(screen.getByText(`${name} 17%`)).toBeVisible();
+  await tap(/back/);
+  expect(screen.getByLabelText('Intervals: 6% right')).toBeVisible();
+  expect(screen.getByLabelText(/5 Jan 100%$/)).toBeVisible();
+  expect(button(`${name}, 17% right`)).toBeVisible();
 });
 
 test('across tracks, each round shows the answers of its own track', async () => {

@@ -3,14 +3,14 @@ import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles } from '../../components/theme';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { useAppSelector } from '../../redux/hooks';
 import { selectWeakest } from '../../redux/progress/progressSelectors';
 import { DRILL_ITEMS } from '../../redux/progress/weakSpots';
+import { useShownSelector } from '../useShownSelector';
 
 /** The sounds that "Drill weak spots" is built from. */
 export function WeakSpots() {
   const styles = useStyles();
-  const weakest = useAppSelector(selectWeakest).slice(0, DRILL_ITEMS);
+  const weakest = useShownSelector(selectWeakest).slice(0, DRILL_ITEMS);
   return (
     <View style={styles.chips}>
       {weakest.map(({ itemId, accuracy }) => (

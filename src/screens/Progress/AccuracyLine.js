@@ -7,10 +7,10 @@ import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { useColors } from '../../components/theme';
 import { useWidth } from '../../components/useWidth';
-import { useAppSelector } from '../../redux/hooks';
 import { CHART_DAYS } from '../../redux/progress/accuracy';
 import { shortDate } from '../../redux/progress/dates';
 import { selectRecentDays } from '../../redux/progress/progressSelectors';
+import { useShownSelector } from '../useShownSelector';
 
 const PLOT_HEIGHT = 120;
 /** Half a tick's line, so that each tick centres on its rule. */
@@ -27,7 +27,7 @@ const Tick = ({ children }) => (
 
 export function AccuracyLine() {
   const colors = useColors();
-  const days = useAppSelector(selectRecentDays);
+  const days = useShownSelector(selectRecentDays);
   const [width, onLayout] = useWidth();
   const inWords = days.flatMap(({ date, accuracy }) =>
     accuracy === undefined ? [] : `${shortDate(date)} ${percent(accuracy)}`,

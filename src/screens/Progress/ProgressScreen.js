@@ -7,7 +7,6 @@ import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { plural } from '../../components/format';
 import { lessonSetup } from '../../redux/drill/session';
-import { useAppSelector } from '../../redux/hooks';
 import { nextStep } from '../../redux/progress/path';
 import {
   selectHasPractised,
@@ -15,6 +14,7 @@ import {
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
 import { useIsLocked, useStartSession } from '../usePremium';
+import { useShownSelector } from '../useShownSelector';
 import { AccuracyLine } from './AccuracyLine';
 import { TrackBars } from './TrackBars';
 import { WeakestList } from './WeakestList';
@@ -38,9 +38,9 @@ function Streak({ title, days }) {
 
 /** @param {import('../../navigation/routes').ScreenProps<'Progress'>} props */
 export function ProgressScreen({ navigation }) {
-  const hasPractised = useAppSelector(selectHasPractised);
-  const { current, longest } = useAppSelector(selectStreaks);
-  const { lesson } = nextStep(useAppSelector(selectPath));
+  const hasPractised = useShownSelector(selectHasPractised);
+  const { current, longest } = useShownSelector(selectStreaks);
+  const { lesson } = nextStep(useShownSelector(selectPath));
   const isLocked = useIsLocked()('insights');
   const start = useStartSession();
 

@@ -5,9 +5,9 @@ import { Heading } from '../../components/Heading';
 import { percent } from '../../components/format';
 import { themedStyles, useColors } from '../../components/theme';
 import { useWidth } from '../../components/useWidth';
-import { useAppSelector } from '../../redux/hooks';
 import { selectTrackAccuracy } from '../../redux/progress/progressSelectors';
 import { TRACK_LOOKS } from '../tracks';
+import { useShownSelector } from '../useShownSelector';
 import { BarRow } from './BarRow';
 
 const THICKNESS = 8;
@@ -58,7 +58,7 @@ function Bar({ accuracy }) {
 }
 
 export function TrackBars() {
-  const tracks = useAppSelector(selectTrackAccuracy);
+  const tracks = useShownSelector(selectTrackAccuracy);
   return (
     <Card>
       <Heading>By track</Heading>

@@ -7,16 +7,16 @@ import { Fill } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { percent } from '../../components/format';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { useAppSelector } from '../../redux/hooks';
 import { selectWeakest } from '../../redux/progress/progressSelectors';
 import { TooFewRanked } from '../TooFewRanked';
+import { useShownSelector } from '../useShownSelector';
 import { BarRow } from './BarRow';
 
 const SHOWN = 5;
 
 /** @param {{onOpen: (itemId: string) => void}} props */
 export function WeakestList({ onOpen }) {
-  const weakest = useAppSelector(selectWeakest).slice(0, SHOWN);
+  const weakest = useShownSelector(selectWeakest).slice(0, SHOWN);
   return (
     <Card style={styles.card}>
       <Heading>Weakest sounds</Heading>
