@@ -34,10 +34,17 @@ export function findLoop(hz) {
 }
 
 /**
- * Flipping some partials stops their peaks lining up. The ear hears no change.
+ * Flipping some partials stops their peaks lining up. Those an octave apart
+ * share a sign, or a note's second partial would cancel the note above it.
  * @param {number} partial
+ * @returns {number}
  */
-const polarity = partial => ((partial * partial * 0.381966) % 1 < 0.5 ? 1 : -1);
+function polarity(partial) {
+  if (partial % 2 === 0) {
+    return polarity(partial / 2);
+  }
+  return (partial * partial * 0.381966) % 1 < 0.5 ? 1 : -1;
+}
 
 /**
  * Sums partials into one loop.
