@@ -1,91 +1,16 @@
-import { midiOf } from './acoustics.mjs';
+import { speaker } from './speaker';
+
+export { speaker };
 
 /**
- * A stand-in for react-native-audio-api as it behaves on a phone, and the
- * speaker behind it. As there: a buffer plays at the context's rate whatever
- * its own, a context that is not running swallows `start` in silence, and
- * interruptions are reported only while they are observed.
+ * A stand-in for react-native-audio-api as it behaves on a phone.
+ * As there: a buffer plays at the context's rate whatever
+ * its own, and interruptions are reported only while they are observed. A
+ * context that stops sends no event and swallows `start` in silence. Its clock
+ * stands still, so what was left in its graph plays on when it is resumed.
  */
 
 const now = () => performance.now() / 1000;
-
-export const speaker = {
-  reset() {
-    Object.assign(speaker, {
-      /** What `resume()` does: 'works', 'rejects', 'hangs', or a delay in ms. */
-      resume: 'works',
-      /** One entry for each gain node that reached the output. */
-      sounds: [],
-      contexts: [],
-      listeners: [],
-      hasFocus: false,
-      sessionOptions: null,
-    });
-  },
-
-  /** The latest sound's pitches and direction, told from its samples. */
-  lastHeard() {
-    const { sources, context } = speaker.sounds.at(-1);
-    const pitches = sources.map(source =>
-      midiOf(source.samples, context.sampleRate),
-    );
-    const [first, second] = sources;
-    const rises = pitches[1] > pitches[0];
-    const melodic = rises ? 'ascending' : 'descending';
-    return {
-      pitches,
-      mode: first.startsAt === second.startsAt ? 'harmonic' : melodic,
-    };
-  },
-
-  /** The latest sound's pitches, grouped where they start together. */
-  lastSteps() {
-    const { sources } = speaker.sounds.at(-1);
-    const { pitches } = speaker.lastHeard();
-    const onsets = [...new Set(sources.map(source => source.startsAt))];
-    return onsets.map(onset =>
-      pitches.filter((_, i) => sources[i].startsAt === onset),
-    );
-  },
-
-  /** How many sounds are playing or still due. */
-  sounding: () =>
-    speaker.sounds.filter(({ sources }) =>
-      sources.some(source => source.endsAt > source.context.currentTime),
-    ).length,
-
-  /** All that the speaker has been given, mixed from the first sound on. */
-  mix(seconds) {
-    const [{ context, sources }] = speaker.sounds;
-    const rate = context.sampleRate;
-    const origin = sources[0].startsAt;
-    const out = new Float32Array(Math.round(seconds * rate));
-    for (const fader of speaker.sounds) {
-      for (const { samples, startsAt, endsAt } of fader.sources) {
-        const offset = Math.round((startsAt - origin) * rate);
-        const length = Math.min(
-          Math.round((endsAt - startsAt) * rate),
-          out.length - offset,
-        );
-        for (let i = 0; i < length; i++) {
-          out[offset + i] += samples[i] * fader.gain.at(startsAt + i / rate);
-        }
-      }
-    }
-    return out;
-  },
-
-  emit(name, event) {
-    if (name === 'interruption' && event.type === 'began') {
-      speaker.contexts.forEach(context => context.suspend());
-    }
-    if (name !== 'interruption' || speaker.hasFocus) {
-      speaker.listeners
-        .filter(listener => listener.name === name)
-        .forEach(listener => listener.callback(event));
-    }
-  },
-};
 
 class Gain {
   value = 1;
@@ -129,7 +54,7 @@ class Source {
     }
     this.startsAt = when;
     this.#endAt(when + this.samples.length / this.context.sampleRate);
-    if (this.context.state === 'running' && this.fader.isConnected) {
+    if (this.context.isDriven && this.fader.isConnected) {
       this.fader.sources.push(this);
       if (!speaker.sounds.includes(this.fader)) {
         speaker.sounds.push(this.fader);
@@ -146,16 +71,33 @@ class Source {
 
   #endAt(time) {
     this.endsAt = time;
+    this.context.unfinished.add(this);
+    this.followClock();
+  }
+
+  followClock() {
+    const { currentTime, isDriven, unfinished } = this.context;
     clearTimeout(this.timer);
-    const ms = Math.max(0, 1000 * (time - this.context.currentTime));
-    this.timer = setTimeout(() => this.onEnded?.({}), ms);
+    if (isDriven) {
+      this.timer = setTimeout(
+        () => {
+          unfinished.delete(this);
+          this.onEnded?.({});
+        },
+        Math.max(0, 1000 * (this.endsAt - currentTime)),
+      );
+    }
   }
 }
 
 export class AudioContext {
-  state = 'suspended';
   destination = {};
-  createdAt = now();
+  unfinished = new Set();
+  isDriven = false;
+  isClosed = false;
+  secondsPlayed = 0;
+  drivenSince = 0;
+  startingUntil = 0;
 
   constructor({ sampleRate = 48000 } = {}) {
     this.sampleRate = sampleRate;
@@ -163,27 +105,56 @@ export class AudioContext {
   }
 
   get currentTime() {
-    return now() - this.createdAt;
+    return this.secondsPlayed + (this.isDriven ? now() - this.drivenSince : 0);
+  }
+
+  get state() {
+    if (this.isClosed) {
+      return 'closed';
+    }
+    return this.isDriven && now() >= this.startingUntil
+      ? 'running'
+      : 'suspended';
+  }
+
+  #drive(isDriven) {
+    this.secondsPlayed = this.currentTime;
+    this.drivenSince = now();
+    this.isDriven = isDriven;
+    this.unfinished.forEach(source => source.followClock());
+  }
+
+  /** Stops the stream, as the system may at any time. */
+  halt() {
+    this.startingUntil = 0;
+    this.#drive(false);
   }
 
   async resume() {
-    this.isBroken ||= speaker.resume === 'rejects' || this.state === 'closed';
-    if (this.isBroken) {
-      throw new Error('Failed to resume audio context.');
-    }
-    if (speaker.resume !== 'works') {
+    this.isBroken ||= speaker.resume === 'rejects';
+    const isStarting = now() < this.startingUntil;
+    if (!this.isBroken && !isStarting && speaker.resume !== 'works') {
       const delay = speaker.resume;
+      this.startingUntil = Infinity;
       await new Promise(done => delay === 'hangs' || setTimeout(done, delay));
     }
-    this.state = 'running';
+    if (this.isBroken || this.isClosed || isStarting) {
+      throw new Error('Failed to resume audio context.');
+    }
+    this.startingUntil = this.isDriven ? 0 : now() + speaker.startingMs / 1000;
+    this.#drive(true);
   }
 
   async suspend() {
-    this.state = this.state === 'closed' ? 'closed' : 'suspended';
+    if (this.isClosed) {
+      throw new Error('Failed to suspend audio context.');
+    }
+    this.halt();
   }
 
   async close() {
-    this.state = 'closed';
+    this.isClosed = true;
+    this.halt();
   }
 
   createBuffer(_channels, length) {
@@ -211,8 +182,9 @@ export class AudioContext {
 }
 
 export const AudioManager = {
-  setAudioSessionOptions(options) {
-    speaker.sessionOptions = options;
+  /** iOS is handed nil for whatever is left out. */
+  setAudioSessionOptions({ iosCategory = null, iosMode = null }) {
+    speaker.sessionOptions = { iosCategory, iosMode };
   },
   async setAudioSessionActivity() {},
   observeAudioInterruptions(focus) {

@@ -38,7 +38,7 @@ const watchDevice =
         // Timers may not run again before the system ends the app.
         persistence.flush();
         if (appState === 'background') {
-          audio.sleep();
+          audio.close();
         }
       }
     });

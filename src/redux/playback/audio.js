@@ -1,5 +1,6 @@
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import { SAMPLE_RATE } from './synthesis/loop';
+import { watchOutput } from './watchOutput';
 
 /** @typedef {import('react-native-audio-api').AudioBuffer} Clip */
 /** @typedef {{getClip: () => Clip, startSeconds: number}} Cue */
@@ -18,8 +19,14 @@ export function createAudio() {
   /** @type {AudioContext | undefined} */
   let context;
   let hasFocus = false;
+  /** @type {Set<import('react-native-audio-api').GainNode>} Of the sounds that play or fade. */
+  const faders = new Set();
   /** @type {(() => void) | undefined} */
   let fadeOut;
+  /** @type {(() => void) | undefined} */
+  let onInterrupted;
+  /** @type {Promise<void> | undefined} */
+  let waking;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let releaseTimer;
   /** @type {Promise<void> | undefined} */
@@ -28,18 +35,14 @@ export function createAudio() {
   function open() {
     if (!context) {
       // This category sounds through the silent switch, which no API reports.
-      AudioManager.setAudioSessionOptions({ iosCategory: 'playback' });
+      AudioManager.setAudioSessionOptions({
+        iosCategory: 'playback',
+        iosMode: 'default',
+      });
       // A phone plays buffers at the context's rate, whatever their own.
       context = new AudioContext({ sampleRate: SAMPLE_RATE });
     }
     return context;
-  }
-
-  /** A context that has failed stays failed, so the next sound gets a new one. */
-  function discardContext() {
-    context?.close().catch(() => {});
-    context = undefined;
-    fadeOut = undefined;
   }
 
   function stop() {
@@ -47,9 +50,50 @@ export function createAudio() {
     fadeOut = undefined;
   }
 
-  function sleep() {
+  /** A stopped clock freezes a fade, which would click when it ran on. */
+  function emptyGraph() {
+    stop();
+    faders.forEach(fader => fader.disconnect());
+    faders.clear();
+  }
+
+  /** A context that has failed stays failed, so the next sound gets a new one. */
+  async function discardContext() {
+    emptyGraph();
+    const discarded = context;
+    context = undefined;
+    await discarded?.close().catch(() => {});
+  }
+
+  /** Android rejects while its stream starts, and after a route change has killed it. */
+  async function resume(triesLeft = 2) {
+    const output = open();
+    /** @type {ReturnType<typeof setTimeout> | undefined} */
+    let timer;
+    const outcome = await new Promise(settle => {
+      timer = setTimeout(settle, WAKE_TIMEOUT_MS, 'hung');
+      output.resume().then(
+        () => settle('resumed'),
+        () => settle('refused'),
+      );
+    });
+    clearTimeout(timer);
+    if (context !== output) {
+      throw new Error('The output was closed');
+    }
+    if (outcome !== 'resumed') {
+      await discardContext();
+      if (outcome === 'hung' || triesLeft === 1 || !hasFocus) {
+        throw new Error('No sound');
+      }
+      await resume(triesLeft - 1);
+    }
+  }
+
+  /** @param {Promise<void> | undefined} stopping */
+  function endSessionAfter(stopping) {
     clearTimeout(releaseTimer);
-    releasing ??= Promise.resolve(context?.suspend())
+    releasing = Promise.resolve(stopping)
       .then(() => AudioManager.setAudioSessionActivity(false))
       .catch(discardContext)
       .finally(() => {
@@ -57,11 +101,16 @@ export function createAudio() {
       });
   }
 
+  function sleep() {
+    emptyGraph();
+    endSessionAfter(context?.suspend());
+  }
+
   return {
     stop,
 
-    /** Closes the output now, without waiting for a release's fade. */
-    sleep,
+    /** Closes the output now, without waiting for a release's fade. Clips outlive it. */
+    close: () => endSessionAfter(discardContext()),
 
     /** Whether `play` would sound now, with no `wake` first. */
     isAwake: () => hasFocus && context?.state === 'running',
@@ -72,24 +121,15 @@ export function createAudio() {
       if (releasing) {
         await releasing;
       }
-      /** @type {ReturnType<typeof setTimeout> | undefined} */
-      let timer;
-      const waking = open();
-      try {
-        AudioManager.observeAudioInterruptions('gainTransient');
-        hasFocus = true;
-        await new Promise((resolve, reject) => {
-          timer = setTimeout(reject, WAKE_TIMEOUT_MS, new Error('No sound'));
-          waking.resume().then(resolve, reject);
-        });
-      } catch (error) {
-        if (context === waking) {
-          discardContext();
-        }
-        throw error;
-      } finally {
-        clearTimeout(timer);
+      if (context?.state !== 'running') {
+        emptyGraph();
       }
+      AudioManager.observeAudioInterruptions('gainTransient');
+      hasFocus = true;
+      waking ??= resume().finally(() => {
+        waking = undefined;
+      });
+      await waking;
     },
 
     /** @param {Float32Array} samples */
@@ -112,6 +152,7 @@ export function createAudio() {
       const fader = output.createGain();
       fader.gain.value = level;
       fader.connect(output.destination);
+      faders.add(fader);
       /** @param {Cue} cue */
       const sourceFor = ({ getClip }) => {
         const source = output.createBufferSource();
@@ -121,7 +162,9 @@ export function createAudio() {
       };
       /** @type {ReturnType<typeof sourceFor>[]} */
       const sources = [];
+      const stopWatching = watchOutput(output, () => onInterrupted?.());
       const fadeThisOut = () => {
+        stopWatching();
         const from = output.currentTime + LEAD_SECONDS;
         fader.gain.setValueAtTime(level, from);
         fader.gain.linearRampToValueAtTime(0, from + FADE_SECONDS);
@@ -143,7 +186,9 @@ export function createAudio() {
       const last = sources[sources.length - 1];
       last.onEnded = () => {
         last.onEnded = null;
+        stopWatching();
         fader.disconnect();
+        faders.delete(fader);
         if (fadeOut === fadeThisOut) {
           fadeOut = undefined;
           onEnd?.();
@@ -162,10 +207,12 @@ export function createAudio() {
     },
 
     /**
-     * Reports a call, another app's sound, or (on iOS) unplugged headphones.
+     * Reports a call, another app's sound, an output that stops mid-sound,
+     * or (on iOS) unplugged headphones.
      * @param {() => void} listener
      */
     onInterruption(listener) {
+      onInterrupted = listener;
       AudioManager.addSystemEventListener('interruption', ({ type }) => {
         if (type === 'began') {
           hasFocus = false;

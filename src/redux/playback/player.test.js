@@ -107,7 +107,10 @@ test.each(TIMBRES)(
 
 test('it sounds through the silent switch', async () => {
   await player.play(fifth('ascending'), LOUD);
-  expect(speaker.sessionOptions).toEqual({ iosCategory: 'playback' });
+  expect(speaker.sessionOptions).toEqual({
+    iosCategory: 'playback',
+    iosMode: 'default',
+  });
 });
 
 test('while the output wakes, only the latest request survives', async () => {
@@ -119,7 +122,52 @@ test('while the output wakes, only the latest request survives', async () => {
   expect(await Promise.all(requests)).toEqual(['superseded', 'started']);
   expect(speaker.sounds).toHaveLength(1);
   expect(speaker.lastHeard().pitches).toEqual([62, 69]);
+  expect(speaker.contexts).toHaveLength(1);
 });
+
+test('a second sound plays though the stream is still starting', async () => {
+  speaker.startingMs = 300;
+  await player.play(fifth('ascending'), LOUD);
+  await wait(100);
+  expect(await player.play(fifth('harmonic'), LOUD)).toBe('started');
+  expect(speaker.sounding()).toBe(1);
+  expect(speaker.lastHeard().mode).toBe('harmonic');
+});
+
+test('after a route change kills the idle stream, the next sound plays', async () => {
+  await player.play(fifth('ascending'), LOUD);
+  player.release();
+  await wait(1000);
+  speaker.changeRoute();
+  expect(await player.play(fifth('harmonic'), LOUD)).toBe('started');
+  expect(speaker.lastHeard()).toEqual({ pitches: [60, 67], mode: 'harmonic' });
+  expect(speaker.contexts.map(({ state }) => state)).toEqual([
+    'closed',
+    'running',
+  ]);
+});
+
+test('an output that refuses is tried twice and no more', async () => {
+  speaker.resume = 'rejects';
+  expect(await player.play(fifth('ascending'), LOUD)).toBe('failed');
+  expect(speaker.contexts.map(({ state }) => state)).toEqual([
+    'closed',
+    'closed',
+  ]);
+});
+
+test.each([50, 1000])(
+  'a fade frozen by a stopped output is not heard when it wakes %i ms later',
+  async ms => {
+    await player.play(fifth('harmonic'), LOUD);
+    await wait(100);
+    player.release();
+    speaker.contexts[0].halt();
+    await wait(ms);
+    await player.play(fifth('ascending'), LOUD);
+    expect(speaker.sounding()).toBe(1);
+  },
+);
 
 test.each([0, 199, 200, 1000])(
   'a sound %i ms after a release plays to its end',

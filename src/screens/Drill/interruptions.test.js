@@ -55,6 +55,55 @@ test.each([
   },
 );
 
+test.each([
+  ['suspend', 'Resume'],
+  ['close', 'Resume'],
+  ['close', 'Replay'],
+])(
+  'an unannounced %s mid-prompt pauses, and the first %s sounds',
+  async (stop, name) => {
+    await startLesson();
+    const prompt = speaker.lastHeard();
+    await wait(300);
+    await speaker.contexts.at(-1)[stop]();
+    await wait(100);
+    expect(button('Resume')).toBeVisible();
+    expect(button('Octave')).toBeDisabled();
+
+    await tap(name);
+    expect(speaker.sounds).toHaveLength(2);
+    expect(speaker.sounding()).toBe(1);
+    expect(speaker.lastHeard()).toEqual(prompt);
+    await wait(3000);
+    expect(button('Octave')).toBeEnabled();
+  },
+);
+
+test('a close after the prompt does not pause, and the first Replay sounds', async () => {
+  await startLesson();
+  await wait(2000);
+  await speaker.contexts.at(-1).close();
+  await wait(3000);
+  expect(button('Octave')).toBeEnabled();
+  await tap('Replay');
+  expect(speaker.sounding()).toBe(1);
+});
+
+test('a stream that is slow to start does not pause', async () => {
+  speaker.startingMs = 600;
+  await startLesson();
+  await wait(3000);
+  expect(button('Octave')).toBeEnabled();
+});
+
+test('a stream that stops before it has started pauses', async () => {
+  speaker.startingMs = 600;
+  await startLesson();
+  speaker.contexts.at(-1).halt();
+  await wait(2000);
+  expect(button('Resume')).toBeVisible();
+});
+
 test('plugging headphones in does not pause', async () => {
   await startLesson();
   await emit('routeChange', { reason: 'NewDeviceAvailable' });
@@ -103,7 +152,16 @@ test('in the background the output closes without waiting for a timer', async ()
   await openApp();
   await tap(/^Continue path/);
   await setAppState('background');
-  expect(speaker.contexts.map(({ state }) => state)).toEqual(['suspended']);
+  expect(speaker.contexts.map(({ state }) => state)).toEqual(['closed']);
+});
+
+test('an output that is waking stays closed in the background', async () => {
+  speaker.resume = 100;
+  await startLesson();
+  await setAppState('background');
+  await wait(3000);
+  expect(speaker.contexts.map(({ state }) => state)).toEqual(['closed']);
+  expect(speaker.hasFocus).toBe(false);
 });
 
 test('when Android recreates the screens mid-drill, the answers stay and a new drill starts', async () => {

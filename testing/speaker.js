@@ -1,0 +1,98 @@
+import { Platform } from 'react-native';
+import { midiOf } from './acoustics.mjs';
+
+/** What `fakeAudioApi.js` plays into, and the system's hold on it. */
+export const speaker = {
+  reset() {
+    Object.assign(speaker, {
+      /** What `resume()` does: 'works', 'rejects', 'hangs', or a delay in ms. */
+      resume: 'works',
+      /** How long after `resume()` the state still reads 'suspended', as on Android. */
+      startingMs: 0,
+      /** One entry for each gain node that reached the output. */
+      sounds: [],
+      contexts: [],
+      listeners: [],
+      hasFocus: false,
+      sessionOptions: null,
+    });
+  },
+
+  /** The latest sound's pitches and direction, told from its samples. */
+  lastHeard() {
+    const { sources, context } = speaker.sounds.at(-1);
+    const pitches = sources.map(source =>
+      midiOf(source.samples, context.sampleRate),
+    );
+    const [first, second] = sources;
+    const rises = pitches[1] > pitches[0];
+    const melodic = rises ? 'ascending' : 'descending';
+    return {
+      pitches,
+      mode: first.startsAt === second.startsAt ? 'harmonic' : melodic,
+    };
+  },
+
+  /** The latest sound's pitches, grouped where they start together. */
+  lastSteps() {
+    const { sources } = speaker.sounds.at(-1);
+    const { pitches } = speaker.lastHeard();
+    const onsets = [...new Set(sources.map(source => source.startsAt))];
+    return onsets.map(onset =>
+      pitches.filter((_, i) => sources[i].startsAt === onset),
+    );
+  },
+
+  /** How many sounds are playing or still due. */
+  sounding: () =>
+    speaker.sounds.filter(
+      ({ context, isConnected, sources }) =>
+        isConnected &&
+        context.isDriven &&
+        sources.some(source => source.endsAt > context.currentTime),
+    ).length,
+
+  /** All that the speaker has been given, mixed from the first sound on. */
+  mix(seconds) {
+    const [{ context, sources }] = speaker.sounds;
+    const rate = context.sampleRate;
+    const origin = sources[0].startsAt;
+    const out = new Float32Array(Math.round(seconds * rate));
+    for (const fader of speaker.sounds) {
+      for (const { samples, startsAt, endsAt } of fader.sources) {
+        const offset = Math.round((startsAt - origin) * rate);
+        const length = Math.min(
+          Math.round((endsAt - startsAt) * rate),
+          out.length - offset,
+        );
+        for (let i = 0; i < length; i++) {
+          out[offset + i] += samples[i] * fader.gain.at(startsAt + i / rate);
+        }
+      }
+    }
+    return out;
+  },
+
+  /** Android reopens a stream that is playing, and leaves an idle one dead. */
+  changeRoute() {
+    for (const context of speaker.contexts) {
+      context.isBroken ||= !context.isDriven;
+    }
+  },
+
+  emit(name, event) {
+    // Android leaves stopping the sound to the app.
+    if (
+      Platform.OS === 'ios' &&
+      name === 'interruption' &&
+      event.type === 'began'
+    ) {
+      speaker.contexts.forEach(context => context.halt());
+    }
+    if (name !== 'interruption' || speaker.hasFocus) {
+      speaker.listeners
+        .filter(listener => listener.name === name)
+        .forEach(listener => listener.callback(event));
+    }
+  },
+};
