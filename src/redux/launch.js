@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { pauseDrill } from './drill/drillThunks';
+import { timeObserved } from './entitlement/entitlementSlice';
 import { refreshShop } from './entitlement/shopThunks';
 import { openStorage } from './persistence/openStorage';
 import { localDate } from './progress/dates';
@@ -20,6 +21,7 @@ const watchDevice =
     // One timer set for midnight would miss after sleep or a change of clock.
     function observeEachMinute() {
       observeDate();
+      dispatch(timeObserved(clock.now()));
       setTimeout(observeEachMinute, MINUTE_MS - (clock.now() % MINUTE_MS));
     }
     observeEachMinute();

@@ -2,16 +2,28 @@ import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 import { timestamp } from '../progress/dates';
 import { PLANS, PRODUCTS, planOf } from './products';
+import { storePlatform } from './storePlatform';
 
 /** @typedef {import('react-native-iap').Purchase} Purchase */
 /** @typedef {import('./products').Plan} Plan */
 /** @typedef {{plan: Plan, price: string, offerToken?: string | null}} Offer */
 /** @typedef {{plan: Plan, expiresAt: string | null}} Holding */
-/** @typedef {{held: Holding[], isPending: boolean, unfinished: Purchase[]}} Receipts */
+/** @typedef {{plan: Plan, since: string}} Pending A purchase that awaits approval. */
+/** @typedef {{held: Holding[], pending: Pending[], unfinished: Purchase[]}} Receipts */
 /** @typedef {'cancelled' | 'pending' | 'owned' | 'failed'} Setback */
+/** @typedef {'blocked' | 'unavailable'} Outage */
 /** @typedef {ReturnType<typeof createBilling>} Billing */
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
+
+class PurchasesBlockedError extends Error {}
+
+/**
+ * @param {unknown} error
+ * @returns {Outage}
+ */
+export const outageOf = error =>
+  error instanceof PurchasesBlockedError ? 'blocked' : 'unavailable';
 
 /** @type {Record<string, Setback | null>} null is a failure that is no purchase. */
 const SETBACKS = {
@@ -20,6 +32,7 @@ const SETBACKS = {
   pending: 'pending',
   'already-owned': 'owned',
   'duplicate-purchase': 'owned',
+  'iap-not-available': null,
   'init-connection': null,
   'query-product': null,
 };
@@ -73,8 +86,9 @@ function holdingsOf(productId, expiresMs) {
  * @returns {Receipts}
  */
 function receiptsOf(rows, needsFinishing) {
-  const ours = rows.filter(row => planOf(row.productId));
-  const paid = ours.filter(row => row.purchaseState === 'purchased');
+  const paid = rows.filter(
+    row => planOf(row.productId) && row.purchaseState === 'purchased',
+  );
   return {
     held: paid
       .filter(row => !('revocationDateIOS' in row && row.revocationDateIOS))
@@ -85,7 +99,12 @@ function receiptsOf(rows, needsFinishing) {
           'expirationDateIOS' in row ? row.expirationDateIOS : null,
         ),
       ),
-    isPending: ours.some(row => row.purchaseState === 'pending'),
+    pending: rows.flatMap(({ productId, purchaseState, transactionDate }) => {
+      const plan = planOf(productId);
+      return plan && purchaseState === 'pending'
+        ? [{ plan, since: timestamp(transactionDate) }]
+        : [];
+    }),
     unfinished: paid.filter(needsFinishing),
   };
 }
@@ -99,14 +118,20 @@ export function createBilling(iap) {
   // Left alone, NetInfo polls a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
+  let hasConnectionFailed = false;
+
   /**
    * Comes before each use, since Android drops the connection without a word.
-   * A failure resolves false on iOS, and rejects on Android.
+   * A failure rejects on Android. iOS resolves false, both when Screen Time
+   * forbids purchases and for a failure, which it reports to the listener first.
    */
   async function connect() {
     if (!(await iap.initConnection())) {
-      throw new Error('No store');
+      throw hasConnectionFailed
+        ? new Error('No store')
+        : new PurchasesBlockedError();
     }
+    hasConnectionFailed = false;
   }
 
   async function requireNetwork() {
@@ -155,7 +180,7 @@ export function createBilling(iap) {
 
   return {
     /** Whether a purchase that awaits approval shows among the receipts. */
-    listsPending: Platform.OS === 'android',
+    listsPending: storePlatform === 'android',
 
     /**
      * Only these tell how a purchase went. Call it once, before anything else.
@@ -167,6 +192,7 @@ export function createBilling(iap) {
         onPurchase(receiptsOf([row], () => true)),
       );
       iap.purchaseErrorListener(({ code = '' }) => {
+        hasConnectionFailed ||= code === 'init-connection';
         const setback = code in SETBACKS ? SETBACKS[code] : 'failed';
         if (setback) {
           onSetback(setback);
@@ -174,8 +200,8 @@ export function createBilling(iap) {
       });
     },
 
-    /** The priced plans. There are none if the store cannot be reached. */
-    offers: () => inTime(fetchOffers()).catch(() => []),
+    /** The priced plans. It rejects, or gives none, if the store cannot be reached. */
+    offers: () => inTime(fetchOffers()),
 
     /** What the learner owns, maybe from the store's cache, or null on an error. */
     receipts: () => inTime(fetchReceipts()).catch(() => null),
@@ -187,7 +213,7 @@ export function createBilling(iap) {
         skus: [sku],
         ...(offerToken && { subscriptionOffers: [{ sku, offerToken }] }),
       };
-      await connect();
+      await inTime(connect());
       await iap.requestPurchase({ type, request: { apple: { sku }, google } });
     },
 
@@ -203,10 +229,13 @@ export function createBilling(iap) {
 
     /** Opens the store's own page for changing or cancelling a subscription. */
     async manageSubscription() {
-      await connect();
+      const rows = await inTime(
+        connect().then(() => iap.getAvailablePurchases()),
+      );
       /** @type {Partial<import('react-native-iap').PurchaseAndroid> | undefined} */
-      const row = (await iap.getAvailablePurchases()).find(
-        ({ productId }) => productId !== PRODUCTS.lifetime.id,
+      const row = rows.find(
+        ({ productId, purchaseState }) =>
+          productId !== PRODUCTS.lifetime.id && purchaseState === 'purchased',
       );
       await iap.deepLinkToSubscriptions({
         skuAndroid: row?.productId,

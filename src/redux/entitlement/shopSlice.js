@@ -1,18 +1,23 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { purchaseDeferred } from './entitlementSlice';
 
 /**
  * What the Paywall shows. None of it is stored.
  * @typedef {object} Shop
  * @property {import('./billing').Offer[] | null} offers null while loading, and empty if the store is unavailable.
- * @property {'idle' | 'buying' | 'pending' | 'failed'} purchase
+ * @property {import('./billing').Outage} outage Why there are no offers, when there are none.
+ * @property {'idle' | 'buying' | 'failed'} purchase
+ * @property {import('./products').Plan | null} requested The plan that was tapped last.
  * @property {number} refreshes How many have started. Each overtakes those before it.
- * @property {number} deliveries How many purchases have arrived. These overtake a refresh too.
+ * @property {number} deliveries How many purchases have arrived, paid or pending. These overtake a refresh too.
  */
 
 /** @type {Shop} */
 const initialState = {
   offers: null,
+  outage: 'unavailable',
   purchase: 'idle',
+  requested: null,
   refreshes: 0,
   deliveries: 0,
 };
@@ -22,6 +27,12 @@ const initialState = {
  * @typedef {import('@reduxjs/toolkit').PayloadAction<Payload>} Event
  */
 
+/** @param {Shop} shop */
+function deliver(shop) {
+  shop.deliveries++;
+  shop.purchase = 'idle';
+}
+
 const shopSlice = createSlice({
   name: 'shop',
   initialState,
@@ -30,23 +41,16 @@ const shopSlice = createSlice({
       shop.refreshes++;
       shop.offers = shop.offers?.length ? shop.offers : null;
     },
-    /** @param {Event<import('./billing').Offer[]>} event */
+    /** @param {Event<Pick<Shop, 'offers' | 'outage'>>} event */
     offersLoaded(shop, event) {
-      shop.offers = event.payload;
+      Object.assign(shop, event.payload);
     },
-    purchaseStarted(shop) {
+    /** @param {Event<import('./products').Plan>} event */
+    purchaseStarted(shop, event) {
       shop.purchase = 'buying';
+      shop.requested = event.payload;
     },
-    purchaseDelivered(shop) {
-      shop.deliveries++;
-      shop.purchase = 'idle';
-    },
-    approvalAwaited(shop) {
-      shop.purchase = 'pending';
-    },
-    approvalSettled(shop) {
-      shop.purchase = shop.purchase === 'pending' ? 'idle' : shop.purchase;
-    },
+    purchaseDelivered: deliver,
     /** @param {Event<'idle' | 'failed'>} event */
     purchaseStopped(shop, event) {
       // The store reports failures that are no purchase in the same way.
@@ -55,9 +59,10 @@ const shopSlice = createSlice({
       }
     },
     paywallClosed(shop) {
-      shop.purchase = shop.purchase === 'pending' ? 'pending' : 'idle';
+      shop.purchase = 'idle';
     },
   },
+  extraReducers: builder => builder.addCase(purchaseDeferred, deliver),
 });
 
 export const {
@@ -65,8 +70,6 @@ export const {
   offersLoaded,
   purchaseStarted,
   purchaseDelivered,
-  approvalAwaited,
-  approvalSettled,
   purchaseStopped,
   paywallClosed,
 } = shopSlice.actions;

@@ -1,8 +1,13 @@
 import { timestamp } from '../progress/dates';
-import { storeReported } from './entitlementSlice';
+import { outageOf } from './billing';
 import {
-  approvalAwaited,
-  approvalSettled,
+  isInDoubt,
+  pendingListed,
+  purchaseDeferred,
+  storeReported,
+  timeObserved,
+} from './entitlementSlice';
+import {
   offersLoaded,
   purchaseDelivered,
   purchaseStarted,
@@ -15,7 +20,9 @@ import {
  * @typedef {import('../store').Thunk<Result>} Thunk
  */
 
-/** @typedef {'restored' | 'nothing' | 'unavailable'} Finding */
+/** @typedef {'restored' | 'pending' | 'nothing' | import('./billing').Outage} Finding */
+
+const ASK_AGAIN_MS = 10_000;
 
 /**
  * Grants, saves, and only then tells the store that the purchase is delivered.
@@ -35,44 +42,70 @@ const accept =
   };
 
 /**
+ * Gets the second answer that a real lapse or refund needs, unless one has come since.
+ * @param {string} checkedAt When the first came.
+ * @returns {Thunk}
+ */
+const askAgainSoon = checkedAt => (dispatch, getState) => {
+  setTimeout(() => {
+    const { entitlement, shop } = getState();
+    if (isInDoubt(entitlement) && entitlement.lastCheckedAt === checkedAt) {
+      // On iOS the question would queue behind a purchase.
+      dispatch(
+        shop.purchase === 'buying' ? askAgainSoon(checkedAt) : refreshShop(),
+      );
+    }
+  }, ASK_AGAIN_MS);
+};
+
+/**
  * Asks the store for its prices and for what the learner owns.
  * @returns {Thunk<Promise<Finding>>}
  */
 export const refreshShop =
   () =>
   async (dispatch, getState, { billing, clock }) => {
+    dispatch(timeObserved(clock.now()));
     dispatch(refreshStarted());
     const { refreshes, deliveries } = getState().shop;
-    const offers = await billing.offers();
+    const { offers, outage } = await billing.offers().then(
+      list => ({ offers: list, outage: /** @type {const} */ ('unavailable') }),
+      error => ({ offers: [], outage: outageOf(error) }),
+    );
     const isReachable = offers.length > 0;
     const isLatest = () => getState().shop.refreshes === refreshes;
     if (isReachable || isLatest()) {
-      dispatch(offersLoaded(offers));
+      dispatch(offersLoaded({ offers, outage }));
     }
 
     const receipts = await billing.receipts();
     if (!receipts) {
-      return 'unavailable';
+      return outage;
     }
     // An empty list is also what a subscriber gets offline, or just before a purchase.
-    const canRevoke =
-      isReachable && isLatest() && getState().shop.deliveries === deliveries;
-    const before = getState().entitlement;
-    dispatch(accept(receipts, canRevoke ? timestamp(clock.now()) : undefined));
-    const { active, plan } = getState().entitlement;
-    const hasGained = active && (!before.active || plan !== before.plan);
-    if (receipts.isPending && getState().shop.purchase === 'idle') {
-      dispatch(approvalAwaited());
-    } else if (
-      !receipts.isPending &&
-      (hasGained || (canRevoke && billing.listsPending))
-    ) {
-      dispatch(approvalSettled());
+    const isOvertaken = getState().shop.deliveries !== deliveries;
+    const isFull = isReachable && isLatest() && !isOvertaken;
+    const now = clock.now();
+    const { held, pending } = receipts;
+    const isComplete = isFull && billing.listsPending;
+    if (!isOvertaken) {
+      dispatch(pendingListed({ pending, isComplete, now }));
     }
-    if (receipts.held.length > 0) {
+    dispatch(accept(receipts, isFull ? timestamp(now) : undefined));
+    const { entitlement } = getState();
+    if (isFull && isInDoubt(entitlement)) {
+      dispatch(askAgainSoon(timestamp(now)));
+    }
+
+    if (held.length > 0) {
       return 'restored';
     }
-    return isReachable ? 'nothing' : 'unavailable';
+    if (!isReachable) {
+      return outage;
+    }
+    return pending.length + entitlement.pending.length > 0
+      ? 'pending'
+      : 'nothing';
   };
 
 /**
@@ -81,11 +114,15 @@ export const refreshShop =
  */
 export const openShop =
   () =>
-  (dispatch, _getState, { billing }) => {
+  (dispatch, getState, { billing, clock }) => {
+    /** @param {import('./products').Plan} plan */
+    const defer = plan =>
+      dispatch(purchaseDeferred({ plan, since: timestamp(clock.now()) }));
+
     billing.listen(
       receipts => {
-        if (receipts.isPending) {
-          dispatch(approvalAwaited());
+        if (receipts.pending.length > 0) {
+          defer(receipts.pending[0].plan);
         } else if (receipts.held.length > 0) {
           dispatch(purchaseDelivered());
         } else {
@@ -94,8 +131,9 @@ export const openShop =
         dispatch(accept(receipts));
       },
       setback => {
-        if (setback === 'pending') {
-          dispatch(approvalAwaited());
+        const { requested } = getState().shop;
+        if (setback === 'pending' && requested) {
+          defer(requested);
           return;
         }
         dispatch(purchaseStopped(setback === 'failed' ? 'failed' : 'idle'));
@@ -118,11 +156,15 @@ export const buy =
     if (isBuying()) {
       return;
     }
-    dispatch(purchaseStarted());
+    dispatch(purchaseStarted(offer.plan));
     try {
       await billing.buy(offer);
-    } catch {
-      dispatch(purchaseStopped('failed'));
+    } catch (error) {
+      const outage = outageOf(error);
+      dispatch(purchaseStopped(outage === 'blocked' ? 'idle' : 'failed'));
+      if (outage === 'blocked') {
+        dispatch(offersLoaded({ offers: [], outage }));
+      }
     }
     // The store's sheet has closed with no word, as for a purchase it has reported before.
     if (isBuying()) {
@@ -138,10 +180,7 @@ export const buy =
 export const restorePurchases =
   () =>
   (dispatch, _getState, { billing }) =>
-    billing.sync().then(
-      () => dispatch(refreshShop()),
-      () => 'unavailable',
-    );
+    billing.sync().then(() => dispatch(refreshShop()), outageOf);
 
 /** @returns {Thunk<Promise<boolean>>} false if the store's page did not open. */
 export const manageSubscription =

@@ -1,8 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Link } from '../../components/Link';
-import { Row } from '../../components/Row';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { paywallClosed } from '../../redux/entitlement/shopSlice';
@@ -10,8 +7,10 @@ import { refreshShop } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { Benefits } from './Benefits';
 import { Plans } from './Plans';
+import { PolicyLinks } from './PolicyLinks';
 import { RestoreButton } from './RestoreButton';
 import { StoreLabel } from './StoreLabel';
+import { PendingNotice } from './StoreNotices';
 import { RENEWAL_TERMS } from './policies';
 
 /**
@@ -46,25 +45,15 @@ export function PaywallScreen({ navigation }) {
     <Screen header={<BackHeader title="Premium" onBack={navigation.goBack} />}>
       <Benefits />
       <StoreLabel />
+      <PendingNotice />
       <Plans />
       <Text variant="caption" tone="muted">
         {RENEWAL_TERMS}
       </Text>
       <RestoreButton />
-      <Row style={styles.policies}>
-        <Link
-          title="Terms"
-          onPress={() => navigation.navigate('Policy', { policy: 'terms' })}
-        />
-        <Link
-          title="Privacy"
-          onPress={() => navigation.navigate('Policy', { policy: 'privacy' })}
-        />
-      </Row>
+      <PolicyLinks
+        onOpen={policy => navigation.navigate('Policy', { policy })}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  policies: { justifyContent: 'center', marginTop: -8 },
-});

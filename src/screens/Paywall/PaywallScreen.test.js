@@ -269,5 +269,6 @@ test('a subscriber is offered Lifetime alone, and then a way to cancel the subsc
   expect(appStore.script.manage.mock.calls[0][0].skuAndroid).toBe(
     'premium.weekly',
   );
+  await wait(10_000);
   expect(screen.getByText('Everything is yours for good.')).toBeVisible();
 });

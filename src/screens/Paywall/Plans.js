@@ -10,6 +10,7 @@ import { capitalised } from '../../components/format';
 import { GAP, RADIUS, themedStyles, useColors } from '../../components/theme';
 import { buy, refreshShop } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { PURCHASES_BLOCKED, SlowStoreNotice } from './StoreNotices';
 
 const WORDS = {
   weekly: { period: 'a week', terms: 'Renews every week' },
@@ -17,17 +18,12 @@ const WORDS = {
   lifetime: { period: 'once', terms: 'Yours for good' },
 };
 
-const NOTICES = /** @type {const} */ ({
-  idle: null,
-  buying: null,
-  pending: {
-    title: 'Awaiting approval',
-    detail: 'Premium opens by itself once the payment is approved.',
-    icon: 'hourglass',
-  },
-  failed: {
-    title: 'The purchase did not go through',
-    detail: 'Try again. If the store did charge you, tap Restore purchases.',
+const OUTAGES = /** @type {const} */ ({
+  blocked: PURCHASES_BLOCKED,
+  unavailable: {
+    title: 'Store unavailable, try later',
+    detail: 'Check your connection. All that you already have keeps working.',
+    icon: 'cloud-offline',
   },
 });
 
@@ -35,9 +31,14 @@ export function Plans() {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { accent } = useColors();
-  const { offers, purchase } = useAppSelector(state => state.shop);
+  const { offers, outage, purchase } = useAppSelector(state => state.shop);
   const subscription = useAppSelector(state => state.entitlement.subscription);
-  const notice = NOTICES[purchase];
+  const failure = purchase === 'failed' && (
+    <Notice
+      title="The purchase did not go through"
+      detail="Try again. If the store did charge you, tap Restore purchases."
+    />
+  );
   const isBuying = purchase === 'buying';
 
   if (!offers) {
@@ -51,12 +52,8 @@ export function Plans() {
   if (offers.length === 0) {
     return (
       <>
-        {notice && <Notice {...notice} />}
-        <Notice
-          title="Store unavailable, try later"
-          detail="Check your connection. All that you already have keeps working."
-          icon="cloud-offline"
-        />
+        {failure}
+        <Notice {...OUTAGES[outage]} />
         <Button title="Try again" onPress={() => dispatch(refreshShop())} />
       </>
     );
@@ -68,7 +65,8 @@ export function Plans() {
   );
   return (
     <View style={styles.plans}>
-      {notice && <Notice {...notice} />}
+      {failure}
+      {isBuying && <SlowStoreNotice />}
       {subscription && (
         <Text tone="muted">
           You have the {subscription} plan. Buying Lifetime does not cancel it:

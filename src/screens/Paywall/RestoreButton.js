@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { restorePurchases } from '../../redux/entitlement/shopThunks';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { PURCHASES_BLOCKED, SlowStoreNotice } from './StoreNotices';
 
 const FINDINGS = /** @type {const} */ ({
   restored: {
@@ -11,6 +13,12 @@ const FINDINGS = /** @type {const} */ ({
     icon: 'checkmark-circle',
     tone: 'right',
   },
+  pending: {
+    title: 'Nothing to restore yet',
+    detail: 'Your purchase has not been approved so far.',
+    icon: 'hourglass',
+  },
+  blocked: PURCHASES_BLOCKED,
   nothing: {
     title: 'No purchases found',
     detail: 'Check that you are signed in to the store account that paid.',
@@ -23,21 +31,42 @@ const FINDINGS = /** @type {const} */ ({
   },
 });
 
+/**
+ * What a finding speaks of. Once this changes, the finding is out of date.
+ * @param {import('../../redux/store').RootState} state
+ */
+const selectStanding = ({
+  entitlement: { active, plan, subscription, pending },
+}) => [active, plan, subscription, pending.length].join();
+
 export function RestoreButton() {
   const dispatch = useAppDispatch();
-  const [status, setStatus] = useState(
-    /** @type {'ready' | 'working' | keyof typeof FINDINGS} */ ('ready'),
+  const { getState } = /** @type {import('../../redux/store').Store} */ (
+    useStore()
   );
-  const isWorking = status === 'working';
+  const standing = useAppSelector(selectStanding);
+  const [isWorking, setIsWorking] = useState(false);
+  const [result, setResult] = useState(
+    /** @type {{finding: keyof typeof FINDINGS, standing: string} | null} */ (
+      null
+    ),
+  );
+  if (result && result.standing !== standing) {
+    setResult(null);
+  }
 
   async function restore() {
-    setStatus('working');
-    setStatus(await dispatch(restorePurchases()));
+    setResult(null);
+    setIsWorking(true);
+    const finding = await dispatch(restorePurchases());
+    setResult({ finding, standing: selectStanding(getState()) });
+    setIsWorking(false);
   }
 
   return (
     <>
-      {status !== 'ready' && !isWorking && <Notice {...FINDINGS[status]} />}
+      {result && <Notice {...FINDINGS[result.finding]} />}
+      {isWorking && <SlowStoreNotice />}
       <Button
         title={isWorking ? 'Restoring…' : 'Restore purchases'}
         disabled={isWorking}

@@ -19,6 +19,7 @@ import {
   wait,
 } from '../../../testing/learner';
 
+const PLANS = ['weekly', 'yearly', 'lifetime'];
 const hasPremium = () => !screen.queryByLabelText('Chords, Premium');
 const openOwning = (plan, storage) => openApp(storage, storeOwning(plan));
 
@@ -57,13 +58,48 @@ describe('a paying learner keeps Premium', () => {
     expect(hasPremium()).toBe(true);
   });
 
-  test('on one empty reply for Lifetime, each time', async () => {
-    await openOwning('lifetime');
+  test.each(PLANS)('on one empty reply for %s, each time', async plan => {
+    await openOwning(plan);
     for (const listsPurchases of [false, true, false, true]) {
       appStore.script.listsPurchases = listsPurchases;
       await leaveAndReturn();
       expect(hasPremium()).toBe(true);
     }
+  });
+
+  test.each(PLANS)(
+    'when the store lists %s again 10 s after an empty reply',
+    async plan => {
+      await openOwning(plan);
+      appStore.script.listsPurchases = false;
+      await leaveAndReturn();
+      expect(hasPremium()).toBe(true);
+      appStore.script.listsPurchases = true;
+      await wait(10_000);
+      appStore.script.listsPurchases = false;
+      await leaveAndReturn();
+      expect(hasPremium()).toBe(true);
+    },
+  );
+
+  test('for the full 10 s after an empty reply, whatever came before it', async () => {
+    await openOwning('weekly');
+    for (const listsPurchases of [false, true, false]) {
+      appStore.script.listsPurchases = listsPurchases;
+      await leaveAndReturn();
+      await wait(4000);
+    }
+    expect(hasPremium()).toBe(true);
+  });
+
+  test('on one empty reply for Lifetime just after the subscription lapsed', async () => {
+    await openApp(undefined, storeOwning('weekly', 'lifetime'));
+    appStore.lapse();
+    await leaveAndReturn();
+    appStore.script.listsPurchases = false;
+    await wait(10_000);
+    await tap('Settings');
+    expect(screen.getByText('Everything is yours for good.')).toBeVisible();
   });
 
   test('when two refreshes overlap on that empty reply', async () => {
@@ -115,6 +151,7 @@ describe('a paying learner keeps Premium', () => {
     await playRounds({ right: 2 });
     appStore.lapse();
     await leaveAndReturn();
+    await wait(10_000);
     await tap('Resume');
     await playRounds({ right: 16, wrong: 2 });
     expect(screen.getByText('Lesson passed')).toBeVisible();
@@ -122,17 +159,29 @@ describe('a paying learner keeps Premium', () => {
   });
 });
 
+test.each(PLANS)(
+  '%s ends on the second empty reply, even across a restart',
+  async plan => {
+    const storage = await openOwning(plan);
+    appStore.refund();
+    await leaveAndReturn();
+    expect(hasPremium()).toBe(true);
+    await killAndReopen(storage);
+    expect(hasPremium()).toBe(false);
+  },
+);
+
 test.each([
-  ['weekly', 'lapse', 1],
-  ['yearly', 'refund', 1],
-  ['lifetime', 'refund', 2],
-])('%s locks after a %s, on refresh %i', async (plan, event, refreshes) => {
+  ['weekly', 'lapse'],
+  ['yearly', 'refund'],
+  ['lifetime', 'refund'],
+])('%s locks by itself 10 s after a %s is first seen', async (plan, event) => {
   const storage = await openOwning(plan);
   appStore[event]();
-  for (let refresh = 0; refresh < refreshes; refresh++) {
-    expect(hasPremium()).toBe(true);
-    await leaveAndReturn();
-  }
+  await leaveAndReturn();
+  await wait(9900);
+  expect(hasPremium()).toBe(true);
+  await wait(120);
   expect(hasPremium()).toBe(false);
   network.set('none');
   await killAndReopen(storage);
@@ -155,6 +204,7 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
   await tap('Insights');
   appStore.lapse();
   await leaveAndReturn();
+  await wait(10_000);
   expect(screen.queryByText(/Confusions|Drill weak spots/)).toBeNull();
   await expectPaywallFrom('See plans');
   await tap(/back/);

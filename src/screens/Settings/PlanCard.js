@@ -11,6 +11,7 @@ import { manageSubscription } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { longDate } from '../../redux/progress/dates';
 import { RestoreButton } from '../Paywall/RestoreButton';
+import { PendingNotice } from '../Paywall/StoreNotices';
 
 /** @param {import('../../redux/entitlement/entitlementSlice').Entitlement} entitlement */
 function describe({ plan, active, subscription, expiresAt }) {
@@ -54,6 +55,7 @@ export function PlanCard({ onSeePlans }) {
           </Text>
         </Fill>
       </Row>
+      <PendingNotice />
       {!hasLifetime(entitlement) && (
         <Button title="See plans" filled={!active} onPress={onSeePlans} />
       )}

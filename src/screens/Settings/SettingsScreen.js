@@ -16,6 +16,7 @@ import {
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
 import { playSample } from '../../redux/settings/sample';
+import { PolicyLinks } from '../Paywall/PolicyLinks';
 import { SoundNotice } from '../SoundNotice';
 import { useSilenceOnLeaving } from '../useSound';
 import { PlanCard } from './PlanCard';
@@ -100,6 +101,9 @@ export function SettingsScreen({ navigation }) {
       <Text variant="caption" tone="muted" centered>
         Your practice is stored only on this device.
       </Text>
+      <PolicyLinks
+        onOpen={policy => navigation.navigate('Policy', { policy })}
+      />
       {reset === 'asking' && (
         <ResetDialog
           onCancel={() => setReset('idle')}

@@ -88,7 +88,10 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
   const { practice, ...others } = version2;
   const { progress, sessions } = JSON.parse(practice);
   for (const [key, text] of Object.entries(others)) {
-    expect(storage.read(key)).toEqual(JSON.parse(text));
+    expect(storage.read(key)).toEqual({
+      ...(key === 'entitlement' && { subscriptionMisses: 0, pending: [] }),
+      ...JSON.parse(text),
+    });
   }
   expect(storage.read('practice').progress).toEqual(progress);
   expect(

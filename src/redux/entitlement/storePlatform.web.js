@@ -1,0 +1,6 @@
+/** Whose app store the test store imitates, and so whose ways billing expects. */
+export const storePlatform = new URLSearchParams(window.location.search).has(
+  'android',
+)
+  ? 'android'
+  : 'ios';

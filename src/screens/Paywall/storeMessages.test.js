@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import {
+  appStore,
+  button,
+  leaveAndReturn,
+  openApp,
+  storeOwning,
+  tap,
+  wait,
+} from '../../../testing/learner';
+
+const SLOW = 'Still waiting for the store';
+const BLOCKED = 'Purchases are turned off on this device';
+
+async function openSettings(...plans) {
+  await openApp(undefined, storeOwning(...plans));
+  await tap('Settings');
+}
+
+describe('a Restore result goes when the plan changes', () => {
+  test('by a purchase', async () => {
+    await openSettings();
+    await tap('Restore purchases');
+    expect(screen.getByText('No purchases found')).toBeVisible();
+    await tap('See plans');
+    await tap(/^Yearly/);
+    expect(screen.getByText('Premium, yearly')).toBeVisible();
+    expect(screen.queryByText('No purchases found')).toBeNull();
+  });
+
+  test('by a lapse, and does not come back with the plan', async () => {
+    await openSettings('yearly');
+    await tap('Restore purchases');
+    expect(screen.getByText('Purchases restored')).toBeVisible();
+    appStore.lapse();
+    await leaveAndReturn();
+    await wait(10_000);
+    expect(screen.queryByText('Purchases restored')).toBeNull();
+    await tap('See plans');
+    await tap(/^Yearly/);
+    expect(screen.queryByText('Purchases restored')).toBeNull();
+  });
+});
+
+describe('a store that hangs', () => {
+  test('on a purchase gets a word after 10 s, and a late answer still counts', async () => {
+    await openSettings();
+    appStore.script.choose = () =>
+      new Promise(done => setTimeout(done, 60_000, 'approve'));
+    await tap('See plans');
+    await tap(/^Yearly/);
+    await wait(9900);
+    expect(screen.queryByText(SLOW)).toBeNull();
+    await wait(100);
+    expect(screen.getByText(SLOW)).toBeVisible();
+    await wait(50_000);
+    expect(screen.getByText('Premium, yearly')).toBeVisible();
+  });
+
+  test('on a purchase can be left and tried again', async () => {
+    await openSettings();
+    appStore.script.hanging = ['requestPurchase'];
+    await tap('See plans');
+    await tap(/^Yearly/);
+    await wait(10_000);
+    expect(screen.getByText(SLOW)).toBeVisible();
+    appStore.script.hanging = [];
+    await tap(/back/);
+    await tap('See plans');
+    await tap(/^Yearly/);
+    expect(screen.getByText('Premium, yearly')).toBeVisible();
+  });
+
+  test('on connecting fails the purchase, and frees the plans', async () => {
+    await openSettings();
+    await tap('See plans');
+    appStore.script.hanging = ['initConnection'];
+    await tap(/^Yearly/);
+    await wait(10_000);
+    expect(screen.getByText('The purchase did not go through')).toBeVisible();
+    expect(button(/^Yearly/)).toBeEnabled();
+  });
+
+  test('on Restore gets a word after 10 s', async () => {
+    await openSettings();
+    appStore.script.hanging = ['restorePurchases'];
+    await tap('Restore purchases');
+    await wait(10_000);
+    expect(screen.getByText(SLOW)).toBeVisible();
+  });
+
+  test('on Manage subscription says where else to go', async () => {
+    await openSettings('weekly');
+    appStore.script.hanging = ['getAvailablePurchases'];
+    await tap('Manage subscription');
+    await wait(10_000);
+    expect(screen.getByText(/The store did not open/)).toBeVisible();
+  });
+});
+
+test('a Lifetime owner reaches Terms and Privacy from Settings', async () => {
+  await openSettings('lifetime');
+  for (const [policy, heading] of [
+    ['Terms', 'Renewal'],
+    ['Privacy', 'What is collected'],
+  ]) {
+    await tap(policy);
+    expect(screen.getByText(heading)).toBeVisible();
+    await tap(/back/);
+  }
+});
+
+if (Platform.OS === 'ios') {
+  describe('Screen Time', () => {
+    test('is named by Restore and the Paywall, and takes nothing away', async () => {
+      await openSettings('weekly');
+      appStore.script.isBlocked = true;
+      await tap('Restore purchases');
+      expect(screen.getByText(BLOCKED)).toBeVisible();
+      await tap('See plans');
+      await wait(60_000);
+      expect(screen.getByText(/under Screen Time/)).toBeVisible();
+      expect(screen.queryByText(/Check your connection/)).toBeNull();
+      appStore.script.isBlocked = false;
+      await tap('Try again');
+      expect(screen.getByText(/You have the weekly plan/)).toBeVisible();
+    });
+
+    test('is named when it stops a purchase', async () => {
+      await openSettings();
+      await tap('See plans');
+      appStore.script.isBlocked = true;
+      await tap(/^Yearly/);
+      expect(screen.getByText(BLOCKED)).toBeVisible();
+      expect(screen.queryByText(/did not go through/)).toBeNull();
+    });
+  });
+}
