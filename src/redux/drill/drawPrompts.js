@@ -1,22 +1,7 @@
-import { TRACK_MODES, getItem, spanOf } from '../catalogue/catalogue';
+import { TRACK_MODES, getItem, peersOf } from '../catalogue/catalogue';
+import { rootsFor } from './roots';
 
 /** @typedef {import('../playback/notes').Prompt} Prompt */
-
-const HIGHEST_MIDI = 84;
-/** A progression's bass goes a fifth below its tonic, and must stay at G2 or above. */
-const LOWEST_TONIC = 50;
-
-/**
- * The roots of a range from which an item can be played.
- * @param {import('../catalogue/catalogue').Item} item
- * @param {{min: number, max: number}} range
- */
-function rootsFor(item, { min, max }) {
-  const highest = Math.min(max, HIGHEST_MIDI - spanOf(item));
-  return Array.from({ length: highest - min + 1 }, (_, step) => min + step).map(
-    root => (item.voicings && root < LOWEST_TONIC ? root + 12 : root),
-  );
-}
 
 /**
  * Draws every round of a session. Each is drawn afresh, since a shuffled bag
@@ -47,7 +32,7 @@ export function drawPrompts({ itemIds, modes, roundsPlanned }, roots, random) {
       ),
     );
     const rootMidi = pick(
-      rootsFor(getItem(pair.itemId), roots).filter(
+      rootsFor(peersOf(pair.itemId, itemIds), pair.mode, roots).filter(
         root => root !== last?.rootMidi,
       ),
     );

@@ -10,7 +10,7 @@ import {
   tap,
 } from '../../../testing/learner';
 
-const FIRST = 'Minor second, major third, octave';
+const FIRST = 'Four easy distances';
 const lessons = state =>
   screen.queryAllByRole('button', { name: new RegExp(`, ${state}`) });
 

@@ -38,9 +38,7 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(screen.queryByText(/damaged/)).toBeNull();
 
   await tap('Lesson path');
-  expect(
-    button('Minor second, major third, octave, passed, best 85%'),
-  ).toBeVisible();
+  expect(button('Four easy distances, passed, best 85%')).toBeVisible();
   expect(button('Seconds and thirds, available, best 75%')).toBeVisible();
   await tap(/back/);
   await tap('Settings');
