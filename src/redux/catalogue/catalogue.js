@@ -29,6 +29,16 @@ export const TRACK_MODES = {
 };
 
 /**
+ * A song to remember a sound by.
+ * @typedef {object} Hook
+ * @property {string} title
+ * @property {string} [alias] What else people call it, for search.
+ * @property {string} by
+ * @property {string} where
+ * @property {Mode} [direction] Given where the song runs one way.
+ */
+
+/**
  * A sound that the learner names.
  * @typedef {object} Item
  * @property {string} id
@@ -36,10 +46,11 @@ export const TRACK_MODES = {
  * @property {string} name
  * @property {string} abbrev
  * @property {string} spoken What a screen reader calls it.
+ * @property {string[]} aliases Its other names and symbols, for search.
  * @property {number[]} semitones Steps above the root, low to high. A progression has none.
  * @property {number[][]} [voicings] A progression's chords, as steps from the tonic.
  * @property {string} description
- * @property {{direction?: string, title: string, by: string, where: string}[]} hooks
+ * @property {Hook[]} hooks
  * @property {boolean} premium
  */
 
@@ -114,13 +125,28 @@ export const abbreviate = itemIds =>
     )
     .join('\u00A0· ');
 
+const MOTIONS = {
+  ascending: 'rising',
+  descending: 'falling',
+  harmonic: 'at once',
+};
+
 /**
- * The song to remember a sound by. A direction with none of its own borrows the first.
+ * The song to remember a sound by. A direction with none of its own borrows the
+ * first, and says so.
  * @param {Item} item
  * @param {Mode} mode
  */
-export function hookText(item, mode) {
-  const hook =
-    item.hooks.find(({ direction }) => direction === mode) ?? item.hooks[0];
-  return `${hook.title}: ${hook.where}`;
+export function hookText({ hooks }, mode) {
+  const {
+    title,
+    by,
+    where,
+    direction = mode,
+  } = hooks.find(hook => hook.direction === mode) ?? hooks[0];
+  const contrast =
+    direction === mode
+      ? ''
+      : ` (${MOTIONS[direction]} there, ${MOTIONS[mode]} here)`;
+  return `${title}, ${by}: ${where}${contrast}`;
 }

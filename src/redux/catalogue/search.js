@@ -1,39 +1,27 @@
-import { asSeen, caseless, tidy } from '../typedText';
 import { ITEMS } from './catalogue';
+import { fold, symbolOf, wordsOf } from './searchTerms';
 
-/**
- * Writes symbols as a keyboard has them: `m7♭5` → `m7b5`, `I–V` → `I V`.
- * @param {string} text
- */
-const asTyped = text =>
-  tidy(
-    asSeen(text)
-      .replace(/♭/g, 'b')
-      .replace(/['‘’`]/g, '')
-      .replace(/[-‐–—,.!]/g, ' '),
-  );
+/** @typedef {ReturnType<typeof wordsOf>} Words */
 
-/**
- * `fold('Für Elise')` → `'fur elise'`
- * @param {string} text
- */
-const fold = text =>
-  caseless(asTyped(text))
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/ø/g, 'o');
+/** @param {Words} words */
+const meaningOf = words => words.map(word => word.meant).join(' ');
 
 /** @param {import('./catalogue').Item} item */
 function entryFor(item) {
-  const songs = item.hooks.map(({ title, by }) => `${title} ${by}`).join(' ');
-  const text = fold(`${item.name} ${item.abbrev} ${songs}`);
+  const { name, abbrev, aliases, track, hooks } = item;
+  const names = [name, abbrev, ...aliases];
+  const songs = hooks.map(({ title, alias = '', by }) =>
+    [title, alias, by].join(' '),
+  );
   return {
     item,
-    symbol: asTyped(item.abbrev),
-    abbrev: fold(item.abbrev),
-    name: fold(item.name),
-    text,
-    words: text.split(/[ (]/),
+    symbols: [abbrev, ...aliases].map(symbolOf),
+    name: fold(name),
+    meanings: names.map(each => meaningOf(wordsOf(each))),
+    names: names.map(each => wordsOf(`${each} ${track}`)),
+    everything: wordsOf([name, track, ...songs].join(' ')),
+    title: fold(`${name} ${abbrev}`),
+    songs: fold(songs.join(' ')),
   };
 }
 
@@ -41,27 +29,51 @@ function entryFor(item) {
 let entries;
 
 /**
- * The sounds whose name, abbreviation or song matches, the closest first.
+ * Whether each term is one of the words or, unless it is a number, starts one.
+ * @param {Words} words
+ * @param {Words} terms
+ */
+const holds = (words, terms) =>
+  terms.length > 0 &&
+  terms.every(term =>
+    words.some(
+      word =>
+        word.meant === term.meant ||
+        (!Number(term.typed) && word.typed.startsWith(term.typed)),
+    ),
+  );
+
+/**
+ * The sounds with a name, symbol or song that matches, the closest first.
  * @param {string} query
  */
 export function searchItems(query) {
-  const phrase = fold(query);
-  if (phrase === '') {
+  const symbol = symbolOf(query);
+  if (symbol === '') {
     return ITEMS;
   }
-  const symbol = asTyped(query);
-  const terms = phrase.split(' ');
+  const phrase = fold(query);
+  const terms = wordsOf(query);
+  const meaning = meaningOf(terms);
+
+  /** @type {((entry: ReturnType<typeof entryFor>) => boolean)[]} */
+  const closestFirst = [
+    ({ symbols }) => symbols[0] === symbol,
+    ({ name }) => name === phrase,
+    ({ symbols }) => symbols.includes(symbol),
+    ({ meanings }) => meaning !== '' && meanings[0] === meaning,
+    ({ meanings }) => meaning !== '' && meanings.includes(meaning),
+    ({ names }) => holds(names[0], terms),
+    ({ names }) => names.some(words => holds(words, terms)),
+    ({ title }) => phrase !== '' && title.includes(phrase),
+    ({ songs }) => phrase !== '' && songs.includes(phrase),
+    ({ everything }) => holds(everything, terms),
+  ];
   entries ??= ITEMS.map(entryFor);
   return entries
     .map(entry => ({
       item: entry.item,
-      rank: [
-        entry.symbol === symbol,
-        entry.abbrev === phrase || entry.name === phrase,
-        entry.name.includes(phrase) || entry.abbrev.includes(phrase),
-        entry.text.includes(phrase),
-        terms.every(term => entry.words.some(word => word.startsWith(term))),
-      ].indexOf(true),
+      rank: closestFirst.findIndex(matches => matches(entry)),
     }))
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank)

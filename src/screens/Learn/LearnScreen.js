@@ -30,7 +30,7 @@ export function LearnScreen({ navigation }) {
     <Screen
       scrollKey={query}
       header={
-        <>
+        <View style={styles.header}>
           <BackHeader title="Learn" onBack={navigation.goBack} />
           <Field
             label="Search"
@@ -41,9 +41,8 @@ export function LearnScreen({ navigation }) {
             returnKeyType="search"
             value={query}
             onChangeText={setQuery}
-            style={styles.search}
           />
-        </>
+        </View>
       }
     >
       {tracks.map(track => (
@@ -71,4 +70,4 @@ export function LearnScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: GAP } });
+const styles = StyleSheet.create({ header: { marginBottom: GAP } });
