@@ -26,3 +26,14 @@ test('a preset named in markup stays text, and is there after a reload', async (
   await expect(page.getByText(name)).toBeVisible();
   await expect(page.locator('img')).toHaveCount(0);
 });
+
+test('a flood of accents pasted into a field is cut, with a word', async ({
+  page,
+}) => {
+  await page.goto('./');
+  await button(page, 'Learn').click();
+  await page.getByLabel('Search').focus();
+  await page.keyboard.insertText(`a${'\u0323\u0301'.repeat(20_000)}`);
+  await expect(page.getByText('This field takes 200 characters')).toBeVisible();
+  expect(await page.getByLabel('Search').inputValue()).toHaveLength(200);
+});

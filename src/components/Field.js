@@ -1,18 +1,29 @@
 import { TextInput } from 'react-native';
+import { Problem } from './Problem';
 import { MIN_TARGET, themedStyles, useColors } from './theme';
+
+/** Far more than any name or search. A flood of accents would freeze the drawing of the text. */
+const MAX_LENGTH = 200;
 
 /** @param {import('react-native').TextInputProps & {label: string}} props */
 export function Field({ label, style, ...rest }) {
   return (
-    <TextInput
-      aria-label={label}
-      autoComplete="off"
-      autoCorrect={false}
-      returnKeyType="done"
-      placeholderTextColor={useColors().muted}
-      {...rest}
-      style={[useStyles().field, style]}
-    />
+    <>
+      <TextInput
+        aria-label={label}
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={MAX_LENGTH}
+        returnKeyType="done"
+        placeholderTextColor={useColors().muted}
+        {...rest}
+        style={[useStyles().field, style]}
+      />
+      <Problem>
+        {(rest.value?.length ?? 0) >= MAX_LENGTH &&
+          `This field takes ${MAX_LENGTH} characters, and no more.`}
+      </Problem>
+    </>
   );
 }
 
