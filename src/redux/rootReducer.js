@@ -1,4 +1,5 @@
 import { combineReducers, createReducer } from '@reduxjs/toolkit';
+import { customReducer } from './drill/customSlice';
 import { acceptsAnswer, drillReducer } from './drill/drillSlice';
 import { sessionsReducer } from './drill/sessionsSlice';
 import { entitlementReducer } from './entitlement/entitlementSlice';
@@ -36,6 +37,7 @@ export function createRootReducer(keep) {
     presets: keep(PRESETS_KEY, presetsReducer),
     entitlement: keep(ENTITLEMENT_KEY, entitlementReducer),
     shop: shopReducer,
+    custom: customReducer,
     drill: drillReducer,
     playback: playbackReducer,
     storage: storageReducer,

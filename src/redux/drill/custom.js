@@ -31,25 +31,6 @@ export const wholeTrack = track => ({
 });
 
 /**
- * Moves a selection to another track, keeping its rounds and whichever of its
- * directions are legal there.
- * @param {Selection} selection
- * @param {Track} track
- * @returns {Selection}
- */
-export function withTrack(selection, track) {
-  if (track === selection.track) {
-    return selection;
-  }
-  const fresh = wholeTrack(track);
-  const legal = selection.modes.filter(mode =>
-    TRACK_MODES[track].includes(mode),
-  );
-  const modes = legal.length > 0 ? legal : fresh.modes;
-  return { ...fresh, modes, rounds: selection.rounds };
-}
-
-/**
  * What keeps a selection from being played or saved, by field.
  * @param {Selection} selection
  */

@@ -7,6 +7,15 @@ export const MAX_PRESETS = 20;
 const MAX_NAME_LENGTH = 30;
 
 /**
+ * Why no more presets can be saved, or null while there is room.
+ * @param {unknown[]} presets
+ */
+export const roomProblem = presets =>
+  presets.length < MAX_PRESETS
+    ? null
+    : `You have ${MAX_PRESETS} presets, which is the limit. Delete one first.`;
+
+/**
  * Why a new preset cannot take a name, or null if it can.
  * @param {string} name Tidied.
  * @param {{name: string}[]} presets
@@ -14,9 +23,6 @@ const MAX_NAME_LENGTH = 30;
 function nameProblem(name, presets) {
   const length = [...name].length;
   const key = caseless(name);
-  if (presets.length >= MAX_PRESETS) {
-    return `You have ${MAX_PRESETS} presets, which is the limit. Delete one first.`;
-  }
   if (key === '') {
     return 'Give the preset a name.';
   }
@@ -35,9 +41,11 @@ function nameProblem(name, presets) {
  */
 export const savePreset = (typedName, selection) => (dispatch, getState) => {
   const name = tidy(typedName);
+  const { list } = getState().presets;
   const problem =
     Object.values(problemsOf(selection)).find(Boolean) ??
-    nameProblem(name, getState().presets.list);
+    roomProblem(list) ??
+    nameProblem(name, list);
   if (!problem) {
     const { track, itemIds, modes, rounds } = selection;
     dispatch(presetSaved({ id: uuid(), name, track, itemIds, modes, rounds }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -22,8 +22,9 @@ import {
   problemsOf,
   toggled,
   wholeTrack,
-  withTrack,
 } from '../../redux/drill/custom';
+import { selectionChanged } from '../../redux/drill/customSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { TRACK_LOOKS } from '../tracks';
 import { useIsLocked, useStartSession } from '../usePremium';
 import { PresetList } from './PresetList';
@@ -32,17 +33,28 @@ import { SoundPicker } from './SoundPicker';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Custom'>} props */
 export function CustomScreen({ navigation, route }) {
-  const [selection, setSelection] = useState(() =>
-    wholeTrack(route.params?.track ?? 'interval'),
+  const dispatch = useAppDispatch();
+  const [track, setTrack] = useState(route.params?.track ?? 'interval');
+  const remembered = useAppSelector(state => state.custom[track]);
+  const selection = useMemo(
+    () => remembered ?? wholeTrack(track),
+    [remembered, track],
   );
   const isLocked = useIsLocked();
   const start = useStartSession();
-  const { track, itemIds, modes, rounds } = selection;
+  const { itemIds, modes, rounds } = selection;
   const problems = problemsOf(selection);
   const legalModes = TRACK_MODES[track];
 
   /** @param {Partial<typeof selection>} changes */
-  const change = changes => setSelection(old => ({ ...old, ...changes }));
+  const change = changes =>
+    dispatch(selectionChanged({ ...selection, ...changes }));
+
+  /** @param {import('../../redux/presets/presetsSlice').Preset} preset */
+  function load({ id, name, ...saved }) {
+    change(saved);
+    setTrack(saved.track);
+  }
 
   return (
     <Screen
@@ -60,7 +72,7 @@ export function CustomScreen({ navigation, route }) {
         </ButtonRow>
       }
     >
-      <PresetList selection={selection} onLoad={setSelection} />
+      <PresetList selection={selection} onLoad={load} />
       <View role="radiogroup" aria-label="Track">
         <ButtonRow minWidth={132} columns={2}>
           {TRACKS.map(each => (
@@ -70,7 +82,7 @@ export function CustomScreen({ navigation, route }) {
               title={TRACK_LOOKS[each].title}
               checked={each === track}
               locked={isLocked({ itemIds: idsOfTrack(each) })}
-              onPress={() => setSelection(withTrack(selection, each))}
+              onPress={() => setTrack(each)}
             />
           ))}
         </ButtonRow>

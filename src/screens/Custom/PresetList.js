@@ -40,18 +40,29 @@ const contentOf = ({ itemIds, modes, rounds }) =>
   String([itemIds, modes, rounds]);
 
 /**
- * The saved presets, newest first. The one that the form holds is ticked.
- * @param {{selection: Selection, onLoad: (preset: Selection) => void}} props
+ * The saved presets, newest first. The one that the form holds is ticked,
+ * and stays in view when the list folds.
+ * @param {{selection: Selection, onLoad: (preset: Preset) => void}} props
  */
 export function PresetList({ selection, onLoad }) {
   const dispatch = useAppDispatch();
   const presets = useAppSelector(state => state.presets.list);
   const [showsAll, setShowsAll] = useState(false);
+  const [loadedId, setLoadedId] = useState('');
   const [doomed, setDoomed] = useState(/** @type {Preset | null} */ (null));
   if (presets.length === 0) {
     return null;
   }
-  const shown = presets.slice(showsAll ? 0 : -SHOWN_AT_FIRST).reverse();
+  /** @param {Preset} preset */
+  const isLoaded = preset => contentOf(preset) === contentOf(selection);
+  const shown = [...presets]
+    .reverse()
+    .filter(
+      (preset, age) =>
+        showsAll ||
+        age < SHOWN_AT_FIRST ||
+        (preset.id === loadedId && isLoaded(preset)),
+    );
 
   /** @param {Preset} preset */
   function remove({ id }) {
@@ -67,38 +78,36 @@ export function PresetList({ selection, onLoad }) {
           {presets.length} of {MAX_PRESETS}
         </Text>
       </Row>
-      {shown.map(preset => {
-        const isLoaded = contentOf(preset) === contentOf(selection);
-        return (
-          <Row key={preset.id} gap={0} style={styles.row}>
-            <Touchable
-              label={`Load ${preset.name}${isLoaded ? ', loaded' : ''}`}
-              onPress={() => {
-                onLoad(preset);
-                setShowsAll(false);
-              }}
-              style={styles.load}
-            >
-              <Icon
-                name={isLoaded ? 'checkmark-circle' : 'bookmark-outline'}
-                tone={isLoaded ? 'accent' : 'muted'}
-              />
-              <Fill>
-                <Text variant="label">{preset.name}</Text>
-                <Text variant="caption" tone="muted">
-                  {describeSelection(preset)}
-                </Text>
-              </Fill>
-            </Touchable>
-            <IconButton
-              label={`Delete ${preset.name}`}
-              icon="trash-outline"
-              size={20}
-              onPress={() => setDoomed(preset)}
+      {shown.map(preset => (
+        <Row key={preset.id} gap={0} style={styles.row}>
+          <Touchable
+            label={`Load ${preset.name}${isLoaded(preset) ? ', loaded' : ''}`}
+            onPress={() => {
+              onLoad(preset);
+              setLoadedId(preset.id);
+              setShowsAll(false);
+            }}
+            style={styles.load}
+          >
+            <Icon
+              name={isLoaded(preset) ? 'checkmark-circle' : 'bookmark-outline'}
+              tone={isLoaded(preset) ? 'accent' : 'muted'}
             />
-          </Row>
-        );
-      })}
+            <Fill>
+              <Text variant="label">{preset.name}</Text>
+              <Text variant="caption" tone="muted">
+                {describeSelection(preset)}
+              </Text>
+            </Fill>
+          </Touchable>
+          <IconButton
+            label={`Delete ${preset.name}`}
+            icon="trash-outline"
+            size={20}
+            onPress={() => setDoomed(preset)}
+          />
+        </Row>
+      ))}
       {shown.length < presets.length && (
         <Link title="Show all presets" onPress={() => setShowsAll(true)} />
       )}

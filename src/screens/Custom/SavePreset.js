@@ -7,8 +7,8 @@ import { Field } from '../../components/Field';
 import { Problem } from '../../components/Problem';
 import { Text } from '../../components/Text';
 import { isPlayable } from '../../redux/drill/custom';
-import { useAppDispatch } from '../../redux/hooks';
-import { savePreset } from '../../redux/presets/savePreset';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { roomProblem, savePreset } from '../../redux/presets/savePreset';
 import { describeSelection } from './PresetList';
 
 const FIELD_LABEL = 'Preset name';
@@ -19,6 +19,7 @@ const FIELD_LABEL = 'Preset name';
  */
 export function SavePreset({ selection }) {
   const dispatch = useAppDispatch();
+  const noRoom = useAppSelector(state => roomProblem(state.presets.list));
   const [isOpen, setIsOpen] = useState(false);
   const [name, setName] = useState('');
   const [problem, setProblem] = useState(/** @type {string | null} */ (null));
@@ -48,7 +49,13 @@ export function SavePreset({ selection }) {
         disabled={!isPlayable(selection)}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && noRoom && (
+        <Dialog title="No room for a preset" onDismiss={close}>
+          <Text tone="muted">{noRoom}</Text>
+          <Button title="OK" filled onPress={close} />
+        </Dialog>
+      )}
+      {isOpen && !noRoom && (
         <Dialog title="Save as a preset" onDismiss={close}>
           <Text tone="muted">{describeSelection(selection)}</Text>
           <Text variant="label">{FIELD_LABEL}</Text>
