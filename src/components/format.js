@@ -1,8 +1,14 @@
 /**
- * `percent(0.75)` → `'75%'`
+ * Halves round up, and only all or nothing shows as 100% or 0%.
+ * `percent(23 / 40)` → `'58%'`, `percent(199 / 200)` → `'99%'`
  * @param {number} fraction
  */
-export const percent = fraction => `${Math.round(fraction * 100)}%`;
+export function percent(fraction) {
+  // 23 / 40 × 100 comes out just under 57.5.
+  const whole = Math.round(Number((fraction * 100).toFixed(9)));
+  const isPartial = fraction > 0 && fraction < 1;
+  return `${isPartial ? Math.min(99, Math.max(1, whole)) : whole}%`;
+}
 
 /**
  * `plural(2, 'day')` → `'2 days'`

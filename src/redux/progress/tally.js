@@ -3,7 +3,7 @@ import { scoreOf } from '../drill/session';
 import { CalendarSchema, addToDay } from './calendar';
 
 export const PASS_ACCURACY = 0.8;
-const RECENT_RESULTS = 50;
+export const RECENT_RESULTS = 50;
 
 const CountSchema = v.object({ answered: v.number(), correct: v.number() });
 

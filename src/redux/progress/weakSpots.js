@@ -15,6 +15,10 @@ export const MIN_ATTEMPTS = 5;
 export const MIN_RANKED = 3;
 export const DRILL_ITEMS = 6;
 const DRILL_ROUNDS = 20;
+export const STRONG_ACCURACY = 0.9;
+
+/** @param {{accuracy: number}} sound */
+export const isWeak = ({ accuracy }) => accuracy < STRONG_ACCURACY;
 
 /**
  * The sounds with enough attempts, by accuracy over their last 50, the weakest
@@ -53,11 +57,11 @@ const confusionsOf = (tallies, itemId) =>
     .sort((a, b) => b.times - a.times);
 
 /**
- * Each sound's two commonest confusions, the most frequent first.
+ * Every confusion, the most frequent first.
  * @param {Tallies} tallies
  */
-export const commonConfusions = tallies =>
-  ITEMS.flatMap(({ id }) => confusionsOf(tallies, id).slice(0, 2)).sort(
+export const allConfusions = tallies =>
+  ITEMS.flatMap(({ id }) => confusionsOf(tallies, id)).sort(
     (a, b) => b.times - a.times,
   );
 

@@ -59,6 +59,9 @@ export function AccuracyGrid({ track, tallies }) {
       <View style={styles.row}>
         <View style={nameStyle}>
           <Heading>{TRACK_LOOKS[track].title}</Heading>
+          <Text variant="caption" tone="muted">
+            Over all answers
+          </Text>
         </View>
         {modes.length > 1 &&
           modes.map(mode => (

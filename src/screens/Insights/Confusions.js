@@ -11,7 +11,7 @@ import { plural } from '../../components/format';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { useAppDispatch } from '../../redux/hooks';
 import { fromMiddleC, playComparison } from '../../redux/playback/examples';
-import { commonConfusions, weakestMode } from '../../redux/progress/weakSpots';
+import { allConfusions, weakestMode } from '../../redux/progress/weakSpots';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { useShownSelector } from '../useShownSelector';
 
@@ -25,7 +25,7 @@ export function Confusions({ tallies }) {
   );
   const [tapped, setTapped] = useState('');
   const [showsAll, setShowsAll] = useState(false);
-  const confusions = commonConfusions(tallies);
+  const confusions = allConfusions(tallies);
   const shown = showsAll ? confusions : confusions.slice(0, SHOWN_AT_FIRST);
 
   return (

@@ -1,12 +1,9 @@
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Heading } from '../../components/Heading';
 import { BackHeader, Screen } from '../../components/Screen';
 import { TRACKS } from '../../redux/catalogue/catalogue';
 import { selectTallies } from '../../redux/progress/progressSelectors';
 import { weakSpotSetup } from '../../redux/progress/weakSpots';
-import { TooFewRanked } from '../TooFewRanked';
 import { useIsLocked, useStartSession } from '../usePremium';
 import { useShownSelector } from '../useShownSelector';
 import { useSilenceOnLeaving } from '../useSound';
@@ -54,10 +51,7 @@ export function InsightsScreen({ navigation }) {
         />
       }
     >
-      <Card>
-        <Heading>Weak spots</Heading>
-        {setup ? <WeakSpots /> : <TooFewRanked />}
-      </Card>
+      <WeakSpots />
       <Confusions tallies={tallies} />
       {TRACKS.map(track => (
         <AccuracyGrid key={track} track={track} tallies={tallies} />

@@ -4,6 +4,7 @@ import {
   answerRight,
   button,
   heardItem,
+  kill,
   openWithPremium,
   quit,
   tap,
@@ -110,4 +111,48 @@ test('it shows accuracy by direction, and plays a confusion back to back in its 
   await tap(/back/);
   await wait(5000);
   expect(speaker.sounds).toHaveLength(3);
+});
+
+test('two figures for one sound each say what they count', async () => {
+  await openInsights([
+    { itemId: 'int-p4', wrong: 50 },
+    { itemId: 'int-p4', right: 45, wrong: 5 },
+    { itemId: 'int-p5', right: 1, wrong: 4 },
+    { itemId: 'int-octave', right: 5 },
+  ]);
+  expect(screen.getByText('Perfect fourth 90%')).toBeVisible();
+  expect(screen.getByText('Over each sound’s last 50 answers')).toBeVisible();
+  expect(screen.getByLabelText(/^Perfect fourth: ascending 45%/)).toBeVisible();
+  expect(screen.getByText('Over all answers')).toBeVisible();
+});
+
+test('a sound at 90% is not painted as weak, and when none is weak a line says so', async () => {
+  const [AMBER, GREEN] = ['#B4570B', '#177A4B'];
+  const runs = wrong => [
+    { itemId: 'int-p4', right: 9, wrong: 1 },
+    { itemId: 'int-p5', right: 10 },
+    { itemId: 'int-octave', right: 16, wrong },
+  ];
+  await openInsights(runs(2));
+  const [weak, strong] = ['89%', '90%'].map(
+    text => screen.getAllByText(text)[0],
+  );
+  expect(weak).toHaveStyle({ color: AMBER });
+  expect(strong).toHaveStyle({ color: GREEN });
+  expect(screen.queryByText(/^None is weak/)).toBeNull();
+
+  kill();
+  await openInsights(runs(0));
+  expect(screen.getByText(/^None is weak/)).toBeVisible();
+  await tap(/back/);
+  expect(screen.getByText(/^None is weak/)).toBeVisible();
+});
+
+test('"Show all confusions" shows them all', async () => {
+  const others = ITEMS.slice(0, 6).map(item => item.id);
+  await openInsights(
+    others.map(takenFor => ({ itemId: 'int-octave', wrong: 1, takenFor })),
+  );
+  await tap('Show all confusions');
+  expect(screen.getAllByRole('button', { name: /Play both/ })).toHaveLength(6);
 });

@@ -35,7 +35,7 @@ export function AccuracyLine() {
 
   return (
     <Card>
-      <Heading>Last {CHART_DAYS} days</Heading>
+      <Heading>Accuracy, last {CHART_DAYS} days</Heading>
       {inWords.length === 0 ? (
         <Text tone="muted">
           No practice in these days. Your next drill starts the line again.

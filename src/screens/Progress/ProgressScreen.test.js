@@ -38,6 +38,7 @@ test('check 9: offline, a full session works and the chart includes today', asyn
   await openProgress();
   expect(screen.getByLabelText('Daily accuracy: 5 Jan 75%')).toBeVisible();
   expect(screen.getByLabelText('Intervals: 75% right')).toBeVisible();
+  expect(screen.getByText('Accuracy, last 30 days')).toBeVisible();
   expect(dots()).toHaveLength(1);
 });
 

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles, useColors } from '../../components/theme';
 import { useWidth } from '../../components/useWidth';
@@ -61,7 +63,12 @@ export function TrackBars() {
   const tracks = useShownSelector(selectTrackAccuracy);
   return (
     <Card>
-      <Heading>By track</Heading>
+      <Row spread>
+        <Heading>By track</Heading>
+        <Text variant="caption" tone="muted">
+          Over all answers
+        </Text>
+      </Row>
       {tracks.map(({ track, accuracy }) => {
         const { title } = TRACK_LOOKS[track];
         return (

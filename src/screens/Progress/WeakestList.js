@@ -8,7 +8,8 @@ import { Touchable } from '../../components/Touchable';
 import { percent } from '../../components/format';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { selectWeakest } from '../../redux/progress/progressSelectors';
-import { TooFewRanked } from '../TooFewRanked';
+import { isWeak } from '../../redux/progress/weakSpots';
+import { WeakestNote } from '../WeakestNote';
 import { useShownSelector } from '../useShownSelector';
 import { BarRow } from './BarRow';
 
@@ -20,7 +21,7 @@ export function WeakestList({ onOpen }) {
   return (
     <Card style={styles.card}>
       <Heading>Weakest sounds</Heading>
-      {weakest.length === 0 && <TooFewRanked />}
+      <WeakestNote weakest={weakest} />
       {weakest.map(({ itemId, accuracy }) => (
         <Touchable
           key={itemId}
@@ -31,7 +32,10 @@ export function WeakestList({ onOpen }) {
         >
           <Fill>
             <BarRow name={getItem(itemId).name} accuracy={accuracy}>
-              <ProgressBar fraction={accuracy} tone="warm" />
+              <ProgressBar
+                fraction={accuracy}
+                tone={isWeak({ accuracy }) ? 'warm' : 'right'}
+              />
             </BarRow>
           </Fill>
           <Icon name="chevron-forward" size={14} tone="muted" />
