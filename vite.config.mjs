@@ -27,6 +27,11 @@ export default defineConfig(({ mode }) => ({
         find: 'react-native-linear-gradient',
         replacement: import.meta.dirname + '/web/noGradient.js',
       },
+      // The charts make each dot pressable, which puts a phone's touch handlers on a DOM node.
+      {
+        find: /^react-native-svg$/,
+        replacement: import.meta.dirname + '/web/stillSvg.js',
+      },
     ],
     extensions,
   },

@@ -28,6 +28,10 @@ function look() {
   const top = hosts(screen.root, node => node.type === 'RNSScreen').at(-1);
   const dialog = hosts(top, node => node.type === 'Modal').at(-1);
   const reachable = matches => hosts(dialog ?? top, matches);
+  const hasBareText = node =>
+    node.type === 'View' &&
+    node.children.some(each => typeof each === 'string');
+  expect(reachable(hasBareText).map(node => node.children)).toEqual([]);
   return {
     place: top.props.screenId.split('-')[0],
     dialog,

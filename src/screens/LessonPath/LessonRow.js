@@ -48,7 +48,7 @@ export function LessonRow({
           <Text variant="captionBold" tone="accent">
             Premium
           </Text>
-        )}{' '}
+        )}
         {isLargeText && score}
       </Fill>
       {!isLargeText && score}
