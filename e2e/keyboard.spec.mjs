@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { hearPair, nameInterval } from './ear.mjs';
-import { button, test } from './learner.mjs';
+import { button, takeInTheScreen, test } from './learner.mjs';
 
 /** Presses Tab until the control has the focus, as a learner with no pointer does. */
 async function tabTo(page, control) {
@@ -29,6 +29,7 @@ test('a whole lesson is done from the keyboard, with the focus moving on by itse
   }
   await expect(page.getByText('100% accuracy')).toBeVisible();
   await expect(button(page, 'Home')).toBeFocused();
+  await takeInTheScreen(page);
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();
 });
@@ -38,11 +39,24 @@ test('Enter held down answers one round, and no more', async ({ page }) => {
   await tabTo(page, button(page, /^Continue path/));
   await page.keyboard.press('Enter');
   await expect(button(page, 'Minor second')).toBeFocused();
+  await takeInTheScreen(page);
   for (let repeat = 0; repeat < 6; repeat++) {
     await page.keyboard.down('Enter');
   }
   await expect(button(page, 'Next')).toBeFocused();
   await expect(page.getByText('Round 1 of 20')).toBeVisible();
+});
+
+test('two Enters on Next do not answer the next round', async ({ page }) => {
+  await page.goto('./');
+  await button(page, /^Continue path/).click();
+  await button(page, 'Skip').press('Enter');
+  await expect(button(page, 'Next')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await page.waitForTimeout(100);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Round 2 of 20')).toBeVisible();
+  await expect(button(page, 'Skip')).toBeEnabled();
 });
 
 test('Space and Enter work radios and checkboxes, and Escape closes a dialog', async ({

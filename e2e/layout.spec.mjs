@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { passedLessons } from '../testing/passedLessons.mjs';
+import { hiddenControls, showSystemBars } from './bars.mjs';
 import { button, tapUnhurried, test } from './learner.mjs';
-import { seedLifetime } from './storage.mjs';
+import { seedLifetime, seedStorage } from './storage.mjs';
 import { tour } from './tour.mjs';
 
 const controlBoxes = page =>
@@ -82,6 +84,39 @@ for (const [width, height, colorScheme] of [
           await button(page, 'Next').click();
         }
       });
+    }
+  });
+}
+
+const BARS = { top: 24, bottom: 48 };
+
+for (const [name, ...taps] of [
+  ...['Intervals', 'Chords', 'Scales', 'Progressions'].map(track => [
+    track,
+    new RegExp(`^${track}, \\d`),
+    'Start',
+  ]),
+  ['lesson 13', 'Lesson path', /^All twelve intervals/],
+]) {
+  test(`between system bars, every answer of ${name} is in view at every height`, async ({
+    page,
+    baseURL,
+  }) => {
+    await seedStorage(page, baseURL, passedLessons(13));
+    await seedLifetime(page);
+    await showSystemBars(page, BARS);
+    await page.goto('./');
+    for (const each of taps) {
+      await tapUnhurried(page, each);
+    }
+    await expect(button(page, 'Skip')).toBeEnabled();
+    for (const width of [320, 360, 412]) {
+      for (let height = 640; height <= 920; height += 20) {
+        await page.setViewportSize({ width, height });
+        await expect
+          .poll(() => hiddenControls(page, BARS), `${width}x${height}`)
+          .toEqual([]);
+      }
     }
   });
 }

@@ -27,6 +27,9 @@ export const button = (page, name) =>
 /** Longer than the app's window for a double tap. */
 const UNHURRIED_MS = 350;
 
+/** Longer than an answer or the Summary waits for a slow double press. */
+export const takeInTheScreen = page => page.waitForTimeout(650);
+
 /** For a control that appears where the last one tapped was. */
 export async function tapUnhurried(page, name, role = 'button') {
   await page.waitForTimeout(UNHURRIED_MS);

@@ -9,7 +9,7 @@ import {
   nameInterval,
   record,
 } from './ear.mjs';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { button, takeInTheScreen, test } from './learner.mjs';
 import { seedLifetime, seedStorage } from './storage.mjs';
 
 const peak = samples => Math.max(...samples.map(Math.abs));
@@ -44,7 +44,8 @@ test('checks 1, 4 and 9: a lesson is passed by ear, offline, and is there after 
     page.getByText('20 of 20', { exact: true }).last(),
   ).toBeVisible();
   await expect(page.getByText('Lesson unlocked')).toBeVisible();
-  await tapUnhurried(page, 'Home');
+  await takeInTheScreen(page);
+  await button(page, 'Home').click();
   await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();
   await button(page, 'Progress').click();
   const chart = page.getByLabel(
@@ -56,7 +57,7 @@ test('checks 1, 4 and 9: a lesson is passed by ear, offline, and is there after 
   await page.reload();
   await expect(page.getByLabel('Streak: 1 day')).toBeVisible();
   await button(page, 'Lesson path').click();
-  await expect(button(page, /octave, passed, best 100%/)).toBeVisible();
+  await expect(button(page, /distances, passed, best 100%/)).toBeVisible();
   await expect(button(page, 'Seconds and thirds, available')).toBeEnabled();
 });
 
@@ -103,7 +104,8 @@ for (const [track, order] of [
     await page.goto('./');
     await playLesson(page, track, 4);
     await expect(page.getByText('16 of 20', { exact: true })).toBeVisible();
-    await tapUnhurried(page, 'Home');
+    await takeInTheScreen(page);
+    await button(page, 'Home').click();
     await expect(
       button(page, new RegExp(`^Continue path, Lesson ${order + 1} `)),
     ).toBeVisible();
@@ -121,10 +123,11 @@ test('checks 5 and 7: 15 of 20 unlocks nothing, and carries on yesterday’s str
   });
   await page.goto('./');
   await playLesson(page, 'interval', 5);
-  await tapUnhurried(page, 'Home');
+  await takeInTheScreen(page);
+  await button(page, 'Home').click();
   await expect(page.getByLabel('Streak: 2 days')).toBeVisible();
   await button(page, 'Lesson path').click();
-  await expect(button(page, /octave, available, best 75%/)).toBeVisible();
+  await expect(button(page, /distances, available, best 75%/)).toBeVisible();
   await expect(button(page, 'Seconds and thirds, locked')).toBeDisabled();
 });
 
@@ -202,6 +205,7 @@ test('a double tap acts once, even where the next screen has a button', async ({
     await button(page, 'Next').dblclick({ delay: 30 });
   }
   await expect(page.getByText('0% accuracy')).toBeVisible();
-  await tapUnhurried(page, 'Home');
+  await takeInTheScreen(page);
+  await button(page, 'Home').click();
   await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();
 });

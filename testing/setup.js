@@ -3,10 +3,10 @@ import { speaker } from './fakeAudioApi';
 import { network } from './fakeNetwork';
 
 jest.mock('react-native-audio-api', () => require('./fakeAudioApi'));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaFrame: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+}));
 jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
   activate: jest.fn(),
   deactivate: jest.fn(),

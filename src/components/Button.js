@@ -14,6 +14,7 @@ import { useColors } from './theme';
  * @param {boolean} [props.filled]
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.takesFocus]
+ * @param {boolean} [props.wary] See `Touchable`.
  */
 export function Button({
   title,
@@ -24,6 +25,7 @@ export function Button({
   tone = filled ? 'accent' : 'ink',
   disabled,
   takesFocus,
+  wary,
 }) {
   const colors = useColors();
   const textTone = filled ? 'onFill' : tone;
@@ -33,6 +35,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled}
       takesFocus={takesFocus}
+      wary={wary}
       style={[
         styles.button,
         filled

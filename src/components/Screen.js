@@ -10,10 +10,14 @@ import { useIsShort } from './useIsShort';
 
 /**
  * A pinned header and footer, and content that scrolls when it does not fit.
- * @param {{header: Node, footer?: Node, scrollKey?: unknown, children: Node}} props
- * A new `scrollKey` scrolls back to the top.
+ * @param {object} props
+ * @param {Node} props.header
+ * @param {Node} [props.footer]
+ * @param {unknown} [props.scrollKey] A new one scrolls back to the top.
+ * @param {boolean} [props.fitted] The content shares out the room, and scrolls its own parts.
+ * @param {Node} props.children
  */
-export function Screen({ header, footer, scrollKey, children }) {
+export function Screen({ header, footer, scrollKey, fitted, children }) {
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   useEffect(() => {
     if (scrollKey !== undefined) {
@@ -21,22 +25,27 @@ export function Screen({ header, footer, scrollKey, children }) {
     }
   }, [scrollKey]);
   const margin = useIsShort() ? GAP : GUTTER;
+  const contentStyle = [
+    styles.content,
+    { gap: (margin + GAP) / 2 },
+    !footer && styles.contentEnd,
+  ];
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { marginTop: margin - GAP }]}>{header}</View>
-      <ScrollView
-        ref={scroller}
-        // So that a keyboard can scroll a page that has no controls.
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { gap: (margin + GAP) / 2 },
-          !footer && styles.contentEnd,
-        ]}
-      >
-        {children}
-      </ScrollView>
+      {fitted ? (
+        <View style={[contentStyle, styles.screen]}>{children}</View>
+      ) : (
+        <ScrollView
+          ref={scroller}
+          // So that a keyboard can scroll a page that has no controls.
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: margin }]}>{footer}</View>
       )}

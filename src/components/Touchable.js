@@ -1,36 +1,8 @@
 import { useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { isStrayPress } from './strayPress';
 import { MIN_TARGET } from './theme';
 import { useKeyboardFocus } from './useKeyboardFocus';
-
-const DOUBLE_TAP_MS = 300;
-const DOUBLE_TAP_DISTANCE = 24;
-
-let lastTap = { control: '', at: -Infinity, x: NaN, y: NaN };
-
-/**
- * Whether a press is the second half of a double tap, landing on whatever the
- * first half brought under the finger. A key press, which has no place or
- * reports 0, never is.
- * @param {string} control
- * @param {import('react-native').GestureResponderEvent | undefined} event
- */
-function isStrayTap(control, event) {
-  const tap = {
-    control,
-    at: event?.timeStamp ?? NaN,
-    x: event?.nativeEvent?.pageX || NaN,
-    y: event?.nativeEvent?.pageY || NaN,
-  };
-  const isStray =
-    control !== lastTap.control &&
-    Math.abs(tap.at - lastTap.at) < DOUBLE_TAP_MS &&
-    Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < DOUBLE_TAP_DISTANCE;
-  if (!isStray) {
-    lastTap = tap;
-  }
-  return isStray;
-}
 
 /**
  * The base of every control: it has a name, fits a thumb and shows a press.
@@ -38,10 +10,18 @@ function isStrayTap(control, event) {
  *   label: string,
  *   onPress: () => void,
  *   takesFocus?: boolean,
+ *   wary?: boolean,
  *   style?: import('react-native').StyleProp<import('react-native').ViewStyle>,
- * }} props
+ * }} props `wary` is for a control that a stray press would cost something.
  */
-export function Touchable({ label, onPress, takesFocus, style, ...rest }) {
+export function Touchable({
+  label,
+  onPress,
+  takesFocus,
+  wary,
+  style,
+  ...rest
+}) {
   const control = useId();
   return (
     <Pressable
@@ -49,7 +29,7 @@ export function Touchable({ label, onPress, takesFocus, style, ...rest }) {
       aria-label={label}
       ref={useKeyboardFocus(takesFocus)}
       {...rest}
-      onPress={event => isStrayTap(control, event) || onPress()}
+      onPress={event => isStrayPress(control, event, wary) || onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

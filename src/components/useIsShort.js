@@ -1,4 +1,10 @@
-import { useWindowDimensions } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
-/** Whether the screen is so short that layouts should give up their spare room. */
-export const useIsShort = () => useWindowDimensions().height < 700;
+/** Whether the system bars leave so little height that layouts should give up their spare room. */
+export function useIsShort() {
+  const { top, bottom } = useSafeAreaInsets();
+  return useSafeAreaFrame().height - top - bottom < 700;
+}

@@ -47,10 +47,9 @@ export const isWordy = ({ track }) =>
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
  * @param {keyof typeof LOOKS} props.state
  * @param {boolean} props.takesFocus
- * @param {import('react-native').ViewStyle} props.size
  * @param {() => void} props.onPress
  */
-export function Answer({ item, state, takesFocus, size, onPress }) {
+export function Answer({ item, state, takesFocus, onPress }) {
   const colors = useColors();
   const isShort = useIsShort();
   const look = LOOKS[state];
@@ -61,10 +60,10 @@ export function Answer({ item, state, takesFocus, size, onPress }) {
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
       disabled={state !== 'open'}
       takesFocus={takesFocus}
+      wary
       onPress={onPress}
       style={[
         styles.answer,
-        size,
         { backgroundColor: colors[look.fill], borderColor: colors[look.edge] },
       ]}
     >
@@ -102,7 +101,7 @@ export function Answer({ item, state, takesFocus, size, onPress }) {
 
 const styles = StyleSheet.create({
   answer: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { GAP, MIN_TARGET } from '../../components/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GAP } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
@@ -18,18 +18,17 @@ function columnsFor(items, isLargeText) {
 }
 
 /**
- * The fewer the rows, the taller each can be.
+ * How tall a row grows when there is room. The fewer the rows, the taller.
  * @param {number} rows
- * @param {boolean} isShort
  */
-function heightFor(rows, isShort) {
-  if (isShort) {
-    return rows > 2 ? MIN_TARGET : 68;
-  }
-  return rows > 4 ? 54 : rows > 2 ? 64 : 92;
-}
+const tallestRow = rows => (rows > 2 ? 68 : 92);
+
+/** Room for the mark in an answer's corner, which the scroller would cut. */
+const BLEED = 6;
 
 /**
+ * The answers take the room that they need before the stage does, and scroll
+ * only if the stage at its smallest leaves too little.
  * @param {object} props
  * @param {string[]} props.itemIds
  * @param {import('../../redux/drill/session').Attempt | undefined} props.result
@@ -37,13 +36,17 @@ function heightFor(rows, isShort) {
  * @param {(itemId: string) => void} props.onAnswer
  */
 export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
-  const isShort = useIsShort();
+  const gap = useIsShort() ? 6 : GAP;
+  const isLargeText = useIsLargeText();
   const items = itemIds.map(getItem);
-  const columns = columnsFor(items, useIsLargeText());
-  const size = {
-    flexBasis: /** @type {const} */ (`${100 / columns - 5}%`),
-    minHeight: heightFor(Math.ceil(items.length / columns), isShort),
-  };
+  const columns = columnsFor(items, isLargeText);
+  const rows = Array.from(
+    { length: Math.ceil(items.length / columns) },
+    (_, row) => items.slice(row * columns, (row + 1) * columns),
+  );
+  const maxHeight = isLargeText
+    ? undefined
+    : rows.length * (tallestRow(rows.length) + gap);
 
   /** @param {string} id */
   function stateOf(id) {
@@ -57,22 +60,29 @@ export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
   }
 
   return (
-    <View style={[styles.grid, isShort && styles.tight]}>
-      {items.map((item, place) => (
-        <Answer
-          key={item.id}
-          item={item}
-          state={stateOf(item.id)}
-          takesFocus={place === 0 && !disabled}
-          size={size}
-          onPress={() => onAnswer(item.id)}
-        />
+    <ScrollView
+      style={[styles.scroller, { maxHeight }]}
+      contentContainerStyle={[styles.grid, { gap }]}
+    >
+      {rows.map((row, place) => (
+        <View key={place} style={[styles.row, { gap }]}>
+          {row.map(item => (
+            <Answer
+              key={item.id}
+              item={item}
+              state={stateOf(item.id)}
+              takesFocus={item === items[0] && !disabled}
+              onPress={() => onAnswer(item.id)}
+            />
+          ))}
+        </View>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  tight: { gap: 6 },
+  scroller: { marginTop: -BLEED, marginHorizontal: -BLEED },
+  grid: { flexGrow: 1, paddingTop: BLEED, paddingHorizontal: BLEED },
+  row: { flexGrow: 1, flexDirection: 'row' },
 });

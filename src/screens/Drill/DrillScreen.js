@@ -42,6 +42,7 @@ export function DrillScreen({ navigation }) {
 
   return (
     <Screen
+      fitted
       header={
         <DrillHeader session={session} round={round} onQuit={exit.request} />
       }

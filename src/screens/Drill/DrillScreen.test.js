@@ -177,9 +177,38 @@ describe('a double tap acts once', () => {
     await wait(20);
     fireEvent.press(button('Octave'), touch(1150));
     expect(button('Next')).toBeDisabled();
-    fireEvent.press(button('Octave'), touch(1400));
+    fireEvent.press(button('Octave'), touch(1500));
+    expect(button('Next')).toBeDisabled();
+    fireEvent.press(button('Octave'), touch(1650));
     expect(button('Next')).toBeEnabled();
   });
+
+  test('and so do two Enters on Next, though the focus has moved to an answer', async () => {
+    await startLesson();
+    await answerRight();
+    fireEvent.press(button('Next'), { timeStamp: 5000 });
+    await wait(100);
+    fireEvent.press(button('Minor second'), { timeStamp: 5100 });
+    expect(button('Next')).toBeDisabled();
+  });
+
+  test.each([
+    ['tap', { pageX: 300, pageY: 700 }],
+    ['Enter', {}],
+  ])(
+    'a slow second %s on the last Next leaves the Summary',
+    async (_, nativeEvent) => {
+      await startLesson();
+      await playRounds({ right: 19 });
+      await answerRight();
+      fireEvent.press(button('Next'), { timeStamp: 9000, nativeEvent });
+      await wait(450);
+      fireEvent.press(button('Home'), { timeStamp: 9450, nativeEvent });
+      await wait(50);
+      expect(screen.getByText('20 of 20')).toBeVisible();
+      expect(button('Home')).toBeVisible();
+    },
+  );
 });
 
 describe('quitting', () => {

@@ -32,13 +32,12 @@ export function Stage({ prompt, result, paused }) {
   const isShort = useIsShort();
   const { track, voicings } = getItem(prompt.itemId);
   const isLargeText = useIsLargeText();
-  const { fontScale, height } = useWindowDimensions();
-  // However large the text, the first answers show below it.
-  const minHeight = Math.min((isShort ? 176 : 270) * fontScale, 0.42 * height);
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = (isShort ? 200 : 270) * fontScale;
   const replay = () => dispatch(playPrompt());
 
   return (
-    <View style={[styles.stage, { minHeight }]}>
+    <View style={[styles.stage, { flexBasis }, isLargeText && styles.large]}>
       <ScrollView
         key={result?.id}
         nestedScrollEnabled
@@ -87,7 +86,9 @@ export function Stage({ prompt, result, paused }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1 },
+  // It gives way long before the answers do.
+  stage: { flexGrow: 1, flexShrink: 1000, minHeight: 132 },
+  large: { minHeight: '50%' },
   content: { flexGrow: 1, gap: GAP },
   centre: {
     flexGrow: 1,

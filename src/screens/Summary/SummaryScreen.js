@@ -27,6 +27,7 @@ export function SummaryScreen({ navigation, route }) {
             <Button
               title="Retry missed"
               icon="refresh"
+              wary
               onPress={() => start(retrySetup(session))}
             />
           )}
@@ -34,6 +35,7 @@ export function SummaryScreen({ navigation, route }) {
             title="Home"
             filled
             takesFocus
+            wary
             onPress={() => navigation.popToTop()}
           />
         </ButtonRow>
