@@ -64,7 +64,7 @@ export function Stage({ prompt, result, paused }) {
           <View style={styles.centre}>
             {!isUnavailable && !(isShort && isLargeText) && (
               <Speaker
-                size={isShort ? 108 : 172}
+                size={isShort ? 84 : 172}
                 muted={isMuted}
                 onPress={replay}
               />
