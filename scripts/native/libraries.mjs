@@ -91,6 +91,17 @@ function checkIos(libraries) {
     readdirSync('node_modules/@react-native-vector-icons/ionicons/fonts'),
   );
 
+  const slider = 'node_modules/@react-native-community/slider/ios';
+  expectEqual(
+    "The slider's files with a pan recogniser, which takes a vertical swipe and jumps the value",
+    readdirSync(slider).filter(
+      file =>
+        /\.mm?$/.test(file) &&
+        read(`${slider}/${file}`).includes('UIPanGestureRecognizer'),
+    ),
+    [],
+  );
+
   // The Podfile's platform is React Native's minimum, so every pod must accept that.
   const [, minimum] = read(
     'node_modules/react-native/scripts/cocoapods/helpers.rb',

@@ -1,7 +1,7 @@
-import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { Slider } from './Slider';
 import { Text } from './Text';
 import { MIN_TARGET, useColors } from './theme';
 
@@ -55,18 +55,13 @@ export function StepSlider({
           onPress={() => commit(value - step)}
         />
         <Slider
-          accessibilityLabel={title}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={format(value)}
+          label={title}
+          valueText={format(value)}
           style={styles.slider}
           minimumValue={min}
           maximumValue={max}
           step={step}
           value={value}
-          tapToSeek
-          // A screen reader changes the value with no drag to complete.
           onValueChange={change}
           onSlidingComplete={commit}
           minimumTrackTintColor={colors.accent}
@@ -86,5 +81,5 @@ export function StepSlider({
 
 const styles = StyleSheet.create({
   controls: { marginHorizontal: -12, marginBottom: -8 },
-  slider: { flex: 1, height: MIN_TARGET },
+  slider: { flex: 1, minHeight: MIN_TARGET },
 });

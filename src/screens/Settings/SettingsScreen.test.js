@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { failing } from '../../../testing/fakeStorage';
 import {
@@ -28,7 +28,8 @@ async function startDrill() {
 }
 
 async function slide(name, value) {
-  fireEvent(screen.getByLabelText(name), 'slidingComplete', value);
+  const [track] = screen.getByLabelText(name).children;
+  fireEvent(track, 'slidingComplete', value);
   await wait(20);
 }
 
@@ -101,9 +102,31 @@ test('tempo, volume, range and goal outlive the app and shape the drill', async 
   expect(gain.value).toBe(0.3);
 });
 
-test('a slider moved by a screen reader, with no drag, is saved', async () => {
+test('a screen reader hears each slider in words, and steps it', async () => {
   const storage = await openSettings();
-  fireEvent(screen.getByLabelText('Daily goal'), 'valueChange', 45);
+  for (const [name, actionName, before, after] of [
+    ['Tempo', 'increment', '100 BPM', '105 BPM'],
+    ['Volume', 'decrement', '80%', '75%'],
+    ['Daily goal', 'increment', '20 rounds', '25 rounds'],
+  ]) {
+    // By the props themselves: a native view reads no `aria-value*`.
+    const slider = () => screen.getByRole('adjustable', { name }).props;
+    expect(slider().accessibilityValue).toEqual({ text: before });
+    expect(slider().accessibilityActions).toContainEqual({ name: actionName });
+    await act(async () =>
+      slider().onAccessibilityAction({ nativeEvent: { actionName } }),
+    );
+    expect(slider().accessibilityValue).toEqual({ text: after });
+  }
+  await wait(20);
+  await killAndReopen(storage);
+  expect(screen.getByLabelText('Today: 0 of 25')).toBeVisible();
+});
+
+test('a slider moved with no drag to complete is saved', async () => {
+  const storage = await openSettings();
+  const [track] = screen.getByLabelText('Daily goal').children;
+  fireEvent(track, 'valueChange', 45);
   await wait(20);
   await killAndReopen(storage);
   expect(screen.getByLabelText('Today: 0 of 45')).toBeVisible();
