@@ -1,4 +1,3 @@
-import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -17,6 +16,7 @@ import { DrillHeader } from './DrillHeader';
 import { QuitDialog } from './QuitDialog';
 import { Stage } from './Stage';
 import { useDrillExit } from './useDrillExit';
+import { useKeepAwake } from './useKeepAwake';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Drill'>} props */
 export function DrillScreen({ navigation }) {

@@ -1,0 +1,1 @@
+export { useKeepAwake } from '@sayem314/react-native-keep-awake';
