@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Card } from './Card';
+import { useOpenDialog } from './openDialogs';
 import { Text } from './Text';
 import { GUTTER, themedStyles } from './theme';
 
@@ -10,6 +11,7 @@ import { GUTTER, themedStyles } from './theme';
  */
 export function Dialog({ title, onDismiss, children }) {
   const styles = useStyles();
+  useOpenDialog(onDismiss);
   return (
     <Modal
       transparent

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useColors } from '../components/theme';
@@ -17,14 +21,22 @@ import { PolicyScreen } from '../screens/Paywall/PolicyScreen';
 import { ProgressScreen } from '../screens/Progress/ProgressScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SummaryScreen } from '../screens/Summary/SummaryScreen';
+import { useBrowserHistory } from './useBrowserHistory';
 
 /** @type {ReturnType<typeof createNativeStackNavigator<import('./routes').Routes>>} */
 const { Navigator, Screen } = createNativeStackNavigator();
+
+/** From iOS 26 a swipe anywhere goes back, and the drill would hear of it too late to ask. */
+const DRILL_OPTIONS = { gestureEnabled: false };
 
 export function Stack() {
   const dispatch = useAppDispatch();
   // The store outlives the screens after a crash, and when Android recreates the activity.
   useEffect(() => () => dispatch(leaveDrill()), [dispatch]);
+
+  /** @type {ReturnType<typeof useNavigationContainerRef<import('./routes').Routes>>} */
+  const navigation = useNavigationContainerRef();
+  useBrowserHistory(navigation);
 
   const { background } = useColors();
   const theme = useMemo(
@@ -33,11 +45,15 @@ export function Stack() {
   );
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Navigator screenOptions={{ headerShown: false, animation }}>
         <Screen name="Home" component={HomeScreen} />
         <Screen name="LessonPath" component={LessonPathScreen} />
-        <Screen name="Drill" component={DrillScreen} />
+        <Screen name="Drill" component={DrillScreen} options={DRILL_OPTIONS} />
         <Screen name="Summary" component={SummaryScreen} />
         <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Custom" component={CustomScreen} />

@@ -8,7 +8,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 
 /**
- * Every way out of a drill: Quit, system back, the iOS swipe and the last Next.
+ * Every way out of a drill: Quit, Android's or the browser's Back, and the last Next.
  * A completed session goes to its summary, and any other asks first.
  * @param {import('../../navigation/routes').ScreenProps<'Drill'>['navigation']} navigation
  */
