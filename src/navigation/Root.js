@@ -1,6 +1,7 @@
 import { AppFrame } from '../components/AppFrame';
 import { useAppSelector } from '../redux/hooks';
 import { CrashGuard } from '../screens/Crash/CrashGuard';
+import { PurchaseConfirmation } from '../screens/Paywall/PurchaseConfirmation';
 import { Opening } from '../screens/Storage/Opening';
 import { StorageNotices } from '../screens/Storage/StorageNotices';
 import { Stack } from './Stack';
@@ -11,6 +12,7 @@ export function Root() {
   return (
     <AppFrame>
       <StorageNotices />
+      <PurchaseConfirmation />
       {isOpen ? (
         <CrashGuard>
           <Stack />

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { sessionStarted } from '../events';
 import { purchaseDeferred } from './entitlementSlice';
 
 /**
@@ -7,7 +8,8 @@ import { purchaseDeferred } from './entitlementSlice';
  * @property {import('./billing').Offer[] | null} offers null while loading, and empty if the store is unavailable.
  * @property {import('./billing').Outage} outage Why there are no offers, when there are none.
  * @property {'idle' | 'buying' | 'failed'} purchase
- * @property {import('./products').Plan | null} requested The plan that was tapped last.
+ * @property {import('./products').Plan | null} requested The plan that was tapped last, until it is granted.
+ * @property {boolean} isConfirming Whether the learner is being told that a purchase went through.
  * @property {number} refreshes How many have started. Each overtakes those before it.
  * @property {number} deliveries How many purchases have arrived, paid or pending. These overtake a refresh too.
  */
@@ -18,6 +20,7 @@ const initialState = {
   outage: 'unavailable',
   purchase: 'idle',
   requested: null,
+  isConfirming: false,
   refreshes: 0,
   deliveries: 0,
 };
@@ -31,6 +34,11 @@ const initialState = {
 function deliver(shop) {
   shop.deliveries++;
   shop.purchase = 'idle';
+}
+
+/** @param {Shop} shop */
+function stopConfirming(shop) {
+  shop.isConfirming = false;
 }
 
 const shopSlice = createSlice({
@@ -51,6 +59,14 @@ const shopSlice = createSlice({
       shop.requested = event.payload;
     },
     purchaseDelivered: deliver,
+    /** @param {Event<import('./products').Plan[]>} event */
+    purchasesGranted(shop, event) {
+      shop.isConfirming = true;
+      if (event.payload.some(plan => plan === shop.requested)) {
+        shop.requested = null;
+      }
+    },
+    confirmationDismissed: stopConfirming,
     /** @param {Event<'idle' | 'failed'>} event */
     purchaseStopped(shop, event) {
       // The store reports failures that are no purchase in the same way.
@@ -62,7 +78,10 @@ const shopSlice = createSlice({
       shop.purchase = 'idle';
     },
   },
-  extraReducers: builder => builder.addCase(purchaseDeferred, deliver),
+  extraReducers: builder =>
+    builder
+      .addCase(purchaseDeferred, deliver)
+      .addCase(sessionStarted, stopConfirming),
 });
 
 export const {
@@ -70,6 +89,8 @@ export const {
   offersLoaded,
   purchaseStarted,
   purchaseDelivered,
+  purchasesGranted,
+  confirmationDismissed,
   purchaseStopped,
   paywallClosed,
 } = shopSlice.actions;

@@ -12,6 +12,7 @@ import {
   purchaseDelivered,
   purchaseStarted,
   purchaseStopped,
+  purchasesGranted,
   refreshStarted,
 } from './shopSlice';
 
@@ -32,8 +33,20 @@ const ASK_AGAIN_MS = 10_000;
  */
 const accept =
   ({ held, unfinished }, checkedAt) =>
-  async (dispatch, _getState, { billing, persistence }) => {
+  async (dispatch, getState, { billing, persistence }) => {
+    // Renewals and restored plans arrive the same way, and are no news.
+    const { shop, entitlement } = getState();
+    const awaited = [
+      shop.requested,
+      ...entitlement.pending.map(({ plan }) => plan),
+    ];
+    const bought = held
+      .map(({ plan }) => plan)
+      .filter(plan => awaited.includes(plan));
     dispatch(storeReported({ held, checkedAt }));
+    if (bought.length > 0) {
+      dispatch(purchasesGranted(bought));
+    }
     if (unfinished.length > 0) {
       await persistence.flush();
       // The store offers whatever stays unfinished again.
@@ -87,11 +100,11 @@ export const refreshShop =
     const isFull = isReachable && isLatest() && !isOvertaken;
     const now = clock.now();
     const { held, pending } = receipts;
+    dispatch(accept(receipts, isFull ? timestamp(now) : undefined));
     const isComplete = isFull && billing.listsPending;
     if (!isOvertaken) {
       dispatch(pendingListed({ pending, isComplete, now }));
     }
-    dispatch(accept(receipts, isFull ? timestamp(now) : undefined));
     const { entitlement } = getState();
     if (isFull && isInDoubt(entitlement)) {
       dispatch(askAgainSoon(timestamp(now)));

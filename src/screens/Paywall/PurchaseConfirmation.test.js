@@ -1,0 +1,65 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  appStore,
+  killAndReopen,
+  leaveAndReturn,
+  openApp,
+  quit,
+  storeOwning,
+  storeWith,
+  tap,
+  wait,
+} from '../../../testing/learner';
+
+const isConfirmed = () => screen.queryByText('Purchase complete') !== null;
+
+async function buyYearly(script) {
+  const storage = await openApp();
+  Object.assign(appStore.script, script);
+  await tap('Scales, Premium');
+  await tap(/^Yearly/);
+  return storage;
+}
+
+test.each([true, false])(
+  'a purchase is confirmed once, when the store sends its event: %s',
+  async sendsPurchases => {
+    await buyYearly({ sendsPurchases });
+    expect(screen.getByText(/You have the yearly Premium plan/)).toBeVisible();
+    await tap('Dismiss');
+    await leaveAndReturn();
+    expect(isConfirmed()).toBe(false);
+  },
+);
+
+test('starting a drill ends the confirmation', async () => {
+  await buyYearly();
+  expect(isConfirmed()).toBe(true);
+  await tap(/^Continue path/);
+  await quit();
+  expect(isConfirmed()).toBe(false);
+});
+
+test('an approval during a drill is confirmed after it', async () => {
+  await buyYearly({ choose: () => 'pending' });
+  await tap(/back/);
+  await tap(/^Continue path/);
+  await act(async () => appStore.approvePending());
+  await wait(20);
+  expect(isConfirmed()).toBe(false);
+  await quit();
+  expect(isConfirmed()).toBe(true);
+});
+
+test('an approval with the app closed is confirmed at launch', async () => {
+  const storage = await buyYearly({ choose: () => 'pending' });
+  const store = storeWith(appStore.rows());
+  store.approvePending();
+  await killAndReopen(storage, store);
+  expect(isConfirmed()).toBe(true);
+});
+
+test('a plan that was bought long ago is not confirmed', async () => {
+  await openApp(undefined, storeOwning('yearly'));
+  expect(isConfirmed()).toBe(false);
+});
