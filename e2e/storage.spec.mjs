@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { button, test } from './learner.mjs';
-import { seedStorage } from './storage.mjs';
+import { button, tapUnhurried, test } from './learner.mjs';
+import { seedStorage, storedKeys } from './storage.mjs';
 
 const version1 = JSON.parse(
   readFileSync('src/redux/persistence/fixtures/version-1.json', 'utf8'),
@@ -14,8 +14,6 @@ test('a reload mid-drill keeps the answers', async ({ page }) => {
     await button(page, 'Skip').click();
     await button(page, 'Next').click();
   }
-  // Saving follows the tap, and a script can reload faster than any learner.
-  await page.waitForTimeout(500);
   await page.reload();
   await expect(page.getByLabel('Today: 3 of 20')).toBeVisible();
 });
@@ -38,6 +36,47 @@ test('a second tab waits for the first to close, and then has its practice', asy
   await first.waitForTimeout(500);
   await first.close();
   await expect(page.getByLabel('Today: 1 of 20')).toBeVisible();
+});
+
+test('a refused lock shows the message, and Retry opens the app once it is allowed', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.navigator.locks.request = () =>
+      Promise.reject(new window.DOMException('Denied', 'SecurityError'));
+  });
+  await page.goto('./');
+  await button(page, 'Retry').click();
+  await expect(page.getByText(/blocks site data/)).toBeVisible();
+
+  await page.evaluate(() => delete window.navigator.locks.request);
+  await tapUnhurried(page, 'Retry');
+  await expect(button(page, /^Continue path/)).toBeVisible();
+});
+
+test('saving goes on after site data is cleared', async ({
+  page,
+  context,
+  baseURL,
+}) => {
+  await seedStorage(page, baseURL, version1);
+  await page.goto('./');
+  await button(page, /^Continue path, Lesson 2 of/).click();
+  await button(page, 'Skip').waitFor();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {
+    origin: new URL(baseURL).origin,
+    storageTypes: 'all',
+  });
+  await tapUnhurried(page, 'Skip');
+  await expect
+    .poll(() => storedKeys(page))
+    .toEqual(['entitlement', 'practice', 'presets', 'settings']);
+
+  await page.reload();
+  await expect(page.getByLabel(/^Today: [1-9]\d* of 30/)).toBeVisible();
+  await expect(button(page, /^Continue path, Lesson 2 of/)).toBeVisible();
+  await expect(page.getByText(/damaged/)).toHaveCount(0);
 });
 
 test('damaged progress is rebuilt from the archives', async ({

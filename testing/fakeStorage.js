@@ -8,6 +8,8 @@ const LONGEST_READABLE = 2_000_000;
 export function createFakeStorage(initial = {}) {
   const values = { ...initial };
   let changesInFlight = 0;
+  let isLost = false;
+  let onReopened = () => {};
 
   const call = (method, act) => async (argument, text) => {
     if (Array.isArray(argument) && argument.length > 500) {
@@ -22,6 +24,10 @@ export function createFakeStorage(initial = {}) {
     );
     try {
       await storage.before(method, argument);
+      if (isLost) {
+        isLost = false;
+        onReopened();
+      }
       return act(argument, text);
     } finally {
       changesInFlight -= isChange;
@@ -34,6 +40,12 @@ export function createFakeStorage(initial = {}) {
     mostChangesAtOnce: 0,
     longestWritten: 0,
     before: () => {},
+    onReopened: listener => (onReopened = listener),
+    /** As a browser clears site data. The next call finds out. */
+    clear() {
+      Object.keys(values).forEach(key => delete values[key]);
+      isLost = true;
+    },
     read: key => JSON.parse(values[key]),
     /** The stored day totals, by date. */
     days: () =>

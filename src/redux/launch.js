@@ -15,7 +15,7 @@ const MINUTE_MS = 60_000;
  */
 const watchDevice =
   () =>
-  (dispatch, getState, { audio, clock, persistence }) => {
+  (dispatch, getState, { audio, clock }) => {
     const observeDate = () => dispatch(dateObserved(localDate(clock.now())));
 
     // One timer set for midnight would miss after sleep or a change of clock.
@@ -37,8 +37,6 @@ const watchDevice =
         }
       } else {
         dispatch(pauseDrill());
-        // Timers may not run again before the system ends the app.
-        persistence.flush();
         if (appState === 'background') {
           audio.close();
         }

@@ -3,6 +3,7 @@ import {
   createListenerMiddleware,
   isAnyOf,
 } from '@reduxjs/toolkit';
+import { sequenceTaken } from './drill/sessionsSlice';
 import { openShop } from './entitlement/shopThunks';
 import { roundAnswered, sessionAbandoned } from './events';
 import { archiveSessions } from './persistence/archive';
@@ -48,7 +49,12 @@ export function createStore(device) {
 
   const listeners = createListenerMiddleware();
   listeners.startListening({
-    matcher: isAnyOf(roundAnswered, sessionAbandoned, storageOpened),
+    matcher: isAnyOf(
+      roundAnswered,
+      sessionAbandoned,
+      sequenceTaken,
+      storageOpened,
+    ),
     effect: () => store.dispatch(archiveSessions()),
   });
   // Not sooner, or the stored entitlement would land on top of the store's answer.
@@ -66,7 +72,9 @@ export function createStore(device) {
         // Both checks walk years of history on every tap, in development.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(persistence.saveAtOnce),
   });
   return store;
 }

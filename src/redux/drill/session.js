@@ -1,19 +1,21 @@
 import * as v from 'valibot';
 import { MODES, TRACKS, trackOf } from '../catalogue/catalogue';
+import { CountSchema } from '../counts';
+import { DateSchema, TimeSchema } from '../progress/dates';
 
 const AttemptSchema = v.object({
   id: v.string(),
   sessionId: v.string(),
   itemId: v.string(),
   mode: v.picklist(MODES),
-  rootMidi: v.number(),
+  rootMidi: CountSchema,
   /** null is a skip. */
   answerId: v.nullable(v.string()),
   correct: v.boolean(),
-  responseMs: v.number(),
-  at: v.string(),
+  responseMs: CountSchema,
+  at: TimeSchema,
   /** The local date at the moment of the answer. */
-  date: v.string(),
+  date: DateSchema,
 });
 
 export const SessionSchema = v.object({
@@ -23,11 +25,12 @@ export const SessionSchema = v.object({
   track: v.picklist([...TRACKS, 'mixed']),
   itemIds: v.array(v.string()),
   modes: v.array(v.picklist(MODES)),
-  roundsPlanned: v.number(),
-  startedAt: v.string(),
-  endedAt: v.nullable(v.string()),
+  roundsPlanned: CountSchema,
+  startedAt: TimeSchema,
+  endedAt: v.nullable(TimeSchema),
   state: v.picklist(['active', 'completed', 'abandoned']),
-  attempts: v.array(AttemptSchema),
+  /** A session is stored from its first answer on. */
+  attempts: v.pipe(v.array(AttemptSchema), v.nonEmpty()),
 });
 
 /** @typedef {v.InferOutput<typeof AttemptSchema>} Attempt */

@@ -1,15 +1,21 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { CountSchema } from '../counts';
 import { progressReset, roundAnswered, sessionAbandoned } from '../events';
 import { SessionSchema } from './session';
+
+const UnarchivedSchema = v.object({
+  sequence: CountSchema,
+  session: SessionSchema,
+});
+
+/** @typedef {v.InferOutput<typeof UnarchivedSchema>} Unarchived */
 
 /** The sessions that have no archive of their own yet. */
 export const SessionsSchema = v.object({
   active: v.nullable(SessionSchema),
-  unarchived: v.array(
-    v.object({ sequence: v.number(), session: SessionSchema }),
-  ),
-  nextSequence: v.number(),
+  unarchived: v.array(UnarchivedSchema),
+  nextSequence: CountSchema,
 });
 
 /** @type {v.InferOutput<typeof SessionsSchema>} */
@@ -24,6 +30,15 @@ const sessionsSlice = createSlice({
       state.unarchived = state.unarchived.filter(
         ({ session }) => session.id !== event.payload.id,
       );
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<{id: string, firstFree: number}>} event */
+    sequenceTaken(state, event) {
+      const { id, firstFree } = event.payload;
+      const waiting = state.unarchived.find(({ session }) => session.id === id);
+      if (waiting) {
+        waiting.sequence = Math.max(state.nextSequence, firstFree);
+        state.nextSequence = waiting.sequence + 1;
+      }
     },
   },
   extraReducers: builder =>
@@ -43,5 +58,5 @@ const sessionsSlice = createSlice({
       ),
 });
 
-export const { sessionArchived } = sessionsSlice.actions;
+export const { sessionArchived, sequenceTaken } = sessionsSlice.actions;
 export const sessionsReducer = sessionsSlice.reducer;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { CountSchema } from '../counts';
 import { SessionSchema } from '../drill/session';
 import { SessionsSchema } from '../drill/sessionsSlice';
 import { ProgressSchema } from '../progress/tally';
@@ -8,7 +9,7 @@ import { MIGRATIONS } from './migrations';
 const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 export const PracticeSchema = v.object({
-  generation: v.number(),
+  generation: CountSchema,
   sessions: SessionsSchema,
   progress: ProgressSchema,
 });
@@ -18,7 +19,7 @@ export const PracticeSchema = v.object({
 export const ArchiveSchema = v.object({ session: SessionSchema });
 
 export const GenerationSchema = v.object({
-  generation: v.number(),
+  generation: CountSchema,
   /** Whether the history of earlier generations has been deleted. */
   swept: v.boolean(),
 });

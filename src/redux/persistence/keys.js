@@ -1,3 +1,5 @@
+import { isCount } from '../counts';
+
 /** A native call takes 500 keys at most, and this many keep the screen moving. */
 const BATCH_KEYS = 200;
 
@@ -23,7 +25,7 @@ export const archiveKey = (generation, sequence) =>
   `archive/${generation}/${sequence}`;
 
 /**
- * Where a value that would not parse is set aside.
+ * Where a damaged value is set aside.
  * @param {number} generation
  * @param {string} key
  * @param {number} epochMs
@@ -31,9 +33,12 @@ export const archiveKey = (generation, sequence) =>
 export const damagedKey = (generation, key, epochMs) =>
   `damaged/${generation}/${key}/${epochMs}`;
 
+/** @typedef {{key: string, generation: number, sequence: number}} Archive */
+
 /**
  * The archives among `keys`, oldest first.
  * @param {string[]} keys
+ * @returns {Archive[]}
  */
 export const archivesAmong = keys =>
   keys
@@ -42,7 +47,18 @@ export const archivesAmong = keys =>
       const [, generation, sequence] = key.split('/').map(Number);
       return { key, generation, sequence };
     })
+    .filter(({ generation, sequence }) => isCount(generation) && sequence >= 0)
     .sort((a, b) => a.sequence - b.sequence);
+
+/**
+ * The number that follows a generation's archives.
+ * @param {Archive[]} archives Oldest first.
+ * @param {number} generation
+ */
+export function sequenceAfter(archives, generation) {
+  const last = archives.filter(each => each.generation === generation).at(-1);
+  return Math.floor(last?.sequence ?? 0) + 1;
+}
 
 /**
  * Whether a key holds history from before the reset that began `generation`.

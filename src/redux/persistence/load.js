@@ -2,9 +2,10 @@ import {
   EntitlementSchema,
   NO_ENTITLEMENT,
 } from '../entitlement/entitlementSlice';
-import { PresetsSchema, noPresets } from '../presets/presetsSlice';
+import { PresetsSchema } from '../presets/presetsSlice';
 import { DEFAULT_SETTINGS, SettingsSchema } from '../settings/settingsSlice';
 import { GenerationSchema, PracticeSchema, decode } from './format';
+import { isMidReset, settleGeneration } from './generation';
 import {
   ENTITLEMENT_KEY,
   GENERATION_KEY,
@@ -12,6 +13,7 @@ import {
   PRACTICE_KEY,
   PRESETS_KEY,
   SETTINGS_KEY,
+  archivesAmong,
 } from './keys';
 import { rebuildPractice } from './rebuild';
 
@@ -23,8 +25,8 @@ import { rebuildPractice } from './rebuild';
  */
 export async function load(storage, onRebuildProgress) {
   const texts = await storage.getMany(LAUNCH_KEYS);
-  /** @type {Record<string, string>} */
-  const damaged = {};
+  /** @type {string[]} */
+  const unreadable = [];
   /**
    * @template {import('valibot').GenericSchema} Schema
    * @param {Schema} schema
@@ -34,36 +36,73 @@ export async function load(storage, onRebuildProgress) {
     const text = texts[key] ?? null;
     const value = decode(schema, text);
     if (!value && text !== null) {
-      damaged[key] = text;
+      unreadable.push(key);
     }
     return value;
   }
+  /** @type {import('./keys').Archive[] | undefined} */
+  let archives;
+  const listArchives = async () =>
+    (archives ??= archivesAmong(await storage.getAllKeys()));
 
   const settings = read(SettingsSchema, SETTINGS_KEY);
   const entitlement = read(EntitlementSchema, ENTITLEMENT_KEY);
   const presets = read(PresetsSchema, PRESETS_KEY);
-  const lastReset = read(GenerationSchema, GENERATION_KEY);
+  const record = read(GenerationSchema, GENERATION_KEY);
   const stored = read(PracticeSchema, PRACTICE_KEY);
 
-  // A value from an earlier generation is what a reset was killed clearing.
-  const isCurrent = stored && stored.generation >= (lastReset?.generation ?? 0);
-  const { practice, unreadable } = isCurrent
-    ? { practice: stored, unreadable: 0 }
-    : await rebuildPractice(storage, lastReset?.generation, onRebuildProgress);
-  const { generation } = practice;
+  const claims = {
+    record,
+    practice: stored?.generation,
+    presets: presets?.generation,
+  };
+  const generation = await settleGeneration(claims, listArchives);
+  const needsSweep = isMidReset(claims);
+  const outOfStep = Object.entries({
+    [GENERATION_KEY]: record,
+    [PRACTICE_KEY]: stored,
+    [PRESETS_KEY]: presets,
+  })
+    .filter(([, value]) => value && value.generation !== generation)
+    .map(([key]) => key);
+  // Out of step, a value is either what a reset was killed clearing, or misnumbered.
+  const cleared = needsSweep ? outOfStep : [];
+  const misnumbered = needsSweep ? [] : outOfStep;
 
+  const { practice, unreadableSessions } =
+    stored && !cleared.includes(PRACTICE_KEY)
+      ? { practice: { ...stored, generation }, unreadableSessions: 0 }
+      : await rebuildPractice(
+          storage,
+          await listArchives(),
+          generation,
+          onRebuildProgress,
+        );
+
+  const listed = presets && !cleared.includes(PRESETS_KEY) ? presets.list : [];
+  const list = listed.filter(preset => preset !== null);
+  const unreadablePresets = listed.length - list.length;
+
+  const damaged = [...unreadable, ...misnumbered];
+  if (unreadablePresets > 0) {
+    damaged.push(PRESETS_KEY);
+  }
   return {
     values: {
       [PRACTICE_KEY]: practice,
       [SETTINGS_KEY]: settings ?? DEFAULT_SETTINGS,
       [ENTITLEMENT_KEY]: entitlement ?? NO_ENTITLEMENT,
-      [PRESETS_KEY]:
-        presets && presets.generation >= generation
-          ? presets
-          : noPresets(generation),
+      [PRESETS_KEY]: { generation, list },
     },
-    damaged,
-    unreadableSessions: unreadable,
-    needsSweep: lastReset ? !lastReset.swept : GENERATION_KEY in damaged,
+    setAside: Object.fromEntries(damaged.map(key => [key, texts[key] ?? ''])),
+    repairs: {
+      keys: unreadable.filter(key => key !== GENERATION_KEY),
+      unreadableSessions,
+      unreadablePresets,
+    },
+    needsSweep,
+    needsRecord:
+      damaged.includes(GENERATION_KEY) ||
+      (!needsSweep && generation > 0 && !record?.swept),
   };
 }

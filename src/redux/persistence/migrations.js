@@ -1,4 +1,6 @@
+import * as v from 'valibot';
 import { addToDay } from '../progress/calendar';
+import { DateSchema } from '../progress/dates';
 
 /**
  * Version 1 kept one entry for each day. Its other values are valid as they are.
@@ -12,7 +14,7 @@ function fromVersion1(stored) {
   /** @type {import('../progress/calendar').Calendar} */
   const calendar = {};
   for (const [date, count] of Object.entries(days)) {
-    addToDay(calendar, date, count);
+    addToDay(calendar, v.parse(DateSchema, date), count);
   }
   return { ...stored, progress: { ...progress, calendar } };
 }

@@ -1,7 +1,7 @@
 import { abandoned } from '../drill/session';
 import { sessionAbandoned } from '../events';
 import { claimStorage } from './claim';
-import { NewerFormatError } from './format';
+import { NewerFormatError, encode } from './format';
 import { GENERATION_KEY, damagedKey } from './keys';
 import { load } from './load';
 import { sweepOldHistory } from './reset';
@@ -37,25 +37,23 @@ export const openStorage =
       return;
     }
 
-    const { values, damaged } = loaded;
-    const { practice } = values;
+    const { values, setAside } = loaded;
+    const { generation, sessions } = values.practice;
     // First in the writer's line, so each copy is safe before its value is replaced.
-    for (const [key, text] of Object.entries(damaged)) {
-      persistence.save(damagedKey(practice.generation, key, clock.now()), text);
+    for (const [key, text] of Object.entries(setAside)) {
+      persistence.save(damagedKey(generation, key, clock.now()), text);
+    }
+    if (loaded.needsRecord) {
+      persistence.save(GENERATION_KEY, encode({ generation, swept: true }));
     }
     await persistence.start(values);
 
-    const { active } = practice.sessions;
+    const { active } = sessions;
     if (active) {
       const endedAt = active.attempts.at(-1)?.at ?? active.startedAt;
       dispatch(sessionAbandoned({ session: abandoned(active, endedAt) }));
     }
-    dispatch(
-      storageOpened({
-        keys: Object.keys(damaged).filter(key => key !== GENERATION_KEY),
-        unreadableSessions: loaded.unreadableSessions,
-      }),
-    );
+    dispatch(storageOpened(loaded.repairs));
     if (loaded.needsSweep) {
       dispatch(sweepOldHistory());
     }

@@ -1,4 +1,4 @@
-import { persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 import { encode } from './format';
 import { writeHealthChanged } from './storageSlice';
 import { createWriter } from './writer';
@@ -20,13 +20,29 @@ export function createPersistence(storage, getStore) {
   /** @type {import('redux-persist').Persistor | undefined} */
   let persistor;
 
+  /**
+   * The last text handed to the writer, by key.
+   * @type {Map<string, string>}
+   */
+  const latest = new Map();
+  let hasChanged = false;
+
   const engine = {
     /**
      * @param {string} key
      * @param {{_persist: unknown}} state
      */
-    setItem: (key, { _persist, ...value }) => writer.save(key, encode(value)),
+    setItem(key, { _persist, ...value }) {
+      const text = encode(value);
+      latest.set(key, text);
+      return writer.save(key, text);
+    },
   };
+
+  // Or a cleared database would get only the values that change from now on.
+  storage.onReopened(() =>
+    latest.forEach((text, key) => writer.save(key, text)),
+  );
 
   return {
     ...writer,
@@ -38,21 +54,44 @@ export function createPersistence(storage, getStore) {
      * @param {import('@reduxjs/toolkit').Reducer<State>} reducer
      * @returns {import('@reduxjs/toolkit').Reducer<State>}
      */
-    keep: (key, reducer) =>
-      /** @type {any} */ (
-        persistReducer(
-          {
-            key,
-            keyPrefix: '',
-            // Only setItem is ever called: no read, and no purge.
-            storage: /** @type {import('redux-persist').Storage} */ (engine),
-            serialize: false,
-            timeout: 0,
-            getStoredState: async () => loaded[key],
-          },
-          reducer,
-        )
-      ),
+    keep(key, reducer) {
+      /** @type {import('@reduxjs/toolkit').Reducer<any>} */
+      const persisted = persistReducer(
+        {
+          key,
+          keyPrefix: '',
+          // Only setItem is ever called: no read, and no purge.
+          storage: /** @type {import('redux-persist').Storage} */ (engine),
+          serialize: false,
+          timeout: 0,
+          getStoredState: async () => loaded[key],
+        },
+        reducer,
+      );
+      return (state, action) => {
+        const next = persisted(state, action);
+        if (action.type === FLUSH) {
+          // Its copy of an unchanged state would redraw the screens.
+          return state;
+        }
+        hasChanged ||= next !== state;
+        return next;
+      };
+    },
+
+    /**
+     * Starts a change's write within its dispatch. redux-persist would spend a
+     * timer on each field first.
+     * @type {import('@reduxjs/toolkit').Middleware}
+     */
+    saveAtOnce: () => next => action => {
+      const result = next(action);
+      if (hasChanged) {
+        hasChanged = false;
+        persistor?.flush();
+      }
+      return result;
+    },
 
     /**
      * Fills the store, and saves its changes from then on.
@@ -65,7 +104,7 @@ export function createPersistence(storage, getStore) {
         persistor = persistStore(getStore(), null, resolve);
       }),
 
-    /** Hands the latest state to the writer now, and resolves once it is saved. */
+    /** Resolves once the latest state is saved. */
     flush: () => persistor?.flush(),
   };
 }

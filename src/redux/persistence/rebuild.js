@@ -1,23 +1,20 @@
 import { NO_SESSIONS } from '../drill/sessionsSlice';
 import { noProgress, tallyAttempt, tallyLesson } from '../progress/tally';
 import { ArchiveSchema, decode } from './format';
-import { archivesAmong, inBatches } from './keys';
+import { inBatches, sequenceAfter } from './keys';
 
 /**
  * Recounts the practice from the archived sessions. It only reads.
  * @param {import('./storage').Storage} storage
- * @param {number | undefined} knownGeneration Without it, the newest archived one.
+ * @param {import('./keys').Archive[]} all
+ * @param {number} generation
  * @param {(fraction: number) => void} onProgress Called before each batch.
  */
-export async function rebuildPractice(storage, knownGeneration, onProgress) {
-  const all = archivesAmong(await storage.getAllKeys());
-  const generation =
-    knownGeneration ??
-    all.reduce((newest, archive) => Math.max(newest, archive.generation), 0);
+export async function rebuildPractice(storage, all, generation, onProgress) {
   const archives = all.filter(archive => archive.generation === generation);
 
   const progress = noProgress();
-  let unreadable = 0;
+  let unreadableSessions = 0;
   const batches = inBatches(archives.map(({ key }) => key));
   for (const [done, keys] of batches.entries()) {
     onProgress(done / batches.length);
@@ -28,12 +25,12 @@ export async function rebuildPractice(storage, knownGeneration, onProgress) {
         session.attempts.forEach(attempt => tallyAttempt(progress, attempt));
         tallyLesson(progress, session);
       } else {
-        unreadable++;
+        unreadableSessions++;
       }
     }
   }
 
-  const nextSequence = (archives.at(-1)?.sequence ?? 0) + 1;
+  const nextSequence = sequenceAfter(archives, generation);
   const sessions = { ...NO_SESSIONS, nextSequence };
-  return { practice: { generation, sessions, progress }, unreadable };
+  return { practice: { generation, sessions, progress }, unreadableSessions };
 }

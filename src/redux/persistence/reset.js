@@ -2,6 +2,7 @@ import { progressReset } from '../events';
 import { asSeen } from '../typedText';
 import { encode } from './format';
 import { GENERATION_KEY, inBatches, predates } from './keys';
+import { HUNG_MS } from './writer';
 
 export const RESET_WORD = 'RESET';
 
@@ -48,22 +49,37 @@ export const sweepOldHistory =
 
 /**
  * Writing the new generation is the moment of reset: before it nothing has
- * changed, and after it a launch would finish the job.
+ * changed, and after it a launch would finish the job. A write that hangs
+ * cannot be called back, so the reset then goes ahead as not saved yet.
  * @returns {import('../store').Thunk<Promise<boolean>>} false if nothing was reset.
  */
 export const resetProgress =
   () =>
-  async (dispatch, getState, { storage, persistence }) => {
-    try {
-      await persistence.inTurn(async () => {
-        const generation = getState().practice.generation + 1;
-        const record = encode({ generation, swept: false });
-        await storage.setItem(GENERATION_KEY, record);
-        dispatch(progressReset({ generation }));
-      });
-    } catch {
-      return false;
-    }
-    dispatch(sweepOldHistory());
-    return true;
-  };
+  (dispatch, getState, { storage, persistence }) =>
+    new Promise(resolve => {
+      const generation = getState().practice.generation + 1;
+      const record = encode({ generation, swept: false });
+      const isReset = () => getState().practice.generation >= generation;
+
+      function goAhead() {
+        if (!isReset()) {
+          dispatch(progressReset({ generation }));
+          dispatch(sweepOldHistory());
+        }
+        resolve(true);
+      }
+
+      const patience = setTimeout(goAhead, HUNG_MS);
+      persistence
+        .inTurn(async () => {
+          await storage.setItem(GENERATION_KEY, record);
+          goAhead();
+        })
+        .catch(() => {
+          if (getState().practice.generation === generation) {
+            persistence.save(GENERATION_KEY, record);
+          }
+          resolve(false);
+        })
+        .finally(() => clearTimeout(patience));
+    });

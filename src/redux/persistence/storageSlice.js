@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /**
  * What launch found damaged and put right.
- * @typedef {{keys: string[], unreadableSessions: number}} Repairs
+ * @typedef {{keys: string[], unreadableSessions: number, unreadablePresets: number}} Repairs
  */
 
 /**
@@ -48,8 +48,9 @@ const storageSlice = createSlice({
     /** @param {Event<Repairs>} event */
     storageOpened(state, event) {
       state.status = 'open';
-      const { keys, unreadableSessions } = event.payload;
-      const isRepaired = keys.length > 0 || unreadableSessions > 0;
+      const { keys, unreadableSessions, unreadablePresets } = event.payload;
+      const isRepaired =
+        keys.length + unreadableSessions + unreadablePresets > 0;
       state.repairs = isRepaired ? event.payload : null;
     },
     repairsAcknowledged(state) {

@@ -1,6 +1,8 @@
 const RETRY_MS = 2000;
 /** A write that takes this long is reported as one that has failed is. */
-const HUNG_MS = 5000;
+export const HUNG_MS = 5000;
+
+/** @typedef {() => Promise<void>} Change */
 
 /**
  * Sends changes to storage one at a time, since native calls are not ordered.
@@ -8,62 +10,84 @@ const HUNG_MS = 5000;
  * @param {(isFailing: boolean) => void} onHealthChange
  */
 export function createWriter(storage, onHealthChange) {
-  /** @type {Map<string, string>} */
+  /** @type {Map<string, Change>} */
   const unsaved = new Map();
-  /** @type {Promise<unknown>} */
+  /** @type {Promise<void>} */
   let lastChange = Promise.resolve();
+  let changesInLine = 0;
   /** @type {Promise<void> | undefined} */
   let saving;
+  let wasFailing = false;
+
+  /** @param {boolean} isFailing */
+  function report(isFailing) {
+    if (isFailing !== wasFailing) {
+      wasFailing = isFailing;
+      onHealthChange(isFailing);
+    }
+  }
 
   /**
-   * Runs one change, once, after those before it.
-   * @param {() => Promise<void>} change
+   * Runs one change, once, after those before it. With none, it starts at once.
+   * @param {Change} change
    */
   function inTurn(change) {
-    const result = lastChange.then(change);
+    async function run() {
+      const watchdog = setTimeout(() => report(true), HUNG_MS);
+      try {
+        await change();
+      } finally {
+        clearTimeout(watchdog);
+        if (--changesInLine === 0 && unsaved.size === 0) {
+          report(false);
+        }
+      }
+    }
+    const result = changesInLine++ === 0 ? run() : lastChange.then(run);
     lastChange = result.catch(() => {});
     return result;
   }
 
+  async function saveFirst() {
+    const [[name, change]] = unsaved;
+    await change();
+    if (unsaved.get(name) === change) {
+      unsaved.delete(name);
+    }
+  }
+
   async function saveAll() {
-    let hasFailed = false;
-    const reportFailure = () => {
-      hasFailed = true;
-      onHealthChange(true);
-    };
     while (unsaved.size > 0) {
-      const [[key, text]] = unsaved;
-      const watchdog = setTimeout(reportFailure, HUNG_MS);
       try {
-        await inTurn(() => storage.setItem(key, text));
-        if (unsaved.get(key) === text) {
-          unsaved.delete(key);
-        }
+        await inTurn(saveFirst);
       } catch {
-        reportFailure();
+        report(true);
         await new Promise(resolve => setTimeout(() => resolve(null), RETRY_MS));
       }
-      clearTimeout(watchdog);
     }
     saving = undefined;
-    if (hasFailed) {
-      onHealthChange(false);
-    }
+  }
+
+  /**
+   * Makes a change after those already waiting, retrying for as long as it
+   * takes. A newer change of the same name takes the older one's place in the line.
+   * @param {string} name
+   * @param {Change} change
+   * @returns {Promise<void>} Resolves when nothing is left unsaved.
+   */
+  function untilDone(name, change) {
+    unsaved.set(name, change);
+    return (saving ??= saveAll());
   }
 
   return {
     inTurn,
+    untilDone,
 
     /**
-     * Saves a value after those already waiting, retrying for as long as it
-     * takes. A newer value for a key takes the older one's place in the line.
      * @param {string} key
      * @param {string} text
-     * @returns {Promise<void>} Resolves when nothing is left unsaved.
      */
-    save(key, text) {
-      unsaved.set(key, text);
-      return (saving ??= saveAll());
-    },
+    save: (key, text) => untilDone(key, () => storage.setItem(key, text)),
   };
 }

@@ -1,26 +1,28 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { CountSchema, isCount } from '../counts';
 import { SelectionSchema, isPlayable } from '../drill/custom';
 import { progressReset } from '../events';
 
 const PresetSchema = v.pipe(
   v.object({ id: v.string(), name: v.string(), ...SelectionSchema.entries }),
-  v.check(preset => isPlayable(preset)),
+  v.check(preset => isCount(preset.rounds) && isPlayable(preset)),
 );
 
 export const PresetsSchema = v.object({
   /** Lets a launch clear the presets of a reset that was killed halfway. */
-  generation: v.number(),
-  list: v.array(PresetSchema),
+  generation: CountSchema,
+  /** A damaged preset reads as null, so that it costs only itself. */
+  list: v.array(v.fallback(v.nullable(PresetSchema), null)),
 });
 
 /** @typedef {v.InferOutput<typeof PresetSchema>} Preset */
 
 /**
  * @param {number} generation
- * @returns {v.InferOutput<typeof PresetsSchema>}
+ * @returns {{generation: number, list: Preset[]}}
  */
-export const noPresets = generation => ({ generation, list: [] });
+const noPresets = generation => ({ generation, list: [] });
 
 const presetsSlice = createSlice({
   name: 'presets',

@@ -1,24 +1,38 @@
 import * as v from 'valibot';
+import { isCount } from '../counts';
+import { MonthSchema, daysInMonth } from './dates';
 
 const MONTH_DAYS = 31;
 
-/** One check for the whole list, which keeps ten years quick to open on Hermes. */
 const DailyCounts = /** @type {v.GenericSchema<number[]>} */ (
-  v.custom(
-    counts =>
-      Array.isArray(counts) &&
-      counts.length === MONTH_DAYS &&
-      counts.every(Number.isInteger),
-  )
+  v.custom(counts => Array.isArray(counts) && counts.length === MONTH_DAYS)
 );
+
+/**
+ * One loop for the whole month, which keeps ten years quick to open on Hermes.
+ * @param {[string, {answered: number[], correct: number[]}]} entry
+ */
+function isPossible([month, { answered, correct }]) {
+  const days = daysInMonth(month);
+  return answered.every(
+    (count, i) =>
+      isCount(count) &&
+      isCount(correct[i]) &&
+      correct[i] <= count &&
+      (i < days || count === 0),
+  );
+}
 
 /**
  * Day totals by YYYY-MM, the 1st at index 0. An answer then copies one month,
  * and not a table of every day.
  */
-export const CalendarSchema = v.record(
-  v.string(),
-  v.object({ answered: DailyCounts, correct: DailyCounts }),
+export const CalendarSchema = v.pipe(
+  v.record(
+    MonthSchema,
+    v.object({ answered: DailyCounts, correct: DailyCounts }),
+  ),
+  v.check(calendar => Object.entries(calendar).every(isPossible)),
 );
 
 /** @typedef {v.InferOutput<typeof CalendarSchema>} Calendar */

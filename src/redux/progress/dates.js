@@ -1,6 +1,39 @@
 import moment from 'moment';
+import * as v from 'valibot';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+
+const MONTH = /\d{4}-(?:0[1-9]|1[0-2])/.source;
+const DATE = `${MONTH}-(?:0[1-9]|[12]\\d|3[01])`;
+const CLOCK = /(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?/.source;
+
+/**
+ * `daysInMonth('2028-02')` → `29`
+ * @param {string} month Or any date in it.
+ */
+export const daysInMonth = month =>
+  new Date(
+    Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0),
+  ).getUTCDate();
+
+/**
+ * Text of a pattern that starts with a date, on a day that exists. A rebuild
+ * checks two for each answer, which moment is too slow for.
+ * @param {RegExp} pattern
+ * @returns {v.GenericSchema<string>}
+ */
+const onRealDay = pattern =>
+  v.custom(text => {
+    if (typeof text !== 'string' || !pattern.test(text)) {
+      return false;
+    }
+    const day = Number(text.slice(8, 10));
+    return day <= 28 || day <= daysInMonth(text);
+  });
+
+export const MonthSchema = v.pipe(v.string(), v.regex(RegExp(`^${MONTH}$`)));
+export const DateSchema = onRealDay(RegExp(`^${DATE}$`));
+export const TimeSchema = onRealDay(RegExp(`^${DATE}T${CLOCK}Z$`));
 
 /**
  * The date on the device's calendar, as YYYY-MM-DD.

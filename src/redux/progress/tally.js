@@ -1,19 +1,24 @@
 import * as v from 'valibot';
+import { CountSchema } from '../counts';
 import { scoreOf } from '../drill/session';
 import { CalendarSchema, addToDay } from './calendar';
+import { TimeSchema } from './dates';
 
 export const PASS_ACCURACY = 0.8;
 export const RECENT_RESULTS = 50;
 
-const CountSchema = v.object({ answered: v.number(), correct: v.number() });
+const ScoreSchema = v.pipe(
+  v.object({ answered: CountSchema, correct: CountSchema }),
+  v.check(({ answered, correct }) => correct <= answered),
+);
 
 export const ProgressSchema = v.object({
   lessons: v.record(
     v.string(),
     v.object({
-      bestAccuracy: v.number(),
-      passedAt: v.nullable(v.string()),
-      updatedAt: v.string(),
+      bestAccuracy: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+      passedAt: v.nullable(TimeSchema),
+      updatedAt: TimeSchema,
     }),
   ),
   calendar: CalendarSchema,
@@ -21,10 +26,14 @@ export const ProgressSchema = v.object({
     v.string(),
     v.object({
       /** The latest results, oldest first: 1 for right, 0 for wrong. */
-      recent: v.string(),
-      modes: v.record(v.string(), CountSchema),
+      recent: v.pipe(
+        v.string(),
+        v.regex(/^[01]*$/),
+        v.maxLength(RECENT_RESULTS),
+      ),
+      modes: v.record(v.string(), ScoreSchema),
       /** How often each other sound was named in its place. */
-      confusions: v.record(v.string(), v.number()),
+      confusions: v.record(v.string(), CountSchema),
     }),
   ),
 });

@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -10,11 +16,15 @@ import { openStorage } from '../../redux/persistence/openStorage';
 
 const SLOW_MS = 500;
 
+const REMEDY =
+  Platform.OS === 'web'
+    ? 'If this browser blocks site data, allow it for this site. Then try again, or reload the page.'
+    : 'Try again, and if that fails, free some space and restart the device.';
+
 const REFUSALS = {
   unreadable: {
     title: 'Your practice could not be read',
-    detail:
-      'Nothing has been changed or deleted. Try again, and if that fails, free some space and restart the device.',
+    detail: `Nothing has been changed or deleted. ${REMEDY}`,
   },
   newer: {
     title: 'Your practice was saved by a newer version',

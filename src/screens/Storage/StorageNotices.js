@@ -22,11 +22,13 @@ const REPAIRS = {
 };
 
 /** @param {import('../../redux/persistence/storageSlice').Repairs} repairs */
-const describe = ({ keys, unreadableSessions }) =>
+const describe = ({ keys, unreadableSessions, unreadablePresets }) =>
   [
     ...keys.map(key => REPAIRS[key]),
     unreadableSessions > 0 &&
       `${plural(unreadableSessions, 'session')} could not be read.`,
+    unreadablePresets > 0 &&
+      `${plural(unreadablePresets, 'preset')} could not be read.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -102,10 +102,16 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
 });
 
 test('launch makes one read, and it is of no archive', async () => {
+  const readsOf = storage =>
+    storage.calls.filter(([method]) => method.startsWith('get'));
   const storage = await openApp(saved());
-  expect(storage.calls.filter(([method]) => method.startsWith('get'))).toEqual([
+  // The drill that was left open is then filed, under a key seen to be free.
+  expect(version1['archive/1/5']).toBeUndefined();
+  expect(readsOf(storage)).toEqual([
     ['getMany', KEYS],
+    ['getMany', ['archive/1/5']],
   ]);
+  expect(readsOf(await killAndReopen(storage))).toEqual([['getMany', KEYS]]);
 });
 
 test.each([
@@ -230,14 +236,17 @@ describe('damage', () => {
   });
 
   test.each([
-    version2.presets.slice(0, -9),
-    version2.presets.replace('chord-maj', 'kazoo'),
-  ])('damaged presets are set aside, and cost nothing else', async presets => {
-    const storage = await openApp(saved({ presets }));
-    expect(screen.getByText('Your presets could not be read.')).toBeVisible();
-    expect(storage.values[storage.keys('damaged')[0]]).toBe(presets);
-    expectFixtureLearner();
-  });
+    [version2.presets.slice(0, -9), 'Your presets'],
+    [version2.presets.replace('chord-maj', 'kazoo'), '1 preset'],
+  ])(
+    'damaged presets are set aside, and cost nothing else',
+    async (presets, lost) => {
+      const storage = await openApp(saved({ presets }));
+      expect(screen.getByText(`${lost} could not be read.`)).toBeVisible();
+      expect(storage.values[storage.keys('damaged')[0]]).toBe(presets);
+      expectFixtureLearner();
+    },
+  );
 
   test('a damaged entitlement comes back from the store', async () => {
     await openApp(saved({ entitlement: '{' }), storeOwning('lifetime'));

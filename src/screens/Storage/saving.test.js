@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { delayedBy, failing } from '../../../testing/fakeStorage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createFakeStorage,
+  delayedBy,
+  failing,
+} from '../../../testing/fakeStorage';
 import {
   answerRight,
   button,
@@ -8,9 +12,11 @@ import {
   playRounds,
   practise,
   resetProgress,
+  storeOwning,
   tap,
   wait,
 } from '../../../testing/learner';
+import version2 from '../../redux/persistence/fixtures/version-2.json';
 
 const archivedAnswers = storage =>
   storage.keys('archive').flatMap(key => storage.read(key).session.attempts)
@@ -32,12 +38,25 @@ test('a kill mid-drill keeps the answers, in an abandoned session', async () => 
   });
 });
 
+test('a write starts within the tap, so no timer has to run again', async () => {
+  const storage = await openApp();
+  await tap(/^Continue path/);
+  storage.calls.length = 0;
+  fireEvent.press(button('Skip'));
+  expect(storage.calls).toEqual([['setItem', 'practice']]);
+
+  await Promise.resolve();
+  await killAndReopen(storage);
+  expect(screen.getByLabelText('Today: 1 of 20')).toBeVisible();
+});
+
 test('a kill at any write after the last answer leaves the pass whole or not begun', async () => {
   const storage = await openApp();
   await tap(/^Continue path/);
   await playRounds({ right: 19 });
   const moments = [];
-  storage.before = () => moments.push({ ...storage.values });
+  storage.before = method =>
+    method === 'setItem' && moments.push({ ...storage.values });
   await answerRight();
   moments.push(storage.values);
 
@@ -88,7 +107,9 @@ test('a write that hangs is shown too, until it lands', async () => {
 
 test('a session stays in the practice value until its archive is written', async () => {
   const storage = await openApp();
-  storage.before = failing((_, key) => key.startsWith('archive'));
+  storage.before = failing(
+    (method, key) => method === 'setItem' && key.startsWith('archive'),
+  );
   await practise(3);
   expect(storage.read('practice').sessions.unarchived).toHaveLength(1);
   expect(archivedAnswers(await killAndReopen(storage))).toBe(3);
@@ -105,6 +126,75 @@ test('slow writes go one at a time, and an old archive cannot outlive a reset', 
   expect(storage.mostChangesAtOnce).toBe(1);
   expect(storage.keys('archive')).toEqual([]);
   expect(storage.days()).toEqual({});
+});
+
+describe('a reset whose write hangs', () => {
+  const hang = () => new Promise(() => {});
+
+  test.each([
+    ['its own', () => {}],
+    ['an earlier one', () => practise(1)],
+  ])(
+    'lets the learner go, and says it is not saved: %s',
+    async (_, meanwhile) => {
+      const storage = await openApp();
+      await practise(3);
+      storage.before = hang;
+      await meanwhile();
+      await tap('Settings');
+      await resetProgress();
+      await wait(5000);
+      expect(screen.queryByText('Resetting…')).toBeNull();
+      expect(screen.getByText('Not saved yet')).toBeVisible();
+      await tap(/back/);
+      await practise(2);
+      expect(screen.getByLabelText('Today: 2 of 20')).toBeVisible();
+
+      await killAndReopen(storage);
+      expect(screen.getByLabelText('Today: 3 of 20')).toBeVisible();
+    },
+  );
+
+  test.each([
+    ['lands', () => {}],
+    ['fails', failing(() => true)],
+  ])('spares what is practised before it %s', async (_, outcome) => {
+    const storage = await openApp();
+    await practise(3);
+    await tap('Settings');
+    storage.before = () => delayedBy(20_000)().then(outcome);
+    await resetProgress();
+    storage.before = () => {};
+    await wait(5000);
+    await tap(/back/);
+    await practise(2);
+    await wait(20_000);
+    expect(screen.queryByText('Not saved yet')).toBeNull();
+    expect(storage.keys('archive')).toEqual(['archive/1/1']);
+
+    await killAndReopen(storage);
+    expect(screen.getByLabelText('Today: 2 of 20')).toBeVisible();
+  });
+});
+
+test('storage cleared under the app stays empty until a change, which saves all that it shows', async () => {
+  const storage = await openApp(
+    createFakeStorage(version2),
+    storeOwning('yearly'),
+  );
+  const presets = storage.read('presets');
+  storage.clear();
+  await wait(60_000);
+  expect(storage.values).toEqual({});
+  await practise(2);
+
+  const reopened = await killAndReopen(storage);
+  expect(screen.queryByText(/damaged/)).toBeNull();
+  expect(screen.getByLabelText('Today: 2 of 30')).toBeVisible();
+  expect(button(/^Continue path, Lesson 2 of/)).toBeVisible();
+  expect(reopened.read('presets')).toEqual(presets);
+  expect(reopened.keys('damaged')).toEqual([]);
+  expect(archivedAnswers(reopened)).toBe(2);
 });
 
 describe('a reset killed halfway', () => {
