@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
-import { readFileSync } from 'node:fs';
+import { chromium, expect } from '@playwright/test';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { PHONE, launchOptions } from './chromium.mjs';
 import { button, tapUnhurried, test } from './learner.mjs';
 import { seedStorage, storedKeys } from './storage.mjs';
 
@@ -52,6 +53,36 @@ test('a refused lock shows the message, and Retry opens the app once it is allow
   await page.evaluate(() => delete window.navigator.locks.request);
   await tapUnhurried(page, 'Retry');
   await expect(button(page, /^Continue path/)).toBeVisible();
+});
+
+test('with site data blocked in the browser settings, the message shows with Retry', async ({
+  baseURL,
+}, testInfo) => {
+  const BLOCK = 2;
+  const profile = testInfo.outputPath('profile');
+  mkdirSync(`${profile}/Default`, { recursive: true });
+  writeFileSync(
+    `${profile}/Default/Preferences`,
+    JSON.stringify({
+      profile: { default_content_setting_values: { cookies: BLOCK } },
+    }),
+  );
+  const context = await chromium.launchPersistentContext(profile, {
+    ...launchOptions(),
+    ...PHONE,
+  });
+  try {
+    const page = await context.newPage();
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.message));
+    await page.goto(baseURL);
+    await expect(page.getByText(/blocks site data/)).toBeVisible();
+    await button(page, 'Retry').click();
+    await expect(page.getByText(/blocks site data/)).toBeVisible();
+    expect(errors).toEqual([]);
+  } finally {
+    await context.close();
+  }
 });
 
 test('saving goes on after site data is cleared', async ({
