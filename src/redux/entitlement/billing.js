@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
 import { timestamp } from '../progress/dates';
+import { PurchasesBlockedError } from './outage';
 import { PLANS, PRODUCTS, planOf } from './products';
 import { storePlatform } from './storePlatform';
 
@@ -11,19 +12,9 @@ import { storePlatform } from './storePlatform';
 /** @typedef {{plan: Plan, since: string}} Pending A purchase that awaits approval. */
 /** @typedef {{held: Holding[], pending: Pending[], unfinished: Purchase[]}} Receipts */
 /** @typedef {'cancelled' | 'pending' | 'owned' | 'failed'} Setback */
-/** @typedef {'blocked' | 'unavailable'} Outage */
 /** @typedef {ReturnType<typeof createBilling>} Billing */
 
 export const TIMEOUT_MS = 10_000;
-
-class PurchasesBlockedError extends Error {}
-
-/**
- * @param {unknown} error
- * @returns {Outage}
- */
-export const outageOf = error =>
-  error instanceof PurchasesBlockedError ? 'blocked' : 'unavailable';
 
 /** @type {Record<string, Setback | null>} null is a failure that is no purchase. */
 const SETBACKS = {

@@ -1,14 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { CountSchema } from '../counts';
+import { TimeSchema } from '../progress/dates';
 import { PLANS } from './products';
 
 /** A store has been known to give one empty answer by mistake. */
 const MISSES_TO_END = 2;
 /** iOS never tells of a refusal, so the wait for approval has to end by itself. */
 const PENDING_MS = 2 * 24 * 60 * 60 * 1000;
-
-const MissesSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
-const TimeSchema = v.pipe(v.string(), v.isoTimestamp());
 
 export const EntitlementSchema = v.object({
   /** The best plan held, or the last one once it has ended. */
@@ -20,9 +19,9 @@ export const EntitlementSchema = v.object({
   /** The running subscription, which buying Lifetime does not cancel. */
   subscription: v.nullable(v.picklist(PLANS)),
   /** Full answers in a row that lacked the Lifetime purchase. */
-  lifetimeMisses: MissesSchema,
+  lifetimeMisses: CountSchema,
   /** The same for the subscription, which comes and goes apart from Lifetime. */
-  subscriptionMisses: v.optional(MissesSchema, 0),
+  subscriptionMisses: v.optional(CountSchema, 0),
   /** The purchases that await approval. */
   pending: v.optional(
     v.array(v.object({ plan: v.picklist(PLANS), since: TimeSchema })),

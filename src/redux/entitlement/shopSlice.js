@@ -6,7 +6,7 @@ import { purchaseDeferred } from './entitlementSlice';
  * What the Paywall shows. None of it is stored.
  * @typedef {object} Shop
  * @property {import('./billing').Offer[] | null} offers null while loading, and empty if the store is unavailable.
- * @property {import('./billing').Outage} outage Why there are no offers, when there are none.
+ * @property {import('./outage').Outage} outage Why there are no offers, when there are none.
  * @property {'idle' | 'buying' | 'failed'} purchase
  * @property {import('./products').Plan | null} requested The plan that was tapped last, until it is granted.
  * @property {boolean} isConfirming Whether the learner is being told that a purchase went through.

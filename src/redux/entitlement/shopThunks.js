@@ -1,5 +1,5 @@
 import { timestamp } from '../progress/dates';
-import { outageOf } from './billing';
+import { outageOf } from './outage';
 import {
   isInDoubt,
   pendingListed,
@@ -21,7 +21,7 @@ import {
  * @typedef {import('../store').Thunk<Result>} Thunk
  */
 
-/** @typedef {'restored' | 'pending' | 'nothing' | import('./billing').Outage} Finding */
+/** @typedef {'restored' | 'pending' | 'nothing' | import('./outage').Outage} Finding */
 
 const ASK_AGAIN_MS = 10_000;
 

@@ -25,9 +25,9 @@ export const within = ({ min, max }) =>
 
 export const SettingsSchema = v.object({
   timbre: v.picklist(TIMBRES),
-  tempoBpm: within(LIMITS.tempoBpm),
+  tempoBpm: v.pipe(within(LIMITS.tempoBpm), v.integer()),
   volume: within(LIMITS.volume),
-  dailyGoal: within(LIMITS.dailyGoal),
+  dailyGoal: v.pipe(within(LIMITS.dailyGoal), v.integer()),
   range: v.picklist(RANGES),
 });
 

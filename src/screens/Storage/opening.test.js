@@ -202,6 +202,7 @@ describe('damage', () => {
   test.each([
     truncated('settings'),
     version1.settings.replace('organ', 'kazoo'),
+    version1.settings.replace('30', '30.5'),
   ])(
     'damaged settings go back to their defaults and cost no practice',
     async settings => {
