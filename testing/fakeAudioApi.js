@@ -44,8 +44,10 @@ class Source {
     this.samples = buffer.getChannelData(0).slice();
   }
 
-  connect(fader) {
-    this.fader = fader;
+  /** The fader is the gain that feeds the output, and `level` any gain before it. */
+  connect(gain) {
+    this.fader = gain.feeds ?? gain;
+    this.level = gain.feeds ? gain.gain.value : 1;
   }
 
   start(when) {
@@ -53,6 +55,7 @@ class Source {
       throw new Error('Cannot call start more than once');
     }
     this.startsAt = when;
+    speaker.events.push('start');
     this.#endAt(when + this.samples.length / this.context.sampleRate);
     if (this.context.isDriven && this.fader.isConnected) {
       this.fader.sources.push(this);
@@ -158,6 +161,7 @@ export class AudioContext {
   }
 
   createBuffer(_channels, length) {
+    speaker.events.push('render');
     const samples = new Float32Array(length);
     return { length, getChannelData: () => samples };
   }
@@ -173,6 +177,7 @@ export class AudioContext {
       sources: [],
       connect(target) {
         this.isConnected = target === this.context.destination;
+        this.feeds = this.isConnected ? null : target;
       },
       disconnect() {
         this.isConnected = false;

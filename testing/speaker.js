@@ -11,6 +11,8 @@ export const speaker = {
       startingMs: 0,
       /** One entry for each gain node that reached the output. */
       sounds: [],
+      /** 'render' for each note made and 'start' for each one scheduled, in order. */
+      events: [],
       contexts: [],
       listeners: [],
       hasFocus: false,
@@ -29,7 +31,7 @@ export const speaker = {
     const melodic = rises ? 'ascending' : 'descending';
     return {
       pitches,
-      mode: first.startsAt === second.startsAt ? 'harmonic' : melodic,
+      mode: first.startsAt === second?.startsAt ? 'harmonic' : melodic,
     };
   },
 
@@ -59,14 +61,15 @@ export const speaker = {
     const origin = sources[0].startsAt;
     const out = new Float32Array(Math.round(seconds * rate));
     for (const fader of speaker.sounds) {
-      for (const { samples, startsAt, endsAt } of fader.sources) {
+      for (const { samples, startsAt, endsAt, level } of fader.sources) {
         const offset = Math.round((startsAt - origin) * rate);
         const length = Math.min(
           Math.round((endsAt - startsAt) * rate),
           out.length - offset,
         );
         for (let i = 0; i < length; i++) {
-          out[offset + i] += samples[i] * fader.gain.at(startsAt + i / rate);
+          out[offset + i] +=
+            samples[i] * level * fader.gain.at(startsAt + i / rate);
         }
       }
     }

@@ -8,7 +8,7 @@ import { createAction } from '@reduxjs/toolkit';
  * @typedef {import('@reduxjs/toolkit').ActionCreatorWithPayload<Payload>} Event
  */
 
-/** @type {Event<{session: Session, prompts: import('./playback/notes').Prompt[]}>} */
+/** @type {Event<{session: Session, prompts: import('./exercises/notes').Prompt[]}>} */
 export const sessionStarted = createAction('sessionStarted');
 
 /**

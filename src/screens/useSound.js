@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
-import { stopExample } from '../redux/playback/examples';
-import { stepSeconds, stepsOf } from '../redux/playback/notes';
+import { stopExample } from '../redux/examples/examples';
+import { onsetsOf } from '../redux/playback/steps';
 
 export function useSilenceOnLeaving() {
   const dispatch = useAppDispatch();
@@ -12,26 +12,21 @@ export function useSilenceOnLeaving() {
 /**
  * Follows a sound as it plays: its current step and that step's pitches, or
  * null while it is silent.
- * @param {string} itemId
+ * @param {string} tag
  */
-export function useSoundingStep(itemId) {
-  const tempoBpm = useAppSelector(state => state.settings.tempoBpm);
+export function useSoundingStep(tag) {
   const sounding = useAppSelector(({ playback }) =>
-    playback.sounding?.prompt.itemId === itemId ? playback.sounding : null,
+    playback.sounding?.tag === tag ? playback.sounding : null,
   );
   const [reached, setReached] = useState({ sounding, index: 0 });
 
   useEffect(() => {
-    if (!sounding) {
-      return;
-    }
-    const stepMs = 1000 * stepSeconds(sounding.prompt, tempoBpm);
-    const timers = stepsOf(sounding.prompt).map((_, index) =>
-      setTimeout(() => setReached({ sounding, index }), index * stepMs),
+    const timers = onsetsOf(sounding?.steps ?? []).map((onset, index) =>
+      setTimeout(() => setReached({ sounding, index }), 1000 * onset),
     );
     return () => timers.forEach(clearTimeout);
-  }, [sounding, tempoBpm]);
+  }, [sounding]);
 
   const index = reached.sounding === sounding ? reached.index : 0;
-  return sounding && { index, pitches: stepsOf(sounding.prompt)[index] };
+  return sounding && { index, pitches: sounding.steps[index].pitches };
 }

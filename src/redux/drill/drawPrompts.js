@@ -1,7 +1,7 @@
 import { TRACK_MODES, getItem, peersOf } from '../catalogue/catalogue';
 import { rootsFor } from './roots';
 
-/** @typedef {import('../playback/notes').Prompt} Prompt */
+/** @typedef {import('../exercises/notes').Prompt} Prompt */
 
 /**
  * Draws every round of a session. Each is drawn afresh, since a shuffled bag

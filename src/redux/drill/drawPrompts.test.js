@@ -8,7 +8,7 @@ import {
   TRACK_MODES,
   idsOfTrack,
 } from '../catalogue/catalogue';
-import { pitchesOf, stepsOf } from '../playback/notes';
+import { pitchesOf, stepsOf } from '../exercises/notes';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { drawPrompts } from './drawPrompts';
 

@@ -6,7 +6,7 @@ import { soundFailed, soundStarted } from '../playback/playbackSlice';
  * What the Drill screen shows. None of it is stored.
  * @typedef {object} Drill
  * @property {import('./session').Session | null} session The running session, or the last one.
- * @property {import('../playback/notes').Prompt[]} prompts
+ * @property {import('../exercises/notes').Prompt[]} prompts
  * @property {number} round From 0.
  * @property {boolean} paused
  * @property {number | null} listeningSince Set while the round is open for an answer.

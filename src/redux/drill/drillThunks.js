@@ -1,9 +1,14 @@
 import { v4 as uuid } from 'uuid';
 import { isLocked } from '../entitlement/access';
 import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
-import { guessPrompt } from '../playback/notes';
+import { guessPrompt, soundFor } from '../exercises/notes';
 import { soundEnded } from '../playback/playbackSlice';
-import { playSound, releaseSound } from '../playback/playbackThunks';
+import {
+  playSound,
+  releaseSound,
+  stopSound,
+  warmUpSound,
+} from '../playback/playbackThunks';
 import { localDate, timestamp } from '../progress/dates';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { drawPrompts } from './drawPrompts';
@@ -25,14 +30,18 @@ import { abandoned, newSession, withAttempt } from './session';
  */
 export const playPrompt = () => (dispatch, getState) => {
   const { prompts, round } = getState().drill;
-  dispatch(playSound(prompts[round]));
+  dispatch(playSound(soundFor(prompts[round], getState().settings)));
 };
 
 /** @returns {Thunk} */
 export const playGuess = () => (dispatch, getState) => {
   const attempt = resultOf(getState().drill);
   if (attempt?.answerId) {
-    dispatch(playSound(guessPrompt(attempt, attempt.answerId)));
+    dispatch(
+      playSound(
+        soundFor(guessPrompt(attempt, attempt.answerId), getState().settings),
+      ),
+    );
   }
 };
 
@@ -68,7 +77,7 @@ export const startSession =
  */
 export const answerRound =
   answerId =>
-  (dispatch, getState, { clock, player }) => {
+  (dispatch, getState, { clock }) => {
     const { drill } = getState();
     if (!drill.session) {
       return;
@@ -89,7 +98,7 @@ export const answerRound =
     dispatch(roundAnswered({ session, attempt }));
     if (resultOf(getState().drill) === attempt) {
       // A screen reader is about to speak the result.
-      player.stop();
+      dispatch(stopSound());
     }
   };
 
@@ -97,14 +106,14 @@ export const answerRound =
  * Renders the next prompt's notes while the learner reads a result.
  * @returns {Thunk}
  */
-export const prepareNextRound =
-  () =>
-  (_dispatch, getState, { player }) => {
-    const { drill, settings } = getState();
-    if (hasNextRound(drill)) {
-      player.warmUp(drill.prompts[drill.round + 1], settings);
-    }
-  };
+export const prepareNextRound = () => (dispatch, getState) => {
+  const { drill, settings } = getState();
+  if (hasNextRound(drill)) {
+    dispatch(
+      warmUpSound(soundFor(drill.prompts[drill.round + 1], settings).steps),
+    );
+  }
+};
 
 /** @returns {Thunk} */
 export const nextRound = () => (dispatch, getState) => {

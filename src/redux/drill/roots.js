@@ -1,5 +1,5 @@
 import { getItem } from '../catalogue/catalogue';
-import { stepsOf } from '../playback/notes';
+import { stepsOf } from '../exercises/notes';
 
 const LOWEST_MIDI = 43;
 const HIGHEST_MIDI = 84;

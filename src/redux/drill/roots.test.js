@@ -1,6 +1,6 @@
 import { seededRandom } from '../../../testing/seededRandom';
 import { LESSONS, TRACK_MODES, idsOfTrack } from '../catalogue/catalogue';
-import { stepsOf } from '../playback/notes';
+import { stepsOf } from '../exercises/notes';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { drawPrompts } from './drawPrompts';
 

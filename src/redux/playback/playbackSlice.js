@@ -1,8 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { roundAnswered } from '../events';
 
 /** @typedef {import('@reduxjs/toolkit').PayloadAction<{at: number}>} TimedEvent */
-/** @typedef {{prompt: import('./notes').Prompt, at: number}} Sounding */
+
+/**
+ * @typedef {object} Sound
+ * @property {string} tag What a screen knows it by, to follow it as it plays.
+ * @property {import('./steps').Step[]} steps
+ */
+
+/** @typedef {Sound & {at: number}} Sounding */
 
 /** @type {{unavailable: boolean, soundsStarted: number, sounding: Sounding | null}} */
 const initialState = { unavailable: false, soundsStarted: 0, sounding: null };
@@ -33,7 +39,6 @@ const playbackSlice = createSlice({
       fallSilent(state);
     },
   },
-  extraReducers: builder => builder.addCase(roundAnswered, fallSilent),
 });
 
 export const { soundStarted, soundFailed, soundEnded, soundReleased } =

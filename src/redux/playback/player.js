@@ -1,17 +1,12 @@
 import { createClipCache } from './clipCache';
-import { gainOf, notesOf } from './notes';
+import { onsetsOf } from './steps';
 
-/** @typedef {import('./notes').Prompt} Prompt */
-/** @typedef {import('../settings/settingsSlice').Settings} Settings */
+/** @typedef {import('./steps').Step} Step */
+/** @typedef {import('./synthesis/renderNote').Timbre} Timbre */
 /** @typedef {ReturnType<typeof createPlayer>} Player */
-/**
- * @typedef {object} PlayOptions
- * @property {number} [restSeconds] Silence before the first note.
- * @property {() => void} [onEnd] Called if the sound runs to its end.
- */
 
 /**
- * Owns all sound: one prompt at a time, and the latest request wins.
+ * Owns all sound: one sound at a time, and the latest request wins.
  * @param {import('./audio').Audio} audio
  */
 export function createPlayer(audio) {
@@ -20,25 +15,30 @@ export function createPlayer(audio) {
 
   /**
    * Each cue renders its note when asked, unless that is cached.
-   * @param {Prompt} prompt
-   * @param {Settings} settings
+   * @param {Step[]} steps
+   * @param {Timbre} timbre
    */
-  function cuesFor(prompt, { timbre, tempoBpm }, restSeconds = 0) {
-    return notesOf(prompt, tempoBpm).map(note => ({
-      getClip: () => clipFor(timbre, note),
-      startSeconds: restSeconds + note.startSeconds,
-    }));
+  function cuesFor(steps, timbre) {
+    const onsets = onsetsOf(steps);
+    return steps.flatMap(({ pitches, seconds, gain }, i) =>
+      pitches.map(midi => ({
+        getClip: () => clipFor(timbre, { midi, seconds }),
+        startSeconds: onsets[i],
+        seconds,
+        gain,
+      })),
+    );
   }
 
   return {
     /**
-     * Opens the output and renders a prompt ahead of the tap that plays it.
-     * @param {Prompt} prompt
-     * @param {Settings} settings
+     * Opens the output and renders steps ahead of the tap that plays them.
+     * @param {Step[]} steps
+     * @param {Timbre} timbre
      */
-    warmUp(prompt, settings) {
+    warmUp(steps, timbre) {
       try {
-        cuesFor(prompt, settings).forEach(cue => cue.getClip());
+        cuesFor(steps, timbre).forEach(cue => cue.getClip());
       } catch {
         // Playing meets the same fault, and reports it.
       }
@@ -46,12 +46,12 @@ export function createPlayer(audio) {
 
     /**
      * With the output awake, the sound is scheduled before this returns.
-     * @param {Prompt} prompt
-     * @param {Settings} settings
-     * @param {PlayOptions} [options]
+     * @param {Step[]} steps
+     * @param {{timbre: Timbre, volume: number}} voice
+     * @param {() => void} [onEnd] Called if the sound runs to its end.
      * @returns {Promise<'started' | 'failed' | 'superseded'>}
      */
-    async play(prompt, settings, { restSeconds, onEnd } = {}) {
+    async play(steps, { timbre, volume }, onEnd) {
       const request = ++latestRequest;
       const isLatest = () => request === latestRequest;
       try {
@@ -61,8 +61,7 @@ export function createPlayer(audio) {
         if (!isLatest()) {
           return 'superseded';
         }
-        const level = gainOf(prompt) * settings.volume;
-        audio.play(cuesFor(prompt, settings, restSeconds), level, onEnd);
+        audio.play(cuesFor(steps, timbre), volume, onEnd);
         return 'started';
       } catch {
         return isLatest() ? 'failed' : 'superseded';

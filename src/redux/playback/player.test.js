@@ -11,10 +11,14 @@ import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
 import { createAudio } from './audio';
 import { createClipCache } from './clipCache';
 import { createPlayer } from './player';
+import { restOf, stepOf } from './steps';
 import { TIMBRES } from './synthesis/renderNote';
 
 const LOUD = { ...DEFAULT_SETTINGS, volume: 1 };
-const fifth = (mode, rootMidi = 60) => ({ itemId: 'int-p5', mode, rootMidi });
+function fifth(mode, root = 60, beat = 0.6) {
+  const rising = [stepOf([root], beat), stepOf([root + 7], beat)];
+  return mode === 'harmonic' ? [stepOf([root, root + 7], 1.5)] : rising;
+}
 const wait = ms => jest.advanceTimersByTimeAsync(ms);
 
 let player;
@@ -22,42 +26,58 @@ beforeEach(() => {
   player = createPlayer(createAudio());
 });
 
-test.each([
-  ['ascending', [60, 67], [0, 0.5], 0.5],
-  ['descending', [67, 60], [0, 0.5], 0.5],
-  ['harmonic', [60, 67], [0, 0], 1.5],
-])('a fifth, %s, at 120 BPM', async (mode, pitches, starts, seconds) => {
-  await player.play(fifth(mode), { ...LOUD, tempoBpm: 120 });
-  expect(speaker.lastHeard()).toEqual({ pitches, mode });
-  const { sources } = speaker.sounds[0];
-  sources.forEach(({ startsAt, endsAt }, i) => {
-    expect(startsAt - sources[0].startsAt).toBeCloseTo(starts[i]);
-    expect(endsAt - startsAt).toBeCloseTo(seconds);
-  });
+const timesHeard = () => {
+  const { sources } = speaker.sounds.at(-1);
+  const since = time => Number((time - sources[0].startsAt).toFixed(3));
+  return sources.map(({ startsAt, endsAt }) => [startsAt, endsAt].map(since));
+};
+
+test('steps play in turn, each for its own length and at its own gain, and a rest is silent', async () => {
+  const steps = [stepOf([48, 64, 67, 72], 1), restOf(0.25), stepOf([62], 0.5)];
+  await player.play(steps, LOUD);
+  expect(speaker.lastSteps()).toEqual([[48, 64, 67, 72], [62]]);
+  expect(timesHeard()).toEqual([...Array(4).fill([0, 1]), [1.25, 1.75]]);
+  expect(speaker.sounds[0].sources.map(({ level }) => level)).toEqual([
+    0.5, 0.5, 0.5, 0.5, 1,
+  ]);
 });
 
-test('a progression plays its voicings, two beats each', async () => {
-  const prompt = { itemId: 'prog-2-5-1', mode: 'harmonic', rootMidi: 60 };
-  await player.play(prompt, { ...LOUD, tempoBpm: 80 });
-  expect(speaker.lastSteps()).toEqual([
-    [62, 65, 69, 72],
-    [55, 62, 65, 71],
-    [60, 64, 67, 71],
-    [60, 64, 67, 71],
-  ]);
-  const { sources } = speaker.sounds[0];
-  sources.forEach(({ startsAt, endsAt }, i) => {
-    expect(startsAt - sources[0].startsAt).toBeCloseTo(1.5 * Math.floor(i / 4));
-    expect(endsAt - startsAt).toBeCloseTo(1.5);
+test('a sound ends with the last note to finish, not the last to start', async () => {
+  const audio = createAudio();
+  await audio.wake();
+  const cue = (startSeconds, seconds) => ({
+    getClip: () => audio.createClip(new Float32Array(seconds * 44100)),
+    startSeconds,
+    seconds,
+    gain: 1,
   });
+  const onEnd = jest.fn();
+  audio.play([cue(0, 3), cue(0, 1), cue(1, 1)], 1, onEnd);
+  await wait(2900);
+  expect([speaker.sounding(), onEnd.mock.calls.length]).toEqual([1, 0]);
+  await wait(200);
+  expect([speaker.sounding(), onEnd.mock.calls.length]).toEqual([0, 1]);
+});
+
+test('the opening notes start before the later ones are rendered', async () => {
+  await player.play(
+    [stepOf([60, 64], 1), stepOf([65], 1), stepOf([67], 1)],
+    LOUD,
+  );
+  expect(speaker.events.join(' ')).toBe(
+    'render render start start render start render start',
+  );
+});
+
+test('a pitch that is no note fails, and does not hang', async () => {
+  expect(await player.play([stepOf([NaN], 1)], LOUD)).toBe('failed');
 });
 
 test('a thousand sounds in a row leave no node connected', async () => {
   for (let round = 0; round < 1000; round++) {
-    await player.play(fifth('ascending'), {
+    await player.play(fifth('ascending', 60, 0.375), {
       ...LOUD,
       timbre: 'organ',
-      tempoBpm: 160,
     });
     await wait(round % 3 ? 100 : 800);
     speaker.sounds = speaker.sounds.filter(sound => sound.isConnected);

@@ -3,12 +3,12 @@ import { Keyboard, marked } from '../../components/Keyboard';
 import { Text } from '../../components/Text';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem, numeralsOf } from '../../redux/catalogue/catalogue';
-import { stepsOf } from '../../redux/playback/notes';
+import { stepsOf } from '../../redux/exercises/notes';
 import { useSoundingStep } from '../useSound';
 
 /**
  * A progression's chords, each with its numeral, and the guess's where that differs.
- * @param {{prompt: import('../../redux/playback/notes').Prompt, wrongId: string | null}} props
+ * @param {{prompt: import('../../redux/exercises/notes').Prompt, wrongId: string | null}} props
  */
 export function ChordByChord({ prompt, wrongId }) {
   const height = useIsShort() ? 28 : 38;

@@ -2,7 +2,7 @@ import { Keyboard, marked } from '../../components/Keyboard';
 import { plural } from '../../components/format';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem, spanOf } from '../../redux/catalogue/catalogue';
-import { guessPrompt, pitchesOf } from '../../redux/playback/notes';
+import { guessPrompt, pitchesOf } from '../../redux/exercises/notes';
 
 /**
  * @param {import('../../redux/catalogue/catalogue').Item} item
@@ -21,7 +21,7 @@ function describe(item, guess) {
 
 /**
  * The prompt's notes, and those of a wrong guess that it lacks.
- * @param {{prompt: import('../../redux/playback/notes').Prompt, wrongId: string | null}} props
+ * @param {{prompt: import('../../redux/exercises/notes').Prompt, wrongId: string | null}} props
  */
 export function ResultKeys({ prompt, wrongId }) {
   const guessed = wrongId ? pitchesOf(guessPrompt(prompt, wrongId)) : [];

@@ -21,7 +21,7 @@ import { Speaker } from './Speaker';
  * The space above the answers: the question, the pause or the result. Its size
  * does not follow its content, so that the answers stay put.
  * @param {object} props
- * @param {import('../../redux/playback/notes').Prompt} props.prompt
+ * @param {import('../../redux/exercises/notes').Prompt} props.prompt
  * @param {import('../../redux/drill/session').Attempt | undefined} props.result
  * @param {boolean} props.paused
  */

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useAppDispatch } from '../../redux/hooks';
-import { warmUpSound } from '../../redux/settings/sample';
+import { warmUpSound } from '../../redux/playback/playbackThunks';
 import { ContinueCard } from './ContinueCard';
 import { TodayCard } from './TodayCard';
 import { TrackTiles } from './TrackTiles';

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { plural } from '../../components/format';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { useAppDispatch } from '../../redux/hooks';
-import { fromMiddleC, playComparison } from '../../redux/playback/examples';
+import { fromMiddleC, playComparison } from '../../redux/examples/examples';
 import { allConfusions, weakestMode } from '../../redux/progress/weakSpots';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { useShownSelector } from '../useShownSelector';
@@ -20,9 +20,7 @@ const SHOWN_AT_FIRST = 4;
 /** @param {{tallies: import('../../redux/progress/weakSpots').Tallies}} props */
 export function Confusions({ tallies }) {
   const dispatch = useAppDispatch();
-  const soundingId = useShownSelector(
-    state => state.playback.sounding?.prompt.itemId,
-  );
+  const soundingId = useShownSelector(state => state.playback.sounding?.tag);
   const [tapped, setTapped] = useState('');
   const [showsAll, setShowsAll] = useState(false);
   const confusions = allConfusions(tallies);

@@ -4,8 +4,8 @@ import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
 import { numeralsOf } from '../../redux/catalogue/catalogue';
-import { fromMiddleC } from '../../redux/playback/examples';
-import { stepsOf } from '../../redux/playback/notes';
+import { fromMiddleC } from '../../redux/examples/examples';
+import { stepsOf } from '../../redux/exercises/notes';
 import { useSoundingStep } from '../useSound';
 
 const NOTE_NAMES = 'C D♭ D E♭ E F G♭ G A♭ A B♭ B'.split(' ');

@@ -11,7 +11,7 @@ import { capitalised } from '../../components/format';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { TRACK_MODES, getItem } from '../../redux/catalogue/catalogue';
 import { useAppDispatch } from '../../redux/hooks';
-import { fromMiddleC, playExample } from '../../redux/playback/examples';
+import { fromMiddleC, playExample } from '../../redux/examples/examples';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { useSilenceOnLeaving } from '../useSound';
 import { LitKeys } from './LitKeys';

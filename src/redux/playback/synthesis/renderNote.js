@@ -31,6 +31,10 @@ const RELEASE = rise(0.03);
  * @param {number} seconds
  */
 export function renderNote(timbre, midi, seconds) {
+  if (!(midi >= 0 && midi <= 127)) {
+    // No loop fits such a pitch, and the search for one would never end.
+    throw new RangeError(`Not a MIDI note: ${midi}`);
+  }
   const out = new Float32Array(toSamples(seconds));
   VOICES[timbre](out, frequencyOf(midi));
   for (let i = 0; i < ATTACK.length; i++) {

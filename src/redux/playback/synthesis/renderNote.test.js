@@ -13,7 +13,8 @@ import {
   strongestAliasDb,
 } from '../../../../testing/acoustics.mjs';
 import { ITEMS } from '../../catalogue/catalogue';
-import { gainOf, stepsOf } from '../notes';
+import { stepsOf } from '../../exercises/notes';
+import { stepOf } from '../steps';
 import { TIMBRES, renderNote } from './renderNote';
 
 const ALL_NOTES = Range.numeric([32, 84]);
@@ -85,7 +86,7 @@ describe.each(TIMBRES)('%s', timbre => {
           .filter(pitches => pitches.length <= 4)
           .map(
             pitches =>
-              gainOf(prompt) *
+              stepOf(pitches, 1).gain *
               pitches.reduce((sum, midi) => sum + peaks[midi], 0),
           );
       }),

@@ -1,4 +1,5 @@
 import { getItem, spanOf } from '../catalogue/catalogue';
+import { stepOf } from '../playback/steps';
 
 /**
  * What a round plays. `rootMidi` is a progression's tonic, and otherwise the
@@ -7,13 +8,6 @@ import { getItem, spanOf } from '../catalogue/catalogue';
  * @property {string} itemId
  * @property {import('../catalogue/catalogue').Mode} mode
  * @property {number} rootMidi
- */
-
-/**
- * @typedef {object} Note
- * @property {number} midi
- * @property {number} startSeconds
- * @property {number} seconds
  */
 
 const HARMONIC_SECONDS = 1.5;
@@ -51,15 +45,14 @@ export function stepSeconds({ itemId, mode }, tempoBpm) {
 
 /**
  * @param {Prompt} prompt
- * @param {number} tempoBpm
- * @returns {Note[]}
+ * @param {{tempoBpm: number}} settings
  */
-export function notesOf(prompt, tempoBpm) {
-  const seconds = stepSeconds(prompt, tempoBpm);
-  return stepsOf(prompt).flatMap((pitches, step) =>
-    pitches.map(midi => ({ midi, startSeconds: step * seconds, seconds })),
-  );
-}
+export const soundFor = (prompt, { tempoBpm }) => ({
+  tag: prompt.itemId,
+  steps: stepsOf(prompt).map(pitches =>
+    stepOf(pitches, stepSeconds(prompt, tempoBpm)),
+  ),
+});
 
 /**
  * A guess as it would have sounded, from the prompt's root. A falling interval
@@ -76,9 +69,3 @@ export function guessPrompt({ itemId, mode, rootMidi }, guessId) {
       : 0;
   return { itemId: guessId, mode, rootMidi: rootMidi + shift };
 }
-
-/**
- * Powers add, so 1/√n keeps n notes together as loud as one.
- * @param {Prompt} prompt
- */
-export const gainOf = prompt => 1 / Math.sqrt(stepsOf(prompt)[0].length);

@@ -1,10 +1,11 @@
 import { isRunning } from '../drill/drillSlice';
-import { guessPrompt } from './notes';
-import { playSound, releaseSound } from './playbackThunks';
+import { guessPrompt, soundFor } from '../exercises/notes';
+import { playSound, releaseSound } from '../playback/playbackThunks';
+import { restOf } from '../playback/steps';
 
 /** Sounds played outside a drill. Nothing is recorded of them. */
 
-/** @typedef {import('./notes').Prompt} Prompt */
+/** @typedef {import('../exercises/notes').Prompt} Prompt */
 /** @typedef {import('../store').Thunk} Thunk */
 
 const MIDDLE_C = 60;
@@ -27,10 +28,15 @@ export const fromMiddleC = (itemId, mode) => ({
  * @param {number} [restSeconds]
  * @returns {Thunk}
  */
-export const playExample = (prompt, restSeconds) => dispatch =>
+export const playExample = (prompt, restSeconds) => (dispatch, getState) => {
+  const { tag, steps } = soundFor(prompt, getState().settings);
+  const rest = restSeconds ? [restOf(restSeconds)] : [];
   dispatch(
-    playSound(prompt, { restSeconds, onEnd: () => dispatch(releaseSound()) }),
+    playSound({ tag, steps: [...rest, ...steps] }, () =>
+      dispatch(releaseSound()),
+    ),
   );
+};
 
 /**
  * Plays a prompt, then the sound that it was taken for.
@@ -38,9 +44,11 @@ export const playExample = (prompt, restSeconds) => dispatch =>
  * @param {string} guessId
  * @returns {Thunk}
  */
-export const playComparison = (prompt, guessId) => dispatch => {
+export const playComparison = (prompt, guessId) => (dispatch, getState) => {
   const guess = playExample(guessPrompt(prompt, guessId), REST_BETWEEN_SECONDS);
-  dispatch(playSound(prompt, { onEnd: () => dispatch(guess) }));
+  dispatch(
+    playSound(soundFor(prompt, getState().settings), () => dispatch(guess)),
+  );
 };
 
 /**

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ITEMS, MODES, TRACK_MODES, idsOfTrack } from '../catalogue/catalogue';
-import { guessPrompt, notesOf, pitchesOf } from './notes';
+import { guessPrompt, pitchesOf } from './notes';
 
 test('a guess starts on the first note of the prompt, spans its own interval, and stays in range', () => {
   const item = fc.constantFrom(...ITEMS.slice(0, 12));
@@ -12,11 +12,8 @@ test('a guess starts on the first note of the prompt, spans its own interval, an
       fc.integer({ min: 43, max: 69 }),
       (asked, guessed, mode, rootMidi) => {
         const prompt = { itemId: asked.id, mode, rootMidi };
-        const [first, second] = notesOf(
-          guessPrompt(prompt, guessed.id),
-          100,
-        ).map(note => note.midi);
-        expect(first).toBe(notesOf(prompt, 100)[0].midi);
+        const [first, second] = pitchesOf(guessPrompt(prompt, guessed.id));
+        expect(first).toBe(pitchesOf(prompt)[0]);
         expect(second - first).toBe(
           (mode === 'descending' ? -1 : 1) * guessed.semitones[1],
         );
