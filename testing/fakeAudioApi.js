@@ -100,7 +100,7 @@ export class AudioContext {
   isClosed = false;
   secondsPlayed = 0;
   drivenSince = 0;
-  startingUntil = 0;
+  startingUntil = -Infinity;
 
   constructor({ sampleRate = 48000 } = {}) {
     this.sampleRate = sampleRate;
@@ -129,7 +129,7 @@ export class AudioContext {
 
   /** Stops the stream, as the system may at any time. */
   halt() {
-    this.startingUntil = 0;
+    this.startingUntil = -Infinity;
     this.#drive(false);
   }
 
@@ -144,7 +144,9 @@ export class AudioContext {
     if (this.isBroken || this.isClosed || isStarting) {
       throw new Error('Failed to resume audio context.');
     }
-    this.startingUntil = this.isDriven ? 0 : now() + speaker.startingMs / 1000;
+    this.startingUntil = this.isDriven
+      ? -Infinity
+      : now() + speaker.startingMs / 1000;
     this.#drive(true);
   }
 

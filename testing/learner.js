@@ -10,7 +10,7 @@ import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
 import { identify } from './identify.mjs';
 import { passedLessons } from './passedLessons.mjs';
-import { seededRandom } from './seededRandom';
+import { seededRandom } from '../src/redux/random';
 
 /** Drives the whole app as a learner does: by what is shown and what is heard. */
 

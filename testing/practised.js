@@ -1,13 +1,14 @@
-import { NO_SESSIONS } from '../src/redux/drill/sessionsSlice';
+import { NO_SESSIONS } from '../src/redux/sessions/unarchived';
 import { encode } from '../src/redux/persistence/format';
 import { noProgress, tallyAttempt } from '../src/redux/progress/tally';
 import { createFakeStorage } from './fakeStorage';
 
-/** Storage after these answers: `{itemId, right, wrong, takenFor, mode, date}`. */
-export function storageAfter(runs) {
+/** The progress after these answers: `{itemId, right, wrong, takenFor, mode, date}`. */
+export function progressAfter(runs) {
   const progress = noProgress();
   for (const run of runs) {
     const {
+      exercise = 'name',
       itemId,
       right = 0,
       wrong = 0,
@@ -18,6 +19,7 @@ export function storageAfter(runs) {
     for (let i = 0; i < right + wrong; i++) {
       const correct = i < right;
       tallyAttempt(progress, {
+        exercise,
         itemId,
         mode,
         date,
@@ -26,6 +28,11 @@ export function storageAfter(runs) {
       });
     }
   }
+  return progress;
+}
+
+export function storageAfter(runs) {
+  const progress = progressAfter(runs);
   return createFakeStorage({
     practice: encode({ generation: 0, sessions: NO_SESSIONS, progress }),
   });

@@ -2,22 +2,30 @@ import { createAction } from '@reduxjs/toolkit';
 
 /** Events that several features hear. */
 
-/** @typedef {import('./drill/session').Session} Session */
 /**
  * @template Payload
  * @typedef {import('@reduxjs/toolkit').ActionCreatorWithPayload<Payload>} Event
  */
 
-/** @type {Event<{session: Session, prompts: import('./exercises/notes').Prompt[]}>} */
+/**
+ * @type {Event<{
+ *   plan: import('./drill/pickers/pickers').Plan,
+ *   opening: import('./sessions/session').Opening,
+ *   first: import('./drill/drillSlice').Round,
+ * }>}
+ */
 export const sessionStarted = createAction('sessionStarted');
 
 /**
- * `session` already holds `attempt`.
- * @type {Event<{session: Session, attempt: import('./drill/session').Attempt}>}
+ * One attempt for each part of the round, in the session that `opening` began.
+ * @type {Event<{
+ *   opening: import('./sessions/session').Opening,
+ *   attempts: import('./sessions/session').Attempt[],
+ * }>}
  */
 export const roundAnswered = createAction('roundAnswered');
 
-/** @type {Event<{session: Session}>} */
+/** @type {Event<{at: string}>} */
 export const sessionAbandoned = createAction('sessionAbandoned');
 
 /** @type {Event<{generation: number}>} */

@@ -3,7 +3,7 @@ import { pauseDrill } from './drill/drillThunks';
 import { timeObserved } from './entitlement/entitlementSlice';
 import { refreshShop } from './entitlement/shopThunks';
 import { openStorage } from './persistence/openStorage';
-import { localDate } from './progress/dates';
+import { localDate } from './dates';
 import { dateObserved } from './progress/todaySlice';
 import { createStore } from './store';
 

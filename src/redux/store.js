@@ -3,13 +3,13 @@ import {
   createListenerMiddleware,
   isAnyOf,
 } from '@reduxjs/toolkit';
-import { sequenceTaken } from './drill/sessionsSlice';
 import { openShop } from './entitlement/shopThunks';
 import { roundAnswered, sessionAbandoned } from './events';
 import { archiveSessions } from './persistence/archive';
 import { createPersistence } from './persistence/persistence';
 import { storageOpened } from './persistence/storageSlice';
 import { createPlayer } from './playback/player';
+import { sequenceTaken } from './progress/practiceSlice';
 import { createRootReducer } from './rootReducer';
 
 /**

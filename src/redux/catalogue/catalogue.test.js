@@ -2,15 +2,12 @@ import { Chord, Interval, Note, Range, RomanNumeral, Scale } from 'tonal';
 import {
   ITEMS,
   LESSONS,
-  MODES,
-  TRACKS,
-  TRACK_MODES,
   getItem,
   hookText,
   idsOfTrack,
-  numeralsOf,
   trackOf,
 } from './catalogue';
+import { MODES, TRACKS, TRAITS } from './tracks';
 
 const itemsOf = track => idsOfTrack(track).map(getItem);
 const INTERVALS = itemsOf('interval');
@@ -62,7 +59,7 @@ test.each(itemsOf('progression'))(
   item => {
     const classes = pitches => new Set(pitches.map(pitch => (pitch + 12) % 12));
     expect(item.voicings).toHaveLength(4);
-    numeralsOf(item).forEach((numeral, i) => {
+    item.numerals.forEach((numeral, i) => {
       const { interval, major, chordType } = RomanNumeral.get(
         numeral.replace('♭', 'b'),
       );
@@ -99,7 +96,7 @@ test('the 24 lessons are in order, each on one track, and teach every sound', ()
   expect(LESSONS.map(lesson => lesson.order)).toEqual(Range.numeric([1, 24]));
   for (const { itemIds, modes, premium } of LESSONS) {
     expect(TRACKS).toContain(trackOf(itemIds));
-    expect(TRACK_MODES[trackOf(itemIds)]).toEqual(
+    expect(TRAITS[trackOf(itemIds)].modes).toEqual(
       expect.arrayContaining(modes),
     );
     expect(itemIds.map(id => getItem(id).premium)).not.toContain(!premium);

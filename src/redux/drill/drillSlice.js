@@ -1,34 +1,48 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
 import { soundFailed, soundStarted } from '../playback/playbackSlice';
+import { newSession, withRound } from '../sessions/session';
+
+/** @typedef {import('../exercises/exercises').Target} Target */
+/** @typedef {{target: Target, question: import('../exercises/exercises').Question}} Round */
+
+/**
+ * A session, with what was not stored of it.
+ * @typedef {object} Run
+ * @property {import('./pickers/pickers').Plan} plan
+ * @property {import('../sessions/session').Opening} opening
+ * @property {import('../sessions/session').Session} session
+ * @property {Target[]} asked The rounds so far, the current one last.
+ */
 
 /**
  * What the Drill screen shows. None of it is stored.
  * @typedef {object} Drill
- * @property {import('./session').Session | null} session The running session, or the last one.
- * @property {import('../exercises/notes').Prompt[]} prompts
- * @property {number} round From 0.
+ * @property {Run | null} run The running one, or the last.
+ * @property {Round['question'] | null} question
+ * @property {import('../sessions/session').Attempt[] | null} result The question's parts, once answered.
+ * @property {Round | null} next Drawn while the result shows.
  * @property {boolean} paused
  * @property {number | null} listeningSince Set while the round is open for an answer.
  * @property {number} listenedMs Time on this round before its last pause.
  */
 
-const UNHEARD = { paused: false, listeningSince: null, listenedMs: 0 };
-
 /** @type {Drill} */
-const initialState = { session: null, prompts: [], round: 0, ...UNHEARD };
-
-/**
- * The current round's attempt, once it has one.
- * @param {Drill} drill
- */
-export const resultOf = drill => drill.session?.attempts.at(drill.round);
+const initialState = {
+  run: null,
+  question: null,
+  result: null,
+  next: null,
+  paused: false,
+  listeningSince: null,
+  listenedMs: 0,
+};
 
 /** @param {Drill} drill */
-export const isRunning = drill => drill.session?.state === 'active';
+export const isRunning = drill => drill.run?.session.state === 'active';
 
 /** @param {Drill} drill */
-const awaitsAnswer = drill => isRunning(drill) && !resultOf(drill);
+const awaitsAnswer = drill => isRunning(drill) && !drill.result;
 
 /**
  * Only a prompt that has sounded can be answered, and only once.
@@ -56,14 +70,29 @@ function stopListening(drill, now) {
   drill.listeningSince = null;
 }
 
+/**
+ * @param {Run} run
+ * @param {Round} round
+ * @returns {Drill}
+ */
+const atRound = (run, { target, question }) => ({
+  ...initialState,
+  run: { ...run, asked: [...run.asked, target] },
+  question,
+});
+
 const drillSlice = createSlice({
   name: 'drill',
   initialState,
   reducers: {
-    roundAdvanced: drill =>
-      hasNextRound(drill)
-        ? { ...drill, round: drill.round + 1, ...UNHEARD }
-        : drill,
+    /** @param {import('@reduxjs/toolkit').PayloadAction<Round>} event */
+    nextRoundDrawn(drill, event) {
+      drill.next = event.payload;
+    },
+    roundAdvanced(drill) {
+      const { run, next } = original(drill) ?? drill;
+      return run && next ? atRound(run, next) : drill;
+    },
     /** @param {import('../playback/playbackSlice').TimedEvent} event */
     drillPaused(drill, event) {
       stopListening(drill, event.payload.at);
@@ -72,10 +101,14 @@ const drillSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(sessionStarted, (_drill, { payload }) => ({
-        ...initialState,
-        ...payload,
-      }))
+      .addCase(
+        sessionStarted,
+        (_drill, { payload: { plan, opening, first } }) =>
+          atRound(
+            { plan, opening, session: newSession(opening), asked: [] },
+            first,
+          ),
+      )
       .addCase(soundStarted, (drill, { payload }) => {
         drill.paused = false;
         if (awaitsAnswer(drill)) {
@@ -85,15 +118,27 @@ const drillSlice = createSlice({
       .addCase(soundFailed, (drill, { payload }) => {
         stopListening(drill, payload.at);
         drill.paused = false;
+      })
+      .addCase(roundAnswered, (drill, { payload }) => {
+        const { run } = original(drill) ?? drill;
+        if (run) {
+          drill.run = {
+            ...run,
+            session: withRound(run.session, payload.attempts),
+          };
+          drill.result = payload.attempts;
+          drill.listeningSince = null;
+        }
+      })
+      .addCase(sessionAbandoned, drill => {
+        if (drill.run) {
+          drill.run.session.state = 'abandoned';
+          drill.listeningSince = null;
+        }
       });
-    for (const event of [roundAnswered, sessionAbandoned]) {
-      builder.addCase(event, (drill, { payload }) => {
-        drill.session = payload.session;
-        drill.listeningSince = null;
-      });
-    }
   },
 });
 
-export const { roundAdvanced, drillPaused } = drillSlice.actions;
+export const { nextRoundDrawn, roundAdvanced, drillPaused } =
+  drillSlice.actions;
 export const drillReducer = drillSlice.reducer;

@@ -1,7 +1,7 @@
-import { v4 as uuid } from 'uuid';
-import { isLocked } from '../entitlement/access';
+import { timestamp } from '../dates';
+import { needsPremium } from '../entitlement/access';
 import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
-import { guessPrompt, soundFor } from '../exercises/notes';
+import { ask, soundOf } from '../exercises/exercises';
 import { soundEnded } from '../playback/playbackSlice';
 import {
   playSound,
@@ -9,115 +9,139 @@ import {
   stopSound,
   warmUpSound,
 } from '../playback/playbackThunks';
-import { localDate, timestamp } from '../progress/dates';
-import { ROOT_RANGES } from '../settings/settingsSlice';
-import { drawPrompts } from './drawPrompts';
 import {
+  acceptsAnswer,
   drillPaused,
   hasNextRound,
   isRunning,
   listenedMsAt,
-  resultOf,
+  nextRoundDrawn,
   roundAdvanced,
 } from './drillSlice';
-import { abandoned, newSession, withAttempt } from './session';
-
-/** @typedef {import('../store').Thunk} Thunk */
+import { pick } from './pickers/pickers';
+import { attemptsFor, openingOf } from './record';
 
 /**
- * Plays the round's prompt, which also resumes a pause and retries failed sound.
+ * @template [Result=void]
+ * @typedef {import('../store').Thunk<Result>} Thunk
+ */
+
+export const QUESTION_TAG = 'question';
+
+/**
+ * Plays the question, which also resumes a pause and retries failed sound.
  * @returns {Thunk}
  */
 export const playPrompt = () => (dispatch, getState) => {
-  const { prompts, round } = getState().drill;
-  dispatch(playSound(soundFor(prompts[round], getState().settings)));
-};
-
-/** @returns {Thunk} */
-export const playGuess = () => (dispatch, getState) => {
-  const attempt = resultOf(getState().drill);
-  if (attempt?.answerId) {
-    dispatch(
-      playSound(
-        soundFor(guessPrompt(attempt, attempt.answerId), getState().settings),
-      ),
-    );
+  const { question } = getState().drill;
+  if (question) {
+    dispatch(playSound({ tag: QUESTION_TAG, steps: question.steps }));
   }
 };
 
 /**
+ * Plays the question as it would have been with these answers.
+ * @param {string[]} answerIds
+ * @returns {Thunk}
+ */
+export const playAnswers = answerIds => (dispatch, getState) => {
+  const { question } = getState().drill;
+  if (question) {
+    const steps = soundOf(question, answerIds);
+    dispatch(playSound({ tag: String(answerIds), steps }));
+  }
+};
+
+/**
+ * @param {Pick<import('./drillSlice').Run, 'plan' | 'asked'>} run
+ * @param {import('../exercises/exercises').Question} [previous]
+ * @returns {Thunk<import('./drillSlice').Round>}
+ */
+const drawRound =
+  ({ plan, asked }, previous) =>
+  (_dispatch, getState, { random }) => {
+    const { practice, today, settings } = getState();
+    const { progress } = practice;
+    const target = pick({ plan, asked, progress, today }, random);
+    return { target, question: ask(target, { settings, previous, random }) };
+  };
+
+/**
  * The one way to start a session, and so the one check for Premium. It sounds
  * from the tap itself, without waiting for the Drill screen to mount.
- * @param {import('./session').Setup} setup
- * @returns {import('../store').Thunk<'started' | 'locked' | 'ignored'>}
+ * @param {import('./pickers/pickers').Plan} plan
+ * @returns {Thunk<'started' | 'locked' | 'ignored'>}
  */
 export const startSession =
-  setup =>
-  (dispatch, getState, { clock, random }) => {
-    const { drill, settings, entitlement } = getState();
+  plan =>
+  (dispatch, getState, { clock }) => {
+    const { drill, entitlement } = getState();
     if (isRunning(drill)) {
       return 'ignored';
     }
-    if (isLocked(entitlement, setup)) {
+    if (needsPremium(entitlement, plan)) {
       return 'locked';
     }
-    dispatch(
-      sessionStarted({
-        session: newSession(setup, uuid(), timestamp(clock.now())),
-        prompts: drawPrompts(setup, ROOT_RANGES[settings.range], random),
-      }),
-    );
+    const first = dispatch(drawRound({ plan, asked: [] }));
+    const opening = openingOf(plan, clock.now());
+    dispatch(sessionStarted({ plan, opening, first }));
     dispatch(playPrompt());
     return 'started';
   };
 
 /**
- * @param {string | null} answerId null skips the round.
+ * The first answer to a round wins.
+ * @param {string[]} answerIds By part. With none, the round is skipped.
  * @returns {Thunk}
  */
 export const answerRound =
-  answerId =>
+  answerIds =>
   (dispatch, getState, { clock }) => {
     const { drill } = getState();
-    if (!drill.session) {
+    const { run, question } = drill;
+    if (!run || !question || !acceptsAnswer(drill)) {
       return;
     }
-    const prompt = drill.prompts[drill.round];
     const now = clock.now();
-    const attempt = {
-      id: uuid(),
-      sessionId: drill.session.id,
-      ...prompt,
-      answerId,
-      correct: answerId === prompt.itemId,
+    const attempts = attemptsFor(question, answerIds, {
+      sessionId: run.opening.id,
+      round: run.asked.length - 1,
       responseMs: listenedMsAt(drill, now),
-      at: timestamp(now),
-      date: localDate(now),
-    };
-    const session = withAttempt(drill.session, attempt);
-    dispatch(roundAnswered({ session, attempt }));
-    if (resultOf(getState().drill) === attempt) {
-      // A screen reader is about to speak the result.
-      dispatch(stopSound());
-    }
+      now,
+    });
+    dispatch(roundAnswered({ opening: run.opening, attempts }));
+    // A screen reader is about to speak the result.
+    dispatch(stopSound());
   };
 
 /**
- * Renders the next prompt's notes while the learner reads a result.
+ * The next round, if one is due. It is drawn once.
+ * @returns {Thunk<import('./drillSlice').Round | null>}
+ */
+const drawNextRound = () => (dispatch, getState) => {
+  const { drill } = getState();
+  if (!drill.run || !drill.question || !hasNextRound(drill)) {
+    return null;
+  }
+  const next = drill.next ?? dispatch(drawRound(drill.run, drill.question));
+  dispatch(nextRoundDrawn(next));
+  return next;
+};
+
+/**
+ * Renders the next question's notes while the learner reads a result.
  * @returns {Thunk}
  */
-export const prepareNextRound = () => (dispatch, getState) => {
-  const { drill, settings } = getState();
-  if (hasNextRound(drill)) {
-    dispatch(
-      warmUpSound(soundFor(drill.prompts[drill.round + 1], settings).steps),
-    );
+export const prepareNextRound = () => dispatch => {
+  const next = dispatch(drawNextRound());
+  if (next) {
+    dispatch(warmUpSound(next.question.steps));
   }
 };
 
 /** @returns {Thunk} */
-export const nextRound = () => (dispatch, getState) => {
-  if (hasNextRound(getState().drill)) {
+export const nextRound = () => dispatch => {
+  if (dispatch(drawNextRound())) {
     dispatch(roundAdvanced());
     dispatch(playPrompt());
   }
@@ -143,9 +167,7 @@ export const leaveDrill =
   () =>
   (dispatch, getState, { clock }) => {
     dispatch(releaseSound());
-    const { session } = getState().drill;
-    if (session?.state === 'active') {
-      const endedAt = timestamp(clock.now());
-      dispatch(sessionAbandoned({ session: abandoned(session, endedAt) }));
+    if (isRunning(getState().drill)) {
+      dispatch(sessionAbandoned({ at: timestamp(clock.now()) }));
     }
   };

@@ -1,9 +1,22 @@
 import { getItem } from '../catalogue/catalogue';
 
 /**
- * Something a learner may try to open: Insights, or a set of sounds to drill.
- * @typedef {'insights' | {itemIds: string[], kind?: string}} Feature
+ * Something a learner may try to open: Insights, a session, or some sounds.
+ * @typedef {'insights' | {itemIds: string[]} | {kind: string, pools: {itemIds: string[]}[]}} Feature
  */
+
+/**
+ * @param {Feature} feature
+ * @returns {boolean}
+ */
+function isPremium(feature) {
+  if (feature === 'insights') {
+    return true;
+  }
+  return 'pools' in feature
+    ? feature.kind === 'weak' || feature.pools.some(isPremium)
+    : feature.itemIds.some(id => getItem(id).premium);
+}
 
 /**
  * The one rule for what needs Premium. Only the store's word ends Premium, so
@@ -11,8 +24,5 @@ import { getItem } from '../catalogue/catalogue';
  * @param {{active: boolean}} entitlement
  * @param {Feature} feature
  */
-export const isLocked = ({ active }, feature) =>
-  !active &&
-  (feature === 'insights' ||
-    feature.kind === 'weak' ||
-    feature.itemIds.some(id => getItem(id).premium));
+export const needsPremium = ({ active }, feature) =>
+  !active && isPremium(feature);

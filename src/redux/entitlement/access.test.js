@@ -1,9 +1,11 @@
-import { isLocked } from './access';
+import { needsPremium } from './access';
 
-const itemIds = ['int-min3', 'int-p4', 'int-maj6'];
+const pools = [{ itemIds: ['int-min3', 'int-p4', 'int-maj6'] }];
 
 test('a weak-spot drill needs Premium even when all its sounds are free', () => {
-  expect(isLocked({ active: false }, { kind: 'weak', itemIds })).toBe(true);
-  expect(isLocked({ active: true }, { kind: 'weak', itemIds })).toBe(false);
-  expect(isLocked({ active: false }, { kind: 'custom', itemIds })).toBe(false);
+  expect(needsPremium({ active: false }, { kind: 'weak', pools })).toBe(true);
+  expect(needsPremium({ active: true }, { kind: 'weak', pools })).toBe(false);
+  expect(needsPremium({ active: false }, { kind: 'custom', pools })).toBe(
+    false,
+  );
 });

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
-import { timestamp } from '../progress/dates';
+import { timestamp } from '../dates';
 import { PurchasesBlockedError } from './outage';
 import { PLANS, PRODUCTS, planOf } from './products';
 import { storePlatform } from './storePlatform';

@@ -1,4 +1,4 @@
-import { timestamp } from '../progress/dates';
+import { timestamp } from '../dates';
 import { outageOf } from './outage';
 import {
   isInDoubt,

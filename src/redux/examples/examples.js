@@ -1,54 +1,65 @@
 import { isRunning } from '../drill/drillSlice';
-import { guessPrompt, soundFor } from '../exercises/notes';
+import { exampleOf, soundOf } from '../exercises/exercises';
 import { playSound, releaseSound } from '../playback/playbackThunks';
 import { restOf } from '../playback/steps';
+import { ROOT_RANGES } from '../settings/settingsSlice';
 
-/** Sounds played outside a drill. Nothing is recorded of them. */
+/** Sounds played outside a drill. Each is tagged with its id, and nothing is recorded. */
 
-/** @typedef {import('../exercises/notes').Prompt} Prompt */
+/** @typedef {{itemId: string, mode: import('../catalogue/tracks').Mode}} Example */
 /** @typedef {import('../store').Thunk} Thunk */
 
-const MIDDLE_C = 60;
 const REST_BETWEEN_SECONDS = 0.4;
 
 /**
- * @param {string} itemId
- * @param {import('../catalogue/catalogue').Mode} mode
- * @returns {Prompt}
- */
-export const fromMiddleC = (itemId, mode) => ({
-  itemId,
-  mode,
-  rootMidi: MIDDLE_C,
-});
-
-/**
- * Plays a prompt, then hands the speaker back to other apps.
- * @param {Prompt} prompt
- * @param {number} [restSeconds]
+ * Plays sounds one after another, then hands the speaker back to other apps.
+ * @param {import('../playback/playbackSlice').Sound[]} sounds
  * @returns {Thunk}
  */
-export const playExample = (prompt, restSeconds) => (dispatch, getState) => {
-  const { tag, steps } = soundFor(prompt, getState().settings);
-  const rest = restSeconds ? [restOf(restSeconds)] : [];
+const playInTurn =
+  ([first, ...rest]) =>
+  dispatch =>
+    dispatch(
+      first
+        ? playSound(first, () => dispatch(playInTurn(rest)))
+        : releaseSound(),
+    );
+
+/**
+ * @param {Example} example
+ * @param {number} [rootMidi]
+ * @returns {Thunk}
+ */
+export const playExample = (example, rootMidi) => (dispatch, getState) => {
+  const { steps } = exampleOf(example, getState().settings, rootMidi);
+  dispatch(playInTurn([{ tag: example.itemId, steps }]));
+};
+
+/**
+ * Plays a sound, then the one that it was taken for.
+ * @param {Example} example
+ * @param {string} guessId
+ * @returns {Thunk}
+ */
+export const playComparison = (example, guessId) => (dispatch, getState) => {
+  const question = exampleOf(example, getState().settings);
+  const guess = [restOf(REST_BETWEEN_SECONDS), ...soundOf(question, [guessId])];
   dispatch(
-    playSound({ tag, steps: [...rest, ...steps] }, () =>
-      dispatch(releaseSound()),
-    ),
+    playInTurn([
+      { tag: example.itemId, steps: question.steps },
+      { tag: guessId, steps: guess },
+    ]),
   );
 };
 
 /**
- * Plays a prompt, then the sound that it was taken for.
- * @param {Prompt} prompt
- * @param {string} guessId
+ * Shows how drills will sound: a rising fifth from the middle of the range.
  * @returns {Thunk}
  */
-export const playComparison = (prompt, guessId) => (dispatch, getState) => {
-  const guess = playExample(guessPrompt(prompt, guessId), REST_BETWEEN_SECONDS);
-  dispatch(
-    playSound(soundFor(prompt, getState().settings), () => dispatch(guess)),
-  );
+export const playSample = () => (dispatch, getState) => {
+  const { min, max } = ROOT_RANGES[getState().settings.range];
+  const rootMidi = Math.round((min + max) / 2);
+  dispatch(playExample({ itemId: 'int-p5', mode: 'ascending' }, rootMidi));
 };
 
 /**

@@ -1,5 +1,5 @@
-import { sequenceTaken, sessionArchived } from '../drill/sessionsSlice';
-import { ArchiveSchema, decode, encode } from './format';
+import { sequenceTaken, sessionArchived } from '../progress/practiceSlice';
+import { decode, encode } from './format';
 import { archiveKey, archivesAmong, sequenceAfter } from './keys';
 
 /**
@@ -8,7 +8,7 @@ import { archiveKey, archivesAmong, sequenceAfter } from './keys';
  */
 function isArchiveOf(text, sessionId) {
   try {
-    return decode(ArchiveSchema, text)?.session.id === sessionId;
+    return decode('archive', text)?.session.id === sessionId;
   } catch {
     return false;
   }
@@ -17,7 +17,7 @@ function isArchiveOf(text, sessionId) {
 /**
  * Writes a session to its key if that is free. If anything else is there, the
  * session gets a new number, which is saved before it is used.
- * @param {import('../drill/sessionsSlice').Unarchived} waiting
+ * @param {import('../sessions/unarchived').Unarchived} waiting
  * @returns {import('../store').Thunk<Promise<void>>}
  */
 const archive =

@@ -1,28 +1,30 @@
 import * as v from 'valibot';
-import { CountSchema } from '../counts';
-import { SessionSchema } from '../drill/session';
-import { SessionsSchema } from '../drill/sessionsSlice';
-import { ProgressSchema } from '../progress/tally';
+import { EntitlementSchema } from '../entitlement/entitlementSlice';
+import { PresetsSchema } from '../presets/presetsSlice';
+import { PracticeSchema } from '../progress/practiceSlice';
+import { CountSchema } from '../schemas';
+import { SessionSchema } from '../sessions/session';
+import { SettingsSchema } from '../settings/settingsSlice';
 import { MIGRATIONS } from './migrations';
 
 /** A new stored shape adds a migration, which raises this, and a fixture. */
 const FORMAT_VERSION = MIGRATIONS.length + 1;
 
-export const PracticeSchema = v.object({
-  generation: CountSchema,
-  sessions: SessionsSchema,
-  progress: ProgressSchema,
-});
+/** By a value's key, up to any slash. */
+const SCHEMAS = {
+  practice: PracticeSchema,
+  settings: SettingsSchema,
+  presets: PresetsSchema,
+  entitlement: EntitlementSchema,
+  generation: v.object({
+    generation: CountSchema,
+    /** Whether the history of earlier generations has been deleted. */
+    swept: v.boolean(),
+  }),
+  archive: v.object({ session: SessionSchema }),
+};
 
-/** @typedef {v.InferOutput<typeof PracticeSchema>} Practice */
-
-export const ArchiveSchema = v.object({ session: SessionSchema });
-
-export const GenerationSchema = v.object({
-  generation: CountSchema,
-  /** Whether the history of earlier generations has been deleted. */
-  swept: v.boolean(),
-});
+/** @typedef {keyof typeof SCHEMAS} Key */
 
 export class NewerFormatError extends Error {}
 
@@ -33,18 +35,18 @@ export const encode = value =>
 /**
  * The value in a stored text, in the current format, or undefined if it is
  * absent or damaged.
- * @template {v.GenericSchema} Schema
- * @param {Schema} schema
+ * @template {Key} ItsKey
+ * @param {ItsKey} key
  * @param {string | null} text
- * @returns {v.InferOutput<Schema> | undefined}
+ * @returns {v.InferOutput<typeof SCHEMAS[ItsKey]> | undefined}
  * @throws {NewerFormatError} If a later release wrote it.
  */
-export function decode(schema, text) {
+export function decode(key, text) {
   let stored;
   try {
     stored = JSON.parse(text ?? '');
-    for (const migrate of MIGRATIONS.slice(stored.version - 1)) {
-      stored = migrate(stored);
+    for (const migration of MIGRATIONS.slice(stored.version - 1)) {
+      stored = migration[key]?.(stored) ?? stored;
     }
   } catch {
     return undefined;
@@ -52,6 +54,6 @@ export function decode(schema, text) {
   if (stored.version > FORMAT_VERSION) {
     throw new NewerFormatError();
   }
-  const result = v.safeParse(schema, stored);
+  const result = v.safeParse(SCHEMAS[key], stored);
   return result.success ? result.output : undefined;
 }

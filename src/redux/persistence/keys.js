@@ -1,4 +1,4 @@
-import { isCount } from '../counts';
+import { isCount } from '../schemas';
 
 /** A native call takes 500 keys at most, and this many keep the screen moving. */
 const BATCH_KEYS = 200;

@@ -1,10 +1,6 @@
-import {
-  EntitlementSchema,
-  NO_ENTITLEMENT,
-} from '../entitlement/entitlementSlice';
-import { PresetsSchema } from '../presets/presetsSlice';
-import { DEFAULT_SETTINGS, SettingsSchema } from '../settings/settingsSlice';
-import { GenerationSchema, PracticeSchema, decode } from './format';
+import { NO_ENTITLEMENT } from '../entitlement/entitlementSlice';
+import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
+import { decode } from './format';
 import { isMidReset, settleGeneration } from './generation';
 import {
   ENTITLEMENT_KEY,
@@ -28,13 +24,12 @@ export async function load(storage, onRebuildProgress) {
   /** @type {string[]} */
   const unreadable = [];
   /**
-   * @template {import('valibot').GenericSchema} Schema
-   * @param {Schema} schema
-   * @param {string} key
+   * @template {import('./format').Key} Key
+   * @param {Key} key
    */
-  function read(schema, key) {
+  function read(key) {
     const text = texts[key] ?? null;
-    const value = decode(schema, text);
+    const value = decode(key, text);
     if (!value && text !== null) {
       unreadable.push(key);
     }
@@ -45,11 +40,11 @@ export async function load(storage, onRebuildProgress) {
   const listArchives = async () =>
     (archives ??= archivesAmong(await storage.getAllKeys()));
 
-  const settings = read(SettingsSchema, SETTINGS_KEY);
-  const entitlement = read(EntitlementSchema, ENTITLEMENT_KEY);
-  const presets = read(PresetsSchema, PRESETS_KEY);
-  const record = read(GenerationSchema, GENERATION_KEY);
-  const stored = read(PracticeSchema, PRACTICE_KEY);
+  const settings = read(SETTINGS_KEY);
+  const entitlement = read(ENTITLEMENT_KEY);
+  const presets = read(PRESETS_KEY);
+  const record = read(GENERATION_KEY);
+  const stored = read(PRACTICE_KEY);
 
   const claims = {
     record,
@@ -79,7 +74,8 @@ export async function load(storage, onRebuildProgress) {
           onRebuildProgress,
         );
 
-  const listed = presets && !cleared.includes(PRESETS_KEY) ? presets.list : [];
+  const { list: listed = [], lastUsed = {} } =
+    (!cleared.includes(PRESETS_KEY) && presets) || {};
   const list = listed.filter(preset => preset !== null);
   const unreadablePresets = listed.length - list.length;
 
@@ -92,7 +88,7 @@ export async function load(storage, onRebuildProgress) {
       [PRACTICE_KEY]: practice,
       [SETTINGS_KEY]: settings ?? DEFAULT_SETTINGS,
       [ENTITLEMENT_KEY]: entitlement ?? NO_ENTITLEMENT,
-      [PRESETS_KEY]: { generation, list },
+      [PRESETS_KEY]: { generation, list, lastUsed },
     },
     setAside: Object.fromEntries(damaged.map(key => [key, texts[key] ?? ''])),
     repairs: {

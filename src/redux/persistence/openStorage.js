@@ -1,4 +1,3 @@
-import { abandoned } from '../drill/session';
 import { sessionAbandoned } from '../events';
 import { claimStorage } from './claim';
 import { NewerFormatError, encode } from './format';
@@ -50,8 +49,8 @@ export const openStorage =
 
     const { active } = sessions;
     if (active) {
-      const endedAt = active.attempts.at(-1)?.at ?? active.startedAt;
-      dispatch(sessionAbandoned({ session: abandoned(active, endedAt) }));
+      const at = active.attempts.at(-1)?.at ?? active.startedAt;
+      dispatch(sessionAbandoned({ at }));
     }
     dispatch(storageOpened(loaded.repairs));
     if (loaded.needsSweep) {

@@ -1,6 +1,6 @@
-import { NO_SESSIONS } from '../drill/sessionsSlice';
+import { NO_SESSIONS } from '../sessions/unarchived';
 import { noProgress, tallyAttempt, tallyLesson } from '../progress/tally';
-import { ArchiveSchema, decode } from './format';
+import { decode } from './format';
 import { inBatches, sequenceAfter } from './keys';
 
 /**
@@ -20,7 +20,7 @@ export async function rebuildPractice(storage, all, generation, onProgress) {
     onProgress(done / batches.length);
     const texts = await storage.getMany(keys);
     for (const key of keys) {
-      const session = decode(ArchiveSchema, texts[key])?.session;
+      const session = decode('archive', texts[key])?.session;
       if (session) {
         session.attempts.forEach(attempt => tallyAttempt(progress, attempt));
         tallyLesson(progress, session);

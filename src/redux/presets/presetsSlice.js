@@ -1,12 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { CountSchema, isCount } from '../counts';
-import { SelectionSchema, isPlayable } from '../drill/custom';
 import { progressReset } from '../events';
+import { CountSchema, IdSchema } from '../schemas';
+import { SelectionSchema, isPlayable, knownPartOf } from './selection';
 
 const PresetSchema = v.pipe(
   v.object({ id: v.string(), name: v.string(), ...SelectionSchema.entries }),
-  v.check(preset => isCount(preset.rounds) && isPlayable(preset)),
+  v.check(preset => isPlayable(preset)),
 );
 
 export const PresetsSchema = v.object({
@@ -14,15 +14,24 @@ export const PresetsSchema = v.object({
   generation: CountSchema,
   /** A damaged preset reads as null, so that it costs only itself. */
   list: v.array(v.fallback(v.nullable(PresetSchema), null)),
+  /** What the Custom form last held, by track. */
+  lastUsed: v.fallback(v.record(IdSchema, SelectionSchema), {}),
 });
 
-/** @typedef {v.InferOutput<typeof PresetSchema>} Preset */
+/** @typedef {import('./selection').Selection} Selection */
+/** @typedef {{id: string, name: string, selection: Selection}} Preset */
+
+/**
+ * @typedef {Omit<v.InferOutput<typeof PresetsSchema>, 'list'> & {
+ *   list: v.InferOutput<typeof PresetSchema>[],
+ * }} Presets
+ */
 
 /**
  * @param {number} generation
- * @returns {{generation: number, list: Preset[]}}
+ * @returns {Presets}
  */
-const noPresets = generation => ({ generation, list: [] });
+const noPresets = generation => ({ generation, list: [], lastUsed: {} });
 
 const presetsSlice = createSlice({
   name: 'presets',
@@ -30,11 +39,16 @@ const presetsSlice = createSlice({
   reducers: {
     /** @param {import('@reduxjs/toolkit').PayloadAction<Preset>} event */
     presetSaved(state, event) {
-      state.list.push(event.payload);
+      const { id, name, selection } = event.payload;
+      state.list.push({ id, name, ...selection });
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<{id: string}>} event */
     presetDeleted(state, event) {
       state.list = state.list.filter(({ id }) => id !== event.payload.id);
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<Selection>} event */
+    selectionChanged(state, event) {
+      state.lastUsed[event.payload.track] = event.payload;
     },
   },
   extraReducers: builder =>
@@ -43,5 +57,16 @@ const presetsSlice = createSlice({
     ),
 });
 
-export const { presetSaved, presetDeleted } = presetsSlice.actions;
+/** The presets that this release can play. Any other is kept, and not shown. */
+export const selectPresets = createSelector(
+  [(/** @type {{presets: Presets}} */ state) => state.presets.list],
+  list =>
+    list.flatMap(({ id, name, ...stored }) => {
+      const selection = knownPartOf(stored);
+      return selection && isPlayable(selection) ? { id, name, selection } : [];
+    }),
+);
+
+export const { presetSaved, presetDeleted, selectionChanged } =
+  presetsSlice.actions;
 export const presetsReducer = presetsSlice.reducer;

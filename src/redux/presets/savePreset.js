@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
-import { problemsOf } from '../drill/custom';
+import { problemsOf } from './selection';
 import { caseless, tidy } from '../typedText';
-import { presetSaved } from './presetsSlice';
+import { presetSaved, selectPresets } from './presetsSlice';
 
 export const MAX_PRESETS = 20;
 const MAX_NAME_LENGTH = 30;
@@ -36,19 +36,18 @@ function nameProblem(name, presets) {
 
 /**
  * @param {string} typedName
- * @param {import('../drill/custom').Selection} selection
+ * @param {import('./selection').Selection} selection
  * @returns {import('../store').Thunk<string | null>} The reason, if it was refused.
  */
 export const savePreset = (typedName, selection) => (dispatch, getState) => {
   const name = tidy(typedName);
-  const { list } = getState().presets;
+  const list = selectPresets(getState());
   const problem =
     Object.values(problemsOf(selection)).find(Boolean) ??
     roomProblem(list) ??
     nameProblem(name, list);
   if (!problem) {
-    const { track, itemIds, modes, rounds } = selection;
-    dispatch(presetSaved({ id: uuid(), name, track, itemIds, modes, rounds }));
+    dispatch(presetSaved({ id: uuid(), name, selection }));
   }
   return problem;
 };

@@ -1,6 +1,6 @@
-import { TRACKS, idsOfTrack } from '../catalogue/catalogue';
+import { TRACKS } from '../catalogue/tracks';
 import { countOn } from './calendar';
-import { addDays } from './dates';
+import { addDays } from '../dates';
 
 /** @typedef {import('./calendar').Count} Count */
 
@@ -32,12 +32,12 @@ export const recentDays = (calendar, today) =>
 
 /**
  * Every track's accuracy over all its answers.
- * @param {import('./tally').Progress['items']} items
+ * @param {import('./practised').Practised[]} practised
  */
-export const accuracyByTrack = items =>
+export const accuracyByTrack = practised =>
   TRACKS.map(track => {
-    const counts = idsOfTrack(track).flatMap(id =>
-      Object.values(items[id]?.modes ?? {}),
-    );
+    const counts = practised
+      .filter(sound => sound.track === track)
+      .flatMap(sound => Object.values(sound.modes));
     return { track, accuracy: accuracyOf(total(counts)) };
   });

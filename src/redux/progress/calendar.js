@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { isCount } from '../counts';
-import { MonthSchema, daysInMonth } from './dates';
+import { isCount } from '../schemas';
+import { MonthSchema, daysInMonth } from '../dates';
 
 const MONTH_DAYS = 31;
 

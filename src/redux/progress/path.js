@@ -31,7 +31,7 @@ export function lessonPath(results) {
 /**
  * What a completed session did for the path, or null if it was no lesson.
  * @param {LessonResults} results
- * @param {import('../drill/session').Session} session
+ * @param {import('../sessions/session').Session} session
  */
 export function lessonOutcome(results, session) {
   const index = LESSONS.findIndex(({ id }) => id === session.lessonId);

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { accuracyByTrack, recentDays } from './accuracy';
 import { countOn } from './calendar';
 import { lessonPath } from './path';
+import { practisedIn } from './practised';
 import { streaksOf } from './streak';
 import { rankWeakest } from './weakSpots';
 
@@ -14,7 +15,9 @@ const selectCalendar = state => state.practice.progress.calendar;
 const selectToday = state => state.today;
 
 /** @param {RootState} state */
-export const selectTallies = state => state.practice.progress.items;
+const selectTallies = state => state.practice.progress.tallies;
+
+export const selectPractised = createSelector([selectTallies], practisedIn);
 
 /** @param {RootState} state */
 export const selectLessonResults = state => state.practice.progress.lessons;
@@ -32,11 +35,11 @@ export const selectRecentDays = createSelector(
 );
 
 export const selectTrackAccuracy = createSelector(
-  [selectTallies],
+  [selectPractised],
   accuracyByTrack,
 );
 
-export const selectWeakest = createSelector([selectTallies], rankWeakest);
+export const selectWeakest = createSelector([selectPractised], rankWeakest);
 
 /** @param {RootState} state */
 export const selectHasPractised = state =>

@@ -1,4 +1,4 @@
-import { dayNumber } from './dates';
+import { dayNumber } from '../dates';
 
 /** Rounds on one date that make it count toward the streak. */
 export const STREAK_ROUNDS = 10;

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { CountSchema } from '../counts';
-import { scoreOf } from '../drill/session';
+import { CountSchema, IdSchema, within } from '../schemas';
+import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
-import { TimeSchema } from './dates';
+import { TimeSchema } from '../dates';
 
 export const PASS_ACCURACY = 0.8;
 export const RECENT_RESULTS = 50;
@@ -12,48 +12,48 @@ const ScoreSchema = v.pipe(
   v.check(({ answered, correct }) => correct <= answered),
 );
 
+const TallySchema = v.object({
+  /** The latest results, oldest first: 1 for right, 0 for wrong. */
+  recent: v.pipe(v.string(), v.regex(/^[01]*$/), v.maxLength(RECENT_RESULTS)),
+  modes: v.record(IdSchema, ScoreSchema),
+  /** How often each other sound was named in its place. */
+  confusions: v.record(IdSchema, CountSchema),
+});
+
 export const ProgressSchema = v.object({
   lessons: v.record(
-    v.string(),
+    IdSchema,
     v.object({
-      bestAccuracy: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+      bestAccuracy: within({ min: 0, max: 1 }),
       passedAt: v.nullable(TimeSchema),
       updatedAt: TimeSchema,
     }),
   ),
   calendar: CalendarSchema,
-  items: v.record(
-    v.string(),
-    v.object({
-      /** The latest results, oldest first: 1 for right, 0 for wrong. */
-      recent: v.pipe(
-        v.string(),
-        v.regex(/^[01]*$/),
-        v.maxLength(RECENT_RESULTS),
-      ),
-      modes: v.record(v.string(), ScoreSchema),
-      /** How often each other sound was named in its place. */
-      confusions: v.record(v.string(), CountSchema),
-    }),
-  ),
+  /** By exercise, then by sound. */
+  tallies: v.record(IdSchema, v.record(IdSchema, TallySchema)),
 });
 
 /** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
+/** @typedef {v.InferOutput<typeof TallySchema>} Tally */
+/** @typedef {Progress['tallies']} Tallies */
 
 /** @returns {Progress} */
-export const noProgress = () => ({ lessons: {}, calendar: {}, items: {} });
+export const noProgress = () => ({ lessons: {}, calendar: {}, tallies: {} });
 
 /**
  * Folds an attempt into `progress`, in place. The reducer and the rebuild from
  * archives both call this, so they cannot disagree.
  * @param {Progress} progress
- * @param {import('../drill/session').Attempt} attempt
+ * @param {import('../sessions/session').Attempt} attempt
  */
 export function tallyAttempt(progress, attempt) {
-  const { itemId, mode, answerId, correct, date } = attempt;
+  const { exercise, itemId, mode, answerId, correct, date } = attempt;
   addToDay(progress.calendar, date, { answered: 1, correct: Number(correct) });
-  progress.items[itemId] ??= { recent: '', modes: {}, confusions: {} };
-  const item = progress.items[itemId];
+  progress.tallies[exercise] ??= {};
+  const sounds = progress.tallies[exercise];
+  sounds[itemId] ??= { recent: '', modes: {}, confusions: {} };
+  const item = sounds[itemId];
   item.recent = (item.recent + Number(correct)).slice(-RECENT_RESULTS);
   item.modes[mode] ??= { answered: 0, correct: 0 };
   item.modes[mode].answered++;
@@ -63,14 +63,14 @@ export function tallyAttempt(progress, attempt) {
   }
 }
 
-/** @param {import('../drill/session').Session} session */
+/** @param {import('../sessions/session').Session} session */
 export const passes = session => scoreOf(session).accuracy >= PASS_ACCURACY;
 
 /**
  * Folds a completed lesson's score into `progress`, in place. Any other session
  * changes nothing.
  * @param {Progress} progress
- * @param {import('../drill/session').Session} session
+ * @param {import('../sessions/session').Session} session
  */
 export function tallyLesson(progress, session) {
   const { state, lessonId, endedAt } = session;

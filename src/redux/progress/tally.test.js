@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MODES } from '../catalogue/catalogue';
+import { MODES } from '../catalogue/tracks';
 import { countOn } from './calendar';
 import { lessonPath } from './path';
 import { noProgress, tallyAttempt, tallyLesson } from './tally';
@@ -7,6 +7,7 @@ import { noProgress, tallyAttempt, tallyLesson } from './tally';
 const attempts = fc.array(
   fc
     .record({
+      exercise: fc.constantFrom('name', 'other'),
       itemId: fc.constantFrom('a', 'b'),
       answerId: fc.constantFrom('a', 'b', null),
       mode: fc.constantFrom(...MODES),
@@ -40,12 +41,14 @@ test('the tallies equal a plain recount', () => {
     fc.property(attempts, history => {
       const progress = noProgress();
       history.forEach(attempt => tallyAttempt(progress, attempt));
-      const ofA = history.filter(attempt => attempt.itemId === 'a');
+      const ofA = history.filter(
+        attempt => attempt.exercise === 'name' && attempt.itemId === 'a',
+      );
       const takenForB = ofA.filter(attempt => attempt.answerId === 'b').length;
       for (const [date, count] of Object.entries(countBy(history, 'date'))) {
         expect(countOn(progress.calendar, date)).toEqual(count);
       }
-      expect(progress.items.a).toEqual({
+      expect(progress.tallies.name.a).toEqual({
         recent: ofA
           .slice(-50)
           .map(attempt => (attempt.correct ? 1 : 0))

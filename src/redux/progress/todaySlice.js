@@ -12,7 +12,7 @@ const todaySlice = createSlice({
   extraReducers: builder =>
     builder.addCase(
       roundAnswered,
-      (_today, { payload }) => payload.attempt.date,
+      (_today, { payload }) => payload.attempts[0].date,
     ),
 });
 

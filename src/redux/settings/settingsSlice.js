@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { TIMBRES } from '../playback/synthesis/renderNote';
+import { within } from '../schemas';
 
 /** The MIDI notes from which each range draws its roots. */
 export const ROOT_RANGES = {
@@ -18,10 +19,6 @@ export const LIMITS = {
   volume: { min: 0, max: 1, step: 0.05 },
   dailyGoal: { min: 5, max: 200, step: 5 },
 };
-
-/** @param {{min: number, max: number}} limits */
-export const within = ({ min, max }) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 export const SettingsSchema = v.object({
   timbre: v.picklist(TIMBRES),

@@ -13,7 +13,7 @@ import {
   tap,
   wait,
 } from '../../../testing/learner';
-import { seededRandom } from '../../../testing/seededRandom';
+import { seededRandom } from '../../redux/random';
 
 const STEPS = 2000;
 const MAY_SOUND = ['Drill', 'Sound', 'Settings', 'Insights'];

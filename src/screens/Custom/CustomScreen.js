@@ -10,23 +10,22 @@ import { BackHeader, Screen } from '../../components/Screen';
 import { StepSlider } from '../../components/StepSlider';
 import { capitalised } from '../../components/format';
 import { GAP } from '../../components/theme';
-import {
-  TRACKS,
-  TRACK_MODES,
-  idsOfTrack,
-} from '../../redux/catalogue/catalogue';
+import { idsOfTrack } from '../../redux/catalogue/catalogue';
+import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
 import {
   ROUND_LIMITS,
-  customSetup,
   isPlayable,
+  knownPartOf,
   problemsOf,
   toggled,
   wholeTrack,
-} from '../../redux/drill/custom';
-import { selectionChanged } from '../../redux/drill/customSlice';
+} from '../../redux/presets/selection';
+import { selectionChanged } from '../../redux/presets/presetsSlice';
+import { customPlan } from '../../redux/drill/pickers/even';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { TRACK_LOOKS } from '../tracks';
-import { useIsLocked, useStartSession } from '../usePremium';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useStartSession } from '../useStartSession';
 import { PresetList } from './PresetList';
 import { SavePreset } from './SavePreset';
 import { SoundPicker } from './SoundPicker';
@@ -35,23 +34,23 @@ import { SoundPicker } from './SoundPicker';
 export function CustomScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const [track, setTrack] = useState(route.params?.track ?? 'interval');
-  const remembered = useAppSelector(state => state.custom[track]);
+  const remembered = useAppSelector(state => state.presets.lastUsed[track]);
   const selection = useMemo(
-    () => remembered ?? wholeTrack(track),
+    () => (remembered && knownPartOf(remembered)) ?? wholeTrack(track),
     [remembered, track],
   );
-  const isLocked = useIsLocked();
+  const needsPremium = useNeedsPremium();
   const start = useStartSession();
   const { itemIds, modes, rounds } = selection;
   const problems = problemsOf(selection);
-  const legalModes = TRACK_MODES[track];
+  const legalModes = TRAITS[track].modes;
 
   /** @param {Partial<typeof selection>} changes */
   const change = changes =>
     dispatch(selectionChanged({ ...selection, ...changes }));
 
-  /** @param {import('../../redux/presets/presetsSlice').Preset} preset */
-  function load({ id, name, ...saved }) {
+  /** @param {typeof selection} saved */
+  function load(saved) {
     change(saved);
     setTrack(saved.track);
   }
@@ -64,10 +63,10 @@ export function CustomScreen({ navigation, route }) {
           <SavePreset selection={selection} />
           <Button
             title="Start"
-            icon={isLocked(selection) ? 'lock-closed' : 'play'}
+            icon={needsPremium(selection) ? 'lock-closed' : 'play'}
             filled
             disabled={!isPlayable(selection)}
-            onPress={() => start(customSetup(selection))}
+            onPress={() => start(customPlan(selection))}
           />
         </ButtonRow>
       }
@@ -81,7 +80,7 @@ export function CustomScreen({ navigation, route }) {
               role="radio"
               title={TRACK_LOOKS[each].title}
               checked={each === track}
-              locked={isLocked({ itemIds: idsOfTrack(each) })}
+              locked={needsPremium({ itemIds: idsOfTrack(each) })}
               onPress={() => setTrack(each)}
             />
           ))}

@@ -105,6 +105,7 @@ describe('presets', () => {
     await save('Wide');
     const reopened = await killAndReopen(storage);
     await tap('Custom');
+    await tap('None');
     await tap('Load Wide');
     expect(ticked()).toEqual(['Tritone', 'Octave', 'Ascending', 'Harmonic']);
     expect(screen.getByText('25')).toBeVisible();

@@ -12,11 +12,13 @@ import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { plural } from '../../components/format';
+import { TRAITS } from '../../redux/catalogue/tracks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { presetDeleted } from '../../redux/presets/presetsSlice';
+import { presetDeleted, selectPresets } from '../../redux/presets/presetsSlice';
 import { MAX_PRESETS } from '../../redux/presets/savePreset';
+import { TRACK_LOOKS } from '../tracks';
 
-/** @typedef {import('../../redux/drill/custom').Selection} Selection */
+/** @typedef {import('../../redux/presets/selection').Selection} Selection */
 /** @typedef {import('../../redux/presets/presetsSlice').Preset} Preset */
 
 /** More would push the form out of sight. */
@@ -28,8 +30,8 @@ const SHOWN_AT_FIRST = 3;
  */
 export const describeSelection = ({ track, itemIds, modes, rounds }) =>
   [
-    plural(itemIds.length, track),
-    track !== 'progression' && modes.join(', '),
+    plural(itemIds.length, TRACK_LOOKS[track].noun),
+    TRAITS[track].modes.length > 1 && modes.join(', '),
     plural(rounds, 'round'),
   ]
     .filter(Boolean)
@@ -42,11 +44,11 @@ const contentOf = ({ itemIds, modes, rounds }) =>
 /**
  * The saved presets, newest first. The one that the form holds is ticked,
  * and stays in view when the list folds.
- * @param {{selection: Selection, onLoad: (preset: Preset) => void}} props
+ * @param {{selection: Selection, onLoad: (selection: Selection) => void}} props
  */
 export function PresetList({ selection, onLoad }) {
   const dispatch = useAppDispatch();
-  const presets = useAppSelector(state => state.presets.list);
+  const presets = useAppSelector(selectPresets);
   const [showsAll, setShowsAll] = useState(false);
   const [loadedId, setLoadedId] = useState('');
   const [doomed, setDoomed] = useState(/** @type {Preset | null} */ (null));
@@ -54,7 +56,8 @@ export function PresetList({ selection, onLoad }) {
     return null;
   }
   /** @param {Preset} preset */
-  const isLoaded = preset => contentOf(preset) === contentOf(selection);
+  const isLoaded = preset =>
+    contentOf(preset.selection) === contentOf(selection);
   const shown = [...presets]
     .reverse()
     .filter(
@@ -83,7 +86,7 @@ export function PresetList({ selection, onLoad }) {
           <Touchable
             label={`Load ${preset.name}${isLoaded(preset) ? ', loaded' : ''}`}
             onPress={() => {
-              onLoad(preset);
+              onLoad(preset.selection);
               setLoadedId(preset.id);
               setShowsAll(false);
             }}
@@ -96,7 +99,7 @@ export function PresetList({ selection, onLoad }) {
             <Fill>
               <Text variant="label">{preset.name}</Text>
               <Text variant="caption" tone="muted">
-                {describeSelection(preset)}
+                {describeSelection(preset.selection)}
               </Text>
             </Fill>
           </Touchable>

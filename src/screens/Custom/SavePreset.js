@@ -6,8 +6,9 @@ import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { Problem } from '../../components/Problem';
 import { Text } from '../../components/Text';
-import { isPlayable } from '../../redux/drill/custom';
+import { isPlayable } from '../../redux/presets/selection';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { selectPresets } from '../../redux/presets/presetsSlice';
 import { roomProblem, savePreset } from '../../redux/presets/savePreset';
 import { describeSelection } from './PresetList';
 
@@ -15,11 +16,11 @@ const FIELD_LABEL = 'Preset name';
 
 /**
  * The button and its dialog. A name outlasts a refusal and a Cancel.
- * @param {{selection: import('../../redux/drill/custom').Selection}} props
+ * @param {{selection: import('../../redux/presets/selection').Selection}} props
  */
 export function SavePreset({ selection }) {
   const dispatch = useAppDispatch();
-  const noRoom = useAppSelector(state => roomProblem(state.presets.list));
+  const noRoom = useAppSelector(state => roomProblem(selectPresets(state)));
   const [isOpen, setIsOpen] = useState(false);
   const [name, setName] = useState('');
   const [problem, setProblem] = useState(/** @type {string | null} */ (null));

@@ -9,16 +9,18 @@ import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getItem, idsOfTrack } from '../../redux/catalogue/catalogue';
-import { toggled } from '../../redux/drill/custom';
+import { toggled } from '../../redux/presets/selection';
+import { TRACK_LOOKS } from '../tracks';
 
 /**
  * @param {object} props
- * @param {import('../../redux/catalogue/catalogue').Track} props.track
+ * @param {import('../../redux/catalogue/tracks').Track} props.track
  * @param {string[]} props.chosen
  * @param {string | null} props.problem
  * @param {(chosen: string[]) => void} props.onChange
  */
 export function SoundPicker({ track, chosen, problem, onChange }) {
+  const isWide = TRACK_LOOKS[track].length === 'phrase';
   const all = idsOfTrack(track);
   return (
     <Card role="group" aria-label="Sounds" style={styles.card}>
@@ -37,11 +39,7 @@ export function SoundPicker({ track, chosen, problem, onChange }) {
           <Link title="None" onPress={() => onChange([])} />
         </Row>
       </Row>
-      <ButtonRow
-        minWidth={track === 'progression' ? 200 : 120}
-        columns={2}
-        rowGap={0}
-      >
+      <ButtonRow minWidth={isWide ? 200 : 120} columns={2} rowGap={0}>
         {all.map(getItem).map(({ id, spoken, name, abbrev }) => {
           const isChosen = chosen.includes(id);
           return (
@@ -60,7 +58,7 @@ export function SoundPicker({ track, chosen, problem, onChange }) {
               />
               <Fill>
                 <Text style={styles.name}>{name}</Text>
-                {track === 'progression' && (
+                {isWide && (
                   <Text variant="caption" tone="muted">
                     {abbrev}
                   </Text>

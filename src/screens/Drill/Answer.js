@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, useColors } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
+import { TRACK_LOOKS } from '../tracks';
 
 /** @typedef {import('../../components/theme').Tone} Tone */
 
@@ -35,12 +36,12 @@ const LOOKS = {
   },
 };
 
-/**
- * Scales and progressions have no short symbol, so their buttons are wide.
- * @param {import('../../redux/catalogue/catalogue').Item} item
- */
-export const isWordy = ({ track }) =>
-  track === 'scale' || track === 'progression';
+/** @type {Record<import('../tracks').TrackLook['length'], Record<'tall' | 'short', 'title' | 'label' | 'captionBold'>>} */
+const HEADLINES = {
+  symbol: { tall: 'title', short: 'title' },
+  words: { tall: 'label', short: 'label' },
+  phrase: { tall: 'label', short: 'captionBold' },
+};
 
 /**
  * @param {object} props
@@ -53,8 +54,8 @@ export function Answer({ item, state, takesFocus, onPress }) {
   const colors = useColors();
   const isShort = useIsShort();
   const look = LOOKS[state];
-  const { abbrev, name, spoken, track } = item;
-  const wordyVariant = isShort && item.voicings ? 'captionBold' : 'label';
+  const { spoken } = item;
+  const { headline, caption, length } = TRACK_LOOKS[item.track];
   return (
     <Touchable
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
@@ -69,27 +70,27 @@ export function Answer({ item, state, takesFocus, onPress }) {
     >
       <Row gap={4} style={styles.headline}>
         <Text
-          variant={isWordy(item) ? wordyVariant : 'title'}
+          variant={HEADLINES[length][isShort ? 'short' : 'tall']}
           tone={look.headline}
           centered
         >
-          {track === 'scale' ? name : abbrev}
+          {item[headline]}
         </Text>
-        {look.icon && !isWordy(item) && (
+        {look.icon && length === 'symbol' && (
           <Icon name={look.icon} size={18} tone="onFill" />
         )}
       </Row>
-      {track !== 'scale' && (
+      {caption && (
         <Text
           variant="caption"
           tone={look.name}
           centered
           style={isShort && styles.smallName}
         >
-          {name}
+          {item[caption]}
         </Text>
       )}
-      {look.icon && isWordy(item) && (
+      {look.icon && length !== 'symbol' && (
         // In the corner, where it cannot make the words wrap.
         <View style={[styles.badge, { backgroundColor: colors.background }]}>
           <Icon name={`${look.icon}-circle`} size={22} tone={look.fill} />

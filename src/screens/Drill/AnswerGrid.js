@@ -3,18 +3,20 @@ import { GAP } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { Answer, isWordy } from './Answer';
+import { TRACK_LOOKS } from '../tracks';
+import { Answer } from './Answer';
 
 /**
  * @param {import('../../redux/catalogue/catalogue').Item[]} items
  * @param {boolean} isLargeText
  */
 function columnsFor(items, isLargeText) {
+  const { length, largeTextColumns } = TRACK_LOOKS[items[0].track];
   if (isLargeText) {
-    return items[0].track === 'interval' ? 2 : 1;
+    return largeTextColumns;
   }
   const fillsPairs = items.length % 2 === 0 && items.length % 3 !== 0;
-  return fillsPairs || isWordy(items[0]) ? 2 : 3;
+  return fillsPairs || length !== 'symbol' ? 2 : 3;
 }
 
 /**
@@ -31,7 +33,7 @@ const BLEED = 6;
  * only if the stage at its smallest leaves too little.
  * @param {object} props
  * @param {string[]} props.itemIds
- * @param {import('../../redux/drill/session').Attempt | undefined} props.result
+ * @param {import('../../redux/sessions/session').Attempt | undefined} props.result
  * @param {boolean} props.disabled
  * @param {(itemId: string) => void} props.onAnswer
  */

@@ -2,20 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { Keyboard, marked } from '../../components/Keyboard';
 import { Text } from '../../components/Text';
 import { useIsShort } from '../../components/useIsShort';
-import { getItem, numeralsOf } from '../../redux/catalogue/catalogue';
-import { stepsOf } from '../../redux/exercises/notes';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { QUESTION_TAG } from '../../redux/drill/drillThunks';
 import { useSoundingStep } from '../useSound';
 
 /**
  * A progression's chords, each with its numeral, and the guess's where that differs.
- * @param {{prompt: import('../../redux/exercises/notes').Prompt, wrongId: string | null}} props
+ * @param {{question: import('../../redux/exercises/exercises').Question, wrongId: string | null}} props
  */
-export function ChordByChord({ prompt, wrongId }) {
+export function ChordByChord({ question, wrongId }) {
   const height = useIsShort() ? 28 : 38;
-  const sounding = useSoundingStep(prompt.itemId);
-  const chords = stepsOf(prompt);
-  const numerals = numeralsOf(getItem(prompt.itemId));
-  const guessed = wrongId ? numeralsOf(getItem(wrongId)) : numerals;
+  const sounding = useSoundingStep(QUESTION_TAG);
+  const chords = question.steps.map(step => step.pitches);
+  const { numerals = [] } = getItem(question.parts[0].itemId);
+  const guessed = (wrongId && getItem(wrongId).numerals) || numerals;
   return (
     <View style={styles.grid}>
       {chords.map((pitches, i) => (

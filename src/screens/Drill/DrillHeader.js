@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 
 /**
  * @param {object} props
- * @param {import('../../redux/drill/session').Session} props.session
+ * @param {import('../../redux/sessions/session').Session} props.session
  * @param {number} props.round From 0.
  * @param {() => void} props.onQuit
  */

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
-import { peersOf } from '../../redux/catalogue/catalogue';
-import { acceptsAnswer, resultOf } from '../../redux/drill/drillSlice';
+import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import {
   answerRound,
   nextRound,
@@ -21,30 +20,36 @@ import { useKeepAwake } from './useKeepAwake';
 /** @param {import('../../navigation/routes').ScreenProps<'Drill'>} props */
 export function DrillScreen({ navigation }) {
   const dispatch = useAppDispatch();
-  const drill = useAppSelector(state => state.drill);
+  const run = useAppSelector(state => state.drill.run);
+  const question = useAppSelector(state => state.drill.question);
+  const result = useAppSelector(state => state.drill.result);
+  const isOpen = useAppSelector(state => acceptsAnswer(state.drill));
   const exit = useDrillExit(navigation);
-  const result = resultOf(drill);
   useKeepAwake();
 
   useEffect(() => {
     // On a timer, so that the result paints first.
-    const timer = result && setTimeout(() => dispatch(prepareNextRound()), 30);
+    const timer = result
+      ? setTimeout(() => dispatch(prepareNextRound()), 30)
+      : undefined;
     return () => clearTimeout(timer);
   }, [dispatch, result]);
 
-  const { session, round } = drill;
-  if (!session) {
+  if (!run || !question) {
     return null;
   }
-  const prompt = drill.prompts[round];
-  const isLocked = !acceptsAnswer(drill);
+  const { session, asked } = run;
   const isComplete = session.state === 'completed';
 
   return (
     <Screen
       fitted
       header={
-        <DrillHeader session={session} round={round} onQuit={exit.request} />
+        <DrillHeader
+          session={session}
+          round={asked.length - 1}
+          onQuit={exit.request}
+        />
       }
       footer={
         <ButtonRow minWidth={84}>
@@ -56,8 +61,8 @@ export function DrillScreen({ navigation }) {
           <Button
             title="Skip"
             icon="play-skip-forward"
-            disabled={isLocked}
-            onPress={() => dispatch(answerRound(null))}
+            disabled={!isOpen}
+            onPress={() => dispatch(answerRound([]))}
           />
           <Button
             title="Next"
@@ -69,12 +74,12 @@ export function DrillScreen({ navigation }) {
         </ButtonRow>
       }
     >
-      <Stage prompt={prompt} result={result} paused={drill.paused} />
+      <Stage question={question} result={result} />
       <AnswerGrid
-        itemIds={peersOf(prompt.itemId, session.itemIds)}
-        result={result}
-        disabled={isLocked}
-        onAnswer={itemId => dispatch(answerRound(itemId))}
+        itemIds={question.choices}
+        result={result?.[0]}
+        disabled={!isOpen}
+        onAnswer={itemId => dispatch(answerRound([itemId]))}
       />
       {exit.isConfirming && (
         <QuitDialog

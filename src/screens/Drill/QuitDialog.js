@@ -6,7 +6,7 @@ import { plural } from '../../components/format';
 
 /**
  * @param {object} props
- * @param {import('../../redux/drill/session').Session} props.session
+ * @param {import('../../redux/sessions/session').Session} props.session
  * @param {() => void} props.onQuit
  * @param {() => void} props.onStay
  */

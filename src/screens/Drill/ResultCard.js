@@ -8,14 +8,24 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
-import { getItem, hookText } from '../../redux/catalogue/catalogue';
-import { playGuess, playPrompt } from '../../redux/drill/drillThunks';
+import { getItem, hookText, traitsOf } from '../../redux/catalogue/catalogue';
+import { playAnswers, playPrompt } from '../../redux/drill/drillThunks';
 import { useAppDispatch } from '../../redux/hooks';
 import { ChordByChord } from './ChordByChord';
 import { ResultKeys } from './ResultKeys';
 
-/** @param {{attempt: import('../../redux/drill/session').Attempt}} props */
-export function ResultCard({ attempt }) {
+const NOTES_BY_FORM = {
+  distance: ResultKeys,
+  stack: ResultKeys,
+  sequence: ChordByChord,
+};
+
+/**
+ * @param {object} props
+ * @param {import('../../redux/exercises/exercises').Question} props.question
+ * @param {import('../../redux/sessions/session').Attempt} props.attempt
+ */
+export function ResultCard({ question, attempt }) {
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
   const mayScroll = useIsLargeText() || isShort;
@@ -24,12 +34,12 @@ export function ResultCard({ attempt }) {
   const wrongId = correct ? null : answerId;
   const verdict = correct ? `Correct: ${item.name}` : `It was ${item.name}`;
   const tone = correct ? 'right' : 'wrong';
-  const Notes = item.voicings ? ChordByChord : ResultKeys;
+  const Notes = NOTES_BY_FORM[traitsOf(item.id).form];
   const hook = (
     <Row gap={6}>
       <Icon name="musical-notes" size={15} tone="muted" />
       <Text variant="caption" tone="muted">
-        {hookText(item, attempt.mode)}
+        {hookText(item, question.mode)}
       </Text>
     </Row>
   );
@@ -52,7 +62,7 @@ export function ResultCard({ attempt }) {
           </Text>
         </Row>
       </Announced>
-      <Notes prompt={attempt} wrongId={wrongId} />
+      <Notes question={question} wrongId={wrongId} />
       {!mayScroll && hook}
       <ButtonRow>
         {wrongId && (
@@ -61,7 +71,7 @@ export function ResultCard({ attempt }) {
             label="Play your guess"
             icon="play"
             tone="wrong"
-            onPress={() => dispatch(playGuess())}
+            onPress={() => dispatch(playAnswers([wrongId]))}
           />
         )}
         <Button

@@ -11,9 +11,11 @@ import { GAP } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
+import { TRAITS } from '../../redux/catalogue/tracks';
 import { playPrompt } from '../../redux/drill/drillThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { TRACK_LOOKS } from '../tracks';
 import { ResultCard } from './ResultCard';
 import { Speaker } from './Speaker';
 
@@ -21,16 +23,16 @@ import { Speaker } from './Speaker';
  * The space above the answers: the question, the pause or the result. Its size
  * does not follow its content, so that the answers stay put.
  * @param {object} props
- * @param {import('../../redux/exercises/notes').Prompt} props.prompt
- * @param {import('../../redux/drill/session').Attempt | undefined} props.result
- * @param {boolean} props.paused
+ * @param {import('../../redux/exercises/exercises').Question} props.question
+ * @param {import('../../redux/sessions/session').Attempt[] | null} props.result
  */
-export function Stage({ prompt, result, paused }) {
+export function Stage({ question, result }) {
   const dispatch = useAppDispatch();
   const isUnavailable = useAppSelector(state => state.playback.unavailable);
+  const paused = useAppSelector(state => state.drill.paused);
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();
-  const { track, voicings } = getItem(prompt.itemId);
+  const { track } = getItem(question.choices[0]);
   const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   const flexBasis = (isShort ? 200 : 270) * fontScale;
@@ -39,14 +41,14 @@ export function Stage({ prompt, result, paused }) {
   return (
     <View style={[styles.stage, { flexBasis }, isLargeText && styles.large]}>
       <ScrollView
-        key={result?.id}
+        key={result?.[0].id}
         nestedScrollEnabled
         style={StyleSheet.absoluteFill}
         contentContainerStyle={styles.content}
       >
         <SoundNotice retry="Tap Replay to try again." />
         {result ? (
-          <ResultCard attempt={result} />
+          <ResultCard question={question} attempt={result[0]} />
         ) : paused ? (
           <View style={styles.centre}>
             <Text variant="title">Paused</Text>
@@ -70,12 +72,12 @@ export function Stage({ prompt, result, paused }) {
               />
             )}
             <Text variant="title" centered>
-              Which {track}?
+              Which {TRACK_LOOKS[track].noun}?
             </Text>
             <Text variant="caption" tone="muted">
-              {voicings
-                ? `${voicings.length} chords`
-                : capitalised(prompt.mode)}
+              {TRAITS[track].modes.length > 1
+                ? capitalised(question.mode)
+                : `${question.steps.length} chords`}
             </Text>
             <MutedNote />
           </View>

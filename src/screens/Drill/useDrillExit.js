@@ -14,11 +14,12 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
  */
 export function useDrillExit(navigation) {
   const dispatch = useAppDispatch();
-  const { session, paused } = useAppSelector(state => state.drill);
+  const run = useAppSelector(state => state.drill.run);
+  const paused = useAppSelector(state => state.drill.paused);
   const [step, setStep] = useState(
     /** @type {'staying' | 'confirming' | 'leaving'} */ ('staying'),
   );
-  const completed = session?.state === 'completed' ? session : null;
+  const completed = run?.session.state === 'completed' ? run : null;
 
   function confirm() {
     dispatch(leaveDrill());
@@ -48,7 +49,7 @@ export function useDrillExit(navigation) {
       return;
     }
     if (completed) {
-      navigation.replace('Summary', { session: completed });
+      navigation.replace('Summary', { run: completed });
     } else {
       navigation.goBack();
     }

@@ -5,11 +5,12 @@ import { Touchable } from '../../components/Touchable';
 import { RADIUS, themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
 import { abbreviate } from '../../redux/catalogue/catalogue';
-import { lessonSetup } from '../../redux/drill/session';
-import { useAppSelector } from '../../redux/hooks';
+import { lessonPlan } from '../../redux/drill/pickers/even';
 import { nextStep } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
-import { useIsLocked, useStartSession } from '../usePremium';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useStartSession } from '../useStartSession';
+import { useShownSelector } from '../useShownSelector';
 
 /** @param {string} words */
 const unbroken = words => words.replaceAll(' ', '\u00A0');
@@ -18,18 +19,18 @@ const unbroken = words => words.replaceAll(' ', '\u00A0');
 export function ContinueCard() {
   const styles = useStyles();
   const isShort = useIsShort();
-  const path = useAppSelector(selectPath);
+  const path = useShownSelector(selectPath);
   const start = useStartSession();
   const { lesson, state } = nextStep(path);
-  const isLocked = useIsLocked()(lesson);
+  const isPremiumOnly = useNeedsPremium()(lesson);
   const isComplete = state === 'passed';
   const place = isComplete
     ? 'Path complete'
     : `Lesson ${lesson.order} of ${path.length}`;
   return (
     <Touchable
-      label={`Continue path, ${place}: ${lesson.title}${isLocked ? ', Premium' : ''}`}
-      onPress={() => start(lessonSetup(lesson))}
+      label={`Continue path, ${place}: ${lesson.title}${isPremiumOnly ? ', Premium' : ''}`}
+      onPress={() => start(lessonPlan(lesson))}
       style={[styles.card, isShort && styles.short]}
     >
       <Fill style={styles.words}>
@@ -42,12 +43,12 @@ export function ContinueCard() {
           {lesson.title}
         </Text>
         <Text variant="caption" tone="onFill">
-          {isLocked && 'Premium · '}
+          {isPremiumOnly && 'Premium · '}
           {abbreviate(lesson.itemIds)}
         </Text>
       </Fill>
       <Disc
-        icon={isLocked ? 'lock-closed' : 'play'}
+        icon={isPremiumOnly ? 'lock-closed' : 'play'}
         fill="onFill"
         tone="accent"
         size={56}

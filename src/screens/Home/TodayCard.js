@@ -5,12 +5,12 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { plural } from '../../components/format';
-import { useAppSelector } from '../../redux/hooks';
 import {
   selectAnsweredToday,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
 import { STREAK_ROUNDS } from '../../redux/progress/streak';
+import { useShownSelector } from '../useShownSelector';
 
 /**
  * The goal and the streak have different thresholds, so this says where each stands.
@@ -31,9 +31,9 @@ function encouragement(answered, goal, streak) {
 }
 
 export function TodayCard() {
-  const streak = useAppSelector(state => selectStreaks(state).current);
-  const answered = useAppSelector(selectAnsweredToday);
-  const goal = useAppSelector(state => state.settings.dailyGoal);
+  const streak = useShownSelector(state => selectStreaks(state).current);
+  const answered = useShownSelector(selectAnsweredToday);
+  const goal = useShownSelector(state => state.settings.dailyGoal);
   const flexBasis = 140 * useWindowDimensions().fontScale;
   return (
     <Card style={styles.card}>

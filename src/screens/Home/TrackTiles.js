@@ -7,37 +7,38 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { percent, plural } from '../../components/format';
 import { useIsShort } from '../../components/useIsShort';
-import { TRACKS, idsOfTrack } from '../../redux/catalogue/catalogue';
-import { useAppSelector } from '../../redux/hooks';
+import { idsOfTrack } from '../../redux/catalogue/catalogue';
+import { TRACKS } from '../../redux/catalogue/tracks';
 import { selectTrackAccuracy } from '../../redux/progress/progressSelectors';
 import { TRACK_LOOKS } from '../tracks';
-import { useIsLocked } from '../usePremium';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useShownSelector } from '../useShownSelector';
 
-/** @typedef {import('../../redux/catalogue/catalogue').Track} Track */
+/** @typedef {import('../../redux/catalogue/tracks').Track} Track */
 /** @typedef {{onOpen: (track: Track) => void, onLocked: () => void}} Ways */
 
 /** @param {Ways & {track: Track}} props */
 function Tile({ track, onOpen, onLocked }) {
   const { title, icon } = TRACK_LOOKS[track];
   const itemIds = idsOfTrack(track);
-  const isLocked = useIsLocked()({ itemIds });
-  const standing = useAppSelector(state => {
+  const isPremiumOnly = useNeedsPremium()({ itemIds });
+  const standing = useShownSelector(state => {
     const { accuracy } = selectTrackAccuracy(state)[TRACKS.indexOf(track)];
     return accuracy === undefined
       ? plural(itemIds.length, 'sound')
       : `${percent(accuracy)} right`;
   });
   const isShort = useIsShort();
-  const note = isLocked ? 'Premium' : standing;
+  const note = isPremiumOnly ? 'Premium' : standing;
   return (
     <Touchable
       label={`${title}, ${note}`}
-      onPress={() => (isLocked ? onLocked() : onOpen(track))}
+      onPress={() => (isPremiumOnly ? onLocked() : onOpen(track))}
     >
       <Card style={isShort ? styles.short : styles.tall}>
         <Row spread>
           <Icon name={icon} size={24} tone="accent" />
-          {isLocked && <Icon name="lock-closed" size={16} tone="muted" />}
+          {isPremiumOnly && <Icon name="lock-closed" size={16} tone="muted" />}
         </Row>
         <Text variant="label">{title}</Text>
         <Text variant="caption" tone="muted">

@@ -5,11 +5,8 @@ import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import {
-  TRACK_MODES,
-  getItem,
-  idsOfTrack,
-} from '../../redux/catalogue/catalogue';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { TRAITS } from '../../redux/catalogue/tracks';
 import { accuracyOf } from '../../redux/progress/accuracy';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
 import { TRACK_LOOKS } from '../tracks';
@@ -39,18 +36,17 @@ function bandOf(accuracy) {
 /**
  * A track's practised sounds against its directions.
  * @param {object} props
- * @param {import('../../redux/catalogue/catalogue').Track} props.track
- * @param {import('../../redux/progress/weakSpots').Tallies} props.tallies
+ * @param {import('../../redux/catalogue/tracks').Track} props.track
+ * @param {import('../../redux/progress/practised').Practised[]} props.sounds
  */
-export function AccuracyGrid({ track, tallies }) {
+export function AccuracyGrid({ track, sounds }) {
   const styles = useStyles();
-  const itemIds = idsOfTrack(track).filter(id => tallies[id]);
-  const modes = TRACK_MODES[track];
+  const modes = TRAITS[track].modes;
   // With large text, the cells go under the name.
   const isStacked = useIsLargeText();
   const nameStyle = isStacked ? styles.stackedName : styles.name;
   const cellStyle = isStacked ? styles.stackedCell : styles.cell;
-  if (itemIds.length === 0) {
+  if (sounds.length === 0) {
     return null;
   }
 
@@ -72,9 +68,9 @@ export function AccuracyGrid({ track, tallies }) {
             </View>
           ))}
       </View>
-      {itemIds.map(id => {
+      {sounds.map(({ itemId: id, modes: scores }) => {
         const cells = modes.map(mode => {
-          const accuracy = accuracyOf(tallies[id].modes[mode]);
+          const accuracy = accuracyOf(scores[mode]);
           const figure = accuracy === undefined ? null : percent(accuracy);
           return { mode, figure, band: bandOf(accuracy) };
         });

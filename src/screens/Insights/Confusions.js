@@ -10,20 +10,20 @@ import { Touchable } from '../../components/Touchable';
 import { plural } from '../../components/format';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { useAppDispatch } from '../../redux/hooks';
-import { fromMiddleC, playComparison } from '../../redux/examples/examples';
-import { allConfusions, weakestMode } from '../../redux/progress/weakSpots';
+import { playComparison } from '../../redux/examples/examples';
+import { confusionsOf, weakestMode } from '../../redux/progress/weakSpots';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { useShownSelector } from '../useShownSelector';
 
 const SHOWN_AT_FIRST = 4;
 
-/** @param {{tallies: import('../../redux/progress/weakSpots').Tallies}} props */
-export function Confusions({ tallies }) {
+/** @param {{practised: import('../../redux/progress/practised').Practised[]}} props */
+export function Confusions({ practised }) {
   const dispatch = useAppDispatch();
   const soundingId = useShownSelector(state => state.playback.sounding?.tag);
   const [tapped, setTapped] = useState('');
   const [showsAll, setShowsAll] = useState(false);
-  const confusions = allConfusions(tallies);
+  const confusions = confusionsOf(practised);
   const shown = showsAll ? confusions : confusions.slice(0, SHOWN_AT_FIRST);
 
   return (
@@ -36,7 +36,8 @@ export function Confusions({ tallies }) {
       </Text>
       <SoundNotice retry="Tap the pair to try again." />
       <MutedNote />
-      {shown.map(({ itemId, answerId, times }) => {
+      {shown.map(({ sound: asked, answerId, times }) => {
+        const { itemId } = asked;
         const key = `${itemId} ${answerId}`;
         const [sound, answer] = [itemId, answerId].map(id => getItem(id).name);
         const heardId = key === tapped ? soundingId : undefined;
@@ -45,8 +46,8 @@ export function Confusions({ tallies }) {
             key={key}
             label={`${sound}, taken for ${answer} ${plural(times, 'time')}. Play both`}
             onPress={() => {
-              const prompt = fromMiddleC(itemId, weakestMode(tallies, itemId));
-              dispatch(playComparison(prompt, answerId));
+              const mode = weakestMode(asked);
+              dispatch(playComparison({ itemId, mode }, answerId));
               setTapped(key);
             }}
             style={styles.row}

@@ -1,10 +1,14 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader, Screen } from '../../components/Screen';
-import { TRACKS } from '../../redux/catalogue/catalogue';
-import { selectTallies } from '../../redux/progress/progressSelectors';
-import { weakSpotSetup } from '../../redux/progress/weakSpots';
-import { useIsLocked, useStartSession } from '../usePremium';
+import { TRACKS } from '../../redux/catalogue/tracks';
+import { weakPlan } from '../../redux/drill/pickers/weak';
+import {
+  selectPractised,
+  selectWeakest,
+} from '../../redux/progress/progressSelectors';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useStartSession } from '../useStartSession';
 import { useShownSelector } from '../useShownSelector';
 import { useSilenceOnLeaving } from '../useSound';
 import { AccuracyGrid } from './AccuracyGrid';
@@ -13,14 +17,14 @@ import { WeakSpots } from './WeakSpots';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Insights'>} props */
 export function InsightsScreen({ navigation }) {
-  const tallies = useShownSelector(selectTallies);
+  const practised = useShownSelector(selectPractised);
+  const weakest = useShownSelector(selectWeakest);
   const start = useStartSession();
-  const setup = weakSpotSetup(tallies);
   const header = <BackHeader title="Insights" onBack={navigation.goBack} />;
   useSilenceOnLeaving();
 
   // Premium can end while this screen is open.
-  if (useIsLocked()('insights')) {
+  if (useNeedsPremium()('insights')) {
     return (
       <Screen header={header}>
         <EmptyState
@@ -46,15 +50,19 @@ export function InsightsScreen({ navigation }) {
           title="Drill weak spots"
           icon="barbell"
           filled
-          disabled={!setup}
-          onPress={() => setup && start(setup)}
+          disabled={weakest.length === 0}
+          onPress={() => start(weakPlan(weakest))}
         />
       }
     >
-      <WeakSpots />
-      <Confusions tallies={tallies} />
+      <WeakSpots ranked={weakest} />
+      <Confusions practised={practised} />
       {TRACKS.map(track => (
-        <AccuracyGrid key={track} track={track} tallies={tallies} />
+        <AccuracyGrid
+          key={track}
+          track={track}
+          sounds={practised.filter(sound => sound.track === track)}
+        />
       ))}
     </Screen>
   );

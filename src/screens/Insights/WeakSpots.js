@@ -5,15 +5,17 @@ import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles } from '../../components/theme';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { selectWeakest } from '../../redux/progress/progressSelectors';
-import { DRILL_ITEMS, isWeak } from '../../redux/progress/weakSpots';
+import { WEAK_SOUNDS } from '../../redux/drill/pickers/weak';
+import { isWeak } from '../../redux/progress/weakSpots';
 import { WeakestNote } from '../WeakestNote';
-import { useShownSelector } from '../useShownSelector';
 
-/** The sounds that "Drill weak spots" is built from. */
-export function WeakSpots() {
+/**
+ * The sounds that "Drill weak spots" is built from.
+ * @param {{ranked: {itemId: string, accuracy: number}[]}} props
+ */
+export function WeakSpots({ ranked }) {
   const styles = useStyles();
-  const weakest = useShownSelector(selectWeakest).slice(0, DRILL_ITEMS);
+  const weakest = ranked.slice(0, WEAK_SOUNDS);
   return (
     <Card style={styles.card}>
       <Heading>Weak spots</Heading>

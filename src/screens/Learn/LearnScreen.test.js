@@ -8,7 +8,8 @@ import {
   type,
   wait,
 } from '../../../testing/learner';
-import { ITEMS, TRACK_MODES } from '../../redux/catalogue/catalogue';
+import { ITEMS } from '../../redux/catalogue/catalogue';
+import { TRAITS } from '../../redux/catalogue/tracks';
 
 const keys = () => screen.getByLabelText(/^Keyboard/).props['aria-label'];
 const rows = () =>
@@ -36,7 +37,7 @@ test('a free learner hears all 40 sounds in each direction, from middle C, and n
     item.hooks.forEach(hook =>
       expect(screen.getByText(hook.title)).toBeVisible(),
     );
-    for (const mode of TRACK_MODES[item.track]) {
+    for (const mode of TRAITS[item.track].modes) {
       await tap(item.voicings ? 'Play' : `Play ${mode}`);
       expect([heardItem(), speaker.lastHeard().mode]).toEqual([item, mode]);
       expect(speaker.lastHeard().pitches).toContain(60);

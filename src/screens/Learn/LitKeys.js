@@ -3,9 +3,9 @@ import { Keyboard, marked } from '../../components/Keyboard';
 import { Text } from '../../components/Text';
 import { themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
-import { numeralsOf } from '../../redux/catalogue/catalogue';
-import { fromMiddleC } from '../../redux/examples/examples';
-import { stepsOf } from '../../redux/exercises/notes';
+import { traitsOf } from '../../redux/catalogue/catalogue';
+import { exampleOf } from '../../redux/exercises/exercises';
+import { useAppSelector } from '../../redux/hooks';
 import { useSoundingStep } from '../useSound';
 
 const NOTE_NAMES = 'C D♭ D E♭ E F G♭ G A♭ A B♭ B'.split(' ');
@@ -20,12 +20,16 @@ const nameOf = midi => `${NOTE_NAMES[midi % 12]}${Math.floor(midi / 12) - 1}`;
 export function LitKeys({ item }) {
   const styles = useStyles();
   const sounding = useSoundingStep(item.id);
-  const steps = stepsOf(fromMiddleC(item.id, 'ascending'));
+  const settings = useAppSelector(state => state.settings);
+  const [mode] = traitsOf(item.id).modes;
+  const steps = exampleOf({ itemId: item.id, mode }, settings).steps.map(
+    step => step.pitches,
+  );
   const lit = sounding?.pitches ?? [];
-  const { resting, formula, title } = item.voicings
+  const { resting, formula, title } = item.numerals
     ? {
         resting: sounding ? [] : steps[0],
-        formula: numeralsOf(item),
+        formula: item.numerals,
         title: 'Chords, in C',
       }
     : {
@@ -35,7 +39,7 @@ export function LitKeys({ item }) {
       };
   /** @param {number} step */
   const isLit = step =>
-    item.voicings ? sounding?.index === step : lit.includes(steps[step][0]);
+    item.numerals ? sounding?.index === step : lit.includes(steps[step][0]);
 
   return (
     <>

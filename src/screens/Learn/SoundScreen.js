@@ -9,10 +9,12 @@ import { StackedButton } from '../../components/StackedButton';
 import { Text } from '../../components/Text';
 import { capitalised } from '../../components/format';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { TRACK_MODES, getItem } from '../../redux/catalogue/catalogue';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { TRAITS } from '../../redux/catalogue/tracks';
 import { useAppDispatch } from '../../redux/hooks';
-import { fromMiddleC, playExample } from '../../redux/examples/examples';
+import { playExample } from '../../redux/examples/examples';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { TRACK_LOOKS } from '../tracks';
 import { useSilenceOnLeaving } from '../useSound';
 import { LitKeys } from './LitKeys';
 
@@ -20,7 +22,7 @@ import { LitKeys } from './LitKeys';
 export function SoundScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const item = getItem(route.params.itemId);
-  const modes = TRACK_MODES[item.track];
+  const modes = TRAITS[item.track].modes;
   const isLargeText = useIsLargeText();
   useSilenceOnLeaving();
 
@@ -33,7 +35,7 @@ export function SoundScreen({ navigation, route }) {
           label={modes.length > 1 ? `Play ${mode}` : 'Play'}
           icon="play"
           filled
-          onPress={() => dispatch(playExample(fromMiddleC(item.id, mode)))}
+          onPress={() => dispatch(playExample({ itemId: item.id, mode }))}
         />
       ))}
     </ButtonRow>
@@ -48,7 +50,12 @@ export function SoundScreen({ navigation, route }) {
       <MutedNote />
       <Card>
         <View style={styles.summary}>
-          <Text variant={item.voicings ? 'title' : 'display'} tone="accent">
+          <Text
+            variant={
+              TRACK_LOOKS[item.track].length === 'phrase' ? 'title' : 'display'
+            }
+            tone="accent"
+          >
             {item.abbrev}
           </Text>
           <Text>{item.description}</Text>

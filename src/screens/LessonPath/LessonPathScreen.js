@@ -3,20 +3,22 @@ import { Heading } from '../../components/Heading';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
-import { TRACKS, trackOf } from '../../redux/catalogue/catalogue';
-import { lessonSetup } from '../../redux/drill/session';
-import { useAppSelector } from '../../redux/hooks';
+import { trackOf } from '../../redux/catalogue/catalogue';
+import { TRACKS } from '../../redux/catalogue/tracks';
+import { lessonPlan } from '../../redux/drill/pickers/even';
 import { countPassed } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
 import { TRACK_LOOKS } from '../tracks';
-import { useIsLocked, useStartSession } from '../usePremium';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useStartSession } from '../useStartSession';
+import { useShownSelector } from '../useShownSelector';
 import { LessonRow } from './LessonRow';
 
 /** @param {import('../../navigation/routes').ScreenProps<'LessonPath'>} props */
 export function LessonPathScreen({ navigation }) {
-  const path = useAppSelector(selectPath);
-  const isLocked = useIsLocked();
+  const path = useShownSelector(selectPath);
+  const needsPremium = useNeedsPremium();
   const start = useStartSession();
   return (
     <Screen
@@ -39,8 +41,8 @@ export function LessonPathScreen({ navigation }) {
               <LessonRow
                 key={step.lesson.id}
                 {...step}
-                needsPremium={isLocked(step.lesson)}
-                onPress={() => start(lessonSetup(step.lesson))}
+                needsPremium={needsPremium(step.lesson)}
+                onPress={() => start(lessonPlan(step.lesson))}
               />
             ))}
           </View>

@@ -6,7 +6,7 @@ import { RADIUS, themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
 import { LESSONS, idsOfTrack } from '../../redux/catalogue/catalogue';
 
-/** @param {import('../../redux/catalogue/catalogue').Track} track */
+/** @param {import('../../redux/catalogue/tracks').Track} track */
 const all = track => `${idsOfTrack(track).length} ${track}s`;
 
 export function Benefits() {

@@ -6,14 +6,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { plural } from '../../components/format';
-import { lessonSetup } from '../../redux/drill/session';
+import { lessonPlan } from '../../redux/drill/pickers/even';
 import { nextStep } from '../../redux/progress/path';
 import {
   selectHasPractised,
   selectPath,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
-import { useIsLocked, useStartSession } from '../usePremium';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useStartSession } from '../useStartSession';
 import { useShownSelector } from '../useShownSelector';
 import { AccuracyLine } from './AccuracyLine';
 import { TrackBars } from './TrackBars';
@@ -41,7 +42,7 @@ export function ProgressScreen({ navigation }) {
   const hasPractised = useShownSelector(selectHasPractised);
   const { current, longest } = useShownSelector(selectStreaks);
   const { lesson } = nextStep(useShownSelector(selectPath));
-  const isLocked = useIsLocked()('insights');
+  const isPremiumOnly = useNeedsPremium()('insights');
   const start = useStartSession();
 
   return (
@@ -50,10 +51,12 @@ export function ProgressScreen({ navigation }) {
       footer={
         <Button
           title="Insights"
-          label={isLocked ? 'Insights, Premium' : 'Insights'}
-          icon={isLocked ? 'lock-closed' : undefined}
+          label={isPremiumOnly ? 'Insights, Premium' : 'Insights'}
+          icon={isPremiumOnly ? 'lock-closed' : undefined}
           filled={hasPractised}
-          onPress={() => navigation.navigate(isLocked ? 'Paywall' : 'Insights')}
+          onPress={() =>
+            navigation.navigate(isPremiumOnly ? 'Paywall' : 'Insights')
+          }
         />
       }
     >
@@ -79,7 +82,7 @@ export function ProgressScreen({ navigation }) {
             title="Start"
             icon="play"
             filled
-            onPress={() => start(lessonSetup(lesson))}
+            onPress={() => start(lessonPlan(lesson))}
           />
         </EmptyState>
       )}

@@ -15,7 +15,7 @@ import {
   RANGES,
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
-import { playSample } from '../../redux/examples/sample';
+import { playSample } from '../../redux/examples/examples';
 import { PolicyLinks } from '../Paywall/PolicyLinks';
 import { SoundNotice } from '../SoundNotice';
 import { useSilenceOnLeaving } from '../useSound';

@@ -158,7 +158,7 @@ describe('reset', () => {
     expect(storage.read('practice').progress).toEqual({
       lessons: {},
       calendar: {},
-      items: {},
+      tallies: {},
     });
 
     await killAndReopen(storage);

@@ -18,7 +18,7 @@ import {
   type,
   wait,
 } from '../../../testing/learner';
-import { seededRandom } from '../../../testing/seededRandom';
+import { seededRandom } from '../../redux/random';
 
 /** What a stored state holds, read without the app's code. */
 function contentsOf(values) {

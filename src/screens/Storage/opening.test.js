@@ -17,12 +17,16 @@ import {
 } from '../../../testing/learner';
 import version1 from '../../redux/persistence/fixtures/version-1.json';
 import version2 from '../../redux/persistence/fixtures/version-2.json';
+import version3 from '../../redux/persistence/fixtures/version-3.json';
 
 const KEYS = ['practice', 'settings', 'presets', 'entitlement', 'generation'];
 const saved = changes => createFakeStorage({ ...version1, ...changes });
 const changesTo = storage =>
   storage.calls.filter(([method]) => !method.startsWith('get'));
 const truncated = key => version1[key].slice(0, -20);
+
+const inFormat3 = attempts =>
+  attempts.map((attempt, round) => ({ ...attempt, exercise: 'name', round }));
 
 /** The fixture's learner passed one lesson, and practised on 3 and 4 January. */
 function expectFixtureLearner() {
@@ -56,16 +60,19 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(screen.getByLabelText('Intervals: 81% right')).toBeVisible();
 
   const { practice, settings, ...untouched } = version1;
-  const { days, ...tallies } = JSON.parse(practice).progress;
+  const { days, items, lessons } = JSON.parse(practice).progress;
   expect(storage.values).toMatchObject(untouched);
   expect(storage.read('settings')).toEqual({
     ...JSON.parse(settings),
-    version: 2,
+    version: 3,
   });
-  expect(storage.read('practice').progress).toMatchObject(tallies);
+  expect(storage.read('practice').progress).toMatchObject({
+    lessons,
+    tallies: { name: items },
+  });
   expect(storage.days()).toEqual(days);
   expect(storage.read('archive/1/5').session.attempts).toEqual(
-    JSON.parse(practice).sessions.active.attempts,
+    inFormat3(JSON.parse(practice).sessions.active.attempts),
   );
 });
 
@@ -85,19 +92,26 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
 
   const { practice, ...others } = version2;
   const { progress, sessions } = JSON.parse(practice);
+  const { items, ...totals } = progress;
   for (const [key, text] of Object.entries(others)) {
     expect(storage.read(key)).toEqual({
       ...(key === 'entitlement' && { subscriptionMisses: 0, pending: [] }),
+      ...(key === 'presets' && { lastUsed: {} }),
       ...JSON.parse(text),
+      // Only what launch holds in memory is written again.
+      ...(/^(settings|presets|entitlement)$/.test(key) && { version: 3 }),
     });
   }
-  expect(storage.read('practice').progress).toEqual(progress);
+  expect(storage.read('practice').progress).toEqual({
+    ...totals,
+    tallies: { name: items },
+  });
   expect(
     storage.read(`archive/1/${sessions.nextSequence}`).session,
   ).toMatchObject({
     kind: 'weak',
     track: 'mixed',
-    attempts: sessions.active.attempts,
+    attempts: inFormat3(sessions.active.attempts),
   });
 });
 
@@ -150,10 +164,47 @@ test('a slow read is waited for, and nothing is written meanwhile', async () => 
 });
 
 test.each(KEYS)('a newer format of %s is never written over', async key => {
-  const storage = await openApp(saved({ [key]: '{"version":3,"unknown":[]}' }));
+  const storage = await openApp(saved({ [key]: '{"version":4,"unknown":[]}' }));
   await tap('Retry');
   expect(screen.getByText(/saved by a newer version/)).toBeVisible();
   expect(changesTo(storage)).toEqual([]);
+});
+
+test('what format 3 stored opens whole and unchanged', async () => {
+  network.set('none');
+  const storage = await openApp(createFakeStorage(version3));
+  expect(screen.queryByText(/damaged/)).toBeNull();
+  expect(screen.getByLabelText(/^Streak: [1-9]/)).toBeVisible();
+  const { practice, ...others } = version3;
+  for (const [key, text] of Object.entries(others)) {
+    expect(storage.read(key)).toEqual(JSON.parse(text));
+  }
+  expect(storage.read('practice').progress).toEqual(
+    JSON.parse(practice).progress,
+  );
+});
+
+test('a sound, direction or exercise that this release lacks is kept, and not shown', async () => {
+  const unknown = Object.entries(version2).map(([key, text]) => [
+    key,
+    text
+      .replaceAll('"chord-maj"', '"kazoo"')
+      .replaceAll('"descending"', '"sideways"'),
+  ]);
+  const storage = await openApp(
+    createFakeStorage(Object.fromEntries(unknown)),
+    storeOwning('yearly'),
+  );
+  await tap('Custom');
+  expect(button('Load Café 🎷')).toHaveTextContent(/9 chords/);
+  await tap(/back/);
+  await tap('Progress');
+  await tap('Insights');
+  expect(screen.queryByText(/damaged|kazoo|sideways/i)).toBeNull();
+  expect(storage.values.presets).toContain('kazoo');
+  expect(storage.read('practice').progress.tallies.name).toHaveProperty(
+    'kazoo',
+  );
 });
 
 describe('damage', () => {
@@ -228,8 +279,11 @@ describe('damage', () => {
     },
   );
 
-  test('a rebuild counts the archives of both releases', async () => {
-    const whole = await openApp(createFakeStorage(version2));
+  test.each([
+    [2, version2],
+    [3, version3],
+  ])('a rebuild counts the archives of formats 1 to %i', async (_, values) => {
+    const whole = await openApp(createFakeStorage(values));
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
@@ -238,7 +292,7 @@ describe('damage', () => {
 
   test.each([
     [version2.presets.slice(0, -9), 'Your presets'],
-    [version2.presets.replace('chord-maj', 'kazoo'), '1 preset'],
+    [version2.presets.replace('"chord-maj"', '7'), '1 preset'],
   ])(
     'damaged presets are set aside, and cost nothing else',
     async (presets, lost) => {

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
 import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
-import { scoreOf } from '../../redux/drill/session';
+import { scoreOf } from '../../redux/sessions/session';
 
 const VERDICTS = /** @type {const} */ ({
   passed: { title: 'Lesson passed', icon: 'checkmark', fill: 'right' },
@@ -13,7 +13,7 @@ const VERDICTS = /** @type {const} */ ({
 
 /**
  * @param {object} props
- * @param {import('../../redux/drill/session').Session} props.session
+ * @param {import('../../redux/sessions/session').Session} props.session
  * @param {ReturnType<typeof import('../../redux/progress/path').lessonOutcome>} props.outcome
  */
 export function ScoreCard({ session, outcome }) {

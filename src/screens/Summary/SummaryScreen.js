@@ -2,19 +2,22 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { BackHeader, Screen } from '../../components/Screen';
-import { missedItems, retrySetup } from '../../redux/drill/missed';
+import { missedItems } from '../../redux/drill/missed';
+import { retryPlan } from '../../redux/drill/pickers/retry';
 import { useAppSelector } from '../../redux/hooks';
 import { lessonOutcome } from '../../redux/progress/path';
 import { selectLessonResults } from '../../redux/progress/progressSelectors';
-import { useIsLocked, useStartSession } from '../usePremium';
+import { useNeedsPremium } from '../useNeedsPremium';
+import { useStartSession } from '../useStartSession';
 import { MissedList } from './MissedList';
 import { ScoreCard } from './ScoreCard';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Summary'>} props */
 export function SummaryScreen({ navigation, route }) {
   const start = useStartSession('replace');
-  const isLocked = useIsLocked();
-  const { session } = route.params;
+  const needsPremium = useNeedsPremium();
+  const { run } = route.params;
+  const { session } = run;
   const outcome = lessonOutcome(useAppSelector(selectLessonResults), session);
   const missed = missedItems(session);
 
@@ -28,7 +31,7 @@ export function SummaryScreen({ navigation, route }) {
               title="Retry missed"
               icon="refresh"
               wary
-              onPress={() => start(retrySetup(session))}
+              onPress={() => start(retryPlan(run))}
             />
           )}
           <Button
@@ -45,7 +48,7 @@ export function SummaryScreen({ navigation, route }) {
       {outcome?.unlocked && (
         <Notice
           title="Lesson unlocked"
-          detail={`${outcome.unlocked.title}${isLocked(outcome.unlocked) ? ' · Premium' : ''}`}
+          detail={`${outcome.unlocked.title}${needsPremium(outcome.unlocked) ? ' · Premium' : ''}`}
           icon="lock-open"
           tone="accent"
         />

@@ -13,8 +13,7 @@ import {
   strongestAliasDb,
 } from '../../../../testing/acoustics.mjs';
 import { ITEMS } from '../../catalogue/catalogue';
-import { stepsOf } from '../../exercises/notes';
-import { stepOf } from '../steps';
+import { exampleOf } from '../../exercises/exercises';
 import { TIMBRES, renderNote } from './renderNote';
 
 const ALL_NOTES = Range.numeric([32, 84]);
@@ -81,13 +80,12 @@ describe.each(TIMBRES)('%s', timbre => {
     const chords = ITEMS.flatMap(({ id, voicings }) =>
       Range.numeric([voicings ? 50 : 43, 69]).flatMap(rootMidi => {
         // A scale's notes never sound together.
-        const prompt = { itemId: id, mode: 'harmonic', rootMidi };
-        return stepsOf(prompt)
-          .filter(pitches => pitches.length <= 4)
+        const example = { itemId: id, mode: 'harmonic' };
+        return exampleOf(example, { tempoBpm: 100 }, rootMidi)
+          .steps.filter(({ pitches }) => pitches.length <= 4)
           .map(
-            pitches =>
-              stepOf(pitches, 1).gain *
-              pitches.reduce((sum, midi) => sum + peaks[midi], 0),
+            ({ pitches, gain }) =>
+              gain * pitches.reduce((sum, midi) => sum + peaks[midi], 0),
           );
       }),
     );

@@ -1,8 +1,6 @@
-import { getItem } from '../catalogue/catalogue';
-import { stepsOf } from '../exercises/notes';
-
 const LOWEST_MIDI = 43;
 const HIGHEST_MIDI = 84;
+const FEWEST_ROOTS = 13;
 
 /**
  * By the semitones between two neighbouring notes that sound together, how low
@@ -26,19 +24,20 @@ const lowestRootOf = chord =>
 /**
  * The roots of a range from which every choice can be played, so that the
  * register tells nothing.
- * @param {string[]} choices
- * @param {import('../catalogue/catalogue').Mode} mode
+ * @param {number[][]} chords Of all the choices, as steps from the root.
  * @param {{min: number, max: number}} range
+ * @param {{everyKey?: boolean}} [options] Moves a low root up an octave, where it would be left out.
  */
-export function rootsFor(choices, mode, { min, max }) {
-  const chords = choices.flatMap(itemId =>
-    stepsOf({ itemId, mode, rootMidi: 0 }),
-  );
-  const lowest = Math.max(...chords.map(lowestRootOf));
+export function rootsFor(chords, { min, max }, { everyKey } = {}) {
   const highest = Math.min(max, HIGHEST_MIDI - Math.max(...chords.flat()));
-  const roots = Array.from({ length: highest - min + 1 }, (_, i) => min + i);
-  // A progression keeps all its keys, by moving a low tonic up an octave.
-  return getItem(choices[0]).voicings
-    ? roots.map(root => (root < lowest ? root + 12 : root))
-    : roots.filter(root => root >= lowest);
+  // A wide sound extends the range downwards, and always leaves two roots.
+  const first = Math.min(min, highest + 1 - FEWEST_ROOTS);
+  const clear = Math.min(Math.max(...chords.map(lowestRootOf)), highest - 1);
+  const roots = Array.from(
+    { length: highest - first + 1 },
+    (_, i) => first + i,
+  );
+  return everyKey
+    ? roots.map(root => (root < clear ? root + 12 : root))
+    : roots.filter(root => root >= clear);
 }

@@ -1,13 +1,56 @@
-import { seededRandom } from '../../../testing/seededRandom';
-import { LESSONS, TRACK_MODES, idsOfTrack } from '../catalogue/catalogue';
-import { stepsOf } from '../exercises/notes';
-import { ROOT_RANGES } from '../settings/settingsSlice';
-import { drawPrompts } from './drawPrompts';
+import { LESSONS, idsOfTrack } from '../catalogue/catalogue';
+import { TRAITS } from '../catalogue/tracks';
+import { pitchesOf } from '../playback/steps';
+import { drawOne, seededRandom } from '../random';
+import { RANGES, ROOT_RANGES } from '../settings/settingsSlice';
+import { ask } from './exercises';
+import { rootsFor } from './roots';
 
-const RANGES = Object.keys(ROOT_RANGES);
+function draw({ itemIds, modes }, range, count) {
+  const pool = { exercise: 'name', itemIds, modes };
+  const random = seededRandom(9);
+  return Array.from({ length: count }, () => {
+    const [itemId, mode] = [drawOne(itemIds, random), drawOne(modes, random)];
+    const settings = { range, tempoBpm: 100 };
+    return { itemId, ...ask({ pool, itemId, mode }, { settings, random }) };
+  });
+}
 
-const draw = (setup, range, roundsPlanned) =>
-  drawPrompts({ ...setup, roundsPlanned }, ROOT_RANGES[range], seededRandom(9));
+const spanOf = roots => [
+  Math.min(...roots),
+  Math.max(...roots),
+  new Set(roots).size,
+];
+const rootsOf = questions => questions.map(question => question.rootMidi);
+
+test.each([
+  ['low', 43, 57],
+  ['mid', 48, 64],
+  ['high', 57, 69],
+])('the %s range uses every root from %i to %i', (range, min, max) => {
+  const pool = { itemIds: ['int-min2', 'int-octave'], modes: ['ascending'] };
+  expect(spanOf(rootsOf(draw(pool, range, 500)))).toEqual([
+    min,
+    max,
+    max - min + 1,
+  ]);
+});
+
+test('a low tonic moves up an octave', () => {
+  const pool = { itemIds: idsOfTrack('progression'), modes: ['harmonic'] };
+  expect(spanOf(rootsOf(draw(pool, 'low', 500)))).toEqual([51, 62, 12]);
+});
+
+test('a sound too wide for its range extends it downwards, to 13 roots', () => {
+  expect(spanOf(rootsFor([[0], [27]], ROOT_RANGES.high))).toEqual([45, 57, 13]);
+  for (let span = 1; span <= 47; span++) {
+    for (const range of Object.values(ROOT_RANGES)) {
+      const roots = rootsFor([[0, 1, span]], range);
+      expect(roots.length).toBeGreaterThanOrEqual(2);
+      expect(spanOf(roots)[1] + span).toBeLessThanOrEqual(84);
+    }
+  }
+});
 
 test.each(RANGES)('in the %s range, no notes together are mud', range => {
   const limits = [52, 51, 48, 46, 46, 47, 34, 43, 41, 41, 41];
@@ -15,13 +58,15 @@ test.each(RANGES)('in the %s range, no notes together are mud', range => {
     chord.some((low, i) => low < limits[chord[i + 1] - low - 1]);
   const setups = [
     ...LESSONS,
-    ...Object.entries(TRACK_MODES).map(([track, modes]) => ({
+    ...Object.entries(TRAITS).map(([track, { modes }]) => ({
       itemIds: idsOfTrack(track),
       modes,
     })),
   ];
   const chords = setups.flatMap(each =>
-    draw(each, range, 300).flatMap(stepsOf),
+    draw(each, range, 300).flatMap(({ steps }) =>
+      steps.map(step => step.pitches),
+    ),
   );
   expect(chords.filter(isMud)).toEqual([]);
 });
@@ -55,7 +100,7 @@ function trickPassRate(lesson, range) {
       heights: new Set(
         prompts
           .filter(each => each.itemId === itemId && each.mode === mode)
-          .map(each => stepsOf(each).at(-1).at(-1)),
+          .map(each => pitchesOf(each.steps).at(-1)),
       ),
     })),
   );

@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import { playOut, repeatsIn } from '../../../../testing/playOut';
+import { idsOfTrack } from '../../catalogue/catalogue';
+import { TRACKS, TRAITS } from '../../catalogue/tracks';
+import { seededRandom } from '../../random';
+import { customPlan } from './even';
+import { pick } from './pickers';
+
+const selections = fc.constantFrom(...TRACKS).chain(track =>
+  fc.record({
+    itemIds: fc.subarray(idsOfTrack(track), { minLength: 2 }),
+    modes: fc.subarray(TRAITS[track].modes, { minLength: 1 }),
+    rounds: fc.integer({ min: 5, max: 100 }),
+  }),
+);
+const pairOf = ({ itemId, mode }) => `${itemId} ${mode}`;
+const shareOf = (list, matches) => list.filter(matches).length / list.length;
+
+function draw(itemIds, modes, rounds = 3000, seed = 1) {
+  const plan = customPlan({ itemIds, modes, rounds });
+  const [asked, random] = [[], seededRandom(seed)];
+  while (asked.length < rounds) {
+    asked.push(pick({ plan, asked: asked.slice(-1) }, random));
+  }
+  return asked;
+}
+
+test('rounds come from the selection, change root, and neither repeat nor give an answer away', () => {
+  fc.assert(
+    fc.property(selections, fc.integer(), (selection, seed) => {
+      const { asked, questions } = playOut(
+        customPlan(selection),
+        seededRandom(seed),
+      );
+      const illegal = asked.filter(
+        ({ itemId, mode }, round) =>
+          !selection.itemIds.includes(itemId) ||
+          !selection.modes.includes(mode) ||
+          questions[round].rootMidi === questions[round - 1]?.rootMidi,
+      );
+      expect(asked).toHaveLength(selection.rounds);
+      expect([...illegal, ...repeatsIn(asked)]).toEqual([]);
+    }),
+  );
+});
+
+test('over many seeds, every chosen sound is drawn in every chosen mode', () => {
+  fc.assert(
+    fc.property(selections, ({ itemIds, modes }) => {
+      const drawn = Array.from({ length: 80 }, (_, seed) =>
+        draw(itemIds, modes, 5, seed * 7919),
+      );
+      expect(new Set(drawn.flat().map(pairOf)).size).toBe(
+        itemIds.length * modes.length,
+      );
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test.each([[['ascending']], [['ascending', 'harmonic']]])(
+  'with two sounds played %j, alternating answers score no better than chance',
+  modes => {
+    const asked = draw(['int-p4', 'int-p5'], modes);
+    expect(
+      shareOf(asked, ({ itemId }, i) => itemId !== asked[i - 1]?.itemId),
+    ).toBeCloseTo(0.5, 1);
+  },
+);
+
+test('every pair comes about as often, yet not in a bag that could be counted', () => {
+  const ids = ['int-p4', 'int-p5', 'int-octave'];
+  const drawn = draw(ids, ['harmonic']).map(target => target.itemId);
+  for (const id of ids) {
+    expect(shareOf(drawn, each => each === id)).toBeCloseTo(1 / 3, 1);
+  }
+  expect(shareOf(drawn, (id, i) => id === drawn[i - 2])).toBeCloseTo(0.5, 1);
+});

@@ -1,0 +1,35 @@
+import { pickEvenly } from './even';
+import { pickRetry } from './retry';
+import { pickWeak } from './weak';
+
+/** @typedef {import('../../exercises/exercises').Target} Target */
+
+/**
+ * What a session is to be. Only its outline is stored.
+ * @typedef {object} Plan
+ * @property {'lesson' | 'custom' | 'weak'} kind
+ * @property {string | null} lessonId
+ * @property {'even' | 'retry' | 'weak'} picker
+ * @property {import('../../catalogue/catalogue').Pool[]} pools
+ * @property {number} rounds
+ * @property {Target[]} [missed] For a retry.
+ * @property {Record<string, string>} [partners] For weak spots: the lone sound that each partner joins.
+ */
+
+/**
+ * All that a picker may know.
+ * @typedef {object} Situation
+ * @property {Plan} plan
+ * @property {Target[]} asked The rounds so far.
+ * @property {import('../../progress/tally').Progress} progress With those rounds counted.
+ * @property {string} today
+ */
+
+/** @typedef {(situation: Situation, random: import('../../random').Random) => Target} Picker */
+
+/** @type {Record<Plan['picker'], Picker>} */
+const PICKERS = { even: pickEvenly, retry: pickRetry, weak: pickWeak };
+
+/** @type {Picker} */
+export const pick = (situation, random) =>
+  PICKERS[situation.plan.picker](situation, random);

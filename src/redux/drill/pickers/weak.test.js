@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { playOut, repeatsIn } from '../../../../testing/playOut';
+import { progressAfter } from '../../../../testing/practised';
+import { ITEMS } from '../../catalogue/catalogue';
+import { TRAITS } from '../../catalogue/tracks';
+import { practisedIn } from '../../progress/practised';
+import { rankWeakest } from '../../progress/weakSpots';
+import { seededRandom } from '../../random';
+import { weakPlan } from './weak';
+
+const rankedAfter = runs =>
+  rankWeakest(practisedIn(progressAfter(runs).tallies));
+const soundsOf = plan => plan.pools.flatMap(pool => pool.itemIds);
+
+function drill(runs, random) {
+  const progress = progressAfter(runs);
+  return playOut(weakPlan(rankedAfter(runs)), random, { progress }).asked;
+}
+
+const histories = fc
+  .subarray(ITEMS, { minLength: 3, maxLength: 10 })
+  .chain(items =>
+    fc.tuple(
+      ...items.map(({ id, track }) =>
+        fc.record({
+          exercise: fc.constantFrom(...TRAITS[track].exercises),
+          itemId: fc.constant(id),
+          mode: fc.constantFrom(...TRAITS[track].modes),
+          right: fc.integer({ min: 5, max: 20 }),
+          wrong: fc.nat(20),
+        }),
+      ),
+    ),
+  );
+
+test('the six weakest each come at least twice, with a partner only for one alone in its track, and no repeat', () => {
+  fc.assert(
+    fc.property(histories, fc.integer(), (runs, seed) => {
+      const listed = rankedAfter(runs).slice(0, 6);
+      const alone = listed.filter(
+        ({ track }) => listed.filter(each => each.track === track).length === 1,
+      );
+      const asked = drill(runs, seededRandom(seed));
+      const timesAsked = id => asked.filter(each => each.itemId === id).length;
+      const sounds = soundsOf(weakPlan(listed));
+
+      expect(sounds).toEqual(
+        expect.arrayContaining(listed.map(each => each.itemId)),
+      );
+      expect(sounds).toHaveLength(listed.length + alone.length);
+      expect(sounds.filter(id => timesAsked(id) < 2)).toEqual([]);
+      expect(asked).toHaveLength(20);
+      expect(asked.filter(({ pool }) => pool.itemIds.length < 2)).toEqual([]);
+      expect(repeatsIn(asked)).toEqual([]);
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test('a partner is the commonest confusion, or else the neighbour', () => {
+  const ranked = rankedAfter([
+    { itemId: 'int-p4', wrong: 2, takenFor: 'int-min2' },
+    { itemId: 'int-p4', wrong: 3, takenFor: 'int-octave' },
+    { itemId: 'chord-maj', wrong: 5 },
+    { itemId: 'scale-dorian', wrong: 5 },
+  ]);
+  expect(weakPlan(ranked).pools.map(pool => pool.itemIds)).toEqual([
+    ['int-p4', 'int-octave'],
+    ['chord-maj', 'chord-min'],
+    ['scale-dorian', 'scale-mixolydian'],
+  ]);
+});
+
+describe('over 300 drills', () => {
+  const runs = [
+    { itemId: 'prog-2-5-1', mode: 'harmonic', wrong: 40 },
+    { itemId: 'int-p4', mode: 'descending', right: 8, wrong: 12 },
+    { itemId: 'int-p4', right: 20 },
+    ...['int-min2', 'int-maj3', 'int-p5', 'int-octave'].map(itemId => ({
+      itemId,
+      right: 38,
+      wrong: 2,
+    })),
+  ];
+  const random = seededRandom(5);
+  const drills = Array.from({ length: 300 }, () => drill(runs, random));
+  const times = (id, rounds = drills.flat()) =>
+    rounds.filter(({ itemId }) => itemId === id).length;
+
+  test('the weaker come more often, and a partner as often as its lone sound', () => {
+    expect(times('prog-2-5-1')).toBeGreaterThan(1.3 * times('int-p4'));
+    expect(times('int-p4')).toBeGreaterThan(1.1 * times('int-p5'));
+    expect(times('prog-minor-2-5-1') / times('prog-2-5-1')).toBeCloseTo(1, 0.7);
+  });
+
+  test('a sound comes mostly in its weak direction', () => {
+    const falling = drills.flat().filter(({ mode }) => mode === 'descending');
+    expect(times('int-p4', falling) / times('int-p4')).toBeGreaterThan(0.75);
+  });
+
+  test('any sound can come first or last', () => {
+    for (const round of [0, 19]) {
+      expect(new Set(drills.map(asked => asked[round].itemId)).size).toBe(7);
+    }
+  });
+});

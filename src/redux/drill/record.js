@@ -1,0 +1,48 @@
+import { v4 as uuid } from 'uuid';
+import { trackOf } from '../catalogue/catalogue';
+import { MODES } from '../catalogue/tracks';
+import { localDate, timestamp } from '../dates';
+
+/** What is stored of a plan and of an answer. */
+
+/**
+ * @param {import('./pickers/pickers').Plan} plan
+ * @param {number} now
+ * @returns {import('../sessions/session').Opening}
+ */
+export function openingOf({ kind, lessonId, pools, rounds }, now) {
+  const itemIds = [...new Set(pools.flatMap(pool => pool.itemIds))];
+  return {
+    id: uuid(),
+    kind,
+    lessonId,
+    track: trackOf(itemIds),
+    itemIds,
+    modes: MODES.filter(mode => pools.some(pool => pool.modes.includes(mode))),
+    roundsPlanned: rounds,
+    startedAt: timestamp(now),
+  };
+}
+
+/**
+ * @param {import('../exercises/exercises').Question} question
+ * @param {string[]} answerIds By part. One that has none is skipped.
+ * @param {{sessionId: string, round: number, responseMs: number, now: number}} occasion
+ * @returns {import('../sessions/session').Attempt[]}
+ */
+export function attemptsFor(question, answerIds, { now, ...occasion }) {
+  const { exercise, mode, rootMidi, parts } = question;
+  const [at, date] = [timestamp(now), localDate(now)];
+  return parts.map(({ itemId }, part) => ({
+    id: uuid(),
+    ...occasion,
+    exercise,
+    itemId,
+    mode,
+    rootMidi,
+    answerId: answerIds[part] ?? null,
+    correct: answerIds[part] === itemId,
+    at,
+    date,
+  }));
+}

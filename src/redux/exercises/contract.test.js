@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { rightAnswers } from '../../../testing/playOut';
+import { LESSONS, idsOfTrack } from '../catalogue/catalogue';
+import { TRAITS } from '../catalogue/tracks';
+import { pitchesOf } from '../playback/steps';
+import { seededRandom } from '../random';
+import { RANGES } from '../settings/settingsSlice';
+import { EXERCISES, ask, soundOf } from './exercises';
+
+/** Every lesson of an exercise, and any sounds that Custom could give it. */
+const poolsOf = exercise =>
+  fc.oneof(
+    fc.constantFrom(...LESSONS.filter(each => each.exercise === exercise)),
+    ...Object.entries(TRAITS)
+      .filter(([, traits]) => traits.exercises.includes(exercise))
+      .map(([track, { modes }]) =>
+        fc.record({
+          exercise: fc.constant(exercise),
+          itemIds: fc.subarray(idsOfTrack(track), { minLength: 2 }),
+          modes: fc.subarray(modes, { minLength: 1 }),
+        }),
+      ),
+  );
+
+const roundsOf = exercise =>
+  poolsOf(exercise).chain(pool =>
+    fc.record({
+      target: fc.record({
+        pool: fc.constant(pool),
+        itemId: fc.constantFrom(...pool.itemIds),
+        mode: fc.constantFrom(...pool.modes),
+      }),
+      settings: fc.record({
+        range: fc.constantFrom(...RANGES),
+        tempoBpm: fc.integer({ min: 60, max: 160 }),
+      }),
+      seed: fc.integer(),
+    }),
+  );
+
+describe.each(Object.keys(EXERCISES))('%s', exercise => {
+  const asked = ({ target, settings, seed }) =>
+    ask(target, { settings, random: seededRandom(seed) });
+  const holds = check =>
+    fc.assert(
+      fc.property(roundsOf(exercise), round => {
+        check(asked(round), round);
+      }),
+      { numRuns: 300 },
+    );
+  /** The sound of each choice in turn, as the first answer. */
+  const choiceSounds = question =>
+    question.choices.map(id =>
+      soundOf(question, [id, ...rightAnswers(question).slice(1)]),
+    );
+  const outside = (steps, lowest) =>
+    pitchesOf(steps).filter(
+      midi => !Number.isInteger(midi) || midi < lowest || midi > 84,
+    );
+
+  test('a question is plain data, and the same for the same seed', () =>
+    holds((question, round) => {
+      expect(JSON.parse(JSON.stringify(question))).toEqual(asked(round));
+    }));
+
+  test('pitches are whole numbers from 36 to 84, and a guess stays above 32', () =>
+    holds(question => {
+      expect(outside(question.steps, 36)).toEqual([]);
+      expect(outside(choiceSounds(question).flat(), 32)).toEqual([]);
+      expect(question.steps.filter(step => !(step.seconds > 0))).toEqual([]);
+    }));
+
+  test('the target is asked, and every right answer is among the choices', () =>
+    holds((question, { target }) => {
+      expect(rightAnswers(question)).toContain(target.itemId);
+      expect(question.choices).toEqual(
+        expect.arrayContaining(rightAnswers(question)),
+      );
+      question.parts.forEach(({ step }) =>
+        expect(question.steps[step].pitches).not.toEqual([]),
+      );
+    }));
+
+  test('no two choices sound alike', () =>
+    holds(question => {
+      const sounds = choiceSounds(question).map(steps =>
+        JSON.stringify(steps.map(step => step.pitches)),
+      );
+      expect(new Set(sounds).size).toBe(question.choices.length);
+    }));
+
+  test('the sound of the right answers is what was played', () =>
+    holds(question => {
+      expect(soundOf(question, rightAnswers(question))).toEqual(question.steps);
+    }));
+});

@@ -1,0 +1,80 @@
+import * as v from 'valibot';
+import { DateSchema, TimeSchema } from '../dates';
+import { CountSchema, IdSchema } from '../schemas';
+
+/** The answer to one part of a round. */
+const AttemptSchema = v.object({
+  id: v.string(),
+  sessionId: v.string(),
+  exercise: IdSchema,
+  /** From 0. The parts of one round share it. */
+  round: CountSchema,
+  itemId: IdSchema,
+  mode: IdSchema,
+  rootMidi: CountSchema,
+  /** null is a skip. */
+  answerId: v.nullable(IdSchema),
+  correct: v.boolean(),
+  responseMs: CountSchema,
+  at: TimeSchema,
+  /** The local date at the moment of the answer. */
+  date: DateSchema,
+});
+
+export const SessionSchema = v.object({
+  id: v.string(),
+  kind: IdSchema,
+  lessonId: v.nullable(IdSchema),
+  track: IdSchema,
+  itemIds: v.array(IdSchema),
+  modes: v.array(IdSchema),
+  roundsPlanned: CountSchema,
+  startedAt: TimeSchema,
+  endedAt: v.nullable(TimeSchema),
+  state: v.picklist(['active', 'completed', 'abandoned']),
+  /** A session is stored from its first answer on. */
+  attempts: v.pipe(v.array(AttemptSchema), v.nonEmpty()),
+});
+
+/** @typedef {v.InferOutput<typeof AttemptSchema>} Attempt */
+/** @typedef {v.InferOutput<typeof SessionSchema>} Session */
+
+/**
+ * What is known of a session as it starts.
+ * @typedef {Omit<Session, 'endedAt' | 'state' | 'attempts'>} Opening
+ */
+
+/**
+ * @param {Opening} opening
+ * @returns {Session}
+ */
+export const newSession = opening => ({
+  ...opening,
+  endedAt: null,
+  state: 'active',
+  attempts: [],
+});
+
+/**
+ * The last round completes the session, so a pass is saved with it.
+ * @param {Session} session
+ * @param {Attempt[]} parts
+ * @returns {Session}
+ */
+export function withRound(session, parts) {
+  const attempts = [...session.attempts, ...parts];
+  const [{ round, at }] = parts;
+  return round + 1 < session.roundsPlanned
+    ? { ...session, attempts }
+    : { ...session, attempts, state: 'completed', endedAt: at };
+}
+
+/**
+ * A skip counts as answered and wrong.
+ * @param {Pick<Session, 'attempts'>} session
+ */
+export function scoreOf({ attempts }) {
+  const correct = attempts.filter(attempt => attempt.correct).length;
+  const answered = attempts.length;
+  return { correct, answered, accuracy: correct / answered };
+}

@@ -1,0 +1,68 @@
+import { pick } from '../src/redux/drill/pickers/pickers';
+import { attemptsFor, openingOf } from '../src/redux/drill/record';
+import { localDate } from '../src/redux/dates';
+import { ask } from '../src/redux/exercises/exercises';
+import {
+  noProgress,
+  tallyAttempt,
+  tallyLesson,
+} from '../src/redux/progress/tally';
+import { newSession, withRound } from '../src/redux/sessions/session';
+import { DEFAULT_SETTINGS } from '../src/redux/settings/settingsSlice';
+
+export const rightAnswers = ({ parts }) => parts.map(part => part.itemId);
+
+/**
+ * Plays a whole session by the app's rules, with no store and no screen, and
+ * counts it into `progress`. `answer` gets each question and gives its answers.
+ */
+export function playOut(plan, random, options = {}) {
+  const {
+    answer = rightAnswers,
+    progress = noProgress(),
+    settings = DEFAULT_SETTINGS,
+    now = Date.now(),
+  } = options;
+  const opening = openingOf(plan, now);
+  const today = localDate(now);
+  const [asked, questions] = [[], []];
+  let session = newSession(opening);
+  for (let round = 0; round < plan.rounds; round++) {
+    const target = pick({ plan, asked, progress, today }, random);
+    const previous = questions.at(-1);
+    const question = ask(target, { settings, previous, random });
+    const attempts = attemptsFor(question, answer(question), {
+      sessionId: opening.id,
+      round,
+      responseMs: 1500,
+      now,
+    });
+    asked.push(target);
+    questions.push(question);
+    session = withRound(session, attempts);
+    attempts.forEach(attempt => tallyAttempt(progress, attempt));
+  }
+  tallyLesson(progress, session);
+  return { plan, opening, session, asked, questions };
+}
+
+/** An `answer` that is right this often, and otherwise a guess. */
+export const knowing = (share, random) => question =>
+  rightAnswers(question).map(id =>
+    random() < share
+      ? id
+      : question.choices[Math.floor(random() * question.choices.length)],
+  );
+
+/** The rounds that repeat the one before, or that the one before gives away. */
+export const repeatsIn = asked =>
+  asked.filter(({ pool, itemId, mode }, round) => {
+    const last = asked[round - 1];
+    const isTwoPairs = pool.itemIds.length * pool.modes.length === 2;
+    const isRepeat = itemId === last?.itemId && mode === last.mode;
+    const isDeducible =
+      pool.itemIds.length === 2 &&
+      mode === last?.mode &&
+      pool.itemIds.includes(last.itemId);
+    return !isTwoPairs && (isRepeat || isDeducible);
+  });
