@@ -1,35 +1,6 @@
 const reactNative = require('@react-native/eslint-config/flat');
 
-const deviceLibraries = {
-  'react-native-iap': 'src/redux/entitlement/iap.js',
-  '@react-native-community/netinfo': 'src/redux/entitlement/billing.js',
-  'react-native-audio-api': 'src/redux/playback/audio.js',
-  '@react-native-async-storage/async-storage':
-    'src/redux/persistence/storage.js',
-};
-
-const forbidImports = (files, group) => ({
-  files: [files],
-  ignores: ['**/*.test.js', ...Object.values(deviceLibraries)],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        paths: Object.entries(deviceLibraries).map(([name, owner]) => ({
-          name,
-          message: `Only ${owner} touches this library.`,
-        })),
-        patterns: [
-          {
-            group,
-            message:
-              'Imports run one way: navigation → screens → components and redux.',
-          },
-        ],
-      },
-    ],
-  },
-});
+const { importRules } = require('./scripts/importRules');
 
 module.exports = [
   { ignores: ['android', 'ios', 'dist', 'test-results'] },
@@ -72,16 +43,5 @@ module.exports = [
       },
     },
   },
-  forbidImports('src/screens/**', ['**/navigation/**']),
-  forbidImports('src/components/**', [
-    '**/navigation/**',
-    '**/screens/**',
-    '**/redux/**',
-    'react-redux',
-  ]),
-  forbidImports('src/redux/**', [
-    '**/navigation/**',
-    '**/screens/**',
-    '**/components/**',
-  ]),
+  ...importRules,
 ];

@@ -3,7 +3,7 @@ import { AppState, BackHandler, Platform } from 'react-native';
 import { App } from '../src/App';
 import { ITEMS } from '../src/redux/catalogue/catalogue';
 import { createBilling } from '../src/redux/entitlement/billing';
-import { createTestStore } from '../src/redux/entitlement/testStore';
+import { createTestShop } from '../src/redux/entitlement/testShop';
 import { launch } from '../src/redux/launch';
 import { createAudio } from '../src/redux/playback/audio';
 import { speaker } from './fakeAudioApi';
@@ -19,14 +19,13 @@ export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 let app;
 
 /** The store behind the app that was opened last. */
-export let appStore;
+export let appShop;
 
-export const storeWith = rows =>
-  createTestStore({ platform: Platform.OS, rows });
+export const shopWith = rows => createTestShop({ platform: Platform.OS, rows });
 
 /** A store at which the learner has already bought these plans. */
-export const storeOwning = (...plans) =>
-  storeWith(
+export const shopOwning = (...plans) =>
+  shopWith(
     plans.map(plan => ({
       plan,
       state: 'purchased',
@@ -37,13 +36,13 @@ export const storeOwning = (...plans) =>
 
 export async function openApp(
   storage = createFakeStorage(),
-  store = storeWith([]),
+  shop = shopWith([]),
 ) {
-  appStore = store;
+  appShop = shop;
   jest.spyOn(BackHandler, 'addEventListener');
   const device = {
     audio: createAudio(),
-    billing: createBilling(store.iap),
+    billing: createBilling(shop.iap),
     storage,
     clock: Date,
     random: seededRandom(7),
@@ -73,10 +72,10 @@ export function kill() {
 }
 
 /** Kills the app, and opens it again on what had been written. */
-export function killAndReopen(storage, store = storeWith(appStore.rows())) {
+export function killAndReopen(storage, shop = shopWith(appShop.rows())) {
   const written = createFakeStorage(storage.values);
   kill();
-  return openApp(written, store);
+  return openApp(written, shop);
 }
 
 /** The topmost button of that name, which is a dialog's if one is open. */
@@ -90,7 +89,7 @@ export async function tap(name) {
 }
 
 export const openWithPremium = storage =>
-  openApp(storage, storeOwning('lifetime'));
+  openApp(storage, shopOwning('lifetime'));
 
 export const tick = name => tap(screen.getByRole('checkbox', { name }));
 

@@ -1,12 +1,12 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createDevice } from '../src/redux/device';
-import { testStore } from '../src/redux/entitlement/iap.web';
+import { testShop } from '../src/redux/entitlement/iap.web';
 import { launch } from '../src/redux/launch';
-import { TestStoreSheet } from '../src/screens/Paywall/TestStoreSheet';
+import { TestShopSheet } from '../src/screens/Paywall/TestShopSheet';
 
 // For scripting the store from the console, and from the browser tests.
-Object.assign(window, { testStore });
+Object.assign(window, { testStore: testShop });
 
 const store = launch(createDevice());
 
@@ -14,6 +14,6 @@ const root = /** @type {HTMLElement} */ (document.getElementById('root'));
 
 createRoot(root).render(
   <App store={store}>
-    <TestStoreSheet testStore={testStore} />
+    <TestShopSheet testShop={testShop} />
   </App>,
 );

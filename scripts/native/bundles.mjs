@@ -24,7 +24,7 @@ function checkContents(platform, code, sources) {
   // The browser's test store gives Premium away.
   expectEqual(
     `Test store files in the ${platform} bundle`,
-    matching(/testStore/i),
+    matching(/testShop/i),
     [],
   );
   assert.ok(

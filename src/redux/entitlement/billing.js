@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { timestamp } from '../dates';
 import { PurchasesBlockedError } from './outage';
 import { PLANS, PRODUCTS, planOf } from './products';
-import { storePlatform } from './storePlatform';
+import { shopPlatform } from './shopPlatform';
 
 /** @typedef {import('react-native-iap').Purchase} Purchase */
 /** @typedef {import('./products').Plan} Plan */
@@ -171,7 +171,7 @@ export function createBilling(iap) {
 
   return {
     /** Whether a purchase that awaits approval shows among the receipts. */
-    listsPending: storePlatform === 'android',
+    listsPending: shopPlatform === 'android',
 
     /**
      * Only these tell how a purchase went. Call it once, before anything else.

@@ -101,7 +101,7 @@ const entitlementSlice = createSlice({
   initialState: NO_ENTITLEMENT,
   reducers: {
     /** @param {Event<Report>} event */
-    storeReported(state, event) {
+    purchasesReported(state, event) {
       const { held, checkedAt } = event.payload;
       const isFull = checkedAt !== undefined;
       /** @param {import('./products').Plan} plan */
@@ -163,6 +163,10 @@ const entitlementSlice = createSlice({
   },
 });
 
-export const { storeReported, purchaseDeferred, pendingListed, timeObserved } =
-  entitlementSlice.actions;
+export const {
+  purchasesReported,
+  purchaseDeferred,
+  pendingListed,
+  timeObserved,
+} = entitlementSlice.actions;
 export const entitlementReducer = entitlementSlice.reducer;

@@ -6,13 +6,6 @@ export const PRODUCTS = /** @type {const} */ ({
   lifetime: { id: 'premium.lifetime', type: 'in-app' },
 });
 
-/**
- * Where the owner publishes the policies. The app shows its own copies offline,
- * and links to these once they are filled in.
- * @type {Record<'terms' | 'privacy', string | null>}
- */
-export const POLICY_LINKS = { terms: null, privacy: null };
-
 /** @typedef {keyof typeof PRODUCTS} Plan */
 
 export const PLANS = /** @type {Plan[]} */ (Object.keys(PRODUCTS));

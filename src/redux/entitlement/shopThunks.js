@@ -4,7 +4,7 @@ import {
   isInDoubt,
   pendingListed,
   purchaseDeferred,
-  storeReported,
+  purchasesReported,
   timeObserved,
 } from './entitlementSlice';
 import {
@@ -43,7 +43,7 @@ const accept =
     const bought = held
       .map(({ plan }) => plan)
       .filter(plan => awaited.includes(plan));
-    dispatch(storeReported({ held, checkedAt }));
+    dispatch(purchasesReported({ held, checkedAt }));
     if (bought.length > 0) {
       dispatch(purchasesGranted(bought));
     }

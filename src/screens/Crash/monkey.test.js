@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { network } from '../../../testing/fakeNetwork';
 import {
-  appStore,
+  appShop,
   heardItem,
   leaveAndReturn,
   openApp,
@@ -62,7 +62,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
   const random = seededRandom(Platform.OS === 'ios' ? 1 : 2);
   const pick = list => list[Math.floor(random() * list.length)];
   const storage = await openApp(storageWithPassed(13));
-  appStore.script.choose = () =>
+  appShop.script.choose = () =>
     pick(['approve', 'approve', 'cancel', 'pending', 'fail']);
 
   const mishaps = [
@@ -86,7 +86,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
       ])),
     async () => {
       await act(async () =>
-        pick([appStore.refund, appStore.lapse, appStore.approvePending])(),
+        pick([appShop.refund, appShop.lapse, appShop.approvePending])(),
       );
       await leaveAndReturn();
     },

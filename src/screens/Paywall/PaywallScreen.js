@@ -9,8 +9,8 @@ import { Benefits } from './Benefits';
 import { Plans } from './Plans';
 import { PolicyLinks } from './PolicyLinks';
 import { RestoreButton } from './RestoreButton';
-import { StoreLabel } from './StoreLabel';
-import { PendingNotice } from './StoreNotices';
+import { ShopLabel } from './ShopLabel';
+import { PendingNotice } from './ShopNotices';
 import { RENEWAL_TERMS } from './policies';
 
 /**
@@ -44,7 +44,7 @@ export function PaywallScreen({ navigation }) {
   return (
     <Screen header={<BackHeader title="Premium" onBack={navigation.goBack} />}>
       <Benefits />
-      <StoreLabel />
+      <ShopLabel />
       <PendingNotice />
       <Plans />
       <Text variant="caption" tone="muted">

@@ -3,23 +3,23 @@ import { Platform } from 'react-native';
 import { network } from '../../../testing/fakeNetwork';
 import { failing } from '../../../testing/fakeStorage';
 import {
-  appStore,
+  appShop,
   button,
   killAndReopen,
   leaveAndReturn,
   openApp,
-  storeOwning,
-  storeWith,
+  shopOwning,
+  shopWith,
   tap,
   wait,
 } from '../../../testing/learner';
 
 const UNAVAILABLE = 'Store unavailable, try later';
-const isFinished = () => appStore.rows().map(row => row.isFinished);
+const isFinished = () => appShop.rows().map(row => row.isFinished);
 
 async function openPaywall(script) {
   const storage = await openApp();
-  Object.assign(appStore.script, script);
+  Object.assign(appShop.script, script);
   await tap('Scales, Premium');
   return storage;
 }
@@ -74,7 +74,7 @@ describe('an unavailable store', () => {
   test('shows at once with no connection, with the policies still readable', async () => {
     await openApp();
     network.set('none');
-    appStore.script.delayMs = 60_000;
+    appShop.script.delayMs = 60_000;
     await tap('Scales, Premium');
     expect(screen.getByText(UNAVAILABLE)).toBeVisible();
     for (const [policy, heading] of [
@@ -88,9 +88,9 @@ describe('an unavailable store', () => {
   });
 
   test('shows after 10 s of slowness', async () => {
-    const store = storeWith([]);
-    store.script.delayMs = 60_000;
-    await openApp(undefined, store);
+    const shop = shopWith([]);
+    shop.script.delayMs = 60_000;
+    await openApp(undefined, shop);
     await wait(6000);
     await tap('Scales, Premium');
     await wait(9900);
@@ -106,7 +106,7 @@ describe('an unavailable store', () => {
   ])('shows for %j, until a later try works', async script => {
     await openPaywall(script);
     expect(screen.getByText(UNAVAILABLE)).toBeVisible();
-    Object.assign(appStore.script, { failing: [], hasProducts: true });
+    Object.assign(appShop.script, { failing: [], hasProducts: true });
     await tap('Try again');
     expect(button(/^Lifetime, \$39.99 once/)).toBeEnabled();
   });
@@ -145,7 +145,7 @@ test('leaving the app mid-purchase does not make the store unavailable', async (
   });
   await tap(/^Weekly/);
   // iOS answers nothing else until the purchase is over.
-  appStore.script.delayMs = 30_000;
+  appShop.script.delayMs = 30_000;
   await leaveAndReturn();
   await wait(31_000);
   expect(screen.getByText('The purchase did not go through')).toBeVisible();
@@ -154,7 +154,7 @@ test('leaving the app mid-purchase does not make the store unavailable', async (
 
 test('a purchase that sends no word is looked up, and never leaves the plans disabled', async () => {
   await openPaywall({ sendsPurchases: false });
-  jest.spyOn(appStore.iap, 'requestPurchase').mockResolvedValueOnce(null);
+  jest.spyOn(appShop.iap, 'requestPurchase').mockResolvedValueOnce(null);
   await tap(/^Weekly/);
   expect(screen.getByText('The purchase did not go through')).toBeVisible();
   await tap(/^Weekly/);
@@ -178,8 +178,8 @@ describe('a pending purchase', () => {
 
   test('stops being awaited once a refresh finds it approved', async () => {
     await leavePending();
-    appStore.script.sendsPurchases = false;
-    appStore.approvePending();
+    appShop.script.sendsPurchases = false;
+    appShop.approvePending();
     await leaveAndReturn();
     await tap('Settings');
     await tap('See plans');
@@ -188,7 +188,7 @@ describe('a pending purchase', () => {
 
   test('stops being awaited when refused, where the store lets that be seen', async () => {
     await leavePending();
-    appStore.refund();
+    appShop.refund();
     await leaveAndReturn();
     expect(screen.queryAllByText('Awaiting approval')).toHaveLength(
       Platform.OS === 'ios' ? 1 : 0,
@@ -197,7 +197,7 @@ describe('a pending purchase', () => {
 
   test('unlocks when it is approved', async () => {
     await leavePending();
-    await act(async () => appStore.approvePending());
+    await act(async () => appShop.approvePending());
     await wait(20);
     expect(button('Scales, 10 sounds')).toBeVisible();
     expect(isFinished()).toEqual([true]);
@@ -205,7 +205,7 @@ describe('a pending purchase', () => {
 
   test('unlocks and is finished when it was approved with the app closed', async () => {
     const storage = await leavePending();
-    const whileClosed = storeWith(appStore.rows());
+    const whileClosed = shopWith(appShop.rows());
     whileClosed.approvePending();
     await killAndReopen(storage, whileClosed);
     expect(button('Scales, 10 sounds')).toBeVisible();
@@ -215,7 +215,7 @@ describe('a pending purchase', () => {
 
 test('a purchase is finished only once it is saved, and again if finishing failed', async () => {
   const storage = await openPaywall({ failing: ['finishTransaction'] });
-  const finish = jest.spyOn(appStore.iap, 'finishTransaction');
+  const finish = jest.spyOn(appShop.iap, 'finishTransaction');
   storage.before = failing(() => true);
   await tap(/^Lifetime/);
   await wait(10_000);
@@ -229,19 +229,19 @@ test('a purchase is finished only once it is saved, and again if finishing faile
 });
 
 test('buying what is already owned unlocks it', async () => {
-  const store = storeOwning('lifetime');
-  store.script.listsPurchases = false;
-  await openApp(undefined, store);
+  const shop = shopOwning('lifetime');
+  shop.script.listsPurchases = false;
+  await openApp(undefined, shop);
   await tap('Scales, Premium');
-  store.script.listsPurchases = true;
+  shop.script.listsPurchases = true;
   await tap(/^Lifetime/);
   expect(button('Scales, 10 sounds')).toBeVisible();
 });
 
 test('Restore answers with restored, nothing found or store unavailable', async () => {
-  const store = storeOwning('yearly');
-  store.script.listsPurchases = false;
-  await openApp(undefined, store);
+  const shop = shopOwning('yearly');
+  shop.script.listsPurchases = false;
+  await openApp(undefined, shop);
   await tap('Settings');
   await tap('Restore purchases');
   expect(screen.getByText('No purchases found')).toBeVisible();
@@ -249,14 +249,14 @@ test('Restore answers with restored, nothing found or store unavailable', async 
   await tap('Restore purchases');
   expect(screen.getByText(UNAVAILABLE)).toBeVisible();
   network.set('wifi');
-  store.script.listsPurchases = true;
+  shop.script.listsPurchases = true;
   await tap('Restore purchases');
   expect(screen.getByText('Purchases restored')).toBeVisible();
   expect(screen.getByText('Premium, yearly')).toBeVisible();
 });
 
 test('a subscriber is offered Lifetime alone, and then a way to cancel the subscription', async () => {
-  await openApp(undefined, storeOwning('weekly'));
+  await openApp(undefined, shopOwning('weekly'));
   await tap('Settings');
   await tap('See plans');
   expect(screen.queryByLabelText(/^Yearly/)).toBeNull();
@@ -264,9 +264,9 @@ test('a subscriber is offered Lifetime alone, and then a way to cancel the subsc
   expect(screen.getByText('Premium, lifetime')).toBeVisible();
   expect(screen.getByText(/also have the weekly subscription/)).toBeVisible();
 
-  appStore.script.manage = jest.fn(appStore.lapse);
+  appShop.script.manage = jest.fn(appShop.lapse);
   await tap('Manage subscription');
-  expect(appStore.script.manage.mock.calls[0][0].skuAndroid).toBe(
+  expect(appShop.script.manage.mock.calls[0][0].skuAndroid).toBe(
     'premium.weekly',
   );
   await wait(10_000);

@@ -10,7 +10,7 @@ import { capitalised } from '../../components/format';
 import { GAP, RADIUS, themedStyles, useColors } from '../../components/theme';
 import { buy, refreshShop } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { PURCHASES_BLOCKED, SlowStoreNotice } from './StoreNotices';
+import { PURCHASES_BLOCKED, SlowShopNotice } from './ShopNotices';
 
 const WORDS = {
   weekly: { period: 'a week', terms: 'Renews every week' },
@@ -66,7 +66,7 @@ export function Plans() {
   return (
     <View style={styles.plans}>
       {failure}
-      {isBuying && <SlowStoreNotice />}
+      {isBuying && <SlowShopNotice />}
       {subscription && (
         <Text tone="muted">
           You have the {subscription} plan. Buying Lifetime does not cancel it:

@@ -3,8 +3,7 @@ import { Button } from '../../components/Button';
 import { Heading } from '../../components/Heading';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { POLICY_LINKS } from '../../redux/entitlement/products';
-import { POLICIES } from './policies';
+import { POLICIES, POLICY_LINKS } from './policies';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Policy'>} props */
 export function PolicyScreen({ navigation, route }) {

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import {
-  appStore,
+  appShop,
   killAndReopen,
   leaveAndReturn,
   openApp,
   quit,
-  storeOwning,
-  storeWith,
+  shopOwning,
+  shopWith,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -15,7 +15,7 @@ const isConfirmed = () => screen.queryByText('Purchase complete') !== null;
 
 async function buyYearly(script) {
   const storage = await openApp();
-  Object.assign(appStore.script, script);
+  Object.assign(appShop.script, script);
   await tap('Scales, Premium');
   await tap(/^Yearly/);
   return storage;
@@ -44,7 +44,7 @@ test('an approval during a drill is confirmed after it', async () => {
   await buyYearly({ choose: () => 'pending' });
   await tap(/back/);
   await tap(/^Continue path/);
-  await act(async () => appStore.approvePending());
+  await act(async () => appShop.approvePending());
   await wait(20);
   expect(isConfirmed()).toBe(false);
   await quit();
@@ -53,13 +53,13 @@ test('an approval during a drill is confirmed after it', async () => {
 
 test('an approval with the app closed is confirmed at launch', async () => {
   const storage = await buyYearly({ choose: () => 'pending' });
-  const store = storeWith(appStore.rows());
-  store.approvePending();
-  await killAndReopen(storage, store);
+  const shop = shopWith(appShop.rows());
+  shop.approvePending();
+  await killAndReopen(storage, shop);
   expect(isConfirmed()).toBe(true);
 });
 
 test('a plan that was bought long ago is not confirmed', async () => {
-  await openApp(undefined, storeOwning('yearly'));
+  await openApp(undefined, shopOwning('yearly'));
   expect(isConfirmed()).toBe(false);
 });

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { restorePurchases } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { PURCHASES_BLOCKED, SlowStoreNotice } from './StoreNotices';
+import { PURCHASES_BLOCKED, SlowShopNotice } from './ShopNotices';
 
 const FINDINGS = /** @type {const} */ ({
   restored: {
@@ -66,7 +66,7 @@ export function RestoreButton() {
   return (
     <>
       {result && <Notice {...FINDINGS[result.finding]} />}
-      {isWorking && <SlowStoreNotice />}
+      {isWorking && <SlowShopNotice />}
       <Button
         title={isWorking ? 'Restoring…' : 'Restore purchases'}
         disabled={isWorking}

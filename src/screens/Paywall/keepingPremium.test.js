@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { network } from '../../../testing/fakeNetwork';
 import {
-  appStore,
+  appShop,
   button,
   choose,
   finishLesson,
@@ -12,8 +12,8 @@ import {
   playRounds,
   resetProgress,
   storageWithPassed,
-  storeOwning,
-  storeWith,
+  shopOwning,
+  shopWith,
   tap,
   type,
   wait,
@@ -21,7 +21,7 @@ import {
 
 const PLANS = ['weekly', 'yearly', 'lifetime'];
 const hasPremium = () => !screen.queryByLabelText('Chords, Premium');
-const openOwning = (plan, storage) => openApp(storage, storeOwning(plan));
+const openOwning = (plan, storage) => openApp(storage, shopOwning(plan));
 
 async function expectPaywallFrom(name) {
   const soundsBefore = speaker.sounds.length;
@@ -37,7 +37,7 @@ describe('a paying learner keeps Premium', () => {
     const before = storage.read('entitlement');
     network.set('none');
     jest.setSystemTime(new Date(2028, 0, 1));
-    const reopened = await killAndReopen(storage, storeWith([]));
+    const reopened = await killAndReopen(storage, shopWith([]));
     await leaveAndReturn();
     expect(hasPremium()).toBe(true);
     expect(reopened.read('entitlement')).toEqual(before);
@@ -52,7 +52,7 @@ describe('a paying learner keeps Premium', () => {
     { delayMs: 11_000 },
   ])('when an empty store also has %j', async script => {
     await openOwning('yearly');
-    Object.assign(appStore.script, script, { listsPurchases: false });
+    Object.assign(appShop.script, script, { listsPurchases: false });
     await leaveAndReturn();
     await wait(60_000);
     expect(hasPremium()).toBe(true);
@@ -61,7 +61,7 @@ describe('a paying learner keeps Premium', () => {
   test.each(PLANS)('on one empty reply for %s, each time', async plan => {
     await openOwning(plan);
     for (const listsPurchases of [false, true, false, true]) {
-      appStore.script.listsPurchases = listsPurchases;
+      appShop.script.listsPurchases = listsPurchases;
       await leaveAndReturn();
       expect(hasPremium()).toBe(true);
     }
@@ -71,12 +71,12 @@ describe('a paying learner keeps Premium', () => {
     'when the store lists %s again 10 s after an empty reply',
     async plan => {
       await openOwning(plan);
-      appStore.script.listsPurchases = false;
+      appShop.script.listsPurchases = false;
       await leaveAndReturn();
       expect(hasPremium()).toBe(true);
-      appStore.script.listsPurchases = true;
+      appShop.script.listsPurchases = true;
       await wait(10_000);
-      appStore.script.listsPurchases = false;
+      appShop.script.listsPurchases = false;
       await leaveAndReturn();
       expect(hasPremium()).toBe(true);
     },
@@ -85,7 +85,7 @@ describe('a paying learner keeps Premium', () => {
   test('for the full 10 s after an empty reply, whatever came before it', async () => {
     await openOwning('weekly');
     for (const listsPurchases of [false, true, false]) {
-      appStore.script.listsPurchases = listsPurchases;
+      appShop.script.listsPurchases = listsPurchases;
       await leaveAndReturn();
       await wait(4000);
     }
@@ -93,10 +93,10 @@ describe('a paying learner keeps Premium', () => {
   });
 
   test('on one empty reply for Lifetime just after the subscription lapsed', async () => {
-    await openApp(undefined, storeOwning('weekly', 'lifetime'));
-    appStore.lapse();
+    await openApp(undefined, shopOwning('weekly', 'lifetime'));
+    appShop.lapse();
     await leaveAndReturn();
-    appStore.script.listsPurchases = false;
+    appShop.script.listsPurchases = false;
     await wait(10_000);
     await tap('Settings');
     expect(screen.getByText('Everything is yours for good.')).toBeVisible();
@@ -104,7 +104,7 @@ describe('a paying learner keeps Premium', () => {
 
   test('when two refreshes overlap on that empty reply', async () => {
     await openOwning('lifetime');
-    Object.assign(appStore.script, { listsPurchases: false, delayMs: 500 });
+    Object.assign(appShop.script, { listsPurchases: false, delayMs: 500 });
     await leaveAndReturn();
     await leaveAndReturn();
     await wait(5000);
@@ -121,14 +121,14 @@ describe('a paying learner keeps Premium', () => {
   test('in a grace period', async () => {
     await openOwning('weekly');
     jest.setSystemTime(new Date(2027, 0, 14));
-    appStore.enterGrace();
+    appShop.enterGrace();
     await leaveAndReturn();
     expect(hasPremium()).toBe(true);
   });
 
   test('when a purchase overtakes a slow refresh', async () => {
     await openApp();
-    appStore.script.delayMs = 2000;
+    appShop.script.delayMs = 2000;
     await tap('Chords, Premium');
     await wait(2500);
     await tap(/^Weekly/);
@@ -141,7 +141,7 @@ describe('a paying learner keeps Premium', () => {
     await tap('Settings');
     await resetProgress();
     network.set('none');
-    await killAndReopen(storage, storeWith([]));
+    await killAndReopen(storage, shopWith([]));
     expect(hasPremium()).toBe(true);
   });
 
@@ -149,7 +149,7 @@ describe('a paying learner keeps Premium', () => {
     await openOwning('weekly', storageWithPassed(13));
     await tap(/^Continue path/);
     await playRounds({ right: 2 });
-    appStore.lapse();
+    appShop.lapse();
     await leaveAndReturn();
     await wait(10_000);
     await tap('Resume');
@@ -163,7 +163,7 @@ test.each(PLANS)(
   '%s ends on the second empty reply, even across a restart',
   async plan => {
     const storage = await openOwning(plan);
-    appStore.refund();
+    appShop.refund();
     await leaveAndReturn();
     expect(hasPremium()).toBe(true);
     await killAndReopen(storage);
@@ -177,7 +177,7 @@ test.each([
   ['lifetime', 'refund'],
 ])('%s locks by itself 10 s after a %s is first seen', async (plan, event) => {
   const storage = await openOwning(plan);
-  appStore[event]();
+  appShop[event]();
   await leaveAndReturn();
   await wait(9900);
   expect(hasPremium()).toBe(true);
@@ -202,7 +202,7 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
   await tap(/back/);
   await tap('Progress');
   await tap('Insights');
-  appStore.lapse();
+  appShop.lapse();
   await leaveAndReturn();
   await wait(10_000);
   expect(screen.queryByText(/Confusions|Drill weak spots/)).toBeNull();

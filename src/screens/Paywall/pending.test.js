@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { network } from '../../../testing/fakeNetwork';
 import {
-  appStore,
+  appShop,
   button,
   killAndReopen,
   leaveAndReturn,
   openApp,
-  storeWith,
+  shopWith,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -15,12 +15,12 @@ import {
 const HOUR_MS = 3_600_000;
 const isAndroid = Platform.OS === 'android';
 const isAwaited = () => screen.queryByText('Awaiting approval') !== null;
-const isFinished = () => appStore.rows().map(row => row.isFinished);
+const isFinished = () => appShop.rows().map(row => row.isFinished);
 
 /** Ends on the Paywall, over Settings. */
 async function leavePending(...plans) {
   const storage = await openApp();
-  appStore.script.choose = () => 'pending';
+  appShop.script.choose = () => 'pending';
   await tap('Settings');
   await tap('See plans');
   for (const plan of plans) {
@@ -30,7 +30,7 @@ async function leavePending(...plans) {
 }
 
 async function approve(plan) {
-  await act(async () => appStore.approvePending(plan));
+  await act(async () => appShop.approvePending(plan));
   await wait(20);
 }
 
@@ -56,14 +56,14 @@ describe('a pending purchase', () => {
     ['Yearly', 'cancel'],
   ])('outlives a try at %s that ends in %s', async (plan, outcome) => {
     await leavePending('Yearly');
-    appStore.script.choose = () => outcome;
+    appShop.script.choose = () => outcome;
     await tap(new RegExp(`^${plan}`));
     expect(isAwaited()).toBe(true);
   });
 
   test('outlives a slow answer that was asked for before it', async () => {
     await leavePending();
-    appStore.script.delayMs = 1000;
+    appShop.script.delayMs = 1000;
     await leaveAndReturn();
     await wait(1100);
     await tap(/^Yearly/);
@@ -108,7 +108,7 @@ describe('a pending purchase', () => {
 
   test('that is declined unlocks nothing, is dropped where the store shows that, and can be bought again', async () => {
     const storage = await leavePending('Yearly');
-    appStore.declinePending();
+    appShop.declinePending();
     await killAndReopen(storage);
     await tap('Settings');
     expect(screen.getByText('Free plan')).toBeVisible();
@@ -141,7 +141,7 @@ describe('two pending purchases', () => {
 
   test('lose only the one that Android declines', async () => {
     await leavePending('Weekly', 'Yearly');
-    appStore.declinePending('weekly');
+    appShop.declinePending('weekly');
     await leaveAndReturn();
     expect(
       screen.getByText(
@@ -155,9 +155,9 @@ describe('two pending purchases', () => {
     [
       'closed',
       async storage => {
-        const store = storeWith(appStore.rows());
-        store.approvePending();
-        await killAndReopen(storage, store);
+        const shop = shopWith(appShop.rows());
+        shop.approvePending();
+        await killAndReopen(storage, shop);
         await tap('Settings');
       },
     ],

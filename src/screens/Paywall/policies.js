@@ -1,3 +1,10 @@
+/**
+ * Where the owner publishes the policies. The app shows its own copies offline,
+ * and links to these once they are filled in.
+ * @type {Record<'terms' | 'privacy', string | null>}
+ */
+export const POLICY_LINKS = { terms: null, privacy: null };
+
 export const RENEWAL_TERMS =
   'Weekly and Yearly are charged to your store account, and renew at the price shown unless you cancel there at least 24 hours before the period ends. Lifetime is one payment. Intervals stay free.';
 

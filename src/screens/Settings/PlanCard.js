@@ -11,7 +11,7 @@ import { manageSubscription } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { longDate } from '../../redux/dates';
 import { RestoreButton } from '../Paywall/RestoreButton';
-import { PendingNotice } from '../Paywall/StoreNotices';
+import { PendingNotice } from '../Paywall/ShopNotices';
 
 /** @param {import('../../redux/entitlement/entitlementSlice').Entitlement} entitlement */
 function describe({ plan, active, subscription, expiresAt }) {

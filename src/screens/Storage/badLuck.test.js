@@ -7,13 +7,13 @@ import {
   failing,
 } from '../../../testing/fakeStorage';
 import {
-  appStore,
+  appShop,
   finishLesson,
   kill,
   openApp,
   practise,
   resetProgress,
-  storeWith,
+  shopWith,
   tap,
   type,
   wait,
@@ -53,7 +53,7 @@ async function liveALittle(seed, failureRate) {
   const storage = await openApp();
   const moments = [];
   const remember = () =>
-    moments.push({ values: { ...storage.values }, rows: appStore.rows() });
+    moments.push({ values: { ...storage.values }, rows: appShop.rows() });
   storage.before = async method => {
     remember();
     await delayedBy(random() * 60)();
@@ -97,17 +97,17 @@ async function liveALittle(seed, failureRate) {
 
 const RELAUNCHES = {
   'as usual': openApp,
-  'with a full disk at first': async (storage, store) => {
+  'with a full disk at first': async (storage, shop) => {
     storage.before = failing(method => method === 'setItem');
-    await openApp(storage, store);
+    await openApp(storage, shop);
     expect(screen.getByText('Not saved yet')).toBeVisible();
     storage.before = () => {};
     await wait(2100);
   },
-  'with a read that fails at first': async (storage, store) => {
+  'with a read that fails at first': async (storage, shop) => {
     const before = { ...storage.values };
     storage.before = failing(method => method === 'getMany');
-    await openApp(storage, store);
+    await openApp(storage, shop);
     expect(storage.values).toEqual(before);
     storage.before = () => {};
     await tap('Retry');
@@ -131,7 +131,7 @@ test.each([
       const standsAlone = saved.isPremium || rows.some(row => row.isFinished);
       network.set(standsAlone ? 'none' : 'wifi');
       kill();
-      await RELAUNCHES[way](storage, storeWith(standsAlone ? [] : rows));
+      await RELAUNCHES[way](storage, shopWith(standsAlone ? [] : rows));
 
       expect(contentsOf(storage.values)).toEqual({
         ...saved,

@@ -6,7 +6,7 @@ import {
   openApp,
   practise,
   resetProgress,
-  storeOwning,
+  shopOwning,
   tap,
 } from '../../../testing/learner';
 import version1 from '../../redux/persistence/fixtures/version-1.json';
@@ -22,10 +22,7 @@ function edited(text, path, value) {
 }
 
 const open = changes =>
-  openApp(
-    createFakeStorage({ ...version2, ...changes }),
-    storeOwning('yearly'),
-  );
+  openApp(createFakeStorage({ ...version2, ...changes }), shopOwning('yearly'));
 const setAside = storage =>
   storage.keys('damaged').map(key => storage.values[key]);
 const archivesOf = values =>

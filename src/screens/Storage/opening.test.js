@@ -11,7 +11,7 @@ import {
   openApp,
   practise,
   resetProgress,
-  storeOwning,
+  shopOwning,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -193,7 +193,7 @@ test('a sound, direction or exercise that this release lacks is kept, and not sh
   ]);
   const storage = await openApp(
     createFakeStorage(Object.fromEntries(unknown)),
-    storeOwning('yearly'),
+    shopOwning('yearly'),
   );
   await tap('Custom');
   expect(button('Load Café 🎷')).toHaveTextContent(/9 chords/);
@@ -304,7 +304,7 @@ describe('damage', () => {
   );
 
   test('a damaged entitlement comes back from the store', async () => {
-    await openApp(saved({ entitlement: '{' }), storeOwning('lifetime'));
+    await openApp(saved({ entitlement: '{' }), shopOwning('lifetime'));
     expect(screen.getByText(/being checked with the store/)).toBeVisible();
     expect(button('Chords, 10 sounds')).toBeVisible();
   });

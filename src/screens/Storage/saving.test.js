@@ -12,7 +12,7 @@ import {
   playRounds,
   practise,
   resetProgress,
-  storeOwning,
+  shopOwning,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -180,7 +180,7 @@ describe('a reset whose write hangs', () => {
 test('storage cleared under the app stays empty until a change, which saves all that it shows', async () => {
   const storage = await openApp(
     createFakeStorage(version2),
-    storeOwning('yearly'),
+    shopOwning('yearly'),
   );
   const presets = storage.read('presets');
   storage.clear();

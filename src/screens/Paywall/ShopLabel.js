@@ -1,2 +1,2 @@
 /** On a phone the store is the real one, and needs no label. */
-export const StoreLabel = () => null;
+export const ShopLabel = () => null;

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
-  appStore,
+  appShop,
   button,
   leaveAndReturn,
   openApp,
-  storeOwning,
+  shopOwning,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -14,7 +14,7 @@ const SLOW = 'Still waiting for the store';
 const BLOCKED = 'Purchases are turned off on this device';
 
 async function openSettings(...plans) {
-  await openApp(undefined, storeOwning(...plans));
+  await openApp(undefined, shopOwning(...plans));
   await tap('Settings');
 }
 
@@ -33,7 +33,7 @@ describe('a Restore result goes when the plan changes', () => {
     await openSettings('yearly');
     await tap('Restore purchases');
     expect(screen.getByText('Purchases restored')).toBeVisible();
-    appStore.lapse();
+    appShop.lapse();
     await leaveAndReturn();
     await wait(10_000);
     expect(screen.queryByText('Purchases restored')).toBeNull();
@@ -46,7 +46,7 @@ describe('a Restore result goes when the plan changes', () => {
 describe('a store that hangs', () => {
   test('on a purchase gets a word after 10 s, and a late answer still counts', async () => {
     await openSettings();
-    appStore.script.choose = () =>
+    appShop.script.choose = () =>
       new Promise(done => setTimeout(done, 60_000, 'approve'));
     await tap('See plans');
     await tap(/^Yearly/);
@@ -60,12 +60,12 @@ describe('a store that hangs', () => {
 
   test('on a purchase can be left and tried again', async () => {
     await openSettings();
-    appStore.script.hanging = ['requestPurchase'];
+    appShop.script.hanging = ['requestPurchase'];
     await tap('See plans');
     await tap(/^Yearly/);
     await wait(10_000);
     expect(screen.getByText(SLOW)).toBeVisible();
-    appStore.script.hanging = [];
+    appShop.script.hanging = [];
     await tap(/back/);
     await tap('See plans');
     await tap(/^Yearly/);
@@ -75,7 +75,7 @@ describe('a store that hangs', () => {
   test('on connecting fails the purchase, and frees the plans', async () => {
     await openSettings();
     await tap('See plans');
-    appStore.script.hanging = ['initConnection'];
+    appShop.script.hanging = ['initConnection'];
     await tap(/^Yearly/);
     await wait(10_000);
     expect(screen.getByText('The purchase did not go through')).toBeVisible();
@@ -84,7 +84,7 @@ describe('a store that hangs', () => {
 
   test('on Restore gets a word after 10 s', async () => {
     await openSettings();
-    appStore.script.hanging = ['restorePurchases'];
+    appShop.script.hanging = ['restorePurchases'];
     await tap('Restore purchases');
     await wait(10_000);
     expect(screen.getByText(SLOW)).toBeVisible();
@@ -92,7 +92,7 @@ describe('a store that hangs', () => {
 
   test('on Manage subscription says where else to go', async () => {
     await openSettings('weekly');
-    appStore.script.hanging = ['getAvailablePurchases'];
+    appShop.script.hanging = ['getAvailablePurchases'];
     await tap('Manage subscription');
     await wait(10_000);
     expect(screen.getByText(/The store did not open/)).toBeVisible();
@@ -115,14 +115,14 @@ if (Platform.OS === 'ios') {
   describe('Screen Time', () => {
     test('is named by Restore and the Paywall, and takes nothing away', async () => {
       await openSettings('weekly');
-      appStore.script.isBlocked = true;
+      appShop.script.isBlocked = true;
       await tap('Restore purchases');
       expect(screen.getByText(BLOCKED)).toBeVisible();
       await tap('See plans');
       await wait(60_000);
       expect(screen.getByText(/under Screen Time/)).toBeVisible();
       expect(screen.queryByText(/Check your connection/)).toBeNull();
-      appStore.script.isBlocked = false;
+      appShop.script.isBlocked = false;
       await tap('Try again');
       expect(screen.getByText(/You have the weekly plan/)).toBeVisible();
     });
@@ -130,7 +130,7 @@ if (Platform.OS === 'ios') {
     test('is named when it stops a purchase', async () => {
       await openSettings();
       await tap('See plans');
-      appStore.script.isBlocked = true;
+      appShop.script.isBlocked = true;
       await tap(/^Yearly/);
       expect(screen.getByText(BLOCKED)).toBeVisible();
       expect(screen.queryByText(/did not go through/)).toBeNull();

@@ -1,5 +1,5 @@
 /** Whose app store the test store imitates, and so whose ways billing expects. */
-export const storePlatform = new URLSearchParams(window.location.search).has(
+export const shopPlatform = new URLSearchParams(window.location.search).has(
   'android',
 )
   ? 'android'

@@ -1,4 +1,4 @@
 import { Platform } from 'react-native';
 
 /** Whose app store the app talks to. */
-export const storePlatform = Platform.OS;
+export const shopPlatform = Platform.OS;

@@ -1,6 +1,6 @@
 import { Text } from '../../components/Text';
 
-export const StoreLabel = () => (
+export const ShopLabel = () => (
   <Text variant="captionBold" tone="warm" centered>
     This is a test store that charges nothing.
   </Text>

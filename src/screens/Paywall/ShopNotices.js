@@ -35,7 +35,7 @@ export function PendingNotice() {
  * Shows once it has been mounted for long. Buying and restoring have no time
  * limit, since the store may be waiting for a password.
  */
-export function SlowStoreNotice() {
+export function SlowShopNotice() {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), TIMEOUT_MS);

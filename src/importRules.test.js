@@ -1,0 +1,31 @@
+import { Linter } from 'eslint';
+import { importRules } from '../scripts/importRules';
+
+const isRefused = (file, source) =>
+  new Linter().verify(`import '${source}';`, importRules, `src/${file}`)
+    .length > 0;
+
+test.each([
+  ['redux/playback/player.js', '../drill/drillSlice'],
+  ['redux/playback/synthesis/loop.js', '../../exercises/name'],
+  ['redux/progress/tally.js', '../drill/record'],
+  ['redux/drill/record.js', '../store'],
+  ['redux/dates.js', './progress/tally'],
+  ['redux/unlisted/file.js', '../drill/record'],
+  ['redux/playback/audio.js', '../../screens/tracks'],
+  ['redux/playback/audio.js', '../drill/record'],
+  ['redux/playback/audio.js', 'react-native-iap'],
+  ['navigation/Stack.js', 'react-native-audio-api'],
+  ['components/Button.js', '../redux/hooks'],
+  ['screens/Home/HomeScreen.js', '../../navigation/Stack'],
+])('%s may not import %s', (file, source) => {
+  expect(isRefused(file, source)).toBe(true);
+});
+
+test.each([
+  ['redux/drill/drillSlice.js', '../playback/playbackSlice'],
+  ['redux/playback/audio.js', 'react-native-audio-api'],
+  ['redux/store.js', './drill/drillSlice'],
+])('%s may import %s', (file, source) => {
+  expect(isRefused(file, source)).toBe(false);
+});
