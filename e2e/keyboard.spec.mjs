@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { hearPair, nameInterval } from './ear.mjs';
-import { button, takeInTheScreen, test } from './learner.mjs';
+import { button, startLesson, takeInTheScreen, test } from './learner.mjs';
 
 /** Presses Tab until the control has the focus, as a learner with no pointer does. */
 async function tabTo(page, control) {
@@ -49,7 +49,7 @@ test('Enter held down answers one round, and no more', async ({ page }) => {
 
 test('two Enters on Next do not answer the next round', async ({ page }) => {
   await page.goto('./');
-  await button(page, /^Continue path/).click();
+  await startLesson(page);
   await button(page, 'Skip').press('Enter');
   await expect(button(page, 'Next')).toBeFocused();
   await page.keyboard.press('Enter');

@@ -35,3 +35,12 @@ export async function tapUnhurried(page, name, role = 'button') {
   await page.waitForTimeout(UNHURRIED_MS);
   await page.getByRole(role, { name, exact: true }).last().click();
 }
+
+/** Taps something that opens a lesson, and passes over Meet the sounds if that shows. */
+export async function startLesson(page, name = /^Continue path/) {
+  await button(page, name).click();
+  await button(page, 'Quit').waitFor();
+  if (await page.getByText('Meet the sounds').isVisible()) {
+    await tapUnhurried(page, 'Start');
+  }
+}

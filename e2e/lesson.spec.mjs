@@ -9,7 +9,7 @@ import {
   nameInterval,
   record,
 } from './ear.mjs';
-import { button, takeInTheScreen, test } from './learner.mjs';
+import { button, startLesson, takeInTheScreen, test } from './learner.mjs';
 import { seedLifetime, seedStorage } from './storage.mjs';
 
 const peak = samples => Math.max(...samples.map(Math.abs));
@@ -31,7 +31,7 @@ test('checks 1, 4 and 9: a lesson is passed by ear, offline, and is there after 
   await expect(page.getByText('No practice yet')).toBeVisible();
   await button(page, /back/).click();
 
-  await button(page, /^Continue path/).click();
+  await startLesson(page);
   for (let round = 1; round <= 20; round++) {
     await expect(page.getByText(`Round ${round} of 20`)).toBeVisible();
     const pitches = await hearPair(page);
@@ -74,7 +74,7 @@ const QUICK_TEMPO = {
 
 /** Answers by ear, but skips the first `skips` rounds. */
 async function playLesson(page, track, skips) {
-  await button(page, /^Continue path(?!.*Premium)/).click();
+  await startLesson(page, /^Continue path(?!.*Premium)/);
   for (let round = 0; round < 20; round++) {
     if (round < skips) {
       await button(page, 'Skip').click();
@@ -87,10 +87,10 @@ async function playLesson(page, track, skips) {
   }
 }
 
-for (const [track, order] of [
-  ['chord', 14],
-  ['scale', 18],
-  ['progression', 22],
+for (const [track, order, next] of [
+  ['chord', 14, 'Chords that want to resolve'],
+  ['scale', 18, 'Dorian and Mixolydian'],
+  ['progression', 22, 'Two-five-one'],
 ]) {
   test(`check 4: a ${track} lesson is passed by ear with 16 of 20`, async ({
     page,
@@ -107,7 +107,7 @@ for (const [track, order] of [
     await takeInTheScreen(page);
     await button(page, 'Home').click();
     await expect(
-      button(page, new RegExp(`^Continue path, Lesson ${order + 1} `)),
+      button(page, new RegExp(`^Continue path.*${next}`)),
     ).toBeVisible();
   });
 }
@@ -136,7 +136,7 @@ test('check 3: a piano note dies away, and after choosing the organ a prompt hol
 }) => {
   async function decay() {
     await forgetNotes(page);
-    await button(page, /^Continue path/).click();
+    await startLesson(page);
     await page.waitForFunction(() => window.microphone.noteStarts.length > 0);
     const start = await page.evaluate(() => window.microphone.noteStarts[0]);
     const level = async from =>
@@ -159,7 +159,7 @@ test('check 2: a falling guess and its answer play back from the same first note
 }) => {
   await seedStorage(page, baseURL, passedLessons(6));
   await page.goto('./');
-  await button(page, /^Continue path/).click();
+  await startLesson(page);
   const hear = async () => (await hearPair(page)).map(Math.round);
   const prompt = await hear();
   const fall = prompt[0] - prompt[1] === 1 ? 4 : 1;
@@ -179,7 +179,7 @@ test('Replay hammered does not clip, and leaving mid-sound leaves silence', asyn
   page,
 }) => {
   await page.goto('./');
-  await button(page, /^Continue path/).click();
+  await startLesson(page);
   await hearPair(page);
   const start = await audioTime(page);
   await button(page, 'Replay').click({ clickCount: 15, delay: 15 });

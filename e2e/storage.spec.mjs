@@ -1,7 +1,7 @@
 import { chromium, expect } from '@playwright/test';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { PHONE, launchOptions } from './chromium.mjs';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { button, startLesson, tapUnhurried, test } from './learner.mjs';
 import { seedStorage, storedKeys } from './storage.mjs';
 
 const version1 = JSON.parse(
@@ -10,7 +10,7 @@ const version1 = JSON.parse(
 
 test('a reload mid-drill keeps the answers', async ({ page }) => {
   await page.goto('./');
-  await button(page, /^Continue path/).click();
+  await startLesson(page);
   for (let round = 0; round < 3; round++) {
     await button(page, 'Skip').click();
     await button(page, 'Next').click();
@@ -32,7 +32,7 @@ test('a second tab waits for the first to close, and then has its practice', asy
   ).toBeVisible();
   await expect(page.getByRole('button')).toHaveCount(0);
 
-  await button(first, /^Continue path/).click();
+  await startLesson(first);
   await button(first, 'Skip').click();
   await first.waitForTimeout(500);
   await first.close();

@@ -1,4 +1,4 @@
-import { LESSONS } from '../src/redux/catalogue/catalogue';
+import { LESSONS } from '../src/redux/catalogue/lessons';
 import { lessonPlan } from '../src/redux/drill/pickers/even';
 import { encode } from '../src/redux/persistence/format';
 import { PRACTICE_KEY, archiveKey } from '../src/redux/persistence/keys';

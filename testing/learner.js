@@ -146,16 +146,24 @@ export async function quit() {
   await tap('Quit');
 }
 
+/** Taps something that opens a lesson, and passes over Meet the sounds if that shows. */
+export async function startLesson(name = /^Continue path/) {
+  await tap(name);
+  if (screen.queryByText('Meet the sounds')) {
+    await tap('Start');
+  }
+}
+
 /** From Home and back: part of a lesson, all answered right. */
 export async function practise(rounds) {
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right: rounds });
   await quit();
 }
 
 /** From Home to the Summary of the next lesson. */
 export async function finishLesson(right) {
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right, wrong: 20 - right });
 }
 
@@ -165,5 +173,5 @@ export async function resetProgress(typed = 'RESET') {
   await tap('Reset');
 }
 
-export const storageWithPassed = count =>
-  createFakeStorage(passedLessons(count));
+export const storageWithPassed = (count, ...except) =>
+  createFakeStorage(passedLessons(count, {}, except));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { openApp, tap } from '../../testing/learner';
+import { openApp, startLesson, tap } from '../../testing/learner';
 
 /** iOS lets a swipe take the top screen away unless its native view is told otherwise. */
 const canSwipeBack = () =>
@@ -12,6 +12,6 @@ test('a swipe leaves Settings on iOS, and never a drill', async () => {
   await tap('Settings');
   expect(canSwipeBack()).toBe(Platform.OS === 'ios');
   await tap(/back/);
-  await tap(/^Continue path/);
+  await startLesson();
   expect(canSwipeBack()).toBe(false);
 });

@@ -1,5 +1,4 @@
 import itemData from './items.json';
-import lessonData from './lessons.json';
 import { TRAITS } from './tracks';
 
 /** @typedef {import('./tracks').Mode} Mode */
@@ -41,14 +40,7 @@ import { TRAITS } from './tracks';
  * @property {Mode[]} modes
  */
 
-/**
- * `order` is its place on the path, from 1.
- * @typedef {Pool & {id: string, order: number, title: string, rounds: number}} Lesson
- */
-
 export const ITEMS = /** @type {Item[]} */ (itemData);
-
-export const LESSONS = /** @type {Lesson[]} */ (lessonData);
 
 const itemsById = Object.fromEntries(ITEMS.map(item => [item.id, item]));
 

@@ -1,12 +1,7 @@
 import { Chord, Interval, Note, Range, RomanNumeral, Scale } from 'tonal';
-import {
-  ITEMS,
-  LESSONS,
-  getItem,
-  hookText,
-  idsOfTrack,
-  trackOf,
-} from './catalogue';
+import { ITEMS, getItem, hookText, idsOfTrack, trackOf } from './catalogue';
+import lessonData from './lessons.json';
+import { LESSONS } from './lessons';
 import { MODES, TRACKS, TRAITS } from './tracks';
 
 const itemsOf = track => idsOfTrack(track).map(getItem);
@@ -92,14 +87,21 @@ test.each([
   },
 );
 
-test('the 24 lessons are in order, each on one track, and teach every sound', () => {
-  expect(LESSONS.map(lesson => lesson.order)).toEqual(Range.numeric([1, 24]));
-  for (const { itemIds, modes, premium } of LESSONS) {
+test('the lessons each come after what they follow, keep to one track, and teach every sound', () => {
+  expect(new Set(LESSONS.map(lesson => lesson.id)).size).toBe(
+    lessonData.length,
+  );
+  LESSONS.slice(1).forEach(({ follows }, i) =>
+    expect(LESSONS.slice(0, i + 1).map(({ id }) => id)).toContain(follows),
+  );
+  for (const { itemIds, modes } of LESSONS) {
     expect(TRACKS).toContain(trackOf(itemIds));
     expect(TRAITS[trackOf(itemIds)].modes).toEqual(
       expect.arrayContaining(modes),
     );
-    expect(itemIds.map(id => getItem(id).premium)).not.toContain(!premium);
+    expect(itemIds.map(id => getItem(id).premium)).not.toContain(
+      trackOf(itemIds) === 'interval',
+    );
   }
   expect(new Set(LESSONS.flatMap(lesson => lesson.itemIds)).size).toBe(
     ITEMS.length,
@@ -146,12 +148,12 @@ test('the natural minor’s song points at its sixth', () => {
   );
 });
 
-test('12 lessons teach every interval in every direction, and the 13th has them all', () => {
+test('12 lessons teach every interval in every direction, and the last has them all', () => {
   const pairsOf = ({ itemIds, modes }) =>
     itemIds.flatMap(id => modes.map(mode => `${id} ${mode}`));
   const everything = new Set(
     pairsOf({ itemIds: idsOfTrack('interval'), modes: MODES }),
   );
   expect(new Set(LESSONS.slice(0, 12).flatMap(pairsOf))).toEqual(everything);
-  expect(new Set(pairsOf(LESSONS[12]))).toEqual(everything);
+  expect(new Set(pairsOf(LESSONS[14]))).toEqual(everything);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { rightAnswers } from '../../../testing/playOut';
-import { LESSONS, idsOfTrack } from '../catalogue/catalogue';
+import { idsOfTrack } from '../catalogue/catalogue';
+import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
 import { pitchesOf } from '../playback/steps';
 import { seededRandom } from '../random';

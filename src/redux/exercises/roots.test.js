@@ -1,4 +1,5 @@
-import { LESSONS, idsOfTrack } from '../catalogue/catalogue';
+import { idsOfTrack } from '../catalogue/catalogue';
+import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
 import { pitchesOf } from '../playback/steps';
 import { drawOne, seededRandom } from '../random';

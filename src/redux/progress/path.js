@@ -1,29 +1,34 @@
-import { LESSONS } from '../catalogue/catalogue';
+import { LESSONS } from '../catalogue/lessons';
+import { clearedLessons } from './cleared';
 import { PASS_ACCURACY, passes } from './tally';
 
 /** @typedef {import('./tally').Progress['lessons']} LessonResults */
 
 /**
  * @typedef {object} PathStep
- * @property {import('../catalogue/catalogue').Lesson} lesson
+ * @property {import('../catalogue/lessons').Lesson} lesson
  * @property {'locked' | 'available' | 'passed'} state
+ * @property {boolean} isCleared Passed, or skipped on the way to one that is.
  * @property {number | undefined} bestAccuracy
+ * @property {string | undefined} playedAt
  */
 
 /**
- * Every lesson with its state. Passing one opens the next.
+ * Every lesson with its state. A failed try at a locked one leaves no mark.
  * @param {LessonResults} results
  * @returns {PathStep[]}
  */
 export function lessonPath(results) {
-  /** @param {number} index */
-  const isPassed = index => Boolean(results[LESSONS[index].id]?.passedAt);
-  return LESSONS.map((lesson, index) => {
-    const isOpen = index === 0 || isPassed(index - 1);
+  const cleared = new Set(clearedLessons(results).map(({ id }) => id));
+  return LESSONS.map(lesson => {
+    const isOpen = lesson.follows === null || cleared.has(lesson.follows);
+    const result = isOpen ? results[lesson.id] : undefined;
     return {
       lesson,
-      state: isPassed(index) ? 'passed' : isOpen ? 'available' : 'locked',
-      bestAccuracy: results[lesson.id]?.bestAccuracy,
+      state: result?.passedAt ? 'passed' : isOpen ? 'available' : 'locked',
+      isCleared: cleared.has(lesson.id),
+      bestAccuracy: result?.bestAccuracy,
+      playedAt: result?.updatedAt,
     };
   });
 }
@@ -56,8 +61,23 @@ export const countPassed = steps =>
   steps.filter(({ state }) => state === 'passed').length;
 
 /**
- * The next lesson to pass, or the last one once the path is complete.
+ * The lesson to offer next: a new one before a skipped one, a playable one
+ * before one that needs Premium, and in the unit last played before path order.
+ * There is none once all are passed.
  * @param {PathStep[]} path
+ * @param {(lesson: PathStep['lesson']) => boolean} needsPremium
  */
-export const nextStep = path =>
-  path.find(({ state }) => state === 'available') ?? path[path.length - 1];
+export function nextLesson(path, needsPremium) {
+  const { unit } = path.reduce((last, step) =>
+    (step.playedAt ?? '') >= (last.playedAt ?? '') ? step : last,
+  ).lesson;
+  /** @param {PathStep} step */
+  const rankOf = ({ lesson, isCleared }) =>
+    4 * Number(isCleared) +
+    2 * Number(needsPremium(lesson)) +
+    Number(lesson.unit !== unit);
+  return path
+    .filter(({ state }) => state === 'available')
+    .sort((a, b) => rankOf(a) - rankOf(b))
+    .at(0)?.lesson;
+}

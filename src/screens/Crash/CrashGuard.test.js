@@ -4,13 +4,14 @@ import {
   answerRight,
   openApp,
   playRounds,
+  startLesson,
   tap,
 } from '../../../testing/learner';
 import * as catalogue from '../../redux/catalogue/catalogue';
 
 test('a screen that throws ends its drill, keeps the answers and leads Home', async () => {
   const storage = await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right: 2 });
   const fault = jest.spyOn(catalogue, 'hookText').mockImplementation(() => {
     throw new Error('A fault');
@@ -25,6 +26,6 @@ test('a screen that throws ends its drill, keeps the answers and leads Home', as
   await tap('Home');
   expect(screen.getByLabelText('Today: 3 of 20')).toBeVisible();
   expect(storage.read('archive/0/1').session.state).toBe('abandoned');
-  await tap(/^Continue path/);
+  await startLesson();
   expect(screen.getByText('Round 1 of 20')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import {
   pressSystemBack,
   quit,
   storageWithPassed,
+  startLesson,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -22,9 +23,9 @@ const semitonesOf = name => ITEMS.find(item => item.name === name).semitones[1];
 const RED = '#C2332B';
 const GREEN = '#177A4B';
 
-async function startLesson(order = 1) {
+async function openLesson(order = 1) {
   const storage = await openApp(storageWithPassed(order - 1));
-  await tap(/^Continue path/);
+  await startLesson();
   return storage;
 }
 
@@ -42,7 +43,7 @@ test.each([
 ])(
   'check 2: a wrong answer in lesson %i, %s, shows red and plays back both sounds',
   async (order, mode, shown) => {
-    await startLesson(order);
+    await openLesson(order);
     const prompt = speaker.lastHeard();
     const name = heardName();
     expect(prompt.mode).toBe(mode);
@@ -72,7 +73,7 @@ test.each([
 );
 
 test('a right answer is green, locks the answers, and is spoken once the prompt is cut', async () => {
-  await startLesson();
+  await openLesson();
   expect(button('Next')).toBeDisabled();
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   const name = heardName();
@@ -93,7 +94,7 @@ test('a right answer is green, locks the answers, and is spoken once the prompt 
 });
 
 test('a skip reveals the sound and its song for that direction, and counts as wrong', async () => {
-  const storage = await startLesson(7);
+  const storage = await openLesson(7);
   const name = heardName();
   const song = {
     'Minor second': /^Für Elise/,
@@ -111,7 +112,7 @@ test('a skip reveals the sound and its song for that direction, and counts as wr
 });
 
 test('Replay hammered plays the same prompt, one at a time', async () => {
-  await startLesson();
+  await openLesson();
   const [first] = speaker.sounds;
   for (let i = 0; i < 15; i++) {
     await tap('Replay');
@@ -131,7 +132,7 @@ test.each([true, false])(
   async isReduced => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduced);
     const timing = jest.spyOn(Animated, 'timing');
-    await startLesson();
+    await openLesson();
     await playRounds({ right: 2 });
     expect(timing.mock.calls.length === 0).toBe(isReduced);
   },
@@ -156,7 +157,7 @@ describe('a double tap acts once', () => {
   });
 
   test('on the last Next, and on Retry missed', async () => {
-    await startLesson();
+    await openLesson();
     await playRounds({ wrong: 19 });
     await answerRight();
     await tapAtOnce('Next', 'Next');
@@ -184,7 +185,7 @@ describe('a double tap acts once', () => {
   });
 
   test('and so do two Enters on Next, though the focus has moved to an answer', async () => {
-    await startLesson();
+    await openLesson();
     await answerRight();
     fireEvent.press(button('Next'), { timeStamp: 5000 });
     await wait(100);
@@ -198,7 +199,7 @@ describe('a double tap acts once', () => {
   ])(
     'a slow second %s on the last Next leaves the Summary',
     async (_, nativeEvent) => {
-      await startLesson();
+      await openLesson();
       await playRounds({ right: 19 });
       await answerRight();
       fireEvent.press(button('Next'), { timeStamp: 9000, nativeEvent });
@@ -216,7 +217,7 @@ describe('quitting', () => {
     ['Quit', () => tap('Quit')],
     ['System back', pressSystemBack],
   ])('%s asks first, and Keep going replays the prompt', async (_, leave) => {
-    await startLesson();
+    await openLesson();
     await playRounds({ right: 2 });
     const prompt = speaker.lastHeard();
     await leave();
@@ -231,7 +232,7 @@ describe('quitting', () => {
   });
 
   test('mid-sound leaves silence, frees the speaker and lets the screen sleep', async () => {
-    await startLesson();
+    await openLesson();
     expect(speaker.hasFocus).toBe(true);
     expect(KeepAwake.activate).toHaveBeenCalledTimes(1);
     expect(KeepAwake.deactivate).not.toHaveBeenCalled();
@@ -243,7 +244,7 @@ describe('quitting', () => {
 
   test('before the output has woken, nothing sounds afterwards', async () => {
     speaker.resume = 500;
-    await startLesson();
+    await openLesson();
     await quit();
     await wait(3000);
     expect(speaker.sounds).toEqual([]);
@@ -253,13 +254,13 @@ describe('quitting', () => {
   test('with no answers leaves no trace', async () => {
     const storage = await openApp();
     const before = { ...storage.values };
-    await tap(/^Continue path/);
+    await startLesson();
     await quit();
     expect(storage.values).toEqual(before);
   });
 
   test('after the last answer goes to the summary without asking', async () => {
-    await startLesson();
+    await openLesson();
     await playRounds({ right: 19 });
     await answerRight();
     await tap('Replay');

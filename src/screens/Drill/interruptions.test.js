@@ -7,6 +7,7 @@ import {
   playRounds,
   recreateScreens,
   setAppState,
+  startLesson,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -14,9 +15,9 @@ import {
 const emit = (name, event) => act(async () => speaker.emit(name, event));
 const phoneRings = () => emit('interruption', { type: 'began' });
 
-async function startLesson() {
+async function openLesson() {
   const storage = await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   return storage;
 }
 
@@ -30,7 +31,7 @@ test.each([
 ])(
   '%s pauses, and Resume replays the prompt with the pause left off the time',
   async (_, interrupt) => {
-    const storage = await startLesson();
+    const storage = await openLesson();
     const prompt = speaker.lastHeard();
     await wait(380);
     await interrupt();
@@ -62,7 +63,7 @@ test.each([
 ])(
   'an unannounced %s mid-prompt pauses, and the first %s sounds',
   async (stop, name) => {
-    await startLesson();
+    await openLesson();
     const prompt = speaker.lastHeard();
     await wait(300);
     await speaker.contexts.at(-1)[stop]();
@@ -80,7 +81,7 @@ test.each([
 );
 
 test('a close after the prompt does not pause, and the first Replay sounds', async () => {
-  await startLesson();
+  await openLesson();
   await wait(2000);
   await speaker.contexts.at(-1).close();
   await wait(3000);
@@ -91,27 +92,27 @@ test('a close after the prompt does not pause, and the first Replay sounds', asy
 
 test('a stream that is slow to start does not pause', async () => {
   speaker.startingMs = 600;
-  await startLesson();
+  await openLesson();
   await wait(3000);
   expect(button('Octave')).toBeEnabled();
 });
 
 test('a stream that stops before it has started pauses', async () => {
   speaker.startingMs = 600;
-  await startLesson();
+  await openLesson();
   speaker.contexts.at(-1).halt();
   await wait(2000);
   expect(button('Resume')).toBeVisible();
 });
 
 test('plugging headphones in does not pause', async () => {
-  await startLesson();
+  await openLesson();
   await emit('routeChange', { reason: 'NewDeviceAvailable' });
   expect(button('Octave')).toBeEnabled();
 });
 
 test('a call during a result keeps the result, and the next round sounds', async () => {
-  await startLesson();
+  await openLesson();
   await answerRight();
   await phoneRings();
   expect(screen.getByText(/^Correct/)).toBeVisible();
@@ -124,7 +125,7 @@ test.each(['rejects', 'hangs'])(
   'if the output %s, nothing can be answered until Replay brings sound back',
   async fault => {
     speaker.resume = fault;
-    await startLesson();
+    await openLesson();
     expect(button('Octave')).toBeDisabled();
     await wait(2000);
     expect(screen.getByText('Sound unavailable')).toBeVisible();
@@ -140,7 +141,7 @@ test.each(['rejects', 'hangs'])(
 );
 
 test('Resume during the call says that sound is unavailable', async () => {
-  await startLesson();
+  await openLesson();
   await phoneRings();
   speaker.resume = 'rejects';
   await tap('Resume');
@@ -150,14 +151,14 @@ test('Resume during the call says that sound is unavailable', async () => {
 
 test('in the background the output closes without waiting for a timer', async () => {
   await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   await setAppState('background');
   expect(speaker.contexts.map(({ state }) => state)).toEqual(['closed']);
 });
 
 test('an output that is waking stays closed in the background', async () => {
   speaker.resume = 100;
-  await startLesson();
+  await openLesson();
   await setAppState('background');
   await wait(3000);
   expect(speaker.contexts.map(({ state }) => state)).toEqual(['closed']);
@@ -166,11 +167,11 @@ test('an output that is waking stays closed in the background', async () => {
 
 test('when Android recreates the screens mid-drill, the answers stay and a new drill starts', async () => {
   await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right: 2 });
   await recreateScreens();
   expect(speaker.sounding()).toBe(0);
   expect(screen.getByLabelText('Today: 2 of 20')).toBeVisible();
-  await tap(/^Continue path/);
+  await startLesson();
   expect(screen.getByText('Round 1 of 20')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
   heardName,
   openWithPremium,
   storageWithPassed,
+  startLesson,
   tap,
 } from '../../../testing/learner';
 
@@ -44,7 +45,7 @@ test.each([
 
 test('a progression’s result goes chord by chord, and marks where the guess differs', async () => {
   await openWithPremium(storageWithPassed(21));
-  await tap(/^Continue path/);
+  await startLesson();
   while (heardItem().id !== 'prog-1-6-4-5') {
     await tap('Skip');
     await tap('Next');

@@ -6,7 +6,7 @@ import { RADIUS, themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
 import { abbreviate } from '../../redux/catalogue/catalogue';
 import { lessonPlan } from '../../redux/drill/pickers/even';
-import { nextStep } from '../../redux/progress/path';
+import { nextLesson } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
 import { useNeedsPremium } from '../useNeedsPremium';
 import { useStartSession } from '../useStartSession';
@@ -21,12 +21,14 @@ export function ContinueCard() {
   const isShort = useIsShort();
   const path = useShownSelector(selectPath);
   const start = useStartSession();
-  const { lesson, state } = nextStep(path);
-  const isPremiumOnly = useNeedsPremium()(lesson);
-  const isComplete = state === 'passed';
+  const needsPremium = useNeedsPremium();
+  const next = nextLesson(path, needsPremium);
+  const lesson = next ?? path[path.length - 1].lesson;
+  const isPremiumOnly = needsPremium(lesson);
+  const isComplete = !next;
   const place = isComplete
     ? 'Path complete'
-    : `Lesson ${lesson.order} of ${path.length}`;
+    : `Lesson ${lesson.place} of ${lesson.unit.lessonIds.length}`;
   return (
     <Touchable
       label={`Continue path, ${place}: ${lesson.title}${isPremiumOnly ? ', Premium' : ''}`}

@@ -11,6 +11,7 @@ import {
   quit,
   setAppState,
   storageWithPassed,
+  startLesson,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -66,7 +67,7 @@ test('Home turns over at midnight, and on return to the foreground', async () =>
 test('a drill across midnight dates each answer as it is given', async () => {
   setClock('2027-01-05T23:59:00');
   const storage = await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right: 3 });
   await wait(60_000);
   await playRounds({ right: 2 });
@@ -105,11 +106,11 @@ test('practice dated after today waits for its day', async () => {
 });
 
 test('after the last lesson the path is complete, and can still be practised', async () => {
-  await openWithPremium(storageWithPassed(23));
+  await openWithPremium(storageWithPassed(26, 'lesson-24'));
   await finishLesson(20);
   expect(screen.getByText('You have passed every lesson.')).toBeVisible();
   await tap('Home');
   expect(button(/^Continue path/)).toHaveTextContent(/Path complete/);
-  await tap(/^Continue path/);
+  await startLesson();
   expect(screen.getByText('Round 1 of 20')).toBeVisible();
 });

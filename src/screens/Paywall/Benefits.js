@@ -4,7 +4,8 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { RADIUS, themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
-import { LESSONS, idsOfTrack } from '../../redux/catalogue/catalogue';
+import { idsOfTrack } from '../../redux/catalogue/catalogue';
+import { LESSONS } from '../../redux/catalogue/lessons';
 
 /** @param {import('../../redux/catalogue/tracks').Track} track */
 const all = track => `${idsOfTrack(track).length} ${track}s`;

@@ -7,6 +7,7 @@ import {
   quit,
   shopOwning,
   shopWith,
+  startLesson,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -35,7 +36,7 @@ test.each([true, false])(
 test('starting a drill ends the confirmation', async () => {
   await buyYearly();
   expect(isConfirmed()).toBe(true);
-  await tap(/^Continue path/);
+  await startLesson();
   await quit();
   expect(isConfirmed()).toBe(false);
 });
@@ -43,7 +44,7 @@ test('starting a drill ends the confirmation', async () => {
 test('an approval during a drill is confirmed after it', async () => {
   await buyYearly({ choose: () => 'pending' });
   await tap(/back/);
-  await tap(/^Continue path/);
+  await startLesson();
   await act(async () => appShop.approvePending());
   await wait(20);
   expect(isConfirmed()).toBe(false);

@@ -14,6 +14,7 @@ import {
   storageWithPassed,
   shopOwning,
   shopWith,
+  startLesson,
   tap,
   type,
   wait,
@@ -147,7 +148,7 @@ describe('a paying learner keeps Premium', () => {
 
   test('to the end of a drill, though not for Retry missed', async () => {
     await openOwning('weekly', storageWithPassed(13));
-    await tap(/^Continue path/);
+    await startLesson();
     await playRounds({ right: 2 });
     appShop.lapse();
     await leaveAndReturn();
@@ -227,6 +228,10 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
 
 test('the last free lesson opens a Premium one, and buying does not skip the order', async () => {
   await openApp(storageWithPassed(12));
+  for (const _bridge of [25, 26]) {
+    await finishLesson(20);
+    await tap('Home');
+  }
   await finishLesson(20);
   expect(screen.getByText('The four triads · Premium')).toBeVisible();
   await tap('Home');

@@ -6,11 +6,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { plural } from '../../components/format';
+import { LESSONS } from '../../redux/catalogue/lessons';
 import { lessonPlan } from '../../redux/drill/pickers/even';
-import { nextStep } from '../../redux/progress/path';
 import {
   selectHasPractised,
-  selectPath,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
 import { useNeedsPremium } from '../useNeedsPremium';
@@ -41,7 +40,6 @@ function Streak({ title, days }) {
 export function ProgressScreen({ navigation }) {
   const hasPractised = useShownSelector(selectHasPractised);
   const { current, longest } = useShownSelector(selectStreaks);
-  const { lesson } = nextStep(useShownSelector(selectPath));
   const isPremiumOnly = useNeedsPremium()('insights');
   const start = useStartSession();
 
@@ -82,7 +80,7 @@ export function ProgressScreen({ navigation }) {
             title="Start"
             icon="play"
             filled
-            onPress={() => start(lessonPlan(lesson))}
+            onPress={() => start(lessonPlan(LESSONS[0]))}
           />
         </EmptyState>
       )}

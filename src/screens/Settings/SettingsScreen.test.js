@@ -11,6 +11,7 @@ import {
   practise,
   resetProgress,
   storageWithPassed,
+  startLesson,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -24,7 +25,7 @@ async function openSettings(storage) {
 
 async function startDrill() {
   await tap(/back/);
-  await tap(/^Continue path/);
+  await startLesson();
 }
 
 async function slide(name, value) {
@@ -92,7 +93,7 @@ test('tempo, volume, range and goal outlive the app and shape the drill', async 
   await killAndReopen(storage);
   expect(screen.getByLabelText('Today: 0 of 15')).toBeVisible();
 
-  await tap(/^Continue path/);
+  await startLesson();
   for (let round = 0; round < 8; round++) {
     expect(speaker.lastHeard().pitches[0]).toBeGreaterThanOrEqual(57);
     await playRounds({ right: 1 });
@@ -163,7 +164,7 @@ describe('reset', () => {
 
     await killAndReopen(storage);
     expect(screen.getByLabelText('Today: 0 of 20')).toBeVisible();
-    await tap(/^Continue path, Lesson 1 of 24/);
+    await startLesson(/^Continue path, Lesson 1 of 3/);
     expect(timbreHeard()).toBe('organ');
   });
 
@@ -195,7 +196,7 @@ describe('reset', () => {
     expect(screen.queryByText(/^That is not RESET/) !== null).toBe(isExplained);
     await tap('Cancel');
     await tap(/back/);
-    expect(button(/^Continue path, Lesson 4 of/)).toBeVisible();
+    expect(button(/^Continue path.*The tritone/)).toBeVisible();
   });
 
   test('that cannot be written says so, and deletes nothing', async () => {

@@ -13,6 +13,7 @@ import {
   practise,
   resetProgress,
   shopOwning,
+  startLesson,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -24,7 +25,7 @@ const archivedAnswers = storage =>
 
 test('a kill mid-drill keeps the answers, in an abandoned session', async () => {
   const killed = await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right: 17 });
   const storage = await killAndReopen(killed);
   expect(screen.getByLabelText('Today: 17 of 20')).toBeVisible();
@@ -40,7 +41,7 @@ test('a kill mid-drill keeps the answers, in an abandoned session', async () => 
 
 test('a write starts within the tap, so no timer has to run again', async () => {
   const storage = await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   storage.calls.length = 0;
   fireEvent.press(button('Skip'));
   expect(storage.calls).toEqual([['setItem', 'practice']]);
@@ -52,7 +53,7 @@ test('a write starts within the tap, so no timer has to run again', async () => 
 
 test('a kill at any write after the last answer leaves the pass whole or not begun', async () => {
   const storage = await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   await playRounds({ right: 19 });
   const moments = [];
   storage.before = method =>

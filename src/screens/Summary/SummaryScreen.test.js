@@ -7,12 +7,13 @@ import {
   openApp,
   playRounds,
   storageWithPassed,
+  startLesson,
   tap,
 } from '../../../testing/learner';
 
 test('a pass shows the score, what was missed and the lesson unlocked', async () => {
   await openApp();
-  await tap(/^Continue path/);
+  await startLesson();
   const missed = heardName();
   const guess = await answerWrong();
   await tap('Next');
@@ -59,5 +60,5 @@ test('Retry missed is ten rounds that count for the day but not for the lesson',
   expect(screen.getByText('10 of 10')).toBeVisible();
   await tap('Home');
   expect(screen.getByLabelText('Today: 30 of 20')).toBeVisible();
-  expect(button(/^Continue path, Lesson 1 of 24/)).toBeVisible();
+  expect(button(/^Continue path, Lesson 1 of 3/)).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { drawTarget, targetsOf } from './draw';
 /** @typedef {import('./pickers').Plan} Plan */
 
 /**
- * @param {import('../../catalogue/catalogue').Lesson} lesson
+ * @param {import('../../catalogue/lessons').Lesson} lesson
  * @returns {Plan}
  */
 export const lessonPlan = lesson => ({

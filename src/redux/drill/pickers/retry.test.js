@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { knowing, playOut, repeatsIn } from '../../../../testing/playOut';
-import { LESSONS, idsOfTrack } from '../../catalogue/catalogue';
+import { idsOfTrack } from '../../catalogue/catalogue';
+import { LESSONS } from '../../catalogue/lessons';
 import { MODES } from '../../catalogue/tracks';
 import { seededRandom } from '../../random';
 import { missedItems } from '../missed';

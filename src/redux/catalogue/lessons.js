@@ -1,0 +1,40 @@
+import lessonData from './lessons.json';
+import unitData from './units.json';
+
+/**
+ * @typedef {object} Unit
+ * @property {string} id
+ * @property {string} title
+ * @property {string} intro One sentence on what its words mean.
+ * @property {string | null} after The lesson that its first one follows.
+ * @property {string[]} lessonIds
+ */
+
+/**
+ * `place` counts from 1 within its unit, and `follows` is the lesson that opens it.
+ * @typedef {import('./catalogue').Pool & {
+ *   id: string, title: string, rounds: number,
+ *   unit: Unit, place: number, follows: string | null,
+ * }} Lesson
+ */
+
+/** @type {Unit[]} */
+export const UNITS = unitData;
+
+const dataById = new Map(lessonData.map(lesson => [lesson.id, lesson]));
+
+/** In the order of the path, where each comes after the one it follows. */
+export const LESSONS = UNITS.flatMap(unit =>
+  unit.lessonIds.map(
+    (id, index) =>
+      /** @type {Lesson} */ ({
+        ...dataById.get(id),
+        unit,
+        place: index + 1,
+        follows: unit.lessonIds[index - 1] ?? unit.after,
+      }),
+  ),
+);
+
+/** @param {string | null} id */
+export const findLesson = id => LESSONS.find(lesson => lesson.id === id);
