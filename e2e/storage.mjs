@@ -60,8 +60,8 @@ export const seedLifetime = page =>
     ]);
   });
 
-/** The stored values after that many answers. */
-export async function historyOf(answers) {
-  const { module } = await runnerImport('./testing/history.js');
+/** The stored values after that many answers, as the source under `root` writes them. */
+export async function historyOf(answers, root = '.') {
+  const { module } = await runnerImport(`${root}/testing/history.js`);
   return module.history(answers);
 }
