@@ -11,6 +11,7 @@ import { createAction } from '@reduxjs/toolkit';
  * @type {Event<{
  *   plan: import('./drill/pickers/pickers').Plan,
  *   opening: import('./sessions/session').Opening,
+ *   lessonsBefore: import('./progress/tally').Progress['lessons'],
  *   first: import('./drill/drillSlice').Round,
  * }>}
  */

@@ -38,3 +38,22 @@ export const LESSONS = UNITS.flatMap(unit =>
 
 /** @param {string | null} id */
 export const findLesson = id => LESSONS.find(lesson => lesson.id === id);
+
+/**
+ * The lessons that lead up to one, the nearest first.
+ * @param {Lesson} lesson
+ * @returns {Lesson[]}
+ */
+export function leadingUpTo({ follows }) {
+  const before = findLesson(follows);
+  return before ? [before, ...leadingUpTo(before)] : [];
+}
+
+/**
+ * The ids of a lesson's sounds that no lesson leading up to it holds.
+ * @param {Lesson} lesson
+ */
+export function newSoundsOf(lesson) {
+  const met = new Set(leadingUpTo(lesson).flatMap(({ itemIds }) => itemIds));
+  return lesson.itemIds.filter(id => !met.has(id));
+}

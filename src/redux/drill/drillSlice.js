@@ -12,6 +12,7 @@ import { newSession, withRound } from '../sessions/session';
  * @property {import('./pickers/pickers').Plan} plan
  * @property {import('../sessions/session').Opening} opening
  * @property {import('../sessions/session').Session} session
+ * @property {import('../progress/tally').Progress['lessons']} lessonsBefore Their results as it started.
  * @property {Target[]} asked The rounds so far, the current one last.
  */
 
@@ -103,9 +104,15 @@ const drillSlice = createSlice({
     builder
       .addCase(
         sessionStarted,
-        (_drill, { payload: { plan, opening, first } }) =>
+        (_drill, { payload: { plan, opening, lessonsBefore, first } }) =>
           atRound(
-            { plan, opening, session: newSession(opening), asked: [] },
+            {
+              plan,
+              opening,
+              lessonsBefore,
+              session: newSession(opening),
+              asked: [],
+            },
             first,
           ),
       )

@@ -84,7 +84,8 @@ export const startSession =
     }
     const first = dispatch(drawRound({ plan, asked: [] }));
     const opening = openingOf(plan, clock.now());
-    dispatch(sessionStarted({ plan, opening, first }));
+    const lessonsBefore = getState().practice.progress.lessons;
+    dispatch(sessionStarted({ plan, opening, lessonsBefore, first }));
     dispatch(playPrompt());
     return 'started';
   };

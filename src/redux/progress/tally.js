@@ -26,6 +26,7 @@ export const ProgressSchema = v.object({
     v.object({
       bestAccuracy: within({ min: 0, max: 1 }),
       passedAt: v.nullable(TimeSchema),
+      failsInARow: v.optional(CountSchema, 0),
       updatedAt: TimeSchema,
     }),
   ),
@@ -82,6 +83,7 @@ export function tallyLesson(progress, session) {
   progress.lessons[lessonId] = {
     bestAccuracy: Math.max(accuracy, before?.bestAccuracy ?? 0),
     passedAt: before?.passedAt ?? (passes(session) ? endedAt : null),
+    failsInARow: passes(session) ? 0 : (before?.failsInARow ?? 0) + 1,
     updatedAt: endedAt,
   };
 }

@@ -86,6 +86,10 @@ test('only completed runs count, the best stands, and a pass is never taken back
           .filter(run => run.state === 'completed')
           .map(run => run.right),
       );
+      const completed = history.filter(run => run.state === 'completed');
+      expect(progress.lessons['lesson-01']?.failsInARow ?? 0).toBe(
+        completed.length - 1 - completed.findLastIndex(run => run.right >= 16),
+      );
       const path = lessonPath(progress.lessons);
       expect(path[0].bestAccuracy).toBe(best < 0 ? undefined : best / 20);
       expect(path.slice(0, 3).map(step => step.state)).toEqual(

@@ -28,6 +28,13 @@ const truncated = key => version1[key].slice(0, -20);
 const inFormat3 = attempts =>
   attempts.map((attempt, round) => ({ ...attempt, exercise: 'name', round }));
 
+/** Formats 1 and 2 did not count the fixture's one failed lesson, and a rebuild does. */
+function withItsFail(storage) {
+  const practice = storage.read('practice');
+  practice.progress.lessons['lesson-02'].failsInARow = 1;
+  return practice;
+}
+
 /** The fixture's learner passed one lesson, and practised on 3 and 4 January. */
 function expectFixtureLearner() {
   expect(screen.getByLabelText('Streak: 2 days')).toBeVisible();
@@ -104,6 +111,10 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
   }
   expect(storage.read('practice').progress).toEqual({
     ...totals,
+    lessons: {
+      'lesson-01': { ...totals.lessons['lesson-01'], failsInARow: 0 },
+      'lesson-02': { ...totals.lessons['lesson-02'], failsInARow: 0 },
+    },
     tallies: { name: items },
   });
   expect(
@@ -236,7 +247,7 @@ describe('damage', () => {
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
-    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
+    expect(rebuilt.read('practice')).toEqual(withItsFail(whole));
     await practise(1);
     expect(rebuilt.keys('archive')).toHaveLength(6);
   });
@@ -287,7 +298,7 @@ describe('damage', () => {
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
-    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
+    expect(rebuilt.read('practice')).toEqual(withItsFail(whole));
   });
 
   test.each([
