@@ -23,6 +23,7 @@ import { TRAITS } from './tracks';
  * @property {string} abbrev
  * @property {string} spoken What a screen reader calls it.
  * @property {string[]} aliases Its other names and symbols, for search.
+ * @property {string} formula Its degrees from the bass up, as in `1 ♭3 5`, or its numerals.
  * @property {number[]} semitones Steps above the root, low to high. A progression has none.
  * @property {string[]} [numerals] A progression's chords.
  * @property {number[][]} [voicings] Those chords, as steps from the tonic.
@@ -77,6 +78,7 @@ export const abbreviate = itemIds =>
     )
     .join('\u00A0· ');
 
+/** @type {Record<string, string>} */
 const MOTIONS = {
   ascending: 'rising',
   descending: 'falling',
@@ -84,21 +86,28 @@ const MOTIONS = {
 };
 
 /**
- * The song to remember a sound by. A direction with none of its own borrows the
- * first, and says so.
- * @param {Item} item
+ * Of some songs, the one that runs in a direction. Without one it is the first,
+ * and `contrast` says how that differs.
+ * @template {{direction?: string}} Song
+ * @param {Song[]} songs
  * @param {Mode} mode
  */
-export function hookText({ hooks }, mode) {
-  const {
-    title,
-    by,
-    where,
-    direction = mode,
-  } = hooks.find(hook => hook.direction === mode) ?? hooks[0];
+export function songFor(songs, mode) {
+  const song = songs.find(each => each.direction === mode) ?? songs.at(0);
+  const direction = song?.direction ?? mode;
   const contrast =
     direction === mode
       ? ''
       : ` (${MOTIONS[direction]} there, ${MOTIONS[mode]} here)`;
-  return `${title}, ${by}: ${where}${contrast}`;
+  return { song, contrast };
+}
+
+/**
+ * The song to remember a sound by, if it has one.
+ * @param {Item} item
+ * @param {Mode} mode
+ */
+export function hookText({ hooks }, mode) {
+  const { song, contrast } = songFor(hooks, mode);
+  return song && `${song.title}, ${song.by}: ${song.where}${contrast}`;
 }

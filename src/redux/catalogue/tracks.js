@@ -15,6 +15,7 @@ export const MODES = /** @type {const} */ ([
  * @property {Mode[]} modes Those that it can play in.
  * @property {Mode} usualMode
  * @property {ExerciseName[]} exercises
+ * @property {'nothing' | 'symbol' | 'name'} titledBy Over its root, as in D7 or D Dorian.
  * @property {'abbrev' | 'name'} listedBy What reads well in a row of several.
  */
 
@@ -25,6 +26,7 @@ export const TRAITS = {
     modes: [...MODES],
     usualMode: 'ascending',
     exercises: ['name'],
+    titledBy: 'nothing',
     listedBy: 'abbrev',
   },
   chord: {
@@ -32,6 +34,7 @@ export const TRAITS = {
     modes: [...MODES],
     usualMode: 'harmonic',
     exercises: ['name'],
+    titledBy: 'symbol',
     listedBy: 'abbrev',
   },
   scale: {
@@ -39,6 +42,7 @@ export const TRAITS = {
     modes: ['ascending', 'descending'],
     usualMode: 'ascending',
     exercises: ['name'],
+    titledBy: 'name',
     listedBy: 'abbrev',
   },
   progression: {
@@ -46,6 +50,7 @@ export const TRAITS = {
     modes: ['harmonic'],
     usualMode: 'harmonic',
     exercises: ['name'],
+    titledBy: 'nothing',
     listedBy: 'name',
   },
 };
