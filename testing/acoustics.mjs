@@ -24,7 +24,12 @@ const detector = PitchDetector.forFloat32Array(2048);
 
 /** The nearest MIDI note, found with no idea of what to expect. */
 export function midiOf(samples, sampleRate = RATE) {
-  const [hz] = detector.findPitch(samples.subarray(7000, 9048), sampleRate);
+  // Past the attack, and for a short note before its release.
+  const from = Math.min(7000, samples.length - 4000);
+  const [hz] = detector.findPitch(
+    samples.subarray(from, from + 2048),
+    sampleRate,
+  );
   return round(69 + 12 * log2(hz / 440));
 }
 

@@ -3,8 +3,9 @@ import { exampleOf, soundOf } from '../exercises/exercises';
 import { playSound, releaseSound } from '../playback/playbackThunks';
 import { restOf } from '../playback/steps';
 import { ROOT_RANGES } from '../settings/settingsSlice';
+import { tuneSound } from './tuneSound';
 
-/** Sounds played outside a drill. Each is tagged with its id, and nothing is recorded. */
+/** Sounds that are no question. Each is tagged with its id, and nothing is recorded. */
 
 /** @typedef {{itemId: string, mode: import('../catalogue/tracks').Mode}} Example */
 /** @typedef {import('../store').Thunk} Thunk */
@@ -22,7 +23,7 @@ const playInTurn =
     dispatch(
       first
         ? playSound(first, () => dispatch(playInTurn(rest)))
-        : releaseSound(),
+        : stopExample(),
     );
 
 /**
@@ -34,6 +35,14 @@ export const playExample = (example, rootMidi) => (dispatch, getState) => {
   const { steps } = exampleOf(example, getState().settings, rootMidi);
   dispatch(playInTurn([{ tag: example.itemId, steps }]));
 };
+
+/**
+ * @param {import('../catalogue/tunes').Tune} tune
+ * @param {number} rootMidi Of its interval.
+ * @returns {Thunk}
+ */
+export const playTune = (tune, rootMidi) =>
+  playInTurn([tuneSound(tune, rootMidi)]);
 
 /**
  * Plays a sound, then the one that it was taken for.
@@ -63,7 +72,7 @@ export const playSample = () => (dispatch, getState) => {
 };
 
 /**
- * Leaving for a drill must not cut the prompt that the same tap started.
+ * A drill keeps the speaker, and leaving for one must not cut the prompt that the same tap started.
  * @returns {Thunk}
  */
 export const stopExample = () => (dispatch, getState) => {

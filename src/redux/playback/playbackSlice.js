@@ -6,6 +6,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {object} Sound
  * @property {string} tag What a screen knows it by, to follow it as it plays.
  * @property {import('./steps').Step[]} steps
+ * @property {number[][]} [lit] The keys to light at each step, if not its pitches.
  */
 
 /** @typedef {Sound & {at: number}} Sounding */

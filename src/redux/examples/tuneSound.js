@@ -1,0 +1,38 @@
+import { restOf, stepOf } from '../playback/steps';
+
+const HIGHEST_MIDI = 84;
+const LOWEST_MIDI = 36;
+
+/** @param {import('../catalogue/tunes').Tune} tune */
+export const tagOfTune = ({ itemId, direction }) =>
+  `tune ${itemId} ${direction}`;
+
+/**
+ * A tune moved so that its pair is the interval over a root, or as near by
+ * octaves as can be played. Only the pair lights its keys.
+ * @param {import('../catalogue/tunes').Tune} tune
+ * @param {number} rootMidi
+ * @returns {import('../playback/playbackSlice').Sound}
+ */
+export function tuneSound(tune, rootMidi) {
+  const { notes, beats, bpm, pair } = tune;
+  const first = rootMidi - Math.min(...pair.map(place => Number(notes[place])));
+  const pitches = notes.flatMap(note => (note === null ? [] : first + note));
+  /** @param {number} excess */
+  const octavesOver = excess => 12 * Math.max(0, Math.ceil(excess / 12));
+  const shift =
+    octavesOver(LOWEST_MIDI - Math.min(...pitches)) -
+    octavesOver(Math.max(...pitches) - HIGHEST_MIDI);
+  return {
+    tag: tagOfTune(tune),
+    steps: notes.map((note, place) => {
+      const seconds = (60 * beats[place]) / bpm;
+      return note === null
+        ? restOf(seconds)
+        : stepOf([first + note + shift], seconds);
+    }),
+    lit: notes.map((note, place) =>
+      pair.includes(place) ? [first + Number(note)] : [],
+    ),
+  };
+}
