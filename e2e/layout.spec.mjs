@@ -8,7 +8,9 @@ import { tour } from './tour.mjs';
 
 const controlBoxes = page =>
   page
-    .locator(':is([role=button], [role=radio], [role=checkbox], input):visible')
+    .locator(
+      ':is([role=button], [role=radio], [role=checkbox], [role=switch], input):visible',
+    )
     .evaluateAll(controls =>
       controls.map(each => each.getBoundingClientRect().toJSON()),
     );
@@ -96,7 +98,7 @@ for (const [name, ...taps] of [
     new RegExp(`^${track}, \\d`),
     'Start',
   ]),
-  ['lesson 13', 'Lesson path', /^All twelve intervals/],
+  ['lesson 13', 'Lesson path', /^All twelve intervals/, 'Start'],
 ]) {
   test(`between system bars, every answer of ${name} is in view at every height`, async ({
     page,
@@ -120,3 +122,22 @@ for (const [name, ...taps] of [
     }
   });
 }
+
+test('Meet the sounds keeps every button where the rounds have it, at every height', async ({
+  page,
+  baseURL,
+}) => {
+  await seedStorage(page, baseURL, passedLessons(12));
+  await showSystemBars(page, BARS);
+  for (const height of [640, 740, 844]) {
+    await page.setViewportSize({ width: 360, height });
+    await page.goto('./');
+    await button(page, /^Continue path/).click();
+    await tapUnhurried(page, 'Tritone');
+    const met = (await controlBoxes(page)).slice(-8, -1);
+    await button(page, 'Start').click();
+    await expect(button(page, 'Skip')).toBeEnabled();
+    expect((await controlBoxes(page)).slice(-10, -3)).toEqual(met);
+    expect(await hiddenControls(page, BARS)).toEqual([]);
+  }
+});

@@ -41,6 +41,8 @@ export async function startLesson(page, name = /^Continue path/) {
   await button(page, name).click();
   await button(page, 'Quit').waitFor();
   if (await page.getByText('Meet the sounds').isVisible()) {
-    await tapUnhurried(page, 'Start');
+    await button(page, 'Start').click();
+    // Skip is now under the finger.
+    await takeInTheScreen(page);
   }
 }

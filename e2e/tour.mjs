@@ -20,6 +20,9 @@ export async function tour(page, url, look) {
   await page.goto(url);
   await button(page, 'Settings').waitFor();
   await visit('first Home');
+  await visit('Meet the sounds', /^Continue path/);
+  await visit('a sound met', 'Octave', 'Perfect fifth', /^Play Twinkle/);
+  await page.reload();
   await visit('empty Progress', 'Progress');
   await visit('Paywall', /^Insights/);
   await visit('Terms', 'Terms');
@@ -36,7 +39,9 @@ export async function tour(page, url, look) {
   await visit('Insights', 'Insights');
   await page.reload();
   await visit('Learn', 'Learn');
-  await visit('an interval', 'Minor sixth', 'Play descending');
+  await visit('the words', 'What the words mean');
+  await visit('a word', 'Triad', 'Play Minor');
+  await visit('an interval', /back/, 'Minor sixth', 'Play descending');
   await visit('a scale', /back/, 'Harmonic minor');
   await visit('a progression', /back/, /^Lady Bird/, 'Play');
   await tapUnhurried(page, /back/);

@@ -1,12 +1,14 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { Icon } from './Icon';
 import { themedStyles } from './theme';
 
 /** Enough for an octave from any note, when the first key is a C or an F. */
 const MIN_WHITE_KEYS = 11;
+/** Past this, a key is too narrow for its name. */
+const MAX_NAMED_WHITE_KEYS = 17;
 const BLACK_KEY_WIDTH = 0.66;
 
-/** @typedef {'right' | 'wrong' | 'sounding' | 'resting'} Mark */
+/** @typedef {'right' | 'lacked' | 'wrong' | 'sounding' | 'resting'} Mark */
 
 /** @param {number} midi */
 const isBlack = midi => [1, 3, 6, 8, 10].includes(midi % 12);
@@ -43,12 +45,14 @@ export const marked = (pitches, mark) =>
  * @param {object} props
  * @param {string} props.label
  * @param {Record<number, Mark>} props.marks By MIDI number.
+ * @param {Record<number, string>} props.names Of the marked keys.
  * @param {number[]} [props.range] Pitches to make room for, if not the marked ones.
  * @param {number} props.height
  */
 export function Keyboard({
   label,
   marks,
+  names,
   range = Object.keys(marks).map(Number),
   height,
 }) {
@@ -76,9 +80,22 @@ export function Keyboard({
             {mark === 'wrong' ? (
               <Icon name="close" size={13} tone="onFill" />
             ) : (
-              mark && (
+              mark &&
+              (names[midi] && whites <= MAX_NAMED_WHITE_KEYS ? (
+                <Text
+                  allowFontScaling={false}
+                  style={[
+                    styles.name,
+                    isBlack(midi) && styles.narrowName,
+                    mark === 'resting' && styles.darkName,
+                    mark === 'lacked' && styles.lackedName,
+                  ]}
+                >
+                  {names[midi]}
+                </Text>
+              ) : (
                 <View style={[styles.dot, mark === 'resting' && styles.dark]} />
-              )
+              ))
             )}
           </View>
         );
@@ -109,9 +126,21 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.blackKey,
   },
   right: { backgroundColor: colors.right },
+  lacked: { backgroundColor: colors.warm },
   wrong: { backgroundColor: colors.wrong },
   sounding: { backgroundColor: colors.litKey },
   resting: { backgroundColor: colors.restingKey },
+  name: {
+    width: 28,
+    color: colors.onFill,
+    fontSize: 11,
+    lineHeight: 13,
+    fontWeight: '700',
+    textAlign: 'center',
+  },
+  narrowName: { fontSize: 9, letterSpacing: -0.6 },
+  darkName: { color: colors.blackKey },
+  lackedName: { textDecorationLine: 'underline' },
   dot: {
     width: '55%',
     maxWidth: 7,

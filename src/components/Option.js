@@ -10,9 +10,10 @@ import { themedStyles } from './theme';
  * @param {string} props.title
  * @param {boolean} props.checked
  * @param {boolean} [props.locked] Marks it as Premium.
+ * @param {boolean} [props.compact] Smaller words, so that three fit across a small phone.
  * @param {() => void} props.onPress
  */
-export function Option({ role, title, checked, locked, onPress }) {
+export function Option({ role, title, checked, locked, compact, onPress }) {
   const styles = useStyles();
   const tone = checked ? 'onFill' : 'ink';
   return (
@@ -24,7 +25,7 @@ export function Option({ role, title, checked, locked, onPress }) {
       style={[styles.option, checked && styles.chosen]}
     >
       {checked && <Icon name="checkmark" size={16} tone={tone} />}
-      <Text variant="label" tone={tone}>
+      <Text variant={compact ? 'captionBold' : 'label'} tone={tone}>
         {title}
       </Text>
       {locked && (

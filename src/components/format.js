@@ -20,3 +20,22 @@ export const plural = (count, noun) =>
 
 /** @param {string} word */
 export const capitalised = word => word[0].toUpperCase() + word.slice(1);
+
+/**
+ * `listed(['C', 'E', 'G'])` → `'C, E and G'`
+ * @param {string[]} words
+ */
+export const listed = words =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
+/**
+ * For a screen reader, which may pass over the signs. `aloud('F♯ · A')` → `'F sharp, A'`
+ * @param {string} text
+ */
+export const aloud = text =>
+  text
+    .replace(/♯/g, ' sharp ')
+    .replace(/♭/g, ' flat ')
+    .replace(/\s*·/g, ',')
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[,.:]|$)|^ /g, '');

@@ -38,7 +38,7 @@ const dark = {
   whiteKey: '#E9E6F1',
   blackKey: '#14131A',
   keyEdge: '#211F2B',
-  litKey: '#7A63FF',
+  litKey: '#8B78FF',
   restingKey: '#C3BAF5',
   scrim: '#000000B3',
 };

@@ -15,6 +15,7 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { InsightsScreen } from '../screens/Insights/InsightsScreen';
 import { LearnScreen } from '../screens/Learn/LearnScreen';
 import { SoundScreen } from '../screens/Learn/SoundScreen';
+import { WordScreen } from '../screens/Learn/WordScreen';
 import { LessonPathScreen } from '../screens/LessonPath/LessonPathScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PolicyScreen } from '../screens/Paywall/PolicyScreen';
@@ -59,6 +60,7 @@ export function Stack() {
         <Screen name="Custom" component={CustomScreen} />
         <Screen name="Learn" component={LearnScreen} />
         <Screen name="Sound" component={SoundScreen} />
+        <Screen name="Word" component={WordScreen} />
         <Screen name="Progress" component={ProgressScreen} />
         <Screen name="Insights" component={InsightsScreen} />
         <Screen name="Paywall" component={PaywallScreen} />

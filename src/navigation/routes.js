@@ -7,6 +7,7 @@
  *   Custom: {track: import('../redux/catalogue/tracks').Track} | undefined,
  *   Learn: undefined,
  *   Sound: {itemId: string},
+ *   Word: {word: import('../redux/catalogue/words').Word},
  *   Progress: undefined,
  *   Insights: undefined,
  *   Settings: undefined,

@@ -13,6 +13,7 @@ import { createAction } from '@reduxjs/toolkit';
  *   opening: import('./sessions/session').Opening,
  *   lessonsBefore: import('./progress/tally').Progress['lessons'],
  *   first: import('./drill/drillSlice').Round,
+ *   isMeeting: boolean,
  * }>}
  */
 export const sessionStarted = createAction('sessionStarted');

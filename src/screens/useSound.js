@@ -9,15 +9,9 @@ export function useSilenceOnLeaving() {
   useFocusEffect(useCallback(() => () => dispatch(stopExample()), [dispatch]));
 }
 
-/**
- * Follows a sound as it plays: its current step and that step's pitches, or
- * null while it is silent.
- * @param {string} tag
- */
-export function useSoundingStep(tag) {
-  const sounding = useAppSelector(({ playback }) =>
-    playback.sounding?.tag === tag ? playback.sounding : null,
-  );
+/** Follows whatever plays: its tag, its current step and the keys to light, or null in silence. */
+export function useSoundingStep() {
+  const sounding = useAppSelector(state => state.playback.sounding);
   const [reached, setReached] = useState({ sounding, index: 0 });
 
   useEffect(() => {
@@ -28,5 +22,11 @@ export function useSoundingStep(tag) {
   }, [sounding]);
 
   const index = reached.sounding === sounding ? reached.index : 0;
-  return sounding && { index, pitches: sounding.steps[index].pitches };
+  return (
+    sounding && {
+      tag: sounding.tag,
+      index,
+      pitches: sounding.lit?.[index] ?? sounding.steps[index].pitches,
+    }
+  );
 }

@@ -23,6 +23,8 @@ import { newSession, withRound } from '../sessions/session';
  * @property {Round['question'] | null} question
  * @property {import('../sessions/session').Attempt[] | null} result The question's parts, once answered.
  * @property {Round | null} next Drawn while the result shows.
+ * @property {boolean} isMeeting Meet the sounds shows, and the first question waits.
+ * @property {boolean} lingers The learner has listened again or was interrupted, so the result stays.
  * @property {boolean} paused
  * @property {number | null} listeningSince Set while the round is open for an answer.
  * @property {number} listenedMs Time on this round before its last pause.
@@ -34,6 +36,8 @@ const initialState = {
   question: null,
   result: null,
   next: null,
+  isMeeting: false,
+  lingers: false,
   paused: false,
   listeningSince: null,
   listenedMs: 0,
@@ -43,7 +47,8 @@ const initialState = {
 export const isRunning = drill => drill.run?.session.state === 'active';
 
 /** @param {Drill} drill */
-const awaitsAnswer = drill => isRunning(drill) && !drill.result;
+const awaitsAnswer = drill =>
+  isRunning(drill) && !drill.isMeeting && !drill.result;
 
 /**
  * Only a prompt that has sounded can be answered, and only once.
@@ -52,7 +57,7 @@ const awaitsAnswer = drill => isRunning(drill) && !drill.result;
 export const acceptsAnswer = drill => drill.listeningSince !== null;
 
 /** @param {Drill} drill */
-export const hasNextRound = drill => isRunning(drill) && !awaitsAnswer(drill);
+export const hasNextRound = drill => isRunning(drill) && drill.result !== null;
 
 /**
  * Time since the round's first sound, less any pause.
@@ -90,6 +95,9 @@ const drillSlice = createSlice({
     nextRoundDrawn(drill, event) {
       drill.next = event.payload;
     },
+    meetingEnded(drill) {
+      drill.isMeeting = false;
+    },
     roundAdvanced(drill) {
       const { run, next } = original(drill) ?? drill;
       return run && next ? atRound(run, next) : drill;
@@ -98,26 +106,24 @@ const drillSlice = createSlice({
     drillPaused(drill, event) {
       stopListening(drill, event.payload.at);
       drill.paused = awaitsAnswer(drill);
+      drill.lingers = drill.result !== null;
     },
   },
   extraReducers: builder => {
     builder
       .addCase(
         sessionStarted,
-        (_drill, { payload: { plan, opening, lessonsBefore, first } }) =>
-          atRound(
-            {
-              plan,
-              opening,
-              lessonsBefore,
-              session: newSession(opening),
-              asked: [],
-            },
+        (_drill, { payload: { first, isMeeting, ...run } }) => ({
+          ...atRound(
+            { ...run, session: newSession(run.opening), asked: [] },
             first,
           ),
+          isMeeting,
+        }),
       )
       .addCase(soundStarted, (drill, { payload }) => {
         drill.paused = false;
+        drill.lingers = drill.result !== null;
         if (awaitsAnswer(drill)) {
           drill.listeningSince ??= payload.at;
         }
@@ -146,6 +152,6 @@ const drillSlice = createSlice({
   },
 });
 
-export const { nextRoundDrawn, roundAdvanced, drillPaused } =
+export const { meetingEnded, nextRoundDrawn, roundAdvanced, drillPaused } =
   drillSlice.actions;
 export const drillReducer = drillSlice.reducer;

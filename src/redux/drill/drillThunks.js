@@ -15,9 +15,11 @@ import {
   hasNextRound,
   isRunning,
   listenedMsAt,
+  meetingEnded,
   nextRoundDrawn,
   roundAdvanced,
 } from './drillSlice';
+import { opensWithMeeting } from './meeting';
 import { pick } from './pickers/pickers';
 import { attemptsFor, openingOf } from './record';
 
@@ -53,6 +55,18 @@ export const playAnswers = answerIds => (dispatch, getState) => {
 };
 
 /**
+ * Plays one chord or note of the question.
+ * @param {number} place
+ * @returns {Thunk}
+ */
+export const playStep = place => (dispatch, getState) => {
+  const steps = getState().drill.question?.steps.slice(place, place + 1);
+  if (steps) {
+    dispatch(playSound({ tag: `step ${place}`, steps }));
+  }
+};
+
+/**
  * @param {Pick<import('./drillSlice').Run, 'plan' | 'asked'>} run
  * @param {import('../exercises/exercises').Question} [previous]
  * @returns {Thunk<import('./drillSlice').Round>}
@@ -75,7 +89,7 @@ const drawRound =
 export const startSession =
   plan =>
   (dispatch, getState, { clock }) => {
-    const { drill, entitlement } = getState();
+    const { drill, entitlement, practice } = getState();
     if (isRunning(drill)) {
       return 'ignored';
     }
@@ -84,11 +98,26 @@ export const startSession =
     }
     const first = dispatch(drawRound({ plan, asked: [] }));
     const opening = openingOf(plan, clock.now());
-    const lessonsBefore = getState().practice.progress.lessons;
-    dispatch(sessionStarted({ plan, opening, lessonsBefore, first }));
-    dispatch(playPrompt());
+    const { progress } = practice;
+    const isMeeting = opensWithMeeting(plan, progress);
+    const lessonsBefore = progress.lessons;
+    dispatch(
+      sessionStarted({ plan, opening, lessonsBefore, first, isMeeting }),
+    );
+    dispatch(isMeeting ? stopSound() : playPrompt());
     return 'started';
   };
+
+/**
+ * Leaves Meet the sounds for the first round.
+ * @returns {Thunk}
+ */
+export const startRounds = () => (dispatch, getState) => {
+  if (getState().drill.isMeeting) {
+    dispatch(meetingEnded());
+    dispatch(playPrompt());
+  }
+};
 
 /**
  * The first answer to a round wins.
@@ -130,13 +159,14 @@ const drawNextRound = () => (dispatch, getState) => {
 };
 
 /**
- * Renders the next question's notes while the learner reads a result.
+ * Renders the coming question's notes while the learner reads a result, or meets the sounds.
  * @returns {Thunk}
  */
-export const prepareNextRound = () => dispatch => {
-  const next = dispatch(drawNextRound());
-  if (next) {
-    dispatch(warmUpSound(next.question.steps));
+export const prepareNextRound = () => (dispatch, getState) => {
+  const { isMeeting, question } = getState().drill;
+  const coming = isMeeting ? question : dispatch(drawNextRound())?.question;
+  if (coming) {
+    dispatch(warmUpSound(coming.steps));
   }
 };
 

@@ -26,6 +26,7 @@ export const SettingsSchema = v.object({
   volume: within(LIMITS.volume),
   dailyGoal: v.pipe(within(LIMITS.dailyGoal), v.integer()),
   range: v.picklist(RANGES),
+  movesOn: v.optional(v.boolean(), false),
 });
 
 /** @typedef {v.InferOutput<typeof SettingsSchema>} Settings */
@@ -37,6 +38,7 @@ export const DEFAULT_SETTINGS = {
   volume: 0.8,
   dailyGoal: 20,
   range: 'mid',
+  movesOn: false,
 };
 
 const settingsSlice = createSlice({

@@ -16,7 +16,7 @@ import {
 import { seededRandom } from '../../redux/random';
 
 const STEPS = 2000;
-const MAY_SOUND = ['Drill', 'Sound', 'Settings', 'Insights'];
+const MAY_SOUND = ['Drill', 'Sound', 'Word', 'Settings', 'Insights'];
 const TYPED = ['', 'reset', 'm3', 'Set A', '🎷(', 'x'.repeat(40)];
 
 const nameOf = node => node.props.accessibilityLabel;
@@ -38,7 +38,7 @@ function look() {
     fields: reachable(node => node.type === 'TextInput'),
     controls: reachable(
       ({ props }) =>
-        ['button', 'radio', 'checkbox'].includes(props.role) &&
+        ['button', 'radio', 'checkbox', 'switch'].includes(props.role) &&
         !props.accessibilityState.disabled,
     ),
   };
@@ -129,7 +129,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
     if (
       view.place === 'Drill' &&
       speaker.sounds.at(-1) !== before &&
-      heardItem().premium
+      heardItem()?.premium
     ) {
       premiumDrills.push(startedFree ? 'free' : 'paid');
     }
@@ -139,5 +139,5 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
     }
   }
   expect(new Set(premiumDrills)).toEqual(new Set(['paid']));
-  expect(visited.size).toBe(12);
+  expect(visited.size).toBe(13);
 }, 300_000);

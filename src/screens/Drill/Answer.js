@@ -9,15 +9,35 @@ import { TRACK_LOOKS } from '../tracks';
 
 /** @typedef {import('../../components/theme').Tone} Tone */
 
+/** @typedef {'open' | 'closed' | 'heard' | 'chosen' | 'right' | 'wrong'} AnswerState */
+
 /**
- * @type {Record<'open' | 'other' | 'right' | 'wrong', {
+ * @type {Record<AnswerState, {
  *   fill: Tone, edge: Tone, headline: Tone, name: Tone,
  *   icon?: 'checkmark' | 'close', spoken?: string,
  * }>}
  */
 const LOOKS = {
   open: { fill: 'surface', edge: 'line', headline: 'ink', name: 'muted' },
-  other: { fill: 'background', edge: 'line', headline: 'muted', name: 'muted' },
+  closed: {
+    fill: 'background',
+    edge: 'line',
+    headline: 'muted',
+    name: 'muted',
+  },
+  heard: {
+    fill: 'surface',
+    edge: 'line',
+    headline: 'ink',
+    name: 'muted',
+    icon: 'checkmark',
+  },
+  chosen: {
+    fill: 'accent',
+    edge: 'accent',
+    headline: 'onFill',
+    name: 'onFill',
+  },
   right: {
     fill: 'right',
     edge: 'right',
@@ -46,8 +66,8 @@ const HEADLINES = {
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
- * @param {keyof typeof LOOKS} props.state
- * @param {boolean} props.takesFocus
+ * @param {AnswerState} props.state
+ * @param {boolean} [props.takesFocus]
  * @param {() => void} props.onPress
  */
 export function Answer({ item, state, takesFocus, onPress }) {
@@ -59,7 +79,7 @@ export function Answer({ item, state, takesFocus, onPress }) {
   return (
     <Touchable
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
-      disabled={state !== 'open'}
+      disabled={state === 'closed'}
       takesFocus={takesFocus}
       wary
       onPress={onPress}
@@ -77,7 +97,7 @@ export function Answer({ item, state, takesFocus, onPress }) {
           {item[headline]}
         </Text>
         {look.icon && length === 'symbol' && (
-          <Icon name={look.icon} size={18} tone="onFill" />
+          <Icon name={look.icon} size={18} tone={look.name} />
         )}
       </Row>
       {caption && (
@@ -93,7 +113,11 @@ export function Answer({ item, state, takesFocus, onPress }) {
       {look.icon && length !== 'symbol' && (
         // In the corner, where it cannot make the words wrap.
         <View style={[styles.badge, { backgroundColor: colors.background }]}>
-          <Icon name={`${look.icon}-circle`} size={22} tone={look.fill} />
+          <Icon
+            name={`${look.icon}-circle`}
+            size={22}
+            tone={state === 'heard' ? 'muted' : look.fill}
+          />
         </View>
       )}
     </Touchable>

@@ -33,11 +33,11 @@ const BLEED = 6;
  * only if the stage at its smallest leaves too little.
  * @param {object} props
  * @param {string[]} props.itemIds
- * @param {import('../../redux/sessions/session').Attempt | undefined} props.result
- * @param {boolean} props.disabled
- * @param {(itemId: string) => void} props.onAnswer
+ * @param {(itemId: string) => import('./Answer').AnswerState} props.stateOf
+ * @param {boolean} [props.takesFocus]
+ * @param {(itemId: string) => void} props.onPress
  */
-export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
+export function AnswerGrid({ itemIds, stateOf, takesFocus, onPress }) {
   const gap = useIsShort() ? 6 : GAP;
   const isLargeText = useIsLargeText();
   const items = itemIds.map(getItem);
@@ -49,17 +49,6 @@ export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
   const maxHeight = isLargeText
     ? undefined
     : rows.length * (tallestRow(rows.length) + gap);
-
-  /** @param {string} id */
-  function stateOf(id) {
-    if (id === result?.itemId) {
-      return 'right';
-    }
-    if (id === result?.answerId) {
-      return 'wrong';
-    }
-    return disabled ? 'other' : 'open';
-  }
 
   return (
     <ScrollView
@@ -73,8 +62,8 @@ export function AnswerGrid({ itemIds, result, disabled, onAnswer }) {
               key={item.id}
               item={item}
               state={stateOf(item.id)}
-              takesFocus={item === items[0] && !disabled}
-              onPress={() => onAnswer(item.id)}
+              takesFocus={item === items[0] && takesFocus}
+              onPress={() => onPress(item.id)}
             />
           ))}
         </View>

@@ -1,31 +1,69 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Fill, Row } from '../../components/Row';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { themedStyles } from '../../components/theme';
+import { scoreOf } from '../../redux/sessions/session';
+
+/** @typedef {import('../../redux/sessions/session').Session} Session */
+
+/** With more rounds, gaps would leave no room for the marks. */
+const MOST_SPACED_ROUNDS = 30;
 
 /**
+ * @param {Session} session
+ * @returns {('ahead' | 'right' | 'partly' | 'wrong')[]}
+ */
+function outcomesOf({ attempts, roundsPlanned }) {
+  const outcomes = Array(roundsPlanned).fill('ahead');
+  for (const { round, correct } of attempts) {
+    const outcome = correct ? 'right' : 'wrong';
+    const isAgreed = ['ahead', outcome].includes(outcomes[round]);
+    outcomes[round] = isAgreed ? outcome : 'partly';
+  }
+  return outcomes;
+}
+
+/**
+ * A mark for each round: a block if right, and a dash if wrong.
  * @param {object} props
- * @param {import('../../redux/sessions/session').Session} props.session
- * @param {number} props.round From 0.
+ * @param {Session} props.session
+ * @param {number | null} props.round From 1, or null before the first.
  * @param {() => void} props.onQuit
  */
 export function DrillHeader({ session, round, onQuit }) {
-  const { attempts, roundsPlanned } = session;
+  const styles = useStyles();
+  const { correct, answered } = scoreOf(session);
+  const { roundsPlanned } = session;
   return (
-    <Row gap={8} style={styles.header}>
+    <Row gap={10} style={styles.header}>
       <IconButton label="Quit" icon="close" onPress={onQuit} />
-      <Fill style={styles.bar}>
-        <ProgressBar fraction={attempts.length / roundsPlanned} />
-      </Fill>
-      <Text variant="caption" tone="muted" role="heading">
-        Round {round + 1} of {roundsPlanned}
-      </Text>
+      <Row
+        accessible
+        role="group"
+        aria-label={`Score: ${correct} of ${answered}`}
+        gap={roundsPlanned > MOST_SPACED_ROUNDS ? 0 : 2}
+        style={styles.marks}
+      >
+        {outcomesOf(session).map((outcome, place) => (
+          <View key={place} style={[styles.mark, styles[outcome]]} />
+        ))}
+      </Row>
+      {round && (
+        <Text variant="caption" tone="muted" role="heading">
+          Round {round} of {roundsPlanned}
+        </Text>
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   header: { marginLeft: -12 },
-  bar: { marginRight: 6 },
-});
+  marks: { flex: 1, minWidth: 80 },
+  mark: { flex: 1, borderRadius: 3 },
+  ahead: { height: 7, backgroundColor: colors.line },
+  right: { height: 11, backgroundColor: colors.right },
+  partly: { height: 7, backgroundColor: colors.warm },
+  wrong: { height: 3, backgroundColor: colors.wrong },
+}));

@@ -2,19 +2,22 @@ import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
+import { findLesson } from '../../redux/catalogue/lessons';
 import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import {
   answerRound,
   nextRound,
   playPrompt,
   prepareNextRound,
+  startRounds,
 } from '../../redux/drill/drillThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { AnswerGrid } from './AnswerGrid';
 import { DrillHeader } from './DrillHeader';
+import { Meeting } from './Meeting';
 import { QuitDialog } from './QuitDialog';
-import { Stage } from './Stage';
+import { Round } from './Round';
 import { useDrillExit } from './useDrillExit';
+import { useMoveOn } from './useMoveOn';
 import { useKeepAwake } from './useKeepAwake';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Drill'>} props */
@@ -24,22 +27,26 @@ export function DrillScreen({ navigation }) {
   const question = useAppSelector(state => state.drill.question);
   const result = useAppSelector(state => state.drill.result);
   const isOpen = useAppSelector(state => acceptsAnswer(state.drill));
+  const isMeeting = useAppSelector(state => state.drill.isMeeting);
   const exit = useDrillExit(navigation);
+  const next = () =>
+    run?.session.state === 'completed' ? exit.request() : dispatch(nextRound());
   useKeepAwake();
+  useMoveOn(next);
 
   useEffect(() => {
-    // On a timer, so that the result paints first.
-    const timer = result
-      ? setTimeout(() => dispatch(prepareNextRound()), 30)
-      : undefined;
-    return () => clearTimeout(timer);
-  }, [dispatch, result]);
+    if (result || isMeeting) {
+      // On a timer, so that the screen paints first.
+      const timer = setTimeout(() => dispatch(prepareNextRound()), 30);
+      return () => clearTimeout(timer);
+    }
+  }, [dispatch, result, isMeeting]);
 
   if (!run || !question) {
     return null;
   }
   const { session, asked } = run;
-  const isComplete = session.state === 'completed';
+  const lessonToMeet = isMeeting && findLesson(session.lessonId);
 
   return (
     <Screen
@@ -47,40 +54,48 @@ export function DrillScreen({ navigation }) {
       header={
         <DrillHeader
           session={session}
-          round={asked.length - 1}
+          round={isMeeting ? null : asked.length}
           onQuit={exit.request}
         />
       }
       footer={
-        <ButtonRow minWidth={84}>
+        isMeeting ? (
           <Button
-            title="Replay"
-            icon="refresh"
-            onPress={() => dispatch(playPrompt())}
-          />
-          <Button
-            title="Skip"
-            icon="play-skip-forward"
-            disabled={!isOpen}
-            onPress={() => dispatch(answerRound([]))}
-          />
-          <Button
-            title="Next"
+            title="Start"
             filled
-            disabled={!result}
-            takesFocus={Boolean(result)}
-            onPress={isComplete ? exit.request : () => dispatch(nextRound())}
+            takesFocus
+            onPress={() => dispatch(startRounds())}
           />
-        </ButtonRow>
+        ) : (
+          <ButtonRow minWidth={84}>
+            <Button
+              title="Replay"
+              icon="refresh"
+              onPress={() => dispatch(playPrompt())}
+            />
+            <Button
+              title="Skip"
+              icon="play-skip-forward"
+              wary
+              disabled={!isOpen}
+              onPress={() => dispatch(answerRound([]))}
+            />
+            <Button
+              title="Next"
+              filled
+              disabled={!result}
+              takesFocus={Boolean(result)}
+              onPress={next}
+            />
+          </ButtonRow>
+        )
       }
     >
-      <Stage question={question} result={result} />
-      <AnswerGrid
-        itemIds={question.choices}
-        result={result?.[0]}
-        disabled={!isOpen}
-        onAnswer={itemId => dispatch(answerRound([itemId]))}
-      />
+      {lessonToMeet ? (
+        <Meeting lesson={lessonToMeet} />
+      ) : (
+        <Round question={question} result={result} isOpen={isOpen} />
+      )}
       {exit.isConfirming && (
         <QuitDialog
           session={session}

@@ -43,7 +43,7 @@ const propsUnderTheDrill = () =>
     .map(text => text.props);
 
 test.each([
-  ['Home and the path', ['Lesson path', /, available/]],
+  ['Home and the path', ['Lesson path', /, available/, 'Start']],
   ['Custom', ['Custom', 'Start']],
   ['Progress and Insights', ['Progress', 'Insights', 'Drill weak spots']],
 ])('covered by a drill, %s is not drawn again', async (_, taps) => {

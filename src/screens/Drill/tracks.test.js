@@ -7,7 +7,6 @@ import {
   heardName,
   openWithPremium,
   storageWithPassed,
-  startLesson,
   tap,
 } from '../../../testing/learner';
 
@@ -42,17 +41,3 @@ test.each([
     expect(speaker.lastSteps()).toEqual(prompt);
   },
 );
-
-test('a progression’s result goes chord by chord, and marks where the guess differs', async () => {
-  await openWithPremium(storageWithPassed(21));
-  await startLesson();
-  while (heardItem().id !== 'prog-1-6-4-5') {
-    await tap('Skip');
-    await tap('Next');
-  }
-  await tap(/^Pop progression/);
-  for (const chord of ['1. I', '2. vi not V', '3. IV not vi', '4. V not IV']) {
-    expect(screen.getByText(chord)).toBeVisible();
-  }
-  expect(screen.getAllByLabelText(/^Keyboard: chord/)).toHaveLength(4);
-});

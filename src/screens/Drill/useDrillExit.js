@@ -9,13 +9,14 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 
 /**
  * Every way out of a drill: Quit, Android's or the browser's Back, and the last Next.
- * A completed session goes to its summary, and any other asks first.
+ * A completed session goes to its summary, and one that has begun asks first.
  * @param {import('../../navigation/routes').ScreenProps<'Drill'>['navigation']} navigation
  */
 export function useDrillExit(navigation) {
   const dispatch = useAppDispatch();
   const run = useAppSelector(state => state.drill.run);
   const paused = useAppSelector(state => state.drill.paused);
+  const isMeeting = useAppSelector(state => state.drill.isMeeting);
   const [step, setStep] = useState(
     /** @type {'staying' | 'confirming' | 'leaving'} */ ('staying'),
   );
@@ -27,7 +28,7 @@ export function useDrillExit(navigation) {
   }
 
   function request() {
-    if (completed) {
+    if (completed || isMeeting) {
       confirm();
     } else {
       dispatch(pauseDrill());

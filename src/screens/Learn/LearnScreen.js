@@ -9,8 +9,10 @@ import { BackHeader, Screen } from '../../components/Screen';
 import { GAP } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { searchItems } from '../../redux/catalogue/search';
+import { searchWords } from '../../redux/catalogue/words';
 import { TRACK_LOOKS } from '../tracks';
 import { SoundRow } from './SoundRow';
+import { WordList } from './WordList';
 
 const NO_MATCH = 'No sound matches';
 
@@ -19,6 +21,7 @@ export function LearnScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const isLargeText = useIsLargeText();
   const found = searchItems(query);
+  const words = searchWords(query);
   // The track of the closest match comes first.
   const tracks = [...new Set(found.map(item => item.track))];
   const open = useCallback(
@@ -45,6 +48,11 @@ export function LearnScreen({ navigation }) {
         </View>
       }
     >
+      <WordList
+        words={words}
+        isFound={query.trim() !== ''}
+        onOpen={word => navigation.navigate('Word', { word })}
+      />
       {tracks.map(track => (
         <View key={track}>
           <Heading tone="muted">{TRACK_LOOKS[track].title}</Heading>
@@ -55,7 +63,7 @@ export function LearnScreen({ navigation }) {
             ))}
         </View>
       ))}
-      {found.length === 0 && (
+      {found.length + words.length === 0 && (
         <Announced message={NO_MATCH}>
           <EmptyState
             icon="search"

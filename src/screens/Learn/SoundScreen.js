@@ -9,20 +9,29 @@ import { StackedButton } from '../../components/StackedButton';
 import { Text } from '../../components/Text';
 import { capitalised } from '../../components/format';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
-import { useAppDispatch } from '../../redux/hooks';
+import { tunesOf } from '../../redux/catalogue/tunes';
+import { exampleOf } from '../../redux/exercises/exercises';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { playExample } from '../../redux/examples/examples';
+import { ExampleKeys } from '../ExampleKeys';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { TuneButton } from '../TuneButton';
 import { TRACK_LOOKS } from '../tracks';
 import { useSilenceOnLeaving } from '../useSound';
-import { LitKeys } from './LitKeys';
+import { Formula } from './Formula';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Sound'>} props */
 export function SoundScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const item = getItem(route.params.itemId);
   const modes = TRAITS[item.track].modes;
+  const settings = useAppSelector(state => state.settings);
+  const shown = { itemId: item.id, mode: modes[0] };
+  const example = exampleOf(shown, settings);
+  const isShort = useIsShort();
   const isLargeText = useIsLargeText();
   useSilenceOnLeaving();
 
@@ -60,25 +69,36 @@ export function SoundScreen({ navigation, route }) {
           </Text>
           <Text>{item.description}</Text>
         </View>
-        <LitKeys item={item} />
+        <ExampleKeys example={shown} height={isShort ? 72 : 110} />
+        <Formula item={item} example={example} />
+        {tunesOf(item.id).map(tune => (
+          <TuneButton
+            key={tune.direction}
+            tune={tune}
+            rootMidi={example.rootMidi}
+            note={`, ${tune.direction}`}
+          />
+        ))}
         {/* Pinned, they would take most of the screen. */}
         {isLargeText && playButtons}
       </Card>
-      <Card>
-        <Heading>Listen for it in</Heading>
-        {item.hooks.map(({ direction, title, by, where }) => (
-          <Row key={title} style={styles.hook}>
-            <Icon name="musical-notes" tone="accent" />
-            <Fill>
-              <Text variant="label">{title}</Text>
-              <Text variant="caption" tone="muted">
-                {direction ? `${capitalised(direction)} · ${by}` : by}
-              </Text>
-              <Text>{capitalised(where)}</Text>
-            </Fill>
-          </Row>
-        ))}
-      </Card>
+      {item.hooks.length > 0 && (
+        <Card>
+          <Heading>Listen for it in</Heading>
+          {item.hooks.map(({ direction, title, by, where }) => (
+            <Row key={title} style={styles.hook}>
+              <Icon name="musical-notes" tone="accent" />
+              <Fill>
+                <Text variant="label">{title}</Text>
+                <Text variant="caption" tone="muted">
+                  {direction ? `${capitalised(direction)} · ${by}` : by}
+                </Text>
+                <Text>{capitalised(where)}</Text>
+              </Fill>
+            </Row>
+          ))}
+        </Card>
+      )}
     </Screen>
   );
 }

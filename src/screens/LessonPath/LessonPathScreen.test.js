@@ -6,6 +6,7 @@ import {
   openApp,
   playRounds,
   practise,
+  startLesson,
   storageWithPassed,
   tap,
 } from '../../../testing/learner';
@@ -66,7 +67,7 @@ test('19 right and then quitting passes nothing', async () => {
 test('a passed lesson can be replayed, and a worse score takes nothing away', async () => {
   await openApp(storageWithPassed(1));
   await tap('Lesson path');
-  await tap(`${FIRST}, passed, best 90%`);
+  await startLesson(`${FIRST}, passed, best 90%`);
   await playRounds({ right: 5, wrong: 15 });
   expect(screen.getByText('Below the pass mark')).toBeVisible();
   await tap(/back/);

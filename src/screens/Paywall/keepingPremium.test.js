@@ -228,7 +228,7 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
 
 test('the last free lesson opens a Premium one, and buying does not skip the order', async () => {
   await openApp(storageWithPassed(12));
-  for (const _bridge of [25, 26]) {
+  for (let bridge = 0; bridge < 2; bridge++) {
     await finishLesson(20);
     await tap('Home');
   }
@@ -239,6 +239,6 @@ test('the last free lesson opens a Premium one, and buying does not skip the ord
   await tap('The four triads, available, Premium');
   await tap(/^Yearly/);
   expect(button('Chords that want to resolve, locked')).toBeDisabled();
-  await tap('The four triads, available');
+  await startLesson('The four triads, available');
   expect(screen.getByText('Which chord?')).toBeVisible();
 });

@@ -5,6 +5,7 @@ import {
   finishLesson,
   leaveAndReturn,
   openApp,
+  startLesson,
   tap,
 } from '../../../testing/learner';
 import { storageAfter } from '../../../testing/practised';
@@ -25,7 +26,7 @@ test('check 1: a first launch says "No practice yet", and Start begins the first
   await openApp();
   await openProgress();
   expect(screen.getByText('No practice yet')).toBeVisible();
-  await tap('Start');
+  await startLesson('Start');
   expect(screen.getByText('Round 1 of 20')).toBeVisible();
 });
 

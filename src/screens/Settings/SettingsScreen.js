@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { BackHeader, Screen } from '../../components/Screen';
 import { StepSlider } from '../../components/StepSlider';
 import { Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
 import { percent, plural } from '../../components/format';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { TIMBRES } from '../../redux/playback/synthesis/renderNote';
@@ -83,6 +84,12 @@ export function SettingsScreen({ navigation }) {
         <Text variant="caption" tone="muted">
           Whatever your goal, {STREAK_ROUNDS} rounds a day keep your streak.
         </Text>
+        <Toggle
+          title="Move on when right"
+          detail="The next round follows a right answer by itself."
+          isOn={settings.movesOn}
+          onChange={movesOn => change({ movesOn })}
+        />
       </Card>
       <PlanCard onSeePlans={() => navigation.navigate('Paywall')} />
       {reset === 'done' && (

@@ -43,7 +43,7 @@ test('a fail says what it takes, and unlocks nothing', async () => {
 test('a faultless second pass has nothing to retry and nothing to unlock', async () => {
   await openApp(storageWithPassed(1));
   await tap('Lesson path');
-  await tap(/passed, best/);
+  await startLesson(/passed, best/);
   await playRounds({ right: 20 });
   expect(screen.getByText('20 of 20')).toBeVisible();
   expect(

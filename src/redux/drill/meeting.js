@@ -1,0 +1,20 @@
+import { findLesson } from '../catalogue/lessons';
+
+/**
+ * Whether a session opens with Meet the sounds: it is a lesson with a sound
+ * never answered in its exercise or, until first finished, in one of its directions.
+ * @param {import('./pickers/pickers').Plan} plan
+ * @param {import('../progress/tally').Progress} progress
+ */
+export function opensWithMeeting({ lessonId }, { tallies, lessons }) {
+  const lesson = findLesson(lessonId);
+  return Boolean(
+    lesson?.itemIds.some(itemId => {
+      const tally = tallies[lesson.exercise]?.[itemId];
+      return (
+        !tally ||
+        (!lessons[lesson.id] && lesson.modes.some(mode => !tally.modes[mode]))
+      );
+    }),
+  );
+}

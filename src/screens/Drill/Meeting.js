@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Disc } from '../../components/Disc';
+import { Option } from '../../components/Option';
+import { Text } from '../../components/Text';
+import { capitalised } from '../../components/format';
+import { useIsShort } from '../../components/useIsShort';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { playExample } from '../../redux/examples/examples';
+import { exampleOf } from '../../redux/exercises/exercises';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { ExampleKeys } from '../ExampleKeys';
+import { MutedNote, SoundNotice } from '../SoundNotice';
+import { AnswerGrid } from './AnswerGrid';
+import { Songs } from './Songs';
+import { Stage } from './Stage';
+
+/** @param {{example: import('../../redux/examples/examples').Example}} props */
+function SoundCard({ example }) {
+  const settings = useAppSelector(state => state.settings);
+  const isShort = useIsShort();
+  const item = getItem(example.itemId);
+  return (
+    <Card style={isShort ? styles.shortCard : styles.card}>
+      <Text variant={isShort ? 'label' : 'title'}>{item.name}</Text>
+      <ExampleKeys example={example} height={isShort ? 42 : 76} />
+      <Text variant={isShort ? 'caption' : 'body'}>{item.description}</Text>
+      <Songs item={item} question={exampleOf(example, settings)} />
+    </Card>
+  );
+}
+
+/**
+ * Meet the sounds: a lesson's buttons before its first round, each playing its sound.
+ * @param {{lesson: import('../../redux/catalogue/lessons').Lesson}} props
+ */
+export function Meeting({ lesson }) {
+  const dispatch = useAppDispatch();
+  const isShort = useIsShort();
+  const [mode, setMode] = useState(lesson.modes[0]);
+  const [heard, setHeard] = useState(/** @type {string[]} */ ([]));
+  const chosen = heard.at(-1);
+
+  /**
+   * @param {string | undefined} itemId
+   * @param {typeof mode} direction
+   */
+  function meet(itemId, direction) {
+    setMode(direction);
+    if (itemId) {
+      dispatch(playExample({ itemId, mode: direction }));
+      setHeard([...heard.filter(id => id !== itemId), itemId]);
+    }
+  }
+
+  return (
+    <>
+      <Stage>
+        <SoundNotice retry="Tap a sound to try again." />
+        <Text variant={isShort ? 'label' : 'title'} role="heading">
+          Meet the sounds
+        </Text>
+        {!(isShort && chosen) && (
+          <Text tone="muted">
+            {lesson.place === 1 && `${lesson.unit.intro} `}
+            Tap each one until you can tell them apart.
+          </Text>
+        )}
+        <MutedNote />
+        {lesson.modes.length > 1 && (
+          <View role="radiogroup" aria-label="Direction">
+            <ButtonRow minWidth={84}>
+              {lesson.modes.map(each => (
+                <Option
+                  key={each}
+                  role="radio"
+                  title={capitalised(each)}
+                  checked={each === mode}
+                  compact
+                  onPress={() => meet(chosen, each)}
+                />
+              ))}
+            </ButtonRow>
+          </View>
+        )}
+        {chosen ? (
+          <SoundCard example={{ itemId: chosen, mode }} />
+        ) : (
+          <View style={styles.waiting}>
+            <Disc
+              icon="ear"
+              fill="line"
+              tone="accent"
+              size={isShort ? 56 : 96}
+            />
+          </View>
+        )}
+      </Stage>
+      <AnswerGrid
+        itemIds={lesson.itemIds}
+        stateOf={id =>
+          id === chosen ? 'chosen' : heard.includes(id) ? 'heard' : 'open'
+        }
+        onPress={id => meet(id, mode)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { gap: 10 },
+  shortCard: { gap: 4, paddingHorizontal: 10, paddingVertical: 8 },
+});

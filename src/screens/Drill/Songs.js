@@ -1,0 +1,31 @@
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { hookText, songFor } from '../../redux/catalogue/catalogue';
+import { tunesOf } from '../../redux/catalogue/tunes';
+import { TuneButton } from '../TuneButton';
+
+/**
+ * A sound's tune to play, and its song if that is another.
+ * @param {object} props
+ * @param {import('../../redux/catalogue/catalogue').Item} props.item
+ * @param {import('../../redux/exercises/exercises').Question} props.question
+ */
+export function Songs({ item, question }) {
+  const { mode, rootMidi } = question;
+  const { song: tune, contrast } = songFor(tunesOf(item.id), mode);
+  const hook = hookText(item, mode);
+  return (
+    <>
+      {tune && <TuneButton tune={tune} rootMidi={rootMidi} note={contrast} />}
+      {hook && !(tune && hook.startsWith(tune.title)) && (
+        <Row gap={6}>
+          <Icon name="musical-notes" size={15} tone="muted" />
+          <Text variant="caption" tone="muted">
+            {hook}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}

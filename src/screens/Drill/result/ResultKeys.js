@@ -1,0 +1,39 @@
+import { marked } from '../../../components/Keyboard';
+import { Text } from '../../../components/Text';
+import { useIsShort } from '../../../components/useIsShort';
+import { notesIn } from '../../../redux/exercises/spelling';
+import { NamedKeys } from '../../NamedKeys';
+
+/**
+ * The answer's notes, with those that a guess lacked and those that it added.
+ * @param {{explanation: import('./explain').Explanation}} props
+ */
+export function ResultKeys({ explanation }) {
+  const { answer, title, notes, lacked, added } = explanation;
+  const isShort = useIsShort();
+  const variant = isShort ? 'caption' : 'body';
+  return (
+    <>
+      <Text variant={variant} tone="muted">
+        <Text variant={isShort ? 'captionBold' : 'label'}>{title}</Text>
+        {`\u2002${notes}`}
+      </Text>
+      <NamedKeys
+        notes={notesIn(answer)}
+        mark="right"
+        exceptions={{
+          ...marked(
+            lacked.map(note => note.midi),
+            'lacked',
+          ),
+          ...marked(
+            added.map(note => note.midi),
+            'wrong',
+          ),
+        }}
+        others={added}
+        height={isShort ? 42 : 68}
+      />
+    </>
+  );
+}

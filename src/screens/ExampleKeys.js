@@ -1,0 +1,25 @@
+import { exampleOf } from '../redux/exercises/exercises';
+import { notesIn, spell } from '../redux/exercises/spelling';
+import { useAppSelector } from '../redux/hooks';
+import { NamedKeys } from './NamedKeys';
+import { useSoundingStep } from './useSound';
+
+/**
+ * The keys of a sound as it plays outside a round. Chords in turn show one at a time.
+ * @param {{example: import('../redux/examples/examples').Example, height: number}} props
+ */
+export function ExampleKeys({ example, height }) {
+  const settings = useAppSelector(state => state.settings);
+  const isSounding = useSoundingStep() !== null;
+  const spelling = spell(exampleOf(example, settings));
+  const [first] = spelling.steps;
+  const chord = isSounding ? [] : first.notes;
+  return (
+    <NamedKeys
+      notes={first.symbol ? chord : notesIn(spelling)}
+      mark="resting"
+      others={notesIn(spelling)}
+      height={height}
+    />
+  );
+}

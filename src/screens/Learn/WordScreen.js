@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { BackHeader, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { playExample } from '../../redux/examples/examples';
+import { useAppDispatch } from '../../redux/hooks';
+import { ExampleKeys } from '../ExampleKeys';
+import { MutedNote, SoundNotice } from '../SoundNotice';
+import { useSilenceOnLeaving } from '../useSound';
+
+/** @param {import('../../navigation/routes').ScreenProps<'Word'>} props */
+export function WordScreen({ navigation, route }) {
+  const dispatch = useAppDispatch();
+  const { title, text, examples } = route.params.word;
+  const [shown, setShown] = useState(examples[0]);
+  useSilenceOnLeaving();
+  return (
+    <Screen header={<BackHeader title={title} onBack={navigation.goBack} />}>
+      <SoundNotice retry="Tap an example to try again." />
+      <MutedNote />
+      <Card>
+        {text.map(paragraph => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
+      </Card>
+      <Card>
+        <Text variant="label">{getItem(shown.itemId).name}</Text>
+        <ExampleKeys example={shown} height={72} />
+        {examples.map(example => (
+          <Button
+            key={example.title}
+            title={example.title}
+            label={`Play ${example.title}`}
+            icon="play"
+            tone="accent"
+            onPress={() => {
+              dispatch(playExample(example));
+              setShown(example);
+            }}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}
