@@ -11,7 +11,7 @@ import {
   SETTINGS_KEY,
   archivesAmong,
 } from './keys';
-import { rebuildPractice } from './rebuild';
+import { rebuildPractice, withMemory } from './rebuild';
 
 /**
  * Reads and checks all that launch needs, and writes nothing. It rejects if
@@ -64,15 +64,25 @@ export async function load(storage, onRebuildProgress) {
   const cleared = needsSweep ? outOfStep : [];
   const misnumbered = needsSweep ? [] : outOfStep;
 
+  const pastSessions = async () => ({
+    storage,
+    archives: (await listArchives()).filter(
+      archive => archive.generation === generation,
+    ),
+    onProgress: onRebuildProgress,
+  });
+  /** @param {import('../progress/practiceSlice').StoredPractice} kept */
+  const upToDate = async kept => ({
+    ...kept,
+    generation,
+    progress: kept.progress.memory
+      ? kept.progress
+      : await withMemory(await pastSessions(), kept),
+  });
   const { practice, unreadableSessions } =
     stored && !cleared.includes(PRACTICE_KEY)
-      ? { practice: { ...stored, generation }, unreadableSessions: 0 }
-      : await rebuildPractice(
-          storage,
-          await listArchives(),
-          generation,
-          onRebuildProgress,
-        );
+      ? { practice: await upToDate(stored), unreadableSessions: 0 }
+      : await rebuildPractice(await pastSessions(), generation);
 
   const { list: listed = [], lastUsed = {} } =
     (!cleared.includes(PRESETS_KEY) && presets) || {};

@@ -14,10 +14,12 @@ import { ProgressSchema, noProgress, tallyAttempt, tallyLesson } from './tally';
 export const PracticeSchema = v.object({
   generation: CountSchema,
   sessions: SessionsSchema,
-  progress: ProgressSchema,
+  // Formats 1 and 2 had no memory, so launch replays it.
+  progress: v.partial(ProgressSchema, ['memory']),
 });
 
-/** @typedef {v.InferOutput<typeof PracticeSchema>} Practice */
+/** @typedef {v.InferOutput<typeof PracticeSchema>} StoredPractice */
+/** @typedef {Omit<StoredPractice, 'progress'> & {progress: import('./tally').Progress}} Practice */
 
 /**
  * @param {number} generation

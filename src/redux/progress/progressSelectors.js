@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { accuracyByTrack, recentDays } from './accuracy';
 import { countOn } from './calendar';
+import { clearedLessons } from './cleared';
 import { lessonPath } from './path';
 import { practisedIn } from './practised';
+import { secureByTrack } from './secure';
 import { streaksOf } from './streak';
 import { rankWeakest } from './weakSpots';
 
@@ -23,6 +25,19 @@ export const selectPractised = createSelector([selectTallies], practisedIn);
 export const selectLessonResults = state => state.practice.progress.lessons;
 
 export const selectPath = createSelector([selectLessonResults], lessonPath);
+
+export const selectCleared = createSelector(
+  [selectLessonResults],
+  clearedLessons,
+);
+
+/** @param {RootState} state */
+export const selectMemory = state => state.practice.progress.memory;
+
+export const selectSecure = createSelector(
+  [selectCleared, selectMemory],
+  secureByTrack,
+);
 
 export const selectStreaks = createSelector(
   [selectCalendar, selectToday],

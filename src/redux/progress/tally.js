@@ -3,6 +3,7 @@ import { CountSchema, IdSchema, within } from '../schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
 import { TimeSchema } from '../dates';
+import { MemorySchema, remember } from './memory';
 
 export const PASS_ACCURACY = 0.8;
 export const RECENT_RESULTS = 50;
@@ -33,6 +34,7 @@ export const ProgressSchema = v.object({
   calendar: CalendarSchema,
   /** By exercise, then by sound. */
   tallies: v.record(IdSchema, v.record(IdSchema, TallySchema)),
+  memory: MemorySchema,
 });
 
 /** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
@@ -40,7 +42,12 @@ export const ProgressSchema = v.object({
 /** @typedef {Progress['tallies']} Tallies */
 
 /** @returns {Progress} */
-export const noProgress = () => ({ lessons: {}, calendar: {}, tallies: {} });
+export const noProgress = () => ({
+  lessons: {},
+  calendar: {},
+  tallies: {},
+  memory: {},
+});
 
 /**
  * Folds an attempt into `progress`, in place. The reducer and the rebuild from
@@ -51,6 +58,7 @@ export const noProgress = () => ({ lessons: {}, calendar: {}, tallies: {} });
 export function tallyAttempt(progress, attempt) {
   const { exercise, itemId, mode, answerId, correct, date } = attempt;
   addToDay(progress.calendar, date, { answered: 1, correct: Number(correct) });
+  remember(progress.memory, attempt);
   progress.tallies[exercise] ??= {};
   const sounds = progress.tallies[exercise];
   sounds[itemId] ??= { recent: '', modes: {}, confusions: {} };
@@ -86,4 +94,14 @@ export function tallyLesson(progress, session) {
     failsInARow: passes(session) ? 0 : (before?.failsInARow ?? 0) + 1,
     updatedAt: endedAt,
   };
+}
+
+/**
+ * Folds a whole session into `progress`, in place.
+ * @param {Progress} progress
+ * @param {import('../sessions/session').Session} session
+ */
+export function tallySession(progress, session) {
+  session.attempts.forEach(attempt => tallyAttempt(progress, attempt));
+  tallyLesson(progress, session);
 }

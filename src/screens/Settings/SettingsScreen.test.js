@@ -160,6 +160,7 @@ describe('reset', () => {
       lessons: {},
       calendar: {},
       tallies: {},
+      memory: {},
     });
 
     await killAndReopen(storage);

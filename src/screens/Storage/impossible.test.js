@@ -124,7 +124,15 @@ describe('an archive is never written over', () => {
       3,
     ],
     ['a damaged one has the next number', { [next]: '{' }, 2],
-    ['a newer one has the next number', { [next]: '{"version":99}' }, 2],
+    [
+      'a newer one has the next number',
+      {
+        [next]: '{"version":99}',
+        // With a memory, so that launch reads no archive.
+        practice: edited(version2.practice, 'progress.memory', {}),
+      },
+      2,
+    ],
   ])('when %s', async (_, changes, added) => {
     const before = archivesOf({ ...version2, ...changes });
     const storage = await open(changes);

@@ -28,13 +28,6 @@ const truncated = key => version1[key].slice(0, -20);
 const inFormat3 = attempts =>
   attempts.map((attempt, round) => ({ ...attempt, exercise: 'name', round }));
 
-/** Formats 1 and 2 did not count the fixture's one failed lesson, and a rebuild does. */
-function withItsFail(storage) {
-  const practice = storage.read('practice');
-  practice.progress.lessons['lesson-02'].failsInARow = 1;
-  return practice;
-}
-
 /** The fixture's learner passed one lesson, and practised on 3 and 4 January. */
 function expectFixtureLearner() {
   expect(screen.getByLabelText('Streak: 2 days')).toBeVisible();
@@ -115,9 +108,10 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
     ...totals,
     lessons: {
       'lesson-01': { ...totals.lessons['lesson-01'], failsInARow: 0 },
-      'lesson-02': { ...totals.lessons['lesson-02'], failsInARow: 0 },
+      'lesson-02': { ...totals.lessons['lesson-02'], failsInARow: 1 },
     },
     tallies: { name: items },
+    memory: { name: expect.any(Object) },
   });
   expect(
     storage.read(`archive/1/${sessions.nextSequence}`).session,
@@ -128,7 +122,7 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
   });
 });
 
-test('launch makes one read, and it is of no archive', async () => {
+test('after the first, a launch makes one read, and it is of no archive', async () => {
   const readsOf = storage =>
     storage.calls.filter(([method]) => method.startsWith('get'));
   const storage = await openApp(saved());
@@ -136,6 +130,8 @@ test('launch makes one read, and it is of no archive', async () => {
   expect(version1['archive/1/5']).toBeUndefined();
   expect(readsOf(storage)).toEqual([
     ['getMany', KEYS],
+    ['getAllKeys', undefined],
+    ['getMany', [1, 2, 3, 4].map(sequence => `archive/1/${sequence}`)],
     ['getMany', ['archive/1/5']],
   ]);
   expect(readsOf(await killAndReopen(storage))).toEqual([['getMany', KEYS]]);
@@ -167,7 +163,7 @@ test.each([
 
 test('a slow read is waited for, and nothing is written meanwhile', async () => {
   const storage = saved();
-  storage.before = delayedBy(30_000);
+  storage.before = (_, keys) => keys?.[0] === KEYS[0] && delayedBy(30_000)();
   await openApp(storage);
   await wait(29_000);
   expect(screen.getByText('Opening your practice…')).toBeVisible();
@@ -249,7 +245,7 @@ describe('damage', () => {
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
-    expect(rebuilt.read('practice')).toEqual(withItsFail(whole));
+    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
     await practise(1);
     expect(rebuilt.keys('archive')).toHaveLength(6);
   });
@@ -300,7 +296,7 @@ describe('damage', () => {
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
-    expect(rebuilt.read('practice')).toEqual(withItsFail(whole));
+    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
   });
 
   test.each([

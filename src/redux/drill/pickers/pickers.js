@@ -1,3 +1,4 @@
+import { pickDaily } from './daily';
 import { pickEvenly } from './even';
 import { pickRetry } from './retry';
 import { pickWeak } from './weak';
@@ -7,9 +8,9 @@ import { pickWeak } from './weak';
 /**
  * What a session is to be. Only its outline is stored.
  * @typedef {object} Plan
- * @property {'lesson' | 'custom' | 'weak'} kind
+ * @property {'lesson' | 'custom' | 'weak' | 'daily'} kind
  * @property {string | null} lessonId
- * @property {'even' | 'retry' | 'weak'} picker
+ * @property {'even' | 'retry' | 'weak' | 'daily'} picker
  * @property {import('../../catalogue/catalogue').Pool[]} pools
  * @property {number} rounds
  * @property {Target[]} [missed] For a retry.
@@ -28,7 +29,12 @@ import { pickWeak } from './weak';
 /** @typedef {(situation: Situation, random: import('../../random').Random) => Target} Picker */
 
 /** @type {Record<Plan['picker'], Picker>} */
-const PICKERS = { even: pickEvenly, retry: pickRetry, weak: pickWeak };
+const PICKERS = {
+  even: pickEvenly,
+  retry: pickRetry,
+  weak: pickWeak,
+  daily: pickDaily,
+};
 
 /** @type {Picker} */
 export const pick = (situation, random) =>
