@@ -25,6 +25,8 @@ export function history(answers) {
     const plan = lessonPlan(LESSONS[(sequence - 1) % LESSONS.length]);
     const { session } = playOut(plan, random, {
       progress,
+      // No tally reads the root, and drawing one is half the work.
+      rootMidi: 60,
       answer: knowing(0.75, random),
       now: Date.now() - daysAgo * DAY_MS + (given % ANSWERS_A_DAY),
     });

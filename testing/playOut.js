@@ -22,6 +22,7 @@ export function playOut(plan, random, options = {}) {
     progress = noProgress(),
     settings = DEFAULT_SETTINGS,
     now = Date.now(),
+    rootMidi,
   } = options;
   const opening = openingOf(plan, now);
   const today = localDate(now);
@@ -30,7 +31,7 @@ export function playOut(plan, random, options = {}) {
   for (let round = 0; round < plan.rounds; round++) {
     const target = pick({ plan, asked, progress, today }, random);
     const previous = questions.at(-1);
-    const question = ask(target, { settings, previous, random });
+    const question = ask(target, { settings, previous, random, rootMidi });
     const attempts = attemptsFor(question, answer(question), {
       sessionId: opening.id,
       round,

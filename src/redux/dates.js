@@ -16,24 +16,42 @@ export const daysInMonth = month =>
     Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0),
   ).getUTCDate();
 
+/** @param {string} date */
+function isRealDay(date) {
+  const day = date.slice(8, 10);
+  return day <= '28' || Number(day) <= daysInMonth(date);
+}
+
 /**
- * Text of a pattern that starts with a date, on a day that exists. A rebuild
- * checks two for each answer, which moment is too slow for.
+ * A test for text of a pattern that starts with a date, on a day that exists.
+ * A rebuild checks two for each answer, which moment is too slow for.
  * @param {RegExp} pattern
- * @returns {v.GenericSchema<string>}
+ * @returns {(text: unknown) => text is string}
  */
-const onRealDay = pattern =>
-  v.custom(text => {
-    if (typeof text !== 'string' || !pattern.test(text)) {
+function onRealDay(pattern) {
+  /** @type {string | undefined} */
+  let lastPassed;
+  return /** @returns {text is string} */ text => {
+    if (typeof text !== 'string') {
       return false;
     }
-    const day = Number(text.slice(8, 10));
-    return day <= 28 || day <= daysInMonth(text);
-  });
+    // A session's answers share their date.
+    if (text !== lastPassed && !(pattern.test(text) && isRealDay(text))) {
+      return false;
+    }
+    lastPassed = text;
+    return true;
+  };
+}
+
+export const isDate = onRealDay(RegExp(`^${DATE}$`));
+export const isTime = onRealDay(RegExp(`^${DATE}T${CLOCK}Z$`));
 
 export const MonthSchema = v.pipe(v.string(), v.regex(RegExp(`^${MONTH}$`)));
-export const DateSchema = onRealDay(RegExp(`^${DATE}$`));
-export const TimeSchema = onRealDay(RegExp(`^${DATE}T${CLOCK}Z$`));
+/** @type {v.GenericSchema<string>} */
+export const DateSchema = v.custom(isDate);
+/** @type {v.GenericSchema<string>} */
+export const TimeSchema = v.custom(isTime);
 
 /**
  * The date on the device's calendar, as YYYY-MM-DD.

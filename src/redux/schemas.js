@@ -1,7 +1,17 @@
 import * as v from 'valibot';
 
-/** @param {any} value */
-export const isCount = value => Number.isSafeInteger(value) && value >= 0;
+const { MAX_SAFE_INTEGER } = Number;
+
+/**
+ * In operators alone, since on Hermes a built-in call costs more than all four.
+ * @param {unknown} value
+ * @returns {value is number}
+ */
+export const isCount = value =>
+  typeof value === 'number' &&
+  value >= 0 &&
+  value <= MAX_SAFE_INTEGER &&
+  value % 1 === 0;
 
 /**
  * A whole number from 0.
@@ -16,8 +26,34 @@ export const within = ({ min, max }) =>
 /**
  * The name of a sound, a lesson, a direction or the like, known or not. These
  * key the tallies, so none may be a name that every object has.
- * @type {v.GenericSchema<string>}
+ * @param {unknown} id
+ * @returns {id is string}
  */
-export const IdSchema = v.custom(
-  id => typeof id === 'string' && !(id in Object.prototype),
-);
+export const isId = id => typeof id === 'string' && !(id in Object.prototype);
+
+/** @type {v.GenericSchema<string>} */
+export const IdSchema = v.custom(isId);
+
+/**
+ * An object whose fields each pass their test. Unlike `v.object` it copies
+ * nothing, which counts for what is stored by the hundred thousand.
+ * @template Fields
+ * @param {{[Name in keyof Fields]: (value: unknown) => value is Fields[Name]}} tests
+ * @returns {v.GenericSchema<Fields>}
+ */
+export function fieldsSchema(tests) {
+  const names = Object.keys(tests);
+  /** @type {((value: unknown) => boolean)[]} */
+  const inOrder = Object.values(tests);
+  return v.custom((/** @type {any} */ fields) => {
+    if (typeof fields !== 'object' || fields === null) {
+      return false;
+    }
+    for (let i = 0; i < names.length; i++) {
+      if (!inOrder[i](fields[names[i]])) {
+        return false;
+      }
+    }
+    return true;
+  });
+}

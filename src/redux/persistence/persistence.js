@@ -26,6 +26,15 @@ export function createPersistence(storage, getStore) {
    */
   const latest = new Map();
   let hasChanged = false;
+  /** @type {Promise<unknown> | undefined} */
+  let saved;
+
+  function saveChanges() {
+    if (persistor && hasChanged) {
+      hasChanged = false;
+      saved = persistor.flush();
+    }
+  }
 
   const engine = {
     /**
@@ -86,10 +95,7 @@ export function createPersistence(storage, getStore) {
      */
     saveAtOnce: () => next => action => {
       const result = next(action);
-      if (hasChanged) {
-        hasChanged = false;
-        persistor?.flush();
-      }
+      saveChanges();
       return result;
     },
 
@@ -101,10 +107,15 @@ export function createPersistence(storage, getStore) {
     start: values =>
       new Promise(resolve => {
         loaded = values;
-        persistor = persistStore(getStore(), null, resolve);
+        // Saves once when all the values are in, not as each arrives.
+        const filling = persistStore(getStore(), null, () => {
+          persistor = filling;
+          saveChanges();
+          resolve();
+        });
       }),
 
     /** Resolves once the latest state is saved. */
-    flush: () => persistor?.flush(),
+    flush: () => saved,
   };
 }

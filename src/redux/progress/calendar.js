@@ -14,13 +14,19 @@ const DailyCounts = /** @type {v.GenericSchema<number[]>} */ (
  */
 function isPossible([month, { answered, correct }]) {
   const days = daysInMonth(month);
-  return answered.every(
-    (count, i) =>
-      isCount(count) &&
-      isCount(correct[i]) &&
-      correct[i] <= count &&
-      (i < days || count === 0),
-  );
+  for (let i = 0; i < MONTH_DAYS; i++) {
+    const count = answered[i];
+    const right = correct[i];
+    if (
+      !isCount(count) ||
+      !isCount(right) ||
+      right > count ||
+      (i >= days && count > 0)
+    ) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /**
@@ -51,13 +57,13 @@ const indexOf = date => Number(date.slice(8)) - 1;
  * @param {Count} count
  */
 export function addToDay(calendar, date, { answered, correct }) {
-  calendar[monthOf(date)] ??= {
+  const month = (calendar[monthOf(date)] ??= {
     answered: Array(MONTH_DAYS).fill(0),
     correct: Array(MONTH_DAYS).fill(0),
-  };
-  const month = calendar[monthOf(date)];
-  month.answered[indexOf(date)] += answered;
-  month.correct[indexOf(date)] += correct;
+  });
+  const day = indexOf(date);
+  month.answered[day] += answered;
+  month.correct[day] += correct;
 }
 
 /**

@@ -1,24 +1,36 @@
 import * as v from 'valibot';
-import { DateSchema, TimeSchema } from '../dates';
-import { CountSchema, IdSchema } from '../schemas';
+import { TimeSchema, isDate, isTime } from '../dates';
+import { CountSchema, IdSchema, fieldsSchema, isCount, isId } from '../schemas';
+
+/** @param {unknown} value */
+const isText = value => typeof value === 'string';
+
+/** @param {unknown} value */
+const isBoolean = value => typeof value === 'boolean';
+
+/**
+ * @param {unknown} value
+ * @returns {value is string | null}
+ */
+const isIdOrSkip = value => value === null || isId(value);
 
 /** The answer to one part of a round. */
-const AttemptSchema = v.object({
-  id: v.string(),
-  sessionId: v.string(),
-  exercise: IdSchema,
+const AttemptSchema = fieldsSchema({
+  id: isText,
+  sessionId: isText,
+  exercise: isId,
   /** From 0. The parts of one round share it. */
-  round: CountSchema,
-  itemId: IdSchema,
-  mode: IdSchema,
-  rootMidi: CountSchema,
+  round: isCount,
+  itemId: isId,
+  mode: isId,
+  rootMidi: isCount,
   /** null is a skip. */
-  answerId: v.nullable(IdSchema),
-  correct: v.boolean(),
-  responseMs: CountSchema,
-  at: TimeSchema,
+  answerId: isIdOrSkip,
+  correct: isBoolean,
+  responseMs: isCount,
+  at: isTime,
   /** The local date at the moment of the answer. */
-  date: DateSchema,
+  date: isDate,
 });
 
 export const SessionSchema = v.object({
