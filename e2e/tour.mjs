@@ -38,6 +38,8 @@ export async function tour(page, url, look) {
   await visit('Progress', /back/, 'Progress');
   await visit('Insights', 'Insights');
   await page.reload();
+  await visit('Daily practice', /^Daily practice/);
+  await page.reload();
   await visit('Learn', 'Learn');
   await visit('the words', 'What the words mean');
   await visit('a word', 'Triad', 'Play Minor');
@@ -69,4 +71,10 @@ export async function tour(page, url, look) {
   for (const track of ['Intervals', 'Chords', 'Scales', 'Progressions']) {
     await visitDrill(track);
   }
+
+  await seedStorage(page, url, await historyOf(9000));
+  await page.goto(url);
+  await page.getByText('Path complete').waitFor();
+  await visit('Home with the path complete');
+  await visit('Insights with secure sounds', 'Progress', 'Insights');
 }

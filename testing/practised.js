@@ -31,8 +31,12 @@ export function progressAfter(runs) {
   return progress;
 }
 
-export function storageAfter(runs) {
+export function storageAfter(runs, passedLessonIds = []) {
   const progress = progressAfter(runs);
+  const at = '2027-01-04T12:00:00.000Z';
+  for (const id of passedLessonIds) {
+    progress.lessons[id] = { bestAccuracy: 0.9, passedAt: at, updatedAt: at };
+  }
   return createFakeStorage({
     practice: encode({ generation: 0, sessions: NO_SESSIONS, progress }),
   });

@@ -44,12 +44,16 @@ const propsUnderTheDrill = () =>
 
 test.each([
   ['Home and the path', ['Lesson path', /, available/, 'Start']],
+  ['Home', [/^Daily practice/]],
   ['Custom', ['Custom', 'Start']],
   ['Progress and Insights', ['Progress', 'Insights', 'Drill weak spots']],
 ])('covered by a drill, %s is not drawn again', async (_, taps) => {
   const ids = ['int-min3', 'int-p4', 'int-maj6'];
   await openWithPremium(
-    storageAfter(ids.map(itemId => ({ itemId, wrong: 5 }))),
+    storageAfter(
+      ids.map(itemId => ({ itemId, wrong: 5 })),
+      ['lesson-01'],
+    ),
   );
   for (const name of taps) {
     await tap(name);

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useAppDispatch } from '../../redux/hooks';
 import { warmUpSound } from '../../redux/playback/playbackThunks';
-import { ContinueCard } from './ContinueCard';
+import { NextCards } from './NextCards';
 import { TodayCard } from './TodayCard';
 import { TrackTiles } from './TrackTiles';
 
@@ -56,7 +56,7 @@ export function HomeScreen({ navigation }) {
       }
     >
       <TodayCard />
-      <ContinueCard />
+      <NextCards />
       <Touchable
         label="Lesson path"
         onPress={() => navigation.navigate('LessonPath')}

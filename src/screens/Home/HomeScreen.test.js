@@ -105,12 +105,22 @@ test('practice dated after today waits for its day', async () => {
   expect(status()).toEqual(['Streak: 1 day', 'Today: 10 of 20']);
 });
 
-test('after the last lesson the path is complete, and can still be practised', async () => {
+test('after the last lesson the path is complete, and Daily practice takes its place', async () => {
   await openWithPremium(storageWithPassed(26, 'lesson-24'));
   await finishLesson(20);
   expect(screen.getByText('You have passed every lesson.')).toBeVisible();
   await tap('Home');
-  expect(button(/^Continue path/)).toHaveTextContent(/Path complete/);
-  await startLesson();
+  expect(screen.queryByLabelText(/^Continue path/)).toBeNull();
+  expect(
+    screen.getByRole('button', { name: /^Daily practice/ }),
+  ).toHaveTextContent(/Path complete/);
+  await tap(/^Daily practice/);
   expect(screen.getByText('Round 1 of 20')).toBeVisible();
+});
+
+test('the Continue card names the unit, and the sounds that its lesson adds', async () => {
+  await openWithPremium(storageWithPassed(1));
+  expect(button(/^Continue path, Lesson 2 of/)).toHaveTextContent(
+    /Continue path · First steps, lesson 2 of 3Seconds and thirdsNew: M2 · m3/,
+  );
 });

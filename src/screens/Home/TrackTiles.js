@@ -62,5 +62,5 @@ export function TrackTiles(props) {
 
 const styles = StyleSheet.create({
   short: { gap: 2, paddingVertical: 10 },
-  tall: { gap: 10, paddingVertical: 20 },
+  tall: { gap: 2, paddingVertical: 14 },
 });

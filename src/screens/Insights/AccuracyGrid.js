@@ -8,8 +8,10 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { accuracyOf } from '../../redux/progress/accuracy';
+import { traceOf } from '../../redux/progress/memory';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
 import { TRACK_LOOKS } from '../tracks';
+import { SecureMark } from './SecureMark';
 
 const COLUMN_TITLES = {
   ascending: 'Up',
@@ -33,13 +35,18 @@ function bandOf(accuracy) {
   return accuracy < PASS_ACCURACY ? 'shaky' : 'solid';
 }
 
+/** @param {ReturnType<typeof bandOf>} band */
+const inkOn = band =>
+  band === 'weak' ? 'onFill' : band === 'untried' ? 'muted' : 'ink';
+
 /**
  * A track's practised sounds against its directions.
  * @param {object} props
  * @param {import('../../redux/catalogue/tracks').Track} props.track
  * @param {import('../../redux/progress/practised').Practised[]} props.sounds
+ * @param {import('../../redux/progress/memory').Memory} props.memory
  */
-export function AccuracyGrid({ track, sounds }) {
+export function AccuracyGrid({ track, sounds, memory }) {
   const styles = useStyles();
   const modes = TRAITS[track].modes;
   // With large text, the cells go under the name.
@@ -68,14 +75,16 @@ export function AccuracyGrid({ track, sounds }) {
             </View>
           ))}
       </View>
-      {sounds.map(({ itemId: id, modes: scores }) => {
+      {sounds.map(({ exercise, itemId: id, modes: scores }) => {
         const cells = modes.map(mode => {
           const accuracy = accuracyOf(scores[mode]);
           const figure = accuracy === undefined ? null : percent(accuracy);
-          return { mode, figure, band: bandOf(accuracy) };
+          const { isSecure } = traceOf(memory, { exercise, itemId: id, mode });
+          return { mode, figure, band: bandOf(accuracy), isSecure };
         });
         const inWords = cells.map(
-          ({ mode, figure }) => `${mode} ${figure ?? 'not tried'}`,
+          ({ mode, figure, isSecure }) =>
+            `${mode} ${figure ?? 'not tried'}${isSecure ? ' and secure' : ''}`,
         );
         return (
           <View
@@ -88,16 +97,13 @@ export function AccuracyGrid({ track, sounds }) {
             <Text variant="caption" style={nameStyle}>
               {getItem(id).name}
             </Text>
-            {cells.map(({ mode, figure, band }) => (
-              <Text
-                key={mode}
-                variant="captionBold"
-                tone={band === 'weak' ? 'onFill' : figure ? 'ink' : 'muted'}
-                centered
-                style={[cellStyle, styles.filled, styles[band]]}
-              >
-                {figure ?? '–'}
-              </Text>
+            {cells.map(({ mode, figure, band, isSecure }) => (
+              <View key={mode} style={[cellStyle, styles.filled, styles[band]]}>
+                {isSecure && <SecureMark tone={inkOn(band)} />}
+                <Text variant="captionBold" tone={inkOn(band)}>
+                  {figure ?? '–'}
+                </Text>
+              </View>
             ))}
           </View>
         );
@@ -110,10 +116,18 @@ const useStyles = themedStyles(colors => ({
   card: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   name: { flex: 1 },
-  cell: { width: '19%' },
+  cell: { width: '20%' },
   stackedName: { width: '100%' },
   stackedCell: { flex: 1 },
-  filled: { paddingVertical: 7, borderRadius: 8, overflow: 'hidden' },
+  filled: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 2,
+    paddingVertical: 7,
+    borderRadius: 8,
+  },
   untried: { backgroundColor: colors.background },
   solid: { backgroundColor: `${colors.right}26` },
   shaky: { backgroundColor: `${colors.warm}59` },

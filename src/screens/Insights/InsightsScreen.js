@@ -4,6 +4,7 @@ import { BackHeader, Screen } from '../../components/Screen';
 import { TRACKS } from '../../redux/catalogue/tracks';
 import { weakPlan } from '../../redux/drill/pickers/weak';
 import {
+  selectMemory,
   selectPractised,
   selectWeakest,
 } from '../../redux/progress/progressSelectors';
@@ -13,12 +14,14 @@ import { useShownSelector } from '../useShownSelector';
 import { useSilenceOnLeaving } from '../useSound';
 import { AccuracyGrid } from './AccuracyGrid';
 import { Confusions } from './Confusions';
+import { SecureNote } from './SecureMark';
 import { WeakSpots } from './WeakSpots';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Insights'>} props */
 export function InsightsScreen({ navigation }) {
   const practised = useShownSelector(selectPractised);
   const weakest = useShownSelector(selectWeakest);
+  const memory = useShownSelector(selectMemory);
   const start = useStartSession();
   const header = <BackHeader title="Insights" onBack={navigation.goBack} />;
   useSilenceOnLeaving();
@@ -57,10 +60,12 @@ export function InsightsScreen({ navigation }) {
     >
       <WeakSpots ranked={weakest} />
       <Confusions practised={practised} />
+      {practised.length > 0 && <SecureNote />}
       {TRACKS.map(track => (
         <AccuracyGrid
           key={track}
           track={track}
+          memory={memory}
           sounds={practised.filter(sound => sound.track === track)}
         />
       ))}

@@ -209,7 +209,9 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
   expect(screen.queryByText(/Confusions|Drill weak spots/)).toBeNull();
   await expectPaywallFrom('See plans');
   await tap(/back/);
-  expect(screen.getByLabelText('Chords: 85% right')).toBeVisible();
+  expect(
+    screen.getByLabelText('Chords: 85% right, 0 of 4 secure'),
+  ).toBeVisible();
   await expectPaywallFrom('Insights, Premium');
   await tap(/back/);
 

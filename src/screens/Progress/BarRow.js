@@ -5,13 +5,20 @@ import { percent } from '../../components/format';
 
 /**
  * A name, its bar and its figure. With large text the bar moves under the name.
- * @param {{name: string, accuracy: number, children: import('react').ReactNode}} props
+ * @param {{name: string, note?: string, accuracy: number, children: import('react').ReactNode}} props
  */
-export function BarRow({ name, accuracy, children }) {
+export function BarRow({ name, note, accuracy, children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <Row spread gap={8}>
-      <Text style={[styles.name, { flexBasis: 116 * fontScale }]}>{name}</Text>
+      <View style={[styles.name, { flexBasis: 116 * fontScale }]}>
+        <Text>{name}</Text>
+        {note && (
+          <Text variant="caption" tone="muted">
+            {note}
+          </Text>
+        )}
+      </View>
       <Row gap={8} style={[styles.measure, { flexBasis: 120 * fontScale }]}>
         <View style={styles.bar}>{children}</View>
         <Text
@@ -27,7 +34,7 @@ export function BarRow({ name, accuracy, children }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   measure: { flexGrow: 3, flexShrink: 1 },
   bar: { flex: 1 },
   figure: { textAlign: 'right' },

@@ -7,7 +7,11 @@ import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles, useColors } from '../../components/theme';
 import { useWidth } from '../../components/useWidth';
-import { selectTrackAccuracy } from '../../redux/progress/progressSelectors';
+import { SECURE_DAYS } from '../../redux/progress/memory';
+import {
+  selectSecure,
+  selectTrackAccuracy,
+} from '../../redux/progress/progressSelectors';
 import { TRACK_LOOKS } from '../tracks';
 import { useShownSelector } from '../useShownSelector';
 import { BarRow } from './BarRow';
@@ -61,6 +65,7 @@ function Bar({ accuracy }) {
 
 export function TrackBars() {
   const tracks = useShownSelector(selectTrackAccuracy);
+  const secureByTrack = useShownSelector(selectSecure);
   return (
     <Card>
       <Row spread>
@@ -71,21 +76,27 @@ export function TrackBars() {
       </Row>
       {tracks.map(({ track, accuracy }) => {
         const { title } = TRACK_LOOKS[track];
+        const { open, secure } = secureByTrack[track];
+        const note = open > 0 ? `${secure} of ${open} secure` : undefined;
         return (
           accuracy !== undefined && (
             <View
               key={track}
               accessible
               role="img"
-              aria-label={`${title}: ${percent(accuracy)} right`}
+              aria-label={`${title}: ${percent(accuracy)} right${note ? `, ${note}` : ''}`}
             >
-              <BarRow name={title} accuracy={accuracy}>
+              <BarRow name={title} note={note} accuracy={accuracy}>
                 <Bar accuracy={accuracy} />
               </BarRow>
             </View>
           )
         );
       })}
+      <Text variant="caption" tone="muted">
+        A sound from your lessons is secure after a long run of right answers in
+        each direction, over {SECURE_DAYS} days or more.
+      </Text>
     </Card>
   );
 }

@@ -39,7 +39,7 @@ const ELSEWHERE = {
 
 /** @param {{fraction: number}} props */
 function Rebuilding({ fraction }) {
-  const title = 'Rebuilding your progress';
+  const title = 'Working out your progress';
   return (
     <>
       <Text tone="muted" centered>

@@ -57,7 +57,9 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(
     screen.getByLabelText('Daily accuracy: 3 Jan 87%, 4 Jan 74%'),
   ).toBeVisible();
-  expect(screen.getByLabelText('Intervals: 81% right')).toBeVisible();
+  expect(
+    screen.getByLabelText('Intervals: 81% right, 0 of 4 secure'),
+  ).toBeVisible();
 
   const { practice, settings, ...untouched } = version1;
   const { days, items, lessons } = JSON.parse(practice).progress;
@@ -214,6 +216,26 @@ test('a sound, direction or exercise that this release lacks is kept, and not sh
   expect(storage.read('practice').progress.tallies.name).toHaveProperty(
     'kazoo',
   );
+});
+
+test('a learner with no archives sees no progress bar while getting a memory', async () => {
+  const storage = createFakeStorage({
+    practice: version1.practice,
+    generation: version1.generation,
+  });
+  storage.before = delayedBy(40);
+  await openApp(storage);
+  expect(screen.queryByRole('progressbar')).toBeNull();
+  await wait(400);
+  expectFixtureLearner();
+  expect(storage.read('practice').progress.memory.name).toBeDefined();
+});
+
+test('a damaged archive costs an upgrade no total, and brings no notice', async () => {
+  const storage = await openApp(saved({ 'archive/1/1': '{' }));
+  expectFixtureLearner();
+  expect(screen.queryByText(/damaged/)).toBeNull();
+  expect(storage.days()).toEqual(JSON.parse(version1.practice).progress.days);
 });
 
 describe('damage', () => {

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { createFakeStorage, delayedBy } from '../../../testing/fakeStorage';
 import { history } from '../../../testing/history';
 import {
+  killAndReopen,
   openWithPremium,
-  practise,
+  playRounds,
+  quit,
   resetProgress,
   tap,
   wait,
@@ -21,7 +23,9 @@ test('ten years open, take more practice and reset, with no value over 500 KB', 
   );
   const storage = await openWithPremium(createFakeStorage(tenYears));
   expect(screen.getByLabelText('Streak: 3650 days')).toBeVisible();
-  await practise(10);
+  await tap(/^Daily practice/);
+  await playRounds({ right: 10 });
+  await quit();
   expect(screen.getByLabelText('Streak: 3651 days')).toBeVisible();
   expect(Math.max(longest, storage.longestWritten)).toBeLessThan(500_000);
 
@@ -50,4 +54,27 @@ test('ten years are rebuilt under a moving bar to the same totals, past a damage
   await wait(1000);
   expect(screen.getByText(/1 session could not be read/)).toBeVisible();
   expect(storage.read('practice')).toEqual(JSON.parse(tenYears.practice));
+});
+
+test('ten years get their memory under a moving bar, after a kill too, and only once', async () => {
+  const lived = JSON.parse(tenYears.practice);
+  const progress = { ...lived.progress, memory: undefined };
+  const practice = JSON.stringify({ ...lived, progress });
+  const slowly = values =>
+    Object.assign(createFakeStorage(values), { before: delayedBy(10) });
+  const percent = () => screen.getByRole('progressbar').props['aria-valuenow'];
+
+  const killed = await openWithPremium(slowly({ ...tenYears, practice }));
+  const first = percent();
+  await wait(100);
+  expect(percent()).toBeGreaterThan(first);
+  expect(killed.longestWritten).toBe(0);
+
+  const storage = await killAndReopen(killed);
+  expect(screen.getByLabelText('Streak: 3650 days')).toBeVisible();
+  expect(screen.queryByText(/damaged/)).toBeNull();
+  expect(storage.read('practice')).toEqual(lived);
+
+  const { calls } = await killAndReopen(storage);
+  expect(calls.filter(([method]) => method.startsWith('get'))).toHaveLength(1);
 });

@@ -1,0 +1,21 @@
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { SECURE_DAYS } from '../../redux/progress/memory';
+
+/** @param {{tone?: import('../../components/theme').Tone}} props */
+export const SecureMark = ({ tone }) => (
+  <Icon name="shield-checkmark" size={12} tone={tone} />
+);
+
+export function SecureNote() {
+  return (
+    <Row gap={8}>
+      <SecureMark />
+      <Text variant="caption" tone="muted">
+        Secure: a long run of right answers, over {SECURE_DAYS} days or more. A
+        few misses close together undo it.
+      </Text>
+    </Row>
+  );
+}
