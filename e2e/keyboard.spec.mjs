@@ -28,8 +28,10 @@ test('a whole lesson is done from the keyboard, with the focus moving on by itse
     await page.keyboard.press('Enter');
   }
   await expect(page.getByText('100% accuracy')).toBeVisible();
-  await expect(button(page, 'Home')).toBeFocused();
+  await expect(button(page, 'Next lesson')).toBeFocused();
   await takeInTheScreen(page);
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'Home')).toBeFocused();
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();
 });
@@ -79,4 +81,18 @@ test('Space and Enter work radios and checkboxes, and Escape closes a dialog', a
   await expect(page.getByLabel('Preset name')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Save preset')).toBeFocused();
+});
+
+test('a unit unfolds and a lesson is skipped to from the keyboard', async ({
+  page,
+}) => {
+  await page.goto('./');
+  for (const name of ['Lesson path', 'Intervals', 'Sixths, locked']) {
+    await tabTo(page, button(page, name));
+    await page.keyboard.press('Enter');
+  }
+  await expect(button(page, 'Skip ahead')).toBeFocused();
+  await takeInTheScreen(page);
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Minor sixth')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { button, tapUnhurried } from './learner.mjs';
+import { tourLessons } from './path.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
 
 /** Visits every screen, dialog and empty state, and calls `look` with the name of each. */
@@ -77,4 +78,5 @@ export async function tour(page, url, look) {
   await page.getByText('Path complete').waitFor();
   await visit('Home with the path complete');
   await visit('Insights with secure sounds', 'Progress', 'Insights');
+  await tourLessons(page, url, visit);
 }

@@ -1,10 +1,10 @@
-import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 import { GAP, GUTTER, MIN_TARGET } from './theme';
 import { useIsShort } from './useIsShort';
+import { useScrollReset } from './useScrollReset';
 
 /** @typedef {import('react').ReactNode} Node */
 
@@ -14,16 +14,19 @@ import { useIsShort } from './useIsShort';
  * @param {Node} props.header
  * @param {Node} [props.footer]
  * @param {unknown} [props.scrollKey] A new one scrolls back to the top.
+ * @param {import('react').RefObject<View | null>} [props.scrollTarget] To scroll to, in place of the top.
  * @param {boolean} [props.fitted] The content shares out the room, and scrolls its own parts.
  * @param {Node} props.children
  */
-export function Screen({ header, footer, scrollKey, fitted, children }) {
-  const scroller = useRef(/** @type {ScrollView | null} */ (null));
-  useEffect(() => {
-    if (scrollKey !== undefined) {
-      scroller.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [scrollKey]);
+export function Screen({
+  header,
+  footer,
+  scrollKey,
+  scrollTarget,
+  fitted,
+  children,
+}) {
+  const scroller = useScrollReset(scrollKey, scrollTarget);
   const margin = useIsShort() ? GAP : GUTTER;
   const contentStyle = [
     styles.content,
@@ -37,7 +40,7 @@ export function Screen({ header, footer, scrollKey, fitted, children }) {
         <View style={[contentStyle, styles.screen]}>{children}</View>
       ) : (
         <ScrollView
-          ref={scroller}
+          {...scroller}
           // So that a keyboard can scroll a page that has no controls.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

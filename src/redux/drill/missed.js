@@ -1,17 +1,101 @@
+/** @typedef {import('./drillSlice').Run} Run */
+/** @typedef {import('../exercises/exercises').Target} Target */
+
+/**
+ * One sound taken for another, in the direction where that happened most.
+ * @typedef {{target: Target, answerId: string, times: number}} Confusion
+ */
+
+const PAIR_ROUNDS = 10;
+
+/**
+ * The largest group first, and equals in the order met.
+ * @template Member
+ * @param {Member[]} members
+ * @param {(member: Member) => unknown} keyOf
+ */
+function groupsOf(members, keyOf) {
+  /** @type {Map<unknown, Member[]>} */
+  const groups = new Map();
+  for (const member of members) {
+    groups.set(keyOf(member), [...(groups.get(keyOf(member)) ?? []), member]);
+  }
+  return [...groups.values()].sort((a, b) => b.length - a.length);
+}
+
+/**
+ * Each part that was asked, with its round's pool and direction.
+ * @param {Run} run
+ */
+const partsOf = ({ session, asked }) =>
+  session.attempts.map(({ round, exercise, itemId, answerId, correct }) => ({
+    target: { ...asked[round], itemId },
+    sound: `${exercise} ${itemId}`,
+    answerId,
+    correct,
+  }));
+
+/** @param {ReturnType<typeof partsOf>} parts */
+const mistakesIn = parts =>
+  parts.flatMap(({ answerId, correct, ...part }) =>
+    correct || answerId === null ? [] : [{ ...part, answerId }],
+  );
+
 /**
  * The sounds that a session got wrong or skipped, the most often missed first.
- * @param {import('../sessions/session').Session} session
+ * @param {Run} run
  */
-export function missedItems({ itemIds, attempts }) {
-  return itemIds
-    .map(itemId => {
-      const asked = attempts.filter(attempt => attempt.itemId === itemId);
-      const missed = asked.filter(attempt => !attempt.correct);
-      const takenFor = itemIds.filter(id =>
-        missed.some(attempt => attempt.answerId === id),
-      );
-      return { itemId, asked: asked.length, missed: missed.length, takenFor };
-    })
+export const missedSounds = run =>
+  groupsOf(partsOf(run), part => part.sound)
+    .map(parts => ({
+      key: parts[0].sound,
+      itemId: parts[0].target.itemId,
+      asked: parts.length,
+      missed: parts.filter(part => !part.correct).length,
+      /** @type {Confusion[]} */
+      confusions: groupsOf(mistakesIn(parts), part => part.answerId).map(
+        alike => {
+          const [[{ target, answerId }]] = groupsOf(
+            alike,
+            part => part.target.mode,
+          );
+          return { target, answerId, times: alike.length };
+        },
+      ),
+    }))
     .filter(({ missed }) => missed > 0)
     .sort((a, b) => b.missed - a.missed);
+
+/**
+ * A short session of the two sounds most often taken for each other, in the
+ * directions where they were. There is none if every miss was a skip.
+ * @param {Run} run
+ * @returns {import('./pickers/pickers').Plan | null}
+ */
+export function pairPlan(run) {
+  const [mistakes] = groupsOf(
+    mistakesIn(partsOf(run)),
+    ({ target, answerId }) =>
+      [target.pool.exercise, target.itemId, answerId].sort().join(),
+  );
+  if (!mistakes) {
+    return null;
+  }
+  const [{ target, answerId }] = mistakes;
+  const { pool, itemId } = target;
+  return {
+    kind: 'custom',
+    lessonId: null,
+    picker: 'even',
+    pools: [
+      {
+        ...pool,
+        itemIds: pool.itemIds.filter(id => id === itemId || id === answerId),
+        modes: pool.modes.filter(mode =>
+          mistakes.some(mistake => mistake.target.mode === mode),
+        ),
+      },
+    ],
+    rounds: PAIR_ROUNDS,
+  };
 }

@@ -1,6 +1,8 @@
 import { LESSONS } from '../catalogue/lessons';
 import { clearedLessons } from './cleared';
-import { PASS_ACCURACY, passes } from './tally';
+import { PASS_ACCURACY } from './tally';
+
+export const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
 
 /** @typedef {import('./tally').Progress['lessons']} LessonResults */
 
@@ -33,28 +35,9 @@ export function lessonPath(results) {
   });
 }
 
-/**
- * What a completed session did for the path, or null if it was no lesson.
- * @param {LessonResults} results
- * @param {import('../sessions/session').Session} session
- */
-export function lessonOutcome(results, session) {
-  const index = LESSONS.findIndex(({ id }) => id === session.lessonId);
-  if (index < 0) {
-    return null;
-  }
-  const lesson = LESSONS[index];
-  const isFirstPass = results[lesson.id]?.passedAt === session.endedAt;
-  return {
-    lesson,
-    verdict: /** @type {'passed' | 'failed'} */ (
-      passes(session) ? 'passed' : 'failed'
-    ),
-    correctToPass: Math.ceil(PASS_ACCURACY * session.roundsPlanned),
-    unlocked: isFirstPass ? LESSONS.at(index + 1) : undefined,
-    completedPath: isFirstPass && index === LESSONS.length - 1,
-  };
-}
+/** @param {number} accuracy */
+export const starsFor = accuracy =>
+  STAR_ACCURACIES.filter(least => accuracy >= least).length;
 
 /** @param {PathStep[]} steps */
 export const countPassed = steps =>

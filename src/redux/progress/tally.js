@@ -78,7 +78,7 @@ export const passes = session => scoreOf(session).accuracy >= PASS_ACCURACY;
 /**
  * Folds a completed lesson's score into `progress`, in place. Any other session
  * changes nothing.
- * @param {Progress} progress
+ * @param {Pick<Progress, 'lessons'>} progress
  * @param {import('../sessions/session').Session} session
  */
 export function tallyLesson(progress, session) {

@@ -7,16 +7,19 @@ import {
   heardItem,
   leaveAndReturn,
   openApp,
+  playRounds,
   pressSystemBack,
   setAppState,
+  startLesson,
   storageWithPassed,
   tap,
   wait,
 } from '../../../testing/learner';
+import { onPath } from '../../../testing/path';
 import { seededRandom } from '../../redux/random';
 
 const STEPS = 2000;
-const MAY_SOUND = ['Drill', 'Sound', 'Word', 'Settings', 'Insights'];
+const MAY_SOUND = ['Drill', 'Sound', 'Word', 'Settings', 'Insights', 'Summary'];
 const TYPED = ['', 'reset', 'm3', 'Set A', '🎷(', 'x'.repeat(40)];
 
 const nameOf = node => node.props.accessibilityLabel;
@@ -56,6 +59,18 @@ async function findTheWayHome() {
     await wait(40);
   }
   expect(look().place).toBe('Home');
+}
+
+/** From Home to a Summary that random taps would hardly earn: a pass, or a second fail. */
+async function earnASummary(isPass) {
+  speaker.resume = 'works';
+  await tap('Lesson path');
+  await startLesson(await onPath(/^Four easy distances/));
+  if (!isPass) {
+    await playRounds({ wrong: 20 });
+    await tap('Try again');
+  }
+  await playRounds(isPass ? { right: 17, wrong: 3 } : { wrong: 20 });
 }
 
 test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothing`, async () => {
@@ -98,15 +113,26 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
     },
   ];
 
-  /** Leans toward moving on, or no drill would ever end. */
+  const tried = new Set();
+
+  /** Leans toward moving on, or no drill would ever end, and then toward the untried. */
   function tapSomething({ controls }) {
     const onward = controls.filter(control =>
-      /^(Next|Skip|Keep going|Insights.*|Start)$/.test(nameOf(control)),
+      /^(Next|Skip|Keep going|Insights.*|Skip ahead|Start)$/.test(
+        nameOf(control),
+      ),
     );
-    return tap(pick(onward.length > 0 && random() < 0.7 ? onward : controls));
+    const untried = controls.filter(control => !tried.has(nameOf(control)));
+    const leaning = [onward, untried].find(
+      some => some.length > 0 && random() < 0.7,
+    );
+    const chosen = pick(leaning ?? controls);
+    tried.add(nameOf(chosen));
+    return tap(chosen);
   }
 
   const visited = new Set();
+  const offered = new Set();
   const premiumDrills = [];
   let [view, startedFree] = [look(), false];
   for (let step = 1; step <= STEPS; step++) {
@@ -114,6 +140,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
       view.place === 'Drill',
       !storage.read('entitlement').active,
     ];
+    view.controls.forEach(control => offered.add(nameOf(control)));
     speaker.sounds = speaker.sounds.filter(sound => sound.isConnected);
     const before = speaker.sounds.at(-1);
     await (random() < 0.8 ? tapSomething(view) : pick(mishaps)(view));
@@ -135,9 +162,20 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
     }
     if (step % 80 === 0) {
       await findTheWayHome();
+      if (step % 320 === 0) {
+        await earnASummary(step % 640 === 0);
+      }
       view = look();
     }
   }
   expect(new Set(premiumDrills)).toEqual(new Set(['paid']));
+  expect([...offered]).toEqual(
+    expect.arrayContaining([
+      'Skip ahead',
+      'Next lesson',
+      'Try again',
+      'Drill this pair',
+    ]),
+  );
   expect(visited.size).toBe(13);
 }, 300_000);

@@ -1,6 +1,5 @@
-import { abbreviate } from '../../redux/catalogue/catalogue';
-import { newSoundsOf } from '../../redux/catalogue/lessons';
 import { lessonPlan } from '../../redux/drill/pickers/even';
+import { soundsLine } from '../soundsLine';
 import { useNeedsPremium } from '../useNeedsPremium';
 import { useStartSession } from '../useStartSession';
 import { StartCard } from './StartCard';
@@ -12,11 +11,8 @@ const unbroken = words => words.replaceAll(' ', '\u00A0');
 export function ContinueCard({ lesson }) {
   const start = useStartSession();
   const isLocked = useNeedsPremium()(lesson);
-  const { unit, title, itemIds } = lesson;
+  const { unit, title } = lesson;
   const place = `${lesson.place} of ${unit.lessonIds.length}`;
-  const added = newSoundsOf(lesson);
-  const sounds =
-    added.length > 0 ? `New: ${abbreviate(added)}` : abbreviate(itemIds);
   return (
     <StartCard
       isMain
@@ -24,7 +20,7 @@ export function ContinueCard({ lesson }) {
       label={`Continue path, Lesson ${place} in ${unit.title}: ${title}${isLocked ? ', Premium' : ''}`}
       lead={`Continue path · ${unit.title}, ${unbroken(`lesson ${place}`)}`}
       title={title}
-      detail={isLocked ? `Premium · ${sounds}` : sounds}
+      detail={isLocked ? `Premium · ${soundsLine(lesson)}` : soundsLine(lesson)}
       onPress={() => start(lessonPlan(lesson))}
     />
   );

@@ -1,55 +1,86 @@
-import { StyleSheet, View } from 'react-native';
-import { Heading } from '../../components/Heading';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 import { BackHeader, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
-import { trackOf } from '../../redux/catalogue/catalogue';
-import { TRACKS } from '../../redux/catalogue/tracks';
+import { UNITS } from '../../redux/catalogue/lessons';
 import { lessonPlan } from '../../redux/drill/pickers/even';
-import { countPassed } from '../../redux/progress/path';
+import { countPassed, nextLesson } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
-import { PASS_ACCURACY } from '../../redux/progress/tally';
-import { TRACK_LOOKS } from '../tracks';
 import { useNeedsPremium } from '../useNeedsPremium';
-import { useStartSession } from '../useStartSession';
 import { useShownSelector } from '../useShownSelector';
+import { useStartSession } from '../useStartSession';
 import { LessonRow } from './LessonRow';
+import { SkipAheadDialog } from './SkipAheadDialog';
+import { UnitCard } from './UnitCard';
+
+/** @typedef {import('../../redux/catalogue/lessons').Lesson} Lesson */
 
 /** @param {import('../../navigation/routes').ScreenProps<'LessonPath'>} props */
 export function LessonPathScreen({ navigation }) {
   const path = useShownSelector(selectPath);
   const needsPremium = useNeedsPremium();
   const start = useStartSession();
+  const current = nextLesson(path, needsPremium);
+  const currentRow = useRef(/** @type {View | null} */ (null));
+  const [skipTo, setSkipTo] = useState(/** @type {Lesson | null} */ (null));
+  // A unit is open while it holds the current lesson, until the learner says otherwise.
+  const [chosen, setChosen] = useState(
+    /** @type {Record<string, boolean>} */ ({}),
+  );
+
+  /** @param {import('../../redux/progress/path').PathStep} step */
+  function rowOf(step) {
+    const { lesson, state } = step;
+    const isCurrent = lesson === current;
+    return (
+      <View
+        key={lesson.id}
+        ref={isCurrent ? currentRow : null}
+        collapsable={false}
+      >
+        <LessonRow
+          step={step}
+          isCurrent={isCurrent}
+          needsPremium={needsPremium(lesson)}
+          onPress={() =>
+            state === 'locked' ? setSkipTo(lesson) : start(lessonPlan(lesson))
+          }
+        />
+      </View>
+    );
+  }
+
   return (
     <Screen
       header={<BackHeader title="Lesson path" onBack={navigation.goBack} />}
+      scrollKey={current}
+      scrollTarget={currentRow}
     >
-      <Text variant="caption" tone="muted">
-        {percent(PASS_ACCURACY)} passes a lesson and opens the next.
-      </Text>
-      {TRACKS.map(track => {
-        const steps = path.filter(
-          ({ lesson }) => trackOf(lesson.itemIds) === track,
-        );
+      {UNITS.map(unit => {
+        const steps = path.filter(({ lesson }) => lesson.unit === unit);
+        const isOpen = chosen[unit.id] ?? unit === current?.unit;
         return (
-          <View key={track} style={styles.track}>
-            <Heading tone="muted">
-              {TRACK_LOOKS[track].title} · {countPassed(steps)} of{' '}
-              {steps.length} passed
-            </Heading>
-            {steps.map(step => (
-              <LessonRow
-                key={step.lesson.id}
-                {...step}
-                needsPremium={needsPremium(step.lesson)}
-                onPress={() => start(lessonPlan(step.lesson))}
-              />
-            ))}
-          </View>
+          <UnitCard
+            key={unit.id}
+            unit={unit}
+            passed={countPassed(steps)}
+            isOpen={isOpen}
+            onToggle={() => setChosen({ ...chosen, [unit.id]: !isOpen })}
+          >
+            {steps.map(rowOf)}
+          </UnitCard>
         );
       })}
+      {skipTo && (
+        <SkipAheadDialog
+          lesson={skipTo}
+          needsPremium={needsPremium(skipTo)}
+          onSkip={() => {
+            setSkipTo(null);
+            start(lessonPlan(skipTo));
+          }}
+          onDismiss={() => setSkipTo(null)}
+        />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ track: { gap: 6 } });

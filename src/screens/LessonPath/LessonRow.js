@@ -1,57 +1,74 @@
+import { View, useWindowDimensions } from 'react-native';
 import { Disc } from '../../components/Disc';
 import { Fill } from '../../components/Row';
+import { Stars } from '../../components/Stars';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { percent } from '../../components/format';
 import { RADIUS, themedStyles } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { abbreviate, getItem } from '../../redux/catalogue/catalogue';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { starsFor } from '../../redux/progress/path';
+import { soundsLine } from '../soundsLine';
 
 const DISCS = /** @type {const} */ ({
   passed: { icon: 'checkmark', fill: 'right' },
-  available: { icon: 'play', fill: 'accent' },
+  current: { icon: 'play', fill: 'accent' },
+  available: { icon: 'play', fill: 'line', tone: 'accent' },
   locked: { icon: 'lock-closed', fill: 'line', tone: 'muted' },
 });
 
-/** @param {import('../../redux/progress/path').PathStep & {needsPremium: boolean, onPress: () => void}} props */
-export function LessonRow({
-  lesson,
-  state,
-  bestAccuracy,
-  needsPremium,
-  onPress,
-}) {
+/** Narrower than this, in units of the text's size, the score goes under the title. */
+const SIDE_BY_SIDE_WIDTH = 300;
+
+/**
+ * @param {object} props
+ * @param {import('../../redux/progress/path').PathStep} props.step
+ * @param {boolean} props.isCurrent
+ * @param {boolean} props.needsPremium
+ * @param {() => void} props.onPress
+ */
+export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
+  const { lesson, state, bestAccuracy } = step;
   const best = bestAccuracy === undefined ? '' : percent(bestAccuracy);
-  const score = best !== '' && <Text variant="label">{best}</Text>;
+  const stars = starsFor(bestAccuracy ?? 0);
+  const sounds = lesson.itemIds.map(id => getItem(id).spoken).join(', ');
+
+  const standing = (
+    <View style={isStacked ? styles.under : styles.beside}>
+      {stars > 0 && <Stars count={stars} size={14} />}
+      {best !== '' && (
+        <Text variant="caption" tone="muted">
+          {best}
+        </Text>
+      )}
+      {(needsPremium || state === 'locked') && (
+        <Text variant="captionBold" tone="accent">
+          {needsPremium ? 'Premium' : 'Skip ahead'}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <Touchable
       label={`${lesson.title}, ${state}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
-      accessibilityHint={lesson.itemIds
-        .map(id => getItem(id).spoken)
-        .join(', ')}
-      // A Premium lesson leads to the Paywall from anywhere on the path.
-      disabled={state === 'locked' && !needsPremium}
+      accessibilityHint={stars > 0 ? `${stars} of 3 stars. ${sounds}` : sounds}
       onPress={onPress}
-      style={[styles.row, state === 'available' && styles.available]}
+      style={[styles.row, isCurrent && styles.current]}
     >
-      <Disc {...DISCS[state]} />
+      <Disc {...DISCS[isCurrent ? 'current' : state]} size={34} />
       <Fill>
         <Text variant="label" tone={state === 'locked' ? 'muted' : 'ink'}>
-          {lesson.title}
+          {lesson.place}.&nbsp;{lesson.title}
         </Text>
         <Text variant="caption" tone="muted">
-          {abbreviate(lesson.itemIds)}
+          {soundsLine(lesson)}
         </Text>
-        {needsPremium && (
-          <Text variant="captionBold" tone="accent">
-            Premium
-          </Text>
-        )}
-        {isLargeText && score}
+        {isStacked && standing}
       </Fill>
-      {!isLargeText && score}
+      {!isStacked && standing}
     </Touchable>
   );
 }
@@ -60,11 +77,19 @@ const useStyles = themedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
-    padding: 12,
-    borderRadius: RADIUS,
+    gap: 10,
+    paddingHorizontal: 6,
+    paddingVertical: 7,
+    borderRadius: RADIUS - 3,
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  available: { borderColor: colors.accent, backgroundColor: colors.surface },
+  current: { borderColor: colors.accent },
+  beside: { alignItems: 'flex-end' },
+  under: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
 }));

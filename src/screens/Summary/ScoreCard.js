@@ -1,28 +1,38 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
+import { Moment } from '../../components/Moment';
+import { Stars } from '../../components/Stars';
 import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
+import { useIsShort } from '../../components/useIsShort';
 import { scoreOf } from '../../redux/sessions/session';
 
 const VERDICTS = /** @type {const} */ ({
-  passed: { title: 'Lesson passed', icon: 'checkmark', fill: 'right' },
-  failed: { title: 'Below the pass mark', icon: 'barbell', fill: 'warm' },
-  practice: { title: 'Practice done', icon: 'musical-notes', fill: 'accent' },
+  passed: { title: 'Lesson passed', tone: 'right' },
+  failed: { title: 'Below the pass mark', tone: 'warm' },
+  practice: { title: 'Practice done', tone: 'accent' },
 });
 
 /**
  * @param {object} props
  * @param {import('../../redux/sessions/session').Session} props.session
- * @param {ReturnType<typeof import('../../redux/progress/path').lessonOutcome>} props.outcome
+ * @param {import('../../redux/progress/outcome').LessonOutcome | null} props.outcome
  */
 export function ScoreCard({ session, outcome }) {
+  const isShort = useIsShort();
   const { correct, answered, accuracy } = scoreOf(session);
-  const { title, icon, fill } = VERDICTS[outcome?.verdict ?? 'practice'];
+  const verdict = outcome?.isPassed ? 'passed' : 'failed';
+  const { title, tone } = VERDICTS[outcome ? verdict : 'practice'];
+  const beaten = outcome?.beaten ?? null;
   return (
-    <Card style={styles.card}>
-      <Disc icon={icon} fill={fill} size={64} />
-      <Text variant="title" tone={fill} centered style={styles.verdict}>
+    <Card style={[styles.card, isShort && styles.short]}>
+      {outcome ? (
+        <Stars count={outcome.stars} size={isShort ? 32 : 44} justEarned />
+      ) : (
+        <Disc icon="musical-notes" fill={tone} size={isShort ? 40 : 56} />
+      )}
+      <Text variant="title" tone={tone} centered>
         {title}
       </Text>
       {outcome && (
@@ -30,19 +40,27 @@ export function ScoreCard({ session, outcome }) {
           {outcome.lesson.title}
         </Text>
       )}
-      <Text variant="score" centered style={styles.verdict}>
-        {correct} of {answered}
-      </Text>
+      <Moment isEarned={beaten !== null} beat={4} swell={1.15}>
+        <Text variant="score" centered>
+          {correct} of {answered}
+        </Text>
+      </Moment>
       <Text tone="muted" centered>
-        {percent(accuracy)} accuracy
-        {outcome?.verdict === 'failed' &&
-          ` · You need ${outcome.correctToPass} to pass`}
+        {percent(accuracy)}
+        {beaten === null
+          ? ' accuracy'
+          : ` · your best here, up from ${percent(beaten)}`}
       </Text>
+      {outcome?.isPassed === false && (
+        <Text tone="muted" centered>
+          You need {outcome.correctToPass} to pass
+        </Text>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 2, paddingVertical: 24 },
-  verdict: { marginTop: 10 },
+  card: { alignItems: 'center', gap: 4, paddingVertical: 20 },
+  short: { gap: 0, paddingVertical: 12 },
 });

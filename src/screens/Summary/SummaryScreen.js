@@ -1,67 +1,74 @@
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Notice } from '../../components/Notice';
 import { BackHeader, Screen } from '../../components/Screen';
-import { missedItems } from '../../redux/drill/missed';
+import { GAP } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { missedSounds, pairPlan } from '../../redux/drill/missed';
 import { retryPlan } from '../../redux/drill/pickers/retry';
-import { useAppSelector } from '../../redux/hooks';
-import { lessonOutcome } from '../../redux/progress/path';
-import { selectLessonResults } from '../../redux/progress/progressSelectors';
-import { useNeedsPremium } from '../useNeedsPremium';
+import { lessonOutcome } from '../../redux/progress/outcome';
+import { useSilenceOnLeaving } from '../useSound';
 import { useStartSession } from '../useStartSession';
+import { GoalCard } from './GoalCard';
 import { MissedList } from './MissedList';
+import { OnwardButton } from './OnwardButton';
+import { PairCard } from './PairCard';
+import { PathNotice } from './PathNotice';
 import { ScoreCard } from './ScoreCard';
+
+const FAILS_BEFORE_A_PAIR = 2;
 
 /** @param {import('../../navigation/routes').ScreenProps<'Summary'>} props */
 export function SummaryScreen({ navigation, route }) {
+  useSilenceOnLeaving();
   const start = useStartSession('replace');
-  const needsPremium = useNeedsPremium();
+  const isLargeText = useIsLargeText();
   const { run } = route.params;
-  const { session } = run;
-  const outcome = lessonOutcome(useAppSelector(selectLessonResults), session);
-  const missed = missedItems(session);
+  const outcome = lessonOutcome(run.lessonsBefore, run.session);
+  const missed = missedSounds(run);
+  const pair =
+    outcome && outcome.failsInARow >= FAILS_BEFORE_A_PAIR && pairPlan(run);
+
+  const exits = (
+    <ButtonRow>
+      {missed.length > 0 && (
+        <Button
+          title="Retry missed"
+          icon="refresh"
+          wary
+          onPress={() => start(retryPlan(run))}
+        />
+      )}
+      <Button
+        title="Home"
+        filled={!outcome}
+        takesFocus={!outcome}
+        wary
+        onPress={() => navigation.popToTop()}
+      />
+    </ButtonRow>
+  );
+  // Three large buttons, all pinned, would leave no room to read.
+  const exitsScroll = isLargeText && outcome !== null;
 
   return (
     <Screen
       header={<BackHeader title="Summary" onBack={navigation.goBack} />}
       footer={
-        <ButtonRow>
-          {missed.length > 0 && (
-            <Button
-              title="Retry missed"
-              icon="refresh"
-              wary
-              onPress={() => start(retryPlan(run))}
-            />
-          )}
-          <Button
-            title="Home"
-            filled
-            takesFocus
-            wary
-            onPress={() => navigation.popToTop()}
-          />
-        </ButtonRow>
+        <View style={styles.footer}>
+          {!exitsScroll && exits}
+          {outcome && <OnwardButton outcome={outcome} onStart={start} />}
+        </View>
       }
     >
-      <ScoreCard session={session} outcome={outcome} />
-      {outcome?.unlocked && (
-        <Notice
-          title="Lesson unlocked"
-          detail={`${outcome.unlocked.title}${needsPremium(outcome.unlocked) ? ' · Premium' : ''}`}
-          icon="lock-open"
-          tone="accent"
-        />
-      )}
-      {outcome?.completedPath && (
-        <Notice
-          title="Path complete"
-          detail="You have passed every lesson."
-          icon="trophy"
-          tone="accent"
-        />
-      )}
+      <ScoreCard session={run.session} outcome={outcome} />
+      {pair && <PairCard plan={pair} onStart={() => start(pair)} />}
+      <GoalCard session={run.session} />
       {missed.length > 0 && <MissedList missed={missed} />}
+      {outcome && <PathNotice outcome={outcome} />}
+      {exitsScroll && exits}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: GAP } });

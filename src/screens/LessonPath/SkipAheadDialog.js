@@ -1,0 +1,33 @@
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { percent } from '../../components/format';
+import { PASS_ACCURACY } from '../../redux/progress/tally';
+
+/**
+ * @param {object} props
+ * @param {import('../../redux/catalogue/lessons').Lesson} props.lesson
+ * @param {boolean} props.needsPremium
+ * @param {() => void} props.onSkip
+ * @param {() => void} props.onDismiss
+ */
+export function SkipAheadDialog({ lesson, needsPremium, onSkip, onDismiss }) {
+  return (
+    <Dialog title={lesson.title} onDismiss={onDismiss}>
+      <Text tone="muted">
+        Score {percent(PASS_ACCURACY)} to pass it now and skip the lessons
+        before it. A lower score changes nothing.
+      </Text>
+      {needsPremium && (
+        <Text variant="captionBold" tone="accent">
+          This lesson needs Premium.
+        </Text>
+      )}
+      <ButtonRow>
+        <Button title="Not now" onPress={onDismiss} />
+        <Button title="Skip ahead" filled takesFocus wary onPress={onSkip} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,15 @@
+/** @type {Record<string, import('../../components/Icon').IconName>} */
+export const UNIT_ICONS = {
+  'unit-basics': 'footsteps',
+  'unit-intervals': 'swap-vertical',
+  'unit-chords': 'layers',
+  'unit-notes': 'musical-note',
+  'unit-scales': 'trending-up',
+  'unit-melodies': 'musical-notes',
+  'unit-inversions': 'swap-horizontal',
+  'unit-cadences': 'flag',
+  'unit-progressions': 'git-commit',
+  'unit-harmony': 'albums',
+  'unit-wide': 'resize',
+  'unit-jazz': 'disc',
+};
