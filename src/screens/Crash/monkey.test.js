@@ -164,6 +164,11 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
       await findTheWayHome();
       if (step % 320 === 0) {
         await earnASummary(step % 640 === 0);
+      } else if (step % 1040 === 0) {
+        // Among Learn's many rows, chance seldom finds a word's page.
+        for (const name of ['Learn', 'What the words mean', 'Triad']) {
+          await tap(name);
+        }
       }
       view = look();
     }

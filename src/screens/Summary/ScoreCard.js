@@ -41,7 +41,7 @@ export function ScoreCard({ session, outcome }) {
         </Text>
       )}
       <Moment isEarned={beaten !== null} beat={4} swell={1.15}>
-        <Text variant="score" centered>
+        <Text variant="score" centered maxFontSizeMultiplier={1.25}>
           {correct} of {answered}
         </Text>
       </Moment>
