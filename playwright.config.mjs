@@ -11,6 +11,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    actionTimeout: 15_000,
     baseURL: `http://localhost:${PORT}/`,
     launchOptions: launchOptions(),
   },

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { button, startLesson, tapUnhurried, test } from './learner.mjs';
 
 /** Headless Chromium has no screen to keep awake and no tab to hide. */
 function installScreen() {
@@ -40,7 +40,7 @@ async function leaveAndReturn(page) {
 }
 
 async function startDrill(page) {
-  await page.getByRole('button', { name: /^Continue path/ }).click();
+  await startLesson(page);
   await expect(button(page, 'Skip')).toBeEnabled();
 }
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { button, startLesson, tapUnhurried, test } from './learner.mjs';
 
 const heading = (page, name) =>
   page.getByRole('heading', { name, exact: true });
@@ -59,7 +59,7 @@ test('Back closes a dialog first', async ({ page }) => {
 test('in a drill Back asks, and a second Back keeps going', async ({
   page,
 }) => {
-  await continuePath(page).click();
+  await startLesson(page);
   await expect(button(page, 'Skip')).toBeEnabled();
   await page.evaluate(() => {
     window.history.pushState = () => {

@@ -14,12 +14,24 @@ async function tabTo(page, control) {
   throw new Error('Tab never reached the control');
 }
 
+/** Meets one sound on the way to the first round. */
+async function startFromTheKeyboard(page) {
+  await tabTo(page, button(page, /^Continue path/));
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Start')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await takeInTheScreen(page);
+  await page.keyboard.press('Space');
+  expect(nameInterval(await hearPair(page))).toBe('Octave');
+  await tabTo(page, button(page, 'Start'));
+  await page.keyboard.press('Enter');
+}
+
 test('a whole lesson is done from the keyboard, with the focus moving on by itself', async ({
   page,
 }) => {
   await page.goto('./');
-  await tabTo(page, button(page, /^Continue path/));
-  await page.keyboard.press('Enter');
+  await startFromTheKeyboard(page);
   for (let round = 0; round < 20; round++) {
     await expect(button(page, 'Minor second')).toBeFocused();
     await tabTo(page, button(page, nameInterval(await hearPair(page))));
@@ -38,8 +50,7 @@ test('a whole lesson is done from the keyboard, with the focus moving on by itse
 
 test('Enter held down answers one round, and no more', async ({ page }) => {
   await page.goto('./');
-  await tabTo(page, button(page, /^Continue path/));
-  await page.keyboard.press('Enter');
+  await startFromTheKeyboard(page);
   await expect(button(page, 'Minor second')).toBeFocused();
   await takeInTheScreen(page);
   for (let repeat = 0; repeat < 6; repeat++) {

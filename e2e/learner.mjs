@@ -41,8 +41,8 @@ export async function startLesson(page, name = /^Continue path/) {
   await button(page, name).click();
   await button(page, 'Quit').waitFor();
   if (await page.getByText('Meet the sounds').isVisible()) {
-    await button(page, 'Start').click();
-    // Skip is now under the finger.
     await takeInTheScreen(page);
+    // Off its centre, where Skip will be and would wait out a double tap.
+    await button(page, 'Start').click({ position: { x: 8, y: 8 } });
   }
 }

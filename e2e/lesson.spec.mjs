@@ -201,6 +201,8 @@ test('a double tap acts once, even where the next screen has a button', async ({
 }) => {
   await page.goto('./');
   await button(page, /^Continue path/).dblclick({ delay: 30 });
+  await button(page, 'Start').dblclick({ delay: 30 });
+  await takeInTheScreen(page);
   for (let round = 1; round <= 20; round++) {
     await expect(page.getByText(`Round ${round} of 20`)).toBeVisible();
     await button(page, 'Skip').dblclick();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { forgetNotes } from './ear.mjs';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { button, startLesson, tapUnhurried, test } from './learner.mjs';
 
 const notesStart = page =>
   page.waitForFunction(() => window.microphone.noteStarts.length >= 2);
@@ -10,7 +10,7 @@ for (const stop of ['suspend', 'close']) {
     page,
   }) => {
     await page.goto('/');
-    await page.getByRole('button', { name: /^Continue path/ }).click();
+    await startLesson(page);
     await notesStart(page);
     await page.evaluate(method => window.microphone.context[method](), stop);
     await expect(button(page, 'Resume')).toBeVisible();

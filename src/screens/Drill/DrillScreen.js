@@ -64,6 +64,7 @@ export function DrillScreen({ navigation }) {
             title="Start"
             filled
             takesFocus
+            wary
             onPress={() => dispatch(startRounds())}
           />
         ) : (
