@@ -98,7 +98,7 @@ for (const [name, ...taps] of [
     new RegExp(`^${track}, \\d`),
     'Start',
   ]),
-  ['lesson 13', 'Lesson path', /^All twelve intervals/, 'Start'],
+  ['lesson 13', 'Lesson path', 'Intervals', /^All twelve intervals/, 'Start'],
 ]) {
   test(`between system bars, every answer of ${name} is in view at every height`, async ({
     page,
