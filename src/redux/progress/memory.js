@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-import { DateSchema, dayNumber } from '../dates';
-import { CountSchema, IdSchema, within } from '../schemas';
+import { dayNumber, isDate } from '../dates';
+import { byId, hasFields, isBoolean, isCount, schemaOf } from '../schemas';
 
 const FIRST_SKILL = 0.4;
 const LEARNING_RATE = 0.2;
@@ -9,23 +8,26 @@ const SECURE_FROM_SKILL = 0.9;
 const SECURE_DOWN_TO_SKILL = 0.6;
 export const SECURE_DAYS = 3;
 
-const TraceSchema = v.object({
+/**
+ * @param {unknown} value
+ * @returns {value is number}
+ */
+const isShare = value => typeof value === 'number' && value >= 0 && value <= 1;
+
+const isTrace = hasFields({
   /** A running average of the results. */
-  skill: within({ min: 0, max: 1 }),
+  skill: isShare,
   /** The days that began with a right answer, halved by each miss. */
-  good: CountSchema,
+  good: isCount,
   /** When it was last answered. */
-  day: DateSchema,
-  isSecure: v.boolean(),
+  day: isDate,
+  isSecure: isBoolean,
 });
 
 /** By exercise, then sound, then direction. */
-export const MemorySchema = v.record(
-  IdSchema,
-  v.record(IdSchema, v.record(IdSchema, TraceSchema)),
-);
+export const MemorySchema = schemaOf(byId(byId(byId(isTrace))));
 
-/** @typedef {v.InferOutput<typeof MemorySchema>} Memory */
+/** @typedef {import('valibot').InferOutput<typeof MemorySchema>} Memory */
 
 /**
  * One sound in one exercise and direction.

@@ -16,10 +16,18 @@ import { TRAITS } from '../catalogue/tracks';
  * @param {import('./tally').Tallies} tallies
  * @returns {Practised[]}
  */
-export const practisedIn = tallies =>
-  ITEMS.flatMap(({ id: itemId, track }) =>
-    TRAITS[track].exercises.flatMap(exercise => {
+export function practisedIn(tallies) {
+  /** @type {Practised[]} */
+  const practised = [];
+  for (const { id: itemId, track } of ITEMS) {
+    for (const exercise of TRAITS[track].exercises) {
       const tally = tallies[exercise]?.[itemId];
-      return tally ? { ...tally, exercise, itemId, track } : [];
-    }),
-  );
+      if (tally) {
+        // By name, since a spread is slow on Hermes and this runs at each answer.
+        const { recent, modes, confusions } = tally;
+        practised.push({ recent, modes, confusions, exercise, itemId, track });
+      }
+    }
+  }
+  return practised;
+}

@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { CountSchema, IdSchema, within } from '../schemas';
+import {
+  CountSchema,
+  IdSchema,
+  byId,
+  hasFields,
+  isCount,
+  schemaOf,
+  within,
+} from '../schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
 import { TimeSchema } from '../dates';
@@ -8,18 +16,32 @@ import { MemorySchema, remember } from './memory';
 export const PASS_ACCURACY = 0.8;
 export const RECENT_RESULTS = 50;
 
-const ScoreSchema = v.pipe(
-  v.object({ answered: CountSchema, correct: CountSchema }),
-  v.check(({ answered, correct }) => correct <= answered),
-);
+const hasCounts = hasFields({ answered: isCount, correct: isCount });
 
-const TallySchema = v.object({
-  /** The latest results, oldest first: 1 for right, 0 for wrong. */
-  recent: v.pipe(v.string(), v.regex(/^[01]*$/), v.maxLength(RECENT_RESULTS)),
-  modes: v.record(IdSchema, ScoreSchema),
-  /** How often each other sound was named in its place. */
-  confusions: v.record(IdSchema, CountSchema),
-});
+/**
+ * @param {unknown} score
+ * @returns {score is {answered: number, correct: number}}
+ */
+const isScore = score => hasCounts(score) && score.correct <= score.answered;
+
+/**
+ * @param {unknown} text
+ * @returns {text is string}
+ */
+const isResults = text =>
+  typeof text === 'string' &&
+  text.length <= RECENT_RESULTS &&
+  /^[01]*$/.test(text);
+
+const TallySchema = schemaOf(
+  hasFields({
+    /** The latest results, oldest first: 1 for right, 0 for wrong. */
+    recent: isResults,
+    modes: byId(isScore),
+    /** How often each other sound was named in its place. */
+    confusions: byId(isCount),
+  }),
+);
 
 export const ProgressSchema = v.object({
   lessons: v.record(
