@@ -1,0 +1,65 @@
+import { drawWeighted } from '../../random';
+
+/**
+ * The rules of a sequence that is built one value at a time.
+ * @template Value
+ * @typedef {object} Rules
+ * @property {number} length
+ * @property {(line: Value[]) => {value: Value, weight: number}[]} optionsAfter
+ * @property {(line: Value[]) => boolean} [accepts] A whole line.
+ */
+
+/** Past this many redraws a target is rare, and is searched for. */
+const MOST_REDRAWS = 40;
+
+/** @param {{weight: number}} option */
+const weightOf = option => option.weight;
+
+/**
+ * Searches depth first, trying options by weight. It finds a line if there is
+ * one, and always ends.
+ * @template Value
+ * @param {Rules<Value>} rules
+ * @param {import('../../random').Random} random
+ * @param {Value[]} [line]
+ * @returns {Value[] | null}
+ */
+export function searchLine(rules, random, line = []) {
+  if (line.length === rules.length) {
+    return (rules.accepts?.(line) ?? true) ? line : null;
+  }
+  const options = rules.optionsAfter(line);
+  while (options.length > 0) {
+    const option = drawWeighted(options, weightOf, random);
+    const found = searchLine(rules, random, [...line, option.value]);
+    if (found) {
+      return found;
+    }
+    options.splice(options.indexOf(option), 1);
+  }
+  return null;
+}
+
+/**
+ * Redraws whole lines until one is accepted. A search alone would mend each at
+ * its end, and so put the target last.
+ * @template Value
+ * @param {Rules<Value>} rules
+ * @param {import('../../random').Random} random
+ */
+export function drawLine(rules, random) {
+  for (let redraw = 0; redraw < MOST_REDRAWS; redraw++) {
+    const line = [];
+    while (line.length < rules.length) {
+      const options = rules.optionsAfter(line);
+      if (options.length === 0) {
+        break;
+      }
+      line.push(drawWeighted(options, weightOf, random).value);
+    }
+    if (line.length === rules.length && (rules.accepts?.(line) ?? true)) {
+      return line;
+    }
+  }
+  return searchLine(rules, random);
+}
