@@ -1,0 +1,90 @@
+import { pitchClassOf } from '../../catalogue/degrees';
+import { placesOf } from '../degreeSteps';
+
+/** The weights come from 219 public-domain tunes of the Open Hymnal Project. */
+
+/** By semitones, from a repeated note to a major sixth. */
+const MOVE_WEIGHTS = [5, 16, 16, 6, 4, 3, 0, 1, 0.3, 0.3];
+const USUAL_RANGE = [-5, 12];
+const WIDEST_SPAN = 12;
+const LEAP = 5;
+
+const [DO, RE, SOL, LE, TI] = [0, 2, 7, 8, 11];
+const THIRDS = { major: 4, minor: 3 };
+
+/** @typedef {{itemId: string, place: number}} Note Its place is in semitones from the tonic. */
+
+/** @param {number} move */
+const isStep = move => move !== 0 && Math.abs(move) <= 2;
+
+/**
+ * How well a note follows some others, by its move alone.
+ * @param {number[]} places At least one.
+ * @param {number} next
+ */
+function moveWeight(places, next) {
+  const count = places.length;
+  const last = places[count - 1];
+  const move = next - last;
+  const before = last - places[count - 2];
+  const isBarred =
+    (Math.abs(move) === TI - LE && pitchClassOf(Math.min(last, next)) === LE) ||
+    (move === 0 && places.some((place, i) => place === places[i + 1])) ||
+    (next === places[count - 2] && last === places[count - 3]) ||
+    places.some(place => Math.abs(next - place) > WIDEST_SPAN);
+  if (isBarred) {
+    return 0;
+  }
+  const carriesOn = move * before > 0;
+  return (
+    (MOVE_WEIGHTS[Math.abs(move)] ?? 0) *
+    (carriesOn && isStep(move) && isStep(before) ? 2 : 1) *
+    (move === 1 && pitchClassOf(last) === TI ? 2 : 1) *
+    (carriesOn && Math.abs(before) >= LEAP ? 0.5 : 1)
+  );
+}
+
+/**
+ * How well a degree suits its place in the melody.
+ * @param {number} degree In semitones.
+ * @param {number} third Of the key.
+ * @param {'first' | 'middle' | 'last'} position
+ */
+function degreeWeight(degree, third, position) {
+  const isInTriad = degree === DO || degree === third || degree === SOL;
+  if (position === 'last') {
+    return degree === DO ? 6 : isInTriad || degree === RE ? 3 : 0.5;
+  }
+  return isInTriad ? (position === 'first' ? 3 : 1.5) : 1;
+}
+
+/**
+ * @param {import('../../catalogue/catalogue').Pool & {length: number}} pool
+ * @param {import('../../catalogue/catalogue').Key} key
+ * @returns {import('./search').Rules<Note>}
+ */
+export function melodyRules({ itemIds, length, range = USUAL_RANGE }, key) {
+  const notes = itemIds.flatMap(itemId =>
+    placesOf(itemId, range).map(place => ({ itemId, place })),
+  );
+  return {
+    length,
+    optionsAfter(line) {
+      const places = line.map(note => note.place);
+      const position =
+        line.length === 0
+          ? 'first'
+          : line.length === length - 1
+            ? 'last'
+            : 'middle';
+      return notes
+        .map(value => ({
+          value,
+          weight:
+            (line.length === 0 ? 1 : moveWeight(places, value.place)) *
+            degreeWeight(pitchClassOf(value.place), THIRDS[key], position),
+        }))
+        .filter(option => option.weight > 0);
+    },
+  };
+}
