@@ -139,11 +139,10 @@ export async function hearItem(page, track) {
   for (const start of new Set(starts)) {
     steps.push(notesIn(await record(page, start + 0.05, start + 0.31)));
   }
-  const audible = ITEMS.filter(item => item.track === track).map(item => ({
-    ...item,
-    voicings: item.voicings?.map(unmasked),
-  }));
-  const item = identify(steps, audible);
+  const item = identify(
+    steps,
+    ITEMS.filter(each => each.track === track),
+  );
   if (!item) {
     throw new Error(`No ${track} sounds like ${JSON.stringify(steps)}`);
   }

@@ -23,7 +23,7 @@ for (const platform of ['ios', 'android']) {
     }
     await tapUnhurried(page, /^Lifetime/);
     await tapUnhurried(page, 'Approve');
-    await tapUnhurried(page, 'Scales, 10 sounds');
+    await tapUnhurried(page, 'Scales, 24 sounds');
     await button(page, 'Start').click();
     await button(page, (await hearItem(page, 'scale')).spoken).click();
     await expect(page.getByRole('alert')).toContainText('Correct');
@@ -58,7 +58,7 @@ async function expectFreeThenBuy(page) {
   for (const name of ['Scales, Premium', /^Lifetime/, 'Approve']) {
     await tapUnhurried(page, name);
   }
-  await expect(button(page, 'Scales, 10 sounds')).toBeVisible();
+  await expect(button(page, 'Scales, 24 sounds')).toBeVisible();
 }
 
 for (const [damage, text] of Object.entries({

@@ -1,18 +1,91 @@
-/** Pitches in the order heard, as distances from the first. */
-const shapeOf = steps =>
-  JSON.stringify(steps.map(step => step.map(pitch => pitch - steps[0][0])));
+import { Chord, Interval, Note, RomanNumeral } from 'tonal';
 
-/** Every way in which an item can sound. */
-function shapesOf({ semitones, voicings }) {
-  const rising = semitones.map(step => [step]);
-  return (
-    voicings ? [voicings] : [rising, [...rising].reverse(), [semitones]]
-  ).map(shapeOf);
+/** Names sounds by ear, as a musician would. `steps` holds the MIDI numbers of each onset, low to high. */
+
+const classOf = pitch => ((pitch % 12) + 12) % 12;
+const classesOf = pitches => new Set(pitches.map(classOf));
+const same = (a, b) => String(a) === String(b);
+
+/** A numeral's notes above the tonic as tonal reads it, with its bass and those it may leave out. */
+export function tonesOf(numeral) {
+  const [, plain, figure] = /^(.*?)(64|6)?$/.exec(numeral.replace('♭', 'b'));
+  const { interval, major, chordType } = RomanNumeral.get(plain);
+  const type =
+    { ø7: 'm7b5', '°': 'dim' }[chordType] ?? `${major ? '' : 'm'}${chordType}`;
+  const { notes, intervals } = Chord.getChord(
+    type || 'M',
+    Note.transpose('C', interval),
+  );
+  const tones = notes.map(Note.chroma);
+  const mayDropFifth =
+    tones.length === 4 && Interval.semitones(intervals[2]) === 7;
+  return {
+    tones,
+    bass: tones[{ 6: 1, 64: 2 }[figure] ?? 0],
+    spare: mayDropFifth ? tones[2] : null,
+  };
 }
 
-/**
- * Names a sound by ear, as a musician would: by its shape in any key.
- * `steps` holds the MIDI numbers of each onset, low to high.
- */
-export const identify = (steps, items) =>
-  items.find(item => shapesOf(item).includes(shapeOf(steps)));
+function isChord(pitches, numeral, tonic) {
+  const { tones, bass, spare } = tonesOf(numeral);
+  const heard = classesOf(pitches.map(pitch => pitch - tonic));
+  return (
+    classOf(pitches[0] - tonic) === bass &&
+    [...heard].every(tone => tones.includes(tone)) &&
+    tones.every(tone => heard.has(tone) || tone === spare)
+  );
+}
+
+const areChords = (steps, numerals, tonic) =>
+  steps.length === numerals.length &&
+  steps.every((pitches, i) => isChord(pitches, numerals[i], tonic));
+
+/** Notes all together, or one at a time in one direction, as steps above the lowest. */
+function shapeOf(steps) {
+  const heard = steps.flat();
+  const rising = [...heard].sort((a, b) => a - b);
+  const isInTurn =
+    heard.length === steps.length &&
+    (same(heard, rising) || same([...heard].reverse(), rising));
+  return steps.length === 1 || isInTurn
+    ? rising.map(pitch => pitch - rising[0])
+    : [];
+}
+
+const sortedClasses = pitches => [...classesOf(pitches)].sort();
+
+/** A sound with no key. A chord may be spread out, and is then known by its bass and its notes. */
+export function identify(steps, items) {
+  const shape = shapeOf(steps);
+  const of = (...tracks) => items.filter(item => tracks.includes(item.track));
+  return (
+    of('interval', 'chord', 'scale').find(item =>
+      same(item.semitones, shape),
+    ) ??
+    of('chord').find(item =>
+      same(sortedClasses(item.semitones), sortedClasses(shape)),
+    ) ??
+    of('progression').find(({ numerals }) =>
+      areChords(steps, numerals, steps[0][0] - tonesOf(numerals[0]).bass),
+    )
+  );
+}
+
+/** What was played after a key: one cadence, or else a degree or a chord for each step. */
+export function identifyInKey(steps, tonic, items) {
+  const cadence = items.find(({ forms }) =>
+    Object.values(forms ?? {})
+      .flat()
+      .some(form => areChords(steps, form.split(' '), tonic)),
+  );
+  return cadence
+    ? [cadence]
+    : steps.map(pitches =>
+        items.find(item =>
+          pitches.length === 1
+            ? item.track === 'degree' &&
+              item.semitones[0] === classOf(pitches[0] - tonic)
+            : item.track === 'numeral' && isChord(pitches, item.abbrev, tonic),
+        ),
+      );
+}

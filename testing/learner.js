@@ -8,7 +8,7 @@ import { launch } from '../src/redux/launch';
 import { createAudio } from '../src/redux/playback/audio';
 import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
-import { identify } from './identify.mjs';
+import { identify, identifyInKey } from './identify.mjs';
 import { passedLessons } from './passedLessons.mjs';
 import { seededRandom } from '../src/redux/random';
 
@@ -114,24 +114,67 @@ export async function leaveAndReturn() {
 export const pressSystemBack = () =>
   act(async () => BackHandler.addEventListener.mock.calls.at(-1)[1]());
 
-/** The sound that the speaker last played, told from its samples alone. */
-export const heardItem = () => identify(speaker.lastSteps(), ITEMS);
+/** The sounds that have a button on the screen. */
+function choicesShown() {
+  const names = new Set(
+    screen.root
+      .findAll(node => node.type === 'View' && node.props.role === 'button')
+      .map(node => node.props.accessibilityLabel),
+  );
+  return ITEMS.filter(item => names.has(item.spoken));
+}
+
+/** The sounds that the speaker last played, after any key, told from its samples alone. */
+export function heardItems(items = ITEMS) {
+  const { key, steps } = speaker.lastPhrases();
+  return key.length > 0
+    ? identifyInKey(steps, key.at(-1)[0], items)
+    : [identify(steps, items)];
+}
+
+export const heardItem = () => heardItems()[0];
 
 export const heardName = () => heardItem().spoken;
 
-export const answerRight = () => tap(heardName());
+/** Waits for the question that follows a key. */
+export async function hearOutTheKey() {
+  const { leadSeconds } = speaker.lastPhrases();
+  if (leadSeconds > 0) {
+    await wait(1000 * leadSeconds);
+  }
+}
 
-/** @returns the name that was tapped. */
-export async function answerWrong() {
-  const heard = heardItem();
-  const { spoken } = ITEMS.find(
-    item =>
-      item !== heard &&
-      item.track === heard.track &&
-      screen.queryByLabelText(item.spoken),
+/** The right answer to each part of the round. A line of chords starts on a given tonic. */
+export function heardAnswers() {
+  const isLine = screen.queryByLabelText('Check') !== null;
+  const heard = heardItems(
+    isLine ? ITEMS.filter(item => item.track !== 'cadence') : ITEMS,
   );
-  await tap(spoken);
-  return spoken;
+  return heard.slice(heard[0].track === 'numeral' ? 1 : 0);
+}
+
+/** Taps answers, and Check after several. */
+export async function giveAnswers(items) {
+  await hearOutTheKey();
+  for (const { spoken } of items) {
+    await tap(spoken);
+  }
+  if (items.length > 1) {
+    await tap('Check');
+  }
+}
+
+export const answerRight = () => giveAnswers(heardAnswers());
+
+/** Another of the buttons of a sound's track. */
+export const otherThan = heard =>
+  choicesShown().find(item => item !== heard && item.track === heard.track);
+
+/** @returns the first name that was tapped. */
+export async function answerWrong() {
+  const guesses = heardAnswers().map(otherThan);
+  await giveAnswers(guesses);
+  return guesses[0].spoken;
 }
 
 export async function playRounds({ right = 0, wrong = 0 }) {

@@ -1,9 +1,15 @@
+import { readFileSync } from 'node:fs';
+
+const UNITS = JSON.parse(
+  readFileSync('src/redux/catalogue/units.json', 'utf8'),
+);
+const AT = '2026-12-01T12:00:00.000Z';
+
 /** The stored values of a learner who has passed the lessons numbered up to `count`. */
 export function passedLessons(count, days = {}, except = []) {
-  const at = '2026-12-01T12:00:00.000Z';
   const lessons = Array.from({ length: count }, (_, i) => [
     `lesson-${String(i + 1).padStart(2, '0')}`,
-    { bestAccuracy: 0.9, passedAt: at, updatedAt: at },
+    { bestAccuracy: 0.9, passedAt: AT, updatedAt: AT },
   ]).filter(([id]) => !except.includes(id));
   return {
     practice: JSON.stringify({
@@ -13,4 +19,23 @@ export function passedLessons(count, days = {}, except = []) {
       progress: { lessons: Object.fromEntries(lessons), days, items: {} },
     }),
   };
+}
+
+/** The stored values of a learner whose Continue path leads to a lesson: they have only just failed it. */
+export function readyFor(lessonId) {
+  const unit = UNITS.find(({ lessonIds }) => lessonIds.includes(lessonId));
+  const follows =
+    unit.lessonIds[unit.lessonIds.indexOf(lessonId) - 1] ?? unit.after;
+  const practice = JSON.parse(passedLessons(0).practice);
+  practice.progress.lessons = {
+    ...(follows && {
+      [follows]: { bestAccuracy: 0.9, passedAt: AT, updatedAt: AT },
+    }),
+    [lessonId]: {
+      bestAccuracy: 0,
+      passedAt: null,
+      updatedAt: '2026-12-02T12:00:00.000Z',
+    },
+  };
+  return { practice: JSON.stringify(practice) };
 }

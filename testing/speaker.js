@@ -45,6 +45,25 @@ export const speaker = {
     );
   },
 
+  /** The latest sound, parted at the pause after a key, and the seconds from its start to `steps`. */
+  lastPhrases() {
+    const { sources } = speaker.sounds.at(-1);
+    const all = speaker.lastSteps();
+    const onsets = [...new Set(sources.map(source => source.startsAt))];
+    const endOf = onset => sources.find(each => each.startsAt === onset).endsAt;
+    const split = Math.max(
+      0,
+      onsets.findIndex(
+        (onset, i) => i > 0 && onset - endOf(onsets[i - 1]) > 0.4,
+      ),
+    );
+    return {
+      key: all.slice(0, split),
+      steps: all.slice(split),
+      leadSeconds: onsets[split] - onsets[0],
+    };
+  },
+
   /** How many sounds are playing or still due. */
   sounding: () =>
     speaker.sounds.filter(

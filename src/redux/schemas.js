@@ -35,17 +35,16 @@ export const isId = id => typeof id === 'string' && !(id in Object.prototype);
 export const IdSchema = v.custom(isId);
 
 /**
- * An object whose fields each pass their test. Unlike `v.object` it copies
- * nothing, which counts for what is stored by the hundred thousand.
+ * A test for an object whose fields each pass theirs. Unlike `v.object` it
+ * copies nothing, which counts for what is stored by the hundred.
  * @template Fields
  * @param {{[Name in keyof Fields]: (value: unknown) => value is Fields[Name]}} tests
- * @returns {v.GenericSchema<Fields>}
  */
-export function fieldsSchema(tests) {
+export function hasFields(tests) {
   const names = Object.keys(tests);
   /** @type {((value: unknown) => boolean)[]} */
   const inOrder = Object.values(tests);
-  return v.custom((/** @type {any} */ fields) => {
+  return /** @returns {fields is Fields} */ (/** @type {any} */ fields) => {
     if (typeof fields !== 'object' || fields === null) {
       return false;
     }
@@ -55,5 +54,29 @@ export function fieldsSchema(tests) {
       }
     }
     return true;
-  });
+  };
 }
+
+/**
+ * A test for an object keyed by ids, whose values all pass.
+ * @template Value
+ * @param {(value: unknown) => value is Value} test
+ */
+export const byId =
+  test =>
+  /** @returns {record is Record<string, Value>} */
+  (/** @type {any} */ record) =>
+    typeof record === 'object' &&
+    record !== null &&
+    !Array.isArray(record) &&
+    Object.keys(record).every(id => isId(id) && test(record[id]));
+
+/**
+ * @template Value
+ * @param {(value: unknown) => value is Value} test
+ * @returns {v.GenericSchema<Value>}
+ */
+export const schemaOf = test => v.custom(test);
+
+/** @param {unknown} value */
+export const isBoolean = value => typeof value === 'boolean';

@@ -13,7 +13,7 @@ export function ExampleKeys({ example, height }) {
   const isSounding = useSoundingStep() !== null;
   const spelling = spell(exampleOf(example, settings));
   const [first] = spelling.steps;
-  const chord = isSounding ? [] : first.notes;
+  const chord = isSounding && spelling.steps.length > 1 ? [] : first.notes;
   return (
     <NamedKeys
       notes={first.symbol ? chord : notesIn(spelling)}

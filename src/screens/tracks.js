@@ -4,10 +4,11 @@
  * @property {string} title
  * @property {string} noun
  * @property {import('../components/Icon').IconName} icon
- * @property {'abbrev' | 'name'} headline What an answer button leads with.
- * @property {'name'} [caption] What stands under that.
+ * @property {'abbrev' | 'name' | 'bothNames'} headline What an answer button leads with.
+ * @property {'name' | 'solfege'} [caption] What stands under that.
  * @property {'symbol' | 'words' | 'phrase'} length Of the headline.
- * @property {number} largeTextColumns Of answer buttons.
+ * @property {number} columns The most answer buttons in a row.
+ * @property {number} largeTextColumns
  */
 
 /** @type {Record<import('../redux/catalogue/tracks').Track, TrackLook>} */
@@ -19,6 +20,7 @@ export const TRACK_LOOKS = {
     headline: 'abbrev',
     caption: 'name',
     length: 'symbol',
+    columns: 3,
     largeTextColumns: 2,
   },
   chord: {
@@ -28,6 +30,7 @@ export const TRACK_LOOKS = {
     headline: 'abbrev',
     caption: 'name',
     length: 'symbol',
+    columns: 3,
     largeTextColumns: 1,
   },
   scale: {
@@ -36,6 +39,7 @@ export const TRACK_LOOKS = {
     icon: 'trending-up',
     headline: 'name',
     length: 'words',
+    columns: 2,
     largeTextColumns: 1,
   },
   progression: {
@@ -45,6 +49,43 @@ export const TRACK_LOOKS = {
     headline: 'abbrev',
     caption: 'name',
     length: 'phrase',
+    columns: 2,
     largeTextColumns: 1,
   },
+  cadence: {
+    title: 'Cadences',
+    noun: 'cadence',
+    icon: 'flag',
+    headline: 'bothNames',
+    length: 'words',
+    columns: 2,
+    largeTextColumns: 1,
+  },
+  degree: {
+    title: 'Notes in a key',
+    noun: 'note',
+    icon: 'musical-notes',
+    headline: 'abbrev',
+    caption: 'solfege',
+    length: 'symbol',
+    columns: 4,
+    largeTextColumns: 4,
+  },
+  numeral: {
+    title: 'Chords in a key',
+    noun: 'chord',
+    icon: 'albums',
+    headline: 'abbrev',
+    caption: 'name',
+    length: 'symbol',
+    columns: 3,
+    largeTextColumns: 2,
+  },
 };
+
+/**
+ * A sound's name in full: a degree's with its solfège, and a cadence's with its other name.
+ * @param {import('../redux/catalogue/catalogue').Item} item
+ */
+export const fullNameOf = ({ name, solfege, bothNames }) =>
+  bothNames ? `${bothNames} cadence` : solfege ? `${name} (${solfege})` : name;

@@ -3,6 +3,7 @@ import { TRAITS } from './tracks';
 
 /** @typedef {import('./tracks').Mode} Mode */
 /** @typedef {import('./tracks').Track} Track */
+/** @typedef {'major' | 'minor'} Key */
 
 /**
  * A song to remember a sound by.
@@ -24,9 +25,13 @@ import { TRAITS } from './tracks';
  * @property {string} spoken What a screen reader calls it.
  * @property {string[]} aliases Its other names and symbols, for search.
  * @property {string} formula Its degrees from the bass up, as in `1 ♭3 5`, or its numerals.
- * @property {number[]} semitones Steps above the root, low to high. A progression has none.
- * @property {string[]} [numerals] A progression's chords.
- * @property {number[][]} [voicings] Those chords, as steps from the tonic.
+ * @property {number[]} semitones Above its lowest note, or a degree's above the tonic. Chords in a key have none.
+ * @property {string} [inversionOf] The chord in root position.
+ * @property {string[]} [numerals] A progression's chords, or a chord of a key.
+ * @property {Record<Key, string[]>} [forms] A cadence's phrases, as numerals.
+ * @property {string} [bothNames] A cadence's, as in Perfect (authentic).
+ * @property {string} [solfege] A degree's syllable.
+ * @property {Record<string, Record<string, number> | undefined>} [next] By style and key, the weights of the numerals that follow a chord.
  * @property {string} description
  * @property {Hook[]} hooks
  * @property {boolean} premium
@@ -39,6 +44,13 @@ import { TRAITS } from './tracks';
  * @property {import('./tracks').ExerciseName} exercise
  * @property {string[]} itemIds
  * @property {Mode[]} modes
+ * @property {number} [rounds] Its share of a session of several pools.
+ * @property {'open'} [voicing] Of chords.
+ * @property {Key[]} [keys]
+ * @property {number} [keyRounds] How long a key is kept, if not five rounds.
+ * @property {number} [length] Of a line, with the tonic chord that starts one.
+ * @property {number[]} [range] A melody's lowest and highest note, from the tonic.
+ * @property {'pop' | 'classical'} [style] Of a line of chords.
  */
 
 export const ITEMS = /** @type {Item[]} */ (itemData);

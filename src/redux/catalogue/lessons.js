@@ -57,3 +57,15 @@ export function newSoundsOf(lesson) {
   const met = new Set(leadingUpTo(lesson).flatMap(({ itemIds }) => itemIds));
   return lesson.itemIds.filter(id => !met.has(id));
 }
+
+/**
+ * The first lesson that holds a sound, out of those preferred if one does.
+ * @param {{itemId: string, exercise?: string}} sound
+ * @param {Lesson[]} [preferred]
+ */
+export const lessonHolding = ({ itemId, exercise }, preferred = []) =>
+  [...preferred, ...LESSONS].find(
+    lesson =>
+      lesson.itemIds.includes(itemId) &&
+      lesson.exercise === (exercise ?? lesson.exercise),
+  );

@@ -5,13 +5,14 @@ export const MODES = /** @type {const} */ ([
 ]);
 
 /** @typedef {typeof MODES[number]} Mode */
-/** @typedef {'interval' | 'chord' | 'scale' | 'progression'} Track */
-/** @typedef {'name'} ExerciseName */
+/** @typedef {'interval' | 'chord' | 'scale' | 'progression' | 'cadence' | 'degree' | 'numeral'} Track */
+/** @typedef {'name' | 'inKey' | 'dictation'} ExerciseName */
 
 /**
  * All that sets one track apart from another.
  * @typedef {object} Traits
- * @property {'distance' | 'stack' | 'sequence'} form Two notes, notes over a root, or chords in turn.
+ * @property {'distance' | 'stack' | 'sequence' | 'ending' | 'degree' | 'numeral'} form
+ * Two notes, notes over a root or chords in turn; or in a key a phrase, one note or one chord.
  * @property {Mode[]} modes Those that it can play in.
  * @property {Mode} usualMode
  * @property {ExerciseName[]} exercises
@@ -52,6 +53,30 @@ export const TRAITS = {
     exercises: ['name'],
     titledBy: 'nothing',
     listedBy: 'name',
+  },
+  cadence: {
+    form: 'ending',
+    modes: ['harmonic'],
+    usualMode: 'harmonic',
+    exercises: ['inKey'],
+    titledBy: 'nothing',
+    listedBy: 'abbrev',
+  },
+  degree: {
+    form: 'degree',
+    modes: ['ascending'],
+    usualMode: 'ascending',
+    exercises: ['inKey', 'dictation'],
+    titledBy: 'nothing',
+    listedBy: 'abbrev',
+  },
+  numeral: {
+    form: 'numeral',
+    modes: ['harmonic'],
+    usualMode: 'harmonic',
+    exercises: ['dictation'],
+    titledBy: 'nothing',
+    listedBy: 'abbrev',
   },
 };
 

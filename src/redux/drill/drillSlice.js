@@ -1,7 +1,12 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
-import { soundFailed, soundStarted } from '../playback/playbackSlice';
+import {
+  leadEnded,
+  soundFailed,
+  soundStarted,
+} from '../playback/playbackSlice';
 import { newSession, withRound } from '../sessions/session';
+import { entering, undoing } from './slots';
 
 /** @typedef {import('../exercises/exercises').Target} Target */
 /** @typedef {{target: Target, question: import('../exercises/exercises').Question}} Round */
@@ -22,6 +27,7 @@ import { newSession, withRound } from '../sessions/session';
  * @property {Run | null} run The running one, or the last.
  * @property {Round['question'] | null} question
  * @property {import('../sessions/session').Attempt[] | null} result The question's parts, once answered.
+ * @property {import('./slots').Slots} slots A line's answers so far.
  * @property {Round | null} next Drawn while the result shows.
  * @property {boolean} isMeeting Meet the sounds shows, and the first question waits.
  * @property {boolean} lingers The learner has listened again or was interrupted, so the result stays.
@@ -35,6 +41,7 @@ const initialState = {
   run: null,
   question: null,
   result: null,
+  slots: { answerIds: [], cursor: null },
   next: null,
   isMeeting: false,
   lingers: false,
@@ -71,6 +78,16 @@ export const listenedMsAt = ({ listenedMs, listeningSince }, now) =>
  * @param {Drill} drill
  * @param {number} now
  */
+function startListening(drill, now) {
+  if (awaitsAnswer(drill)) {
+    drill.listeningSince ??= now;
+  }
+}
+
+/**
+ * @param {Drill} drill
+ * @param {number} now
+ */
 function stopListening(drill, now) {
   drill.listenedMs = listenedMsAt(drill, now);
   drill.listeningSince = null;
@@ -85,6 +102,7 @@ const atRound = (run, { target, question }) => ({
   ...initialState,
   run: { ...run, asked: [...run.asked, target] },
   question,
+  slots: { answerIds: question.parts.map(() => null), cursor: 0 },
 });
 
 const drillSlice = createSlice({
@@ -94,6 +112,19 @@ const drillSlice = createSlice({
     /** @param {import('@reduxjs/toolkit').PayloadAction<Round>} event */
     nextRoundDrawn(drill, event) {
       drill.next = event.payload;
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<string>} event */
+    partEntered(drill, event) {
+      if (acceptsAnswer(drill)) {
+        drill.slots = entering(drill.slots, event.payload);
+      }
+    },
+    partUndone(drill) {
+      drill.slots = undoing(drill.slots);
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<number>} event */
+    slotChosen(drill, event) {
+      drill.slots.cursor = event.payload;
     },
     meetingEnded(drill) {
       drill.isMeeting = false;
@@ -124,10 +155,13 @@ const drillSlice = createSlice({
       .addCase(soundStarted, (drill, { payload }) => {
         drill.paused = false;
         drill.lingers = drill.result !== null;
-        if (awaitsAnswer(drill)) {
-          drill.listeningSince ??= payload.at;
+        if (!payload.lead?.length) {
+          startListening(drill, payload.at);
         }
       })
+      .addCase(leadEnded, (drill, { payload }) =>
+        startListening(drill, payload.at),
+      )
       .addCase(soundFailed, (drill, { payload }) => {
         stopListening(drill, payload.at);
         drill.paused = false;
@@ -152,6 +186,13 @@ const drillSlice = createSlice({
   },
 });
 
-export const { meetingEnded, nextRoundDrawn, roundAdvanced, drillPaused } =
-  drillSlice.actions;
+export const {
+  partEntered,
+  partUndone,
+  slotChosen,
+  meetingEnded,
+  nextRoundDrawn,
+  roundAdvanced,
+  drillPaused,
+} = drillSlice.actions;
 export const drillReducer = drillSlice.reducer;

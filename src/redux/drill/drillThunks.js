@@ -1,10 +1,9 @@
 import { timestamp } from '../dates';
 import { needsPremium } from '../entitlement/access';
 import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
-import { ask, soundOf } from '../exercises/exercises';
+import { ask } from '../exercises/exercises';
 import { soundEnded } from '../playback/playbackSlice';
 import {
-  playSound,
   releaseSound,
   stopSound,
   warmUpSound,
@@ -19,6 +18,7 @@ import {
   nextRoundDrawn,
   roundAdvanced,
 } from './drillSlice';
+import { playWithKey } from './listening';
 import { opensWithMeeting } from './meeting';
 import { pick } from './pickers/pickers';
 import { attemptsFor, openingOf } from './record';
@@ -28,43 +28,8 @@ import { attemptsFor, openingOf } from './record';
  * @typedef {import('../store').Thunk<Result>} Thunk
  */
 
-export const QUESTION_TAG = 'question';
-
-/**
- * Plays the question, which also resumes a pause and retries failed sound.
- * @returns {Thunk}
- */
-export const playPrompt = () => (dispatch, getState) => {
-  const { question } = getState().drill;
-  if (question) {
-    dispatch(playSound({ tag: QUESTION_TAG, steps: question.steps }));
-  }
-};
-
-/**
- * Plays the question as it would have been with these answers.
- * @param {string[]} answerIds
- * @returns {Thunk}
- */
-export const playAnswers = answerIds => (dispatch, getState) => {
-  const { question } = getState().drill;
-  if (question) {
-    const steps = soundOf(question, answerIds);
-    dispatch(playSound({ tag: String(answerIds), steps }));
-  }
-};
-
-/**
- * Plays one chord or note of the question.
- * @param {number} place
- * @returns {Thunk}
- */
-export const playStep = place => (dispatch, getState) => {
-  const steps = getState().drill.question?.steps.slice(place, place + 1);
-  if (steps) {
-    dispatch(playSound({ tag: `step ${place}`, steps }));
-  }
-};
+/** A key outlasts 15 to 20 s in another (Farbood, 2016), so it surely outlasts this much silence. */
+const KEY_LASTS_MS = 15_000;
 
 /**
  * @param {Pick<import('./drillSlice').Run, 'plan' | 'asked'>} run
@@ -104,7 +69,7 @@ export const startSession =
     dispatch(
       sessionStarted({ plan, opening, lessonsBefore, first, isMeeting }),
     );
-    dispatch(isMeeting ? stopSound() : playPrompt());
+    dispatch(isMeeting ? stopSound() : playWithKey());
     return 'started';
   };
 
@@ -115,13 +80,13 @@ export const startSession =
 export const startRounds = () => (dispatch, getState) => {
   if (getState().drill.isMeeting) {
     dispatch(meetingEnded());
-    dispatch(playPrompt());
+    dispatch(playWithKey());
   }
 };
 
 /**
  * The first answer to a round wins.
- * @param {string[]} answerIds By part. With none, the round is skipped.
+ * @param {(string | null)[]} answerIds By part. With none, the round is skipped.
  * @returns {Thunk}
  */
 export const answerRound =
@@ -166,17 +131,30 @@ export const prepareNextRound = () => (dispatch, getState) => {
   const { isMeeting, question } = getState().drill;
   const coming = isMeeting ? question : dispatch(drawNextRound())?.question;
   if (coming) {
-    dispatch(warmUpSound(coming.steps));
+    dispatch(warmUpSound([...(coming.key?.cadence ?? []), ...coming.steps]));
   }
 };
 
-/** @returns {Thunk} */
-export const nextRound = () => dispatch => {
-  if (dispatch(drawNextRound())) {
-    dispatch(roundAdvanced());
-    dispatch(playPrompt());
-  }
-};
+/**
+ * A key is set again after a change, a wrong answer or a long silence.
+ * @returns {Thunk}
+ */
+export const nextRound =
+  () =>
+  (dispatch, getState, { clock }) => {
+    const { drill, playback } = getState();
+    const next = dispatch(drawNextRound());
+    if (next) {
+      const isKeyFresh = Boolean(
+        next.question.key?.age &&
+        drill.result?.every(attempt => attempt.correct) &&
+        (playback.sounding ||
+          clock.now() - playback.silentSince < KEY_LASTS_MS),
+      );
+      dispatch(roundAdvanced());
+      dispatch(playWithKey({ isKeyFresh }));
+    }
+  };
 
 /**
  * Silences the app, and holds a round that awaits its answer.
@@ -186,7 +164,7 @@ export const pauseDrill =
   () =>
   (dispatch, _getState, { clock, player }) => {
     player.release();
-    dispatch(soundEnded());
+    dispatch(soundEnded({ at: clock.now() }));
     dispatch(drillPaused({ at: clock.now() }));
   };
 

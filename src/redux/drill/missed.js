@@ -68,7 +68,8 @@ export const missedSounds = run =>
 
 /**
  * A short session of the two sounds most often taken for each other, in the
- * directions where they were. There is none if every miss was a skip.
+ * directions where they were. In a key the other buttons stay, and come now and
+ * then. There is none if every miss was a skip.
  * @param {Run} run
  * @returns {import('./pickers/pickers').Plan | null}
  */
@@ -83,6 +84,7 @@ export function pairPlan(run) {
   }
   const [{ target, answerId }] = mistakes;
   const { pool, itemId } = target;
+  const pair = pool.itemIds.filter(id => id === itemId || id === answerId);
   return {
     kind: 'custom',
     lessonId: null,
@@ -90,12 +92,13 @@ export function pairPlan(run) {
     pools: [
       {
         ...pool,
-        itemIds: pool.itemIds.filter(id => id === itemId || id === answerId),
+        itemIds: pool.exercise === 'name' ? pair : pool.itemIds,
         modes: pool.modes.filter(mode =>
           mistakes.some(mistake => mistake.target.mode === mode),
         ),
       },
     ],
+    favoured: pair,
     rounds: PAIR_ROUNDS,
   };
 }

@@ -26,7 +26,7 @@ export function openingOf({ kind, lessonId, pools, rounds }, now) {
 
 /**
  * @param {import('../exercises/exercises').Question} question
- * @param {string[]} answerIds By part. One that has none is skipped.
+ * @param {(string | null)[]} answerIds By part. One that has none is skipped.
  * @param {{sessionId: string, round: number, responseMs: number, now: number}} occasion
  * @returns {import('../sessions/session').Attempt[]}
  */

@@ -7,7 +7,7 @@ import { tuneSound } from './tuneSound';
 
 /** Sounds that are no question. Each is tagged with its id, and nothing is recorded. */
 
-/** @typedef {{itemId: string, mode: import('../catalogue/tracks').Mode}} Example */
+/** @typedef {import('../exercises/exercises').Example} Example */
 /** @typedef {import('../store').Thunk} Thunk */
 
 const REST_BETWEEN_SECONDS = 0.4;
@@ -28,13 +28,16 @@ const playInTurn =
 
 /**
  * @param {Example} example
- * @param {number} [rootMidi]
+ * @param {{rootMidi?: number, isKeyFresh?: boolean}} [options]
  * @returns {Thunk}
  */
-export const playExample = (example, rootMidi) => (dispatch, getState) => {
-  const { steps } = exampleOf(example, getState().settings, rootMidi);
-  dispatch(playInTurn([{ tag: example.itemId, steps }]));
-};
+export const playExample =
+  (example, { rootMidi, isKeyFresh } = {}) =>
+  (dispatch, getState) => {
+    const { key, steps } = exampleOf(example, getState().settings, rootMidi);
+    const lead = isKeyFresh ? key?.reminder : key?.cadence;
+    dispatch(playInTurn([{ tag: example.itemId, lead, steps }]));
+  };
 
 /**
  * @param {import('../catalogue/tunes').Tune} tune
@@ -45,7 +48,7 @@ export const playTune = (tune, rootMidi) =>
   playInTurn([tuneSound(tune, rootMidi)]);
 
 /**
- * Plays a sound, then the one that it was taken for.
+ * Plays a sound, after its key if it has one, and then the one that it was taken for.
  * @param {Example} example
  * @param {string} guessId
  * @returns {Thunk}
@@ -55,7 +58,11 @@ export const playComparison = (example, guessId) => (dispatch, getState) => {
   const guess = [restOf(REST_BETWEEN_SECONDS), ...soundOf(question, [guessId])];
   dispatch(
     playInTurn([
-      { tag: example.itemId, steps: question.steps },
+      {
+        tag: example.itemId,
+        lead: question.key?.cadence,
+        steps: question.steps,
+      },
       { tag: guessId, steps: guess },
     ]),
   );
@@ -68,7 +75,7 @@ export const playComparison = (example, guessId) => (dispatch, getState) => {
 export const playSample = () => (dispatch, getState) => {
   const { min, max } = ROOT_RANGES[getState().settings.range];
   const rootMidi = Math.round((min + max) / 2);
-  dispatch(playExample({ itemId: 'int-p5', mode: 'ascending' }, rootMidi));
+  dispatch(playExample({ itemId: 'int-p5', mode: 'ascending' }, { rootMidi }));
 };
 
 /**

@@ -6,7 +6,23 @@ import { TRAITS } from '../catalogue/tracks';
 import { pitchesOf } from '../playback/steps';
 import { seededRandom } from '../random';
 import { RANGES } from '../settings/settingsSlice';
+import { unplayableIn } from './dictation';
 import { EXERCISES, ask, soundOf } from './exercises';
+
+const keys = fc.constantFrom(['major'], ['minor']);
+const OPTIONS = {
+  chord: { voicing: fc.constantFrom(undefined, 'open') },
+  cadence: { keys },
+  degree: { keys, length: fc.integer({ min: 3, max: 8 }) },
+  numeral: {
+    itemIds: fc
+      .constantFrom(...LESSONS.filter(each => each.style))
+      .chain(({ itemIds }) => fc.subarray(itemIds, { minLength: 2 })),
+    keys,
+    length: fc.integer({ min: 4, max: 6 }),
+    style: fc.constantFrom('pop', 'classical'),
+  },
+};
 
 /** Every lesson of an exercise, and any sounds that Custom could give it. */
 const poolsOf = exercise =>
@@ -15,11 +31,16 @@ const poolsOf = exercise =>
     ...Object.entries(TRAITS)
       .filter(([, traits]) => traits.exercises.includes(exercise))
       .map(([track, { modes }]) =>
-        fc.record({
-          exercise: fc.constant(exercise),
-          itemIds: fc.subarray(idsOfTrack(track), { minLength: 2 }),
-          modes: fc.subarray(modes, { minLength: 1 }),
-        }),
+        fc
+          .record({
+            exercise: fc.constant(exercise),
+            itemIds: fc.subarray(idsOfTrack(track), { minLength: 2 }),
+            modes: fc.subarray(modes, { minLength: 1 }),
+            ...OPTIONS[track],
+          })
+          .filter(
+            pool => exercise !== 'dictation' || unplayableIn(pool).length === 0,
+          ),
       ),
   );
 
@@ -66,7 +87,9 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
 
   test('pitches are whole numbers from 36 to 84, and a guess stays above 32', () =>
     holds(question => {
-      expect(outside(question.steps, 36)).toEqual([]);
+      expect(
+        outside([...(question.key?.cadence ?? []), ...question.steps], 36),
+      ).toEqual([]);
       expect(outside(choiceSounds(question).flat(), 32)).toEqual([]);
       expect(question.steps.filter(step => !(step.seconds > 0))).toEqual([]);
     }));

@@ -1,5 +1,8 @@
 import { traitsOf } from '../catalogue/catalogue';
+import { lessonHolding } from '../catalogue/lessons';
 import { seededRandom } from '../random';
+import { dictation } from './dictation';
+import { inKey } from './inKey';
 import { name } from './name';
 
 /** @typedef {import('../playback/steps').Step} Step */
@@ -25,6 +28,8 @@ import { name } from './name';
  * @property {Mode} mode
  * @property {number} rootMidi A tonic, or else the lowest note.
  * @property {number} beat In seconds.
+ * @property {boolean} [isOpen] Whether its chords are spread out.
+ * @property {import('./key').KeySetting} [key]
  * @property {Step[]} steps
  * @property {Part[]} parts
  * @property {string[]} choices For every part.
@@ -45,7 +50,7 @@ import { name } from './name';
  */
 
 /** @type {Record<import('../catalogue/tracks').ExerciseName, Exercise>} */
-export const EXERCISES = { name };
+export const EXERCISES = { name, inKey, dictation };
 
 const MIDDLE_C = 60;
 
@@ -58,13 +63,48 @@ export const soundOf = (question, answerIds) =>
   EXERCISES[question.exercise].soundOf(question, answerIds);
 
 /**
- * A sound as it is shown outside a drill, the same each time.
- * @param {{itemId: string, mode: Mode}} sound
+ * A sound to play outside a round. A pool lends it its key and voicing.
+ * @typedef {object} Example
+ * @property {string} itemId
+ * @property {Mode} mode
+ * @property {Pick<import('../catalogue/catalogue').Pool, 'keys' | 'voicing'>} [pool]
+ */
+
+/**
+ * One sound by itself, the same each time.
+ * @param {Example} example
  * @param {Context['settings']} settings
  */
-export function exampleOf({ itemId, mode }, settings, rootMidi = MIDDLE_C) {
-  const [exercise] = traitsOf(itemId).exercises;
-  const pool = { exercise, itemIds: [itemId], modes: [mode] };
-  const random = seededRandom(1);
-  return ask({ pool, itemId, mode }, { settings, random, rootMidi });
+export function exampleOf(
+  { itemId, mode, pool },
+  settings,
+  rootMidi = MIDDLE_C,
+) {
+  const hasKey = !traitsOf(itemId).exercises.includes('name');
+  const target = {
+    itemId,
+    mode,
+    pool: {
+      exercise: /** @type {'inKey' | 'name'} */ (hasKey ? 'inKey' : 'name'),
+      itemIds: [itemId],
+      modes: [mode],
+      keys: (pool ?? lessonHolding({ itemId }))?.keys?.slice(0, 1),
+      voicing: pool?.voicing,
+    },
+  };
+  return ask(target, { settings, random: seededRandom(1), rootMidi });
+}
+
+/**
+ * One of a question's choices, from its root. A line's is one note or chord.
+ * @param {Question} question
+ * @param {string} itemId
+ * @param {Context['settings']} settings
+ */
+export function soundOfChoice(question, itemId, settings) {
+  const { parts, mode, rootMidi, key } = question;
+  const pool = { keys: key && [key.quality] };
+  return parts.length === 1
+    ? soundOf(question, [itemId])
+    : exampleOf({ itemId, mode, pool }, settings, rootMidi).steps;
 }

@@ -1,45 +1,47 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
 import { stepOf } from '../playback/steps';
-import { drawOne } from '../random';
+import { drawOne, seededRandom } from '../random';
 import { ROOT_RANGES } from '../settings/settingsSlice';
+import { chordSteps } from './chordSteps';
+import { drawTonic } from './key';
 import { rootsFor } from './roots';
+import { openVoicingsOf } from './voicing/openChords';
 
 /** @typedef {import('./exercises').Question} Question */
-/** @typedef {import('./exercises').Mode} Mode */
+/** @typedef {Pick<Question, 'mode' | 'rootMidi' | 'beat' | 'isOpen'>} Frame */
 
 const HARMONIC_SECONDS = 1.5;
-const BEATS_A_CHORD = 2;
 const LOWEST_GUESS_MIDI = 32;
 
 /**
- * A sound's steps from its root in playing order, grouped where they sound
- * together. A falling fifth is `[[7], [0]]`.
+ * The ways that a sound's notes can lie above its lowest.
  * @param {string} itemId
- * @param {Mode} mode
+ * @param {boolean | undefined} isOpen
  */
-function shapeOf(itemId, mode) {
-  const { voicings, semitones } = getItem(itemId);
-  const rising =
-    voicings ??
-    (mode === 'harmonic' ? [semitones] : semitones.map(step => [step]));
-  return mode === 'descending' ? [...rising].reverse() : rising;
+function voicingsOf(itemId, isOpen) {
+  const { semitones } = getItem(itemId);
+  return isOpen ? openVoicingsOf(semitones) : [semitones];
 }
 
 /**
  * @param {string} itemId
- * @param {Pick<Question, 'mode' | 'rootMidi' | 'beat'>} question
+ * @param {Frame} frame
+ * @param {import('../random').Random} random
  */
-function stepsOf(itemId, { mode, rootMidi, beat }) {
-  const together =
-    traitsOf(itemId).form === 'sequence'
-      ? BEATS_A_CHORD * beat
-      : HARMONIC_SECONDS;
-  return shapeOf(itemId, mode).map(chord =>
-    stepOf(
-      chord.map(step => rootMidi + step),
-      mode === 'harmonic' ? together : beat,
-    ),
+function stepsOf(itemId, frame, random) {
+  const { mode, rootMidi, beat, isOpen } = frame;
+  const { numerals } = getItem(itemId);
+  if (numerals) {
+    return chordSteps(numerals, frame, random);
+  }
+  const pitches = drawOne(voicingsOf(itemId, isOpen), random).map(
+    step => rootMidi + step,
   );
+  if (mode === 'harmonic') {
+    return [stepOf(pitches, HARMONIC_SECONDS)];
+  }
+  const rising = pitches.map(pitch => stepOf([pitch], beat));
+  return mode === 'descending' ? rising.reverse() : rising;
 }
 
 /**
@@ -60,15 +62,21 @@ function rootOfAnswer({ mode, rootMidi, steps }, answerId) {
  * @param {import('./exercises').Target} target
  * @param {import('./exercises').Context} context
  */
-function drawRoot({ pool, itemId, mode }, { settings, previous, random }) {
+function drawRoot({ pool, itemId, mode }, context) {
+  if (getItem(itemId).numerals) {
+    return drawTonic(context);
+  }
+  const voicings = pool.itemIds.flatMap(id =>
+    voicingsOf(id, pool.voicing === 'open'),
+  );
   const roots = rootsFor(
-    pool.itemIds.flatMap(id => shapeOf(id, mode)),
-    ROOT_RANGES[settings.range],
-    { everyKey: traitsOf(itemId).form === 'sequence' },
+    // Of notes in turn, only the top one can be out of range.
+    mode === 'harmonic' ? voicings : voicings.map(notes => notes.slice(-1)),
+    ROOT_RANGES[context.settings.range],
   );
   return drawOne(
-    roots.filter(root => root !== previous?.rootMidi),
-    random,
+    roots.filter(root => root !== context.previous?.rootMidi),
+    context.random,
   );
 }
 
@@ -83,19 +91,23 @@ export const name = {
       mode,
       rootMidi: context.rootMidi ?? drawRoot(target, context),
       beat: 60 / context.settings.tempoBpm,
+      isOpen: pool.voicing === 'open',
     };
     return {
       exercise: 'name',
       ...frame,
-      steps: stepsOf(itemId, frame),
+      steps: stepsOf(itemId, frame, context.random),
       parts: [{ itemId, step: 0 }],
       choices: pool.itemIds,
     };
   },
 
   soundOf: (question, [answerId]) =>
-    stepsOf(answerId, {
-      ...question,
-      rootMidi: rootOfAnswer(question, answerId),
-    }),
+    answerId === question.parts[0].itemId
+      ? question.steps
+      : stepsOf(
+          answerId,
+          { ...question, rootMidi: rootOfAnswer(question, answerId) },
+          seededRandom(1),
+        ),
 };

@@ -7,8 +7,10 @@ import { RANGES, ROOT_RANGES } from '../settings/settingsSlice';
 import { ask } from './exercises';
 import { rootsFor } from './roots';
 
-function draw({ itemIds, modes }, range, count) {
-  const pool = { exercise: 'name', itemIds, modes };
+const NAMING = LESSONS.filter(lesson => lesson.exercise === 'name');
+
+function draw({ itemIds, modes, voicing }, range, count) {
+  const pool = { exercise: 'name', itemIds, modes, voicing };
   const random = seededRandom(9);
   return Array.from({ length: count }, () => {
     const [itemId, mode] = [drawOne(itemIds, random), drawOne(modes, random)];
@@ -37,11 +39,6 @@ test.each([
   ]);
 });
 
-test('a low tonic moves up an octave', () => {
-  const pool = { itemIds: idsOfTrack('progression'), modes: ['harmonic'] };
-  expect(spanOf(rootsOf(draw(pool, 'low', 500)))).toEqual([51, 62, 12]);
-});
-
 test('a sound too wide for its range extends it downwards, to 13 roots', () => {
   expect(spanOf(rootsFor([[0], [27]], ROOT_RANGES.high))).toEqual([45, 57, 13]);
   for (let span = 1; span <= 47; span++) {
@@ -58,11 +55,13 @@ test.each(RANGES)('in the %s range, no notes together are mud', range => {
   const isMud = chord =>
     chord.some((low, i) => low < limits[chord[i + 1] - low - 1]);
   const setups = [
-    ...LESSONS,
-    ...Object.entries(TRAITS).map(([track, { modes }]) => ({
-      itemIds: idsOfTrack(track),
-      modes,
-    })),
+    ...NAMING,
+    ...Object.entries(TRAITS)
+      .filter(([, traits]) => traits.exercises[0] === 'name')
+      .map(([track, { modes }]) => ({
+        itemIds: idsOfTrack(track),
+        modes,
+      })),
   ];
   const chords = setups.flatMap(each =>
     draw(each, range, 300).flatMap(({ steps }) =>
@@ -149,7 +148,7 @@ describe('going by the height of one note', () => {
   });
 
   test.each(RANGES)('passes no lesson over 2.5%% of the time: %s', range => {
-    const rates = LESSONS.map(each => [each.id, trickPassRate(each, range)]);
+    const rates = NAMING.map(each => [each.id, trickPassRate(each, range)]);
     expect(rates.filter(([, rate]) => rate > 0.025)).toEqual([]);
   });
 });

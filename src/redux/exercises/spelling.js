@@ -13,7 +13,7 @@ import { nameOf, noteAt, plainestRoot } from './noteNames';
  * @typedef {object} Spelling
  * @property {string} title Its chord symbol, its scale or its key. An interval has none.
  * @property {string} from The note that every other answer is played from.
- * @property {{notes: Note[], label?: string, symbol?: string}[]} steps A chord in a key has its numeral and symbol.
+ * @property {{notes: Note[], label?: string, symbol?: string}[]} steps In a key, each has its degree and its note's name, or its numeral and its chord's symbol.
  */
 
 /**
@@ -37,7 +37,7 @@ const degreesOf = itemId => getItem(itemId).formula.split(' ');
 const TITLES = {
   nothing: () => '',
   symbol(itemId, root, bass) {
-    const { abbrev } = getItem(itemId);
+    const { abbrev } = getItem(getItem(itemId).inversionOf ?? itemId);
     return symbolOf(
       root,
       abbrev.replace(/^maj$/, '').replace(/^min/, 'm'),
@@ -52,10 +52,10 @@ const TITLES = {
  * An answer shares one note with the question, and keeps that note's name
  * unless that takes a double sharp or flat.
  * @param {Question} question
- * @param {string} answerId
+ * @param {string[]} answerIds
  * @returns {Spelling}
  */
-function spellFromRoot(question, answerId) {
+function spellFromRoot(question, [answerId]) {
   const [{ itemId }] = question.parts;
   const { form, titledBy } = traitsOf(itemId);
   const [asked, answered] = [itemId, answerId].map(degreesOf);
@@ -82,51 +82,64 @@ function spellFromRoot(question, answerId) {
 }
 
 /**
- * @param {string} numeral
+ * @param {string} label A degree or a numeral.
  * @param {number} tonic
  */
-function chordOf(numeral, tonic) {
-  const { root, degrees, inversion, suffix } = readNumeral(numeral);
+function readLabel(label, tonic) {
+  if (!/[iv]/i.test(label)) {
+    const note = tonic + fifthsOf(label);
+    return { notes: [note], symbol: nameOf(note) };
+  }
+  const { root, degrees, inversion, suffix } = readNumeral(label);
   const notes = degrees.map(
     degree => tonic + fifthsOf(root) + fifthsOf(degree),
   );
   return { notes, symbol: symbolOf(notes[0], suffix, notes[inversion]) };
 }
 
+const SCALE_IDS = { major: 'scale-major', minor: 'scale-natural-minor' };
+
+/**
+ * A key that is named before the answer is spelt by its scale, which gives nothing away.
+ * @param {Question} question
+ */
+const tonicOf = ({ rootMidi, key, steps }) =>
+  plainestRoot(
+    rootMidi,
+    key
+      ? degreesOf(SCALE_IDS[key.quality]).map(fifthsOf)
+      : steps.flatMap(({ label = '' }) => readLabel(label, 0).notes),
+  );
+
 /**
  * @param {Question} question
- * @param {string} answerId
+ * @param {string[]} answerIds
  * @returns {Spelling}
  */
-function spellChords(question, answerId) {
-  const [asked, answered] = [question.parts[0].itemId, answerId].map(degreesOf);
-  const tonic = plainestRoot(
-    question.rootMidi,
-    asked.flatMap(numeral => chordOf(numeral, 0).notes),
-  );
-  const isMinor = answered.some(numeral => /^i\d*$/.test(numeral));
+function spellInKey(question, answerIds) {
+  const tonic = tonicOf(question);
+  const steps = soundOf(question, answerIds);
+  const hasMinorTonic = steps.some(({ label = '' }) => /^i\d*$/.test(label));
+  const quality = question.key?.quality ?? (hasMinorTonic ? 'minor' : 'major');
   return {
-    title: `${nameOf(tonic)} ${isMinor ? 'minor' : 'major'}`,
+    title: `${nameOf(tonic)} ${quality}`,
     from: nameOf(tonic),
-    steps: soundOf(question, [answerId]).map((step, place) => {
-      const { notes, symbol } = chordOf(answered[place], tonic);
-      return { notes: notesOf(step, notes), label: answered[place], symbol };
+    steps: steps.map(step => {
+      const { notes, symbol } = readLabel(step.label ?? '', tonic);
+      return { notes: notesOf(step, notes), label: step.label, symbol };
     }),
   };
 }
 
-const SPELLERS = {
-  distance: spellFromRoot,
-  stack: spellFromRoot,
-  sequence: spellChords,
-};
-
 /**
  * @param {Question} question
- * @param {string} [answerId] If not the right one.
+ * @param {string[]} [answerIds] If not the right ones.
  */
-export const spell = (question, answerId = question.parts[0].itemId) =>
-  SPELLERS[traitsOf(answerId).form](question, answerId);
+export const spell = (
+  question,
+  answerIds = question.parts.map(part => part.itemId),
+) =>
+  (question.steps[0].label ? spellInKey : spellFromRoot)(question, answerIds);
 
 /** @param {Spelling} spelling */
 export const notesIn = ({ steps }) => steps.flatMap(step => step.notes);

@@ -84,16 +84,16 @@ test.each([
 });
 
 test('a guess keeps the name of the note that it shares, unless that takes a double flat', () => {
-  expect(namesIn(spell(question('int-maj3', 56), 'int-min2'))).toEqual([
+  expect(namesIn(spell(question('int-maj3', 56), ['int-min2']))).toEqual([
     'G#',
     'A',
   ]);
-  expect(namesIn(spell(question('chord-maj', 61), 'chord-min'))).toEqual([
+  expect(namesIn(spell(question('chord-maj', 61), ['chord-min']))).toEqual([
     'Db',
     'Fb',
     'Ab',
   ]);
   const falling = question('int-p5', 59, 'descending');
   expect(namesIn(spell(falling))).toEqual(['F#', 'B']);
-  expect(namesIn(spell(falling, 'int-maj3'))).toEqual(['F#', 'D']);
+  expect(namesIn(spell(falling, ['int-maj3']))).toEqual(['F#', 'D']);
 });

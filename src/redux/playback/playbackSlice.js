@@ -6,16 +6,28 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {object} Sound
  * @property {string} tag What a screen knows it by, to follow it as it plays.
  * @property {import('./steps').Step[]} steps
+ * @property {import('./steps').Step[]} [lead] What is played first, such as a key.
  * @property {number[][]} [lit] The keys to light at each step, if not its pitches.
  */
 
 /** @typedef {Sound & {at: number}} Sounding */
 
-/** @type {{unavailable: boolean, soundsStarted: number, sounding: Sounding | null}} */
-const initialState = { unavailable: false, soundsStarted: 0, sounding: null };
+/** @type {{unavailable: boolean, soundsStarted: number, sounding: Sounding | null, silentSince: number}} */
+const initialState = {
+  unavailable: false,
+  soundsStarted: 0,
+  sounding: null,
+  silentSince: 0,
+};
 
-/** @param {typeof initialState} state */
-function fallSilent(state) {
+/**
+ * @param {typeof initialState} state
+ * @param {TimedEvent} event
+ */
+function fallSilent(state, event) {
+  if (state.sounding) {
+    state.silentSince = event.payload.at;
+  }
   state.sounding = null;
 }
 
@@ -30,18 +42,26 @@ const playbackSlice = createSlice({
       state.sounding = event.payload;
     },
     /** @param {TimedEvent} _event */
-    soundFailed(state, _event) {
+    leadEnded(_state, _event) {},
+    /** @param {TimedEvent} event */
+    soundFailed(state, event) {
       state.unavailable = true;
-      fallSilent(state);
+      fallSilent(state, event);
     },
     soundEnded: fallSilent,
-    soundReleased(state) {
+    /** @param {TimedEvent} event */
+    soundReleased(state, event) {
       state.unavailable = false;
-      fallSilent(state);
+      fallSilent(state, event);
     },
   },
 });
 
-export const { soundStarted, soundFailed, soundEnded, soundReleased } =
-  playbackSlice.actions;
+export const {
+  soundStarted,
+  leadEnded,
+  soundFailed,
+  soundEnded,
+  soundReleased,
+} = playbackSlice.actions;
 export const playbackReducer = playbackSlice.reducer;

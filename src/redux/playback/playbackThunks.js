@@ -1,10 +1,11 @@
 import {
+  leadEnded,
   soundEnded,
   soundFailed,
   soundReleased,
   soundStarted,
 } from './playbackSlice';
-import { stepOf } from './steps';
+import { secondsOf, stepOf } from './steps';
 
 /** @typedef {import('../store').Thunk} Thunk */
 
@@ -16,13 +17,25 @@ import { stepOf } from './steps';
 export const playSound =
   (sound, onEnd) =>
   async (dispatch, getState, { player, clock }) => {
-    const outcome = await player.play(sound.steps, getState().settings, () => {
-      dispatch(soundEnded());
+    const { lead = [], steps } = sound;
+    const { settings } = getState();
+    const outcome = await player.play([...lead, ...steps], settings, () => {
+      dispatch(soundEnded({ at: clock.now() }));
       onEnd?.();
     });
     const at = clock.now();
     if (outcome === 'started') {
-      dispatch(soundStarted({ ...sound, at }));
+      const { payload: sounding } = dispatch(soundStarted({ ...sound, at }));
+      if (lead.length > 0) {
+        setTimeout(
+          () => {
+            if (getState().playback.sounding === sounding) {
+              dispatch(leadEnded({ at: clock.now() }));
+            }
+          },
+          1000 * secondsOf(lead),
+        );
+      }
     } else if (outcome === 'failed') {
       dispatch(soundFailed({ at }));
     }
@@ -41,15 +54,15 @@ export const warmUpSound =
 /** @returns {Thunk} */
 export const stopSound =
   () =>
-  (dispatch, _getState, { player }) => {
+  (dispatch, _getState, { player, clock }) => {
     player.stop();
-    dispatch(soundEnded());
+    dispatch(soundEnded({ at: clock.now() }));
   };
 
 /** @returns {Thunk} */
 export const releaseSound =
   () =>
-  (dispatch, _getState, { player }) => {
+  (dispatch, _getState, { player, clock }) => {
     player.release();
-    dispatch(soundReleased());
+    dispatch(soundReleased({ at: clock.now() }));
   };

@@ -4,6 +4,7 @@
  * @property {number[]} pitches MIDI numbers, low to high.
  * @property {number} seconds
  * @property {number} gain
+ * @property {string} [label] Its degree or numeral, where it has one. The player ignores it.
  */
 
 /**
@@ -36,3 +37,7 @@ export function onsetsOf(steps) {
 
 /** @param {Step[]} steps */
 export const pitchesOf = steps => steps.flatMap(step => step.pitches);
+
+/** @param {Step[]} steps */
+export const secondsOf = steps =>
+  steps.reduce((sum, step) => sum + step.seconds, 0);

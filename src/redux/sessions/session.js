@@ -1,12 +1,17 @@
 import * as v from 'valibot';
 import { TimeSchema, isDate, isTime } from '../dates';
-import { CountSchema, IdSchema, fieldsSchema, isCount, isId } from '../schemas';
+import {
+  CountSchema,
+  IdSchema,
+  hasFields,
+  isBoolean,
+  schemaOf,
+  isCount,
+  isId,
+} from '../schemas';
 
 /** @param {unknown} value */
 const isText = value => typeof value === 'string';
-
-/** @param {unknown} value */
-const isBoolean = value => typeof value === 'boolean';
 
 /**
  * @param {unknown} value
@@ -15,23 +20,25 @@ const isBoolean = value => typeof value === 'boolean';
 const isIdOrSkip = value => value === null || isId(value);
 
 /** The answer to one part of a round. */
-const AttemptSchema = fieldsSchema({
-  id: isText,
-  sessionId: isText,
-  exercise: isId,
-  /** From 0. The parts of one round share it. */
-  round: isCount,
-  itemId: isId,
-  mode: isId,
-  rootMidi: isCount,
-  /** null is a skip. */
-  answerId: isIdOrSkip,
-  correct: isBoolean,
-  responseMs: isCount,
-  at: isTime,
-  /** The local date at the moment of the answer. */
-  date: isDate,
-});
+const AttemptSchema = schemaOf(
+  hasFields({
+    id: isText,
+    sessionId: isText,
+    exercise: isId,
+    /** From 0. The parts of one round share it. */
+    round: isCount,
+    itemId: isId,
+    mode: isId,
+    rootMidi: isCount,
+    /** null is a skip. */
+    answerId: isIdOrSkip,
+    correct: isBoolean,
+    responseMs: isCount,
+    at: isTime,
+    /** The local date at the moment of the answer. */
+    date: isDate,
+  }),
+);
 
 export const SessionSchema = v.object({
   id: v.string(),

@@ -68,9 +68,10 @@ const HEADLINES = {
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
  * @param {AnswerState} props.state
  * @param {boolean} [props.takesFocus]
+ * @param {boolean} [props.wary]
  * @param {() => void} props.onPress
  */
-export function Answer({ item, state, takesFocus, onPress }) {
+export function Answer({ item, state, takesFocus, wary, onPress }) {
   const colors = useColors();
   const isShort = useIsShort();
   const look = LOOKS[state];
@@ -81,7 +82,7 @@ export function Answer({ item, state, takesFocus, onPress }) {
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
       disabled={state === 'closed'}
       takesFocus={takesFocus}
-      wary
+      wary={wary}
       onPress={onPress}
       style={[
         styles.answer,

@@ -11,12 +11,12 @@ import { Answer } from './Answer';
  * @param {boolean} isLargeText
  */
 function columnsFor(items, isLargeText) {
-  const { length, largeTextColumns } = TRACK_LOOKS[items[0].track];
+  const { columns, largeTextColumns } = TRACK_LOOKS[items[0].track];
   if (isLargeText) {
     return largeTextColumns;
   }
-  const fillsPairs = items.length % 2 === 0 && items.length % 3 !== 0;
-  return fillsPairs || length !== 'symbol' ? 2 : 3;
+  // Rows of two, where rows of three would leave one or two over.
+  return columns === 3 && [4, 8, 10].includes(items.length) ? 2 : columns;
 }
 
 /**
@@ -35,9 +35,10 @@ const BLEED = 6;
  * @param {string[]} props.itemIds
  * @param {(itemId: string) => import('./Answer').AnswerState} props.stateOf
  * @param {boolean} [props.takesFocus]
+ * @param {boolean} [props.wary] See `Touchable`.
  * @param {(itemId: string) => void} props.onPress
  */
-export function AnswerGrid({ itemIds, stateOf, takesFocus, onPress }) {
+export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
   const gap = useIsShort() ? 6 : GAP;
   const isLargeText = useIsLargeText();
   const items = itemIds.map(getItem);
@@ -63,6 +64,7 @@ export function AnswerGrid({ itemIds, stateOf, takesFocus, onPress }) {
               item={item}
               state={stateOf(item.id)}
               takesFocus={item === items[0] && takesFocus}
+              wary={wary}
               onPress={() => onPress(item.id)}
             />
           ))}

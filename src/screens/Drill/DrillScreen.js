@@ -1,13 +1,10 @@
 import { useEffect } from 'react';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
 import { findLesson } from '../../redux/catalogue/lessons';
 import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import {
-  answerRound,
   nextRound,
-  playPrompt,
   prepareNextRound,
   startRounds,
 } from '../../redux/drill/drillThunks';
@@ -16,6 +13,7 @@ import { DrillHeader } from './DrillHeader';
 import { Meeting } from './Meeting';
 import { QuitDialog } from './QuitDialog';
 import { Round } from './Round';
+import { RoundButtons } from './RoundButtons';
 import { useDrillExit } from './useDrillExit';
 import { useMoveOn } from './useMoveOn';
 import { useKeepAwake } from './useKeepAwake';
@@ -68,27 +66,7 @@ export function DrillScreen({ navigation }) {
             onPress={() => dispatch(startRounds())}
           />
         ) : (
-          <ButtonRow minWidth={84}>
-            <Button
-              title="Replay"
-              icon="refresh"
-              onPress={() => dispatch(playPrompt())}
-            />
-            <Button
-              title="Skip"
-              icon="play-skip-forward"
-              wary
-              disabled={!isOpen}
-              onPress={() => dispatch(answerRound([]))}
-            />
-            <Button
-              title="Next"
-              filled
-              disabled={!result}
-              takesFocus={Boolean(result)}
-              onPress={next}
-            />
-          </ButtonRow>
+          <RoundButtons onNext={next} />
         )
       }
     >

@@ -13,6 +13,7 @@ import { exampleOf } from '../../redux/exercises/exercises';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { ExampleKeys } from '../ExampleKeys';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { fullNameOf } from '../tracks';
 import { AnswerGrid } from './AnswerGrid';
 import { Songs } from './Songs';
 import { Stage } from './Stage';
@@ -24,7 +25,7 @@ function SoundCard({ example }) {
   const item = getItem(example.itemId);
   return (
     <Card style={isShort ? styles.shortCard : styles.card}>
-      <Text variant={isShort ? 'label' : 'title'}>{item.name}</Text>
+      <Text variant={isShort ? 'label' : 'title'}>{fullNameOf(item)}</Text>
       <ExampleKeys example={example} height={isShort ? 42 : 76} />
       <Text variant={isShort ? 'caption' : 'body'}>{item.description}</Text>
       <Songs item={item} question={exampleOf(example, settings)} />
@@ -50,14 +51,19 @@ export function Meeting({ lesson }) {
   function meet(itemId, direction) {
     setMode(direction);
     if (itemId) {
-      dispatch(playExample({ itemId, mode: direction }));
+      dispatch(
+        playExample(
+          { itemId, mode: direction, pool: lesson },
+          { isKeyFresh: heard.length > 0 },
+        ),
+      );
       setHeard([...heard.filter(id => id !== itemId), itemId]);
     }
   }
 
   return (
     <>
-      <Stage>
+      <Stage answers={lesson.itemIds.length}>
         <SoundNotice retry="Tap a sound to try again." />
         <Text variant={isShort ? 'label' : 'title'} role="heading">
           Meet the sounds
@@ -86,7 +92,7 @@ export function Meeting({ lesson }) {
           </View>
         )}
         {chosen ? (
-          <SoundCard example={{ itemId: chosen, mode }} />
+          <SoundCard example={{ itemId: chosen, mode, pool: lesson }} />
         ) : (
           <View style={styles.waiting}>
             <Disc

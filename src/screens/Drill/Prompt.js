@@ -7,15 +7,36 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
-import { playPrompt } from '../../redux/drill/drillThunks';
+import { playPrompt } from '../../redux/drill/listening';
+import { spell } from '../../redux/exercises/spelling';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { MutedNote } from '../SoundNotice';
 import { TRACK_LOOKS } from '../tracks';
 import { Speaker } from './Speaker';
 
+/** @typedef {import('../../redux/exercises/exercises').Question} Question */
+
+const COUNTS = 'zero one two three four five six seven eight'.split(' ');
+
+/**
+ * `['Which four notes?', 'In E♭ major']`
+ * @param {Question} question
+ */
+function wordsFor(question) {
+  const { choices, parts, key, mode, steps } = question;
+  const { track } = getItem(choices[0]);
+  const { noun } = TRACK_LOOKS[track];
+  const asked = parts.length > 1 ? `${COUNTS[parts.length]} ${noun}s` : noun;
+  const manner =
+    TRAITS[track].modes.length > 1
+      ? capitalised(mode)
+      : `${steps.length} chords`;
+  return [`Which ${asked}?`, key ? `In ${spell(question).title}` : manner];
+}
+
 /**
  * What is asked, or the way on from a pause.
- * @param {{question: import('../../redux/exercises/exercises').Question}} props
+ * @param {{question: Question}} props
  */
 export function Prompt({ question }) {
   const dispatch = useAppDispatch();
@@ -24,7 +45,9 @@ export function Prompt({ question }) {
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();
   const isLargeText = useIsLargeText();
-  const { track } = getItem(question.choices[0]);
+  const [title, detail] = wordsFor(question);
+  const isLine = question.parts.length > 1;
+  const isCramped = isLine ? isShort || isLargeText : isShort && isLargeText;
   const replay = () => dispatch(playPrompt());
 
   return isPaused ? (
@@ -35,17 +58,22 @@ export function Prompt({ question }) {
       </View>
     </View>
   ) : (
-    <View style={styles.centre}>
-      {!isUnavailable && !(isShort && isLargeText) && (
-        <Speaker size={isShort ? 84 : 172} muted={isMuted} onPress={replay} />
+    <View style={[styles.centre, isCramped && styles.cramped]}>
+      {!isUnavailable && !isCramped && (
+        <Speaker
+          size={isShort || isLine ? 84 : 172}
+          muted={isMuted}
+          onPress={replay}
+        />
       )}
-      <Text variant="title" centered>
-        Which {TRACK_LOOKS[track].noun}?
+      <Text
+        variant={isCramped && isLargeText ? 'captionBold' : 'title'}
+        centered
+      >
+        {title}
       </Text>
       <Text variant="caption" tone="muted">
-        {TRAITS[track].modes.length > 1
-          ? capitalised(question.mode)
-          : `${question.steps.length} chords`}
+        {detail}
       </Text>
       <MutedNote />
     </View>
@@ -59,5 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  cramped: { gap: 0 },
   resume: { minWidth: 180, marginTop: GAP },
 });

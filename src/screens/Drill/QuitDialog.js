@@ -11,7 +11,7 @@ import { plural } from '../../components/format';
  * @param {() => void} props.onStay
  */
 export function QuitDialog({ session, onQuit, onStay }) {
-  const answered = session.attempts.length;
+  const answered = (session.attempts.at(-1)?.round ?? -1) + 1;
   return (
     <Dialog title="Quit this drill?" onDismiss={onStay}>
       <Text tone="muted">

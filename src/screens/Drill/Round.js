@@ -1,13 +1,35 @@
-import { answerRound, playAnswers } from '../../redux/drill/drillThunks';
-import { useAppDispatch } from '../../redux/hooks';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { partEntered, partUndone } from '../../redux/drill/drillSlice';
+import { answerRound } from '../../redux/drill/drillThunks';
+import { playChoice } from '../../redux/drill/listening';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { SoundNotice } from '../SoundNotice';
 import { AnswerGrid } from './AnswerGrid';
+import { KeyButton } from './KeyButton';
 import { Prompt } from './Prompt';
+import { Slots } from './Slots';
 import { Stage } from './Stage';
 import { ResultCard } from './result/ResultCard';
 
+function UndoButton() {
+  const dispatch = useAppDispatch();
+  const hasAnswers = useAppSelector(state =>
+    state.drill.slots.answerIds.some(Boolean),
+  );
+  return (
+    <Button
+      title="Undo"
+      icon="backspace-outline"
+      disabled={!hasAnswers}
+      onPress={() => dispatch(partUndone())}
+    />
+  );
+}
+
 /**
- * A question and its answers. After the result, each answer plays its own sound.
+ * A question and its answers. A tap answers it, or fills a slot of its line.
+ * After the result, each answer plays its own sound.
  * @param {object} props
  * @param {import('../../redux/exercises/exercises').Question} props.question
  * @param {import('../../redux/sessions/session').Attempt[] | null} props.result
@@ -15,31 +37,52 @@ import { ResultCard } from './result/ResultCard';
  */
 export function Round({ question, result, isOpen }) {
   const dispatch = useAppDispatch();
+  const isLine = question.parts.length > 1;
 
   /** @param {string} id */
   function stateOf(id) {
-    if (!result) {
-      return isOpen ? 'open' : 'closed';
+    if (!result || isLine) {
+      return result || isOpen ? 'open' : 'closed';
     }
     const [{ itemId, answerId }] = result;
     return id === itemId ? 'right' : id === answerId ? 'wrong' : 'open';
   }
 
+  /** @param {string} id */
+  function press(id) {
+    if (result) {
+      dispatch(playChoice(id));
+    } else {
+      dispatch(isLine ? partEntered(id) : answerRound([id]));
+    }
+  }
+
   return (
     <>
-      <Stage key={result?.[0].id}>
+      <Stage key={result?.[0].id} answers={question.choices.length}>
         <SoundNotice retry="Tap Replay to try again." />
         {result ? (
           <ResultCard question={question} result={result} />
         ) : (
-          <Prompt question={question} />
+          <>
+            <Prompt question={question} />
+            {isLine && <Slots question={question} />}
+            {question.key && (
+              <ButtonRow>
+                <KeyButton />
+                {isLine && <UndoButton />}
+              </ButtonRow>
+            )}
+          </>
         )}
       </Stage>
       <AnswerGrid
         itemIds={question.choices}
         stateOf={stateOf}
         takesFocus={isOpen}
-        onPress={id => dispatch((result ? playAnswers : answerRound)([id]))}
+        // A line is typed quickly, and a stray part can be undone.
+        wary={!isLine}
+        onPress={press}
       />
     </>
   );

@@ -8,17 +8,26 @@ import { GAP } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 
+/** More answers may have to scroll anyway, so the stage keeps room for a result. */
+const MOST_IN_VIEW = 12;
+
 /**
  * The space above the answers. Its size does not follow its content, so that
  * the answers stay put.
- * @param {{children: import('react').ReactNode}} props
+ * @param {{answers: number, children: import('react').ReactNode}} props
  */
-export function Stage({ children }) {
+export function Stage({ answers, children }) {
   const isLargeText = useIsLargeText();
   const flexBasis =
     (useIsShort() ? 260 : 350) * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.stage, { flexBasis }, isLargeText && styles.large]}>
+    <View
+      style={[
+        styles.stage,
+        { flexBasis },
+        (isLargeText || answers > MOST_IN_VIEW) && styles.half,
+      ]}
+    >
       <ScrollView
         // So that a keyboard can scroll it.
         tabIndex={0}
@@ -34,6 +43,6 @@ export function Stage({ children }) {
 const styles = StyleSheet.create({
   // It gives way long before the answers do.
   stage: { flexGrow: 1, flexShrink: 1000, minHeight: 132 },
-  large: { minHeight: '50%' },
+  half: { minHeight: '50%' },
   content: { flexGrow: 1, gap: GAP },
 });

@@ -1,10 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import {
-  leaveDrill,
-  pauseDrill,
-  playPrompt,
-} from '../../redux/drill/drillThunks';
+import { leaveDrill, pauseDrill } from '../../redux/drill/drillThunks';
+import { playPrompt } from '../../redux/drill/listening';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 
 /**

@@ -28,7 +28,7 @@ test('check 1: a first launch is silent, with no streak and the first lesson nex
   expect(status()).toEqual(['Streak: 0 days', 'Today: 0 of 20']);
   expect(screen.getByText('10 rounds a day start a streak')).toBeVisible();
   expect(button(/^Continue path/)).toHaveTextContent(/Four easy distances/);
-  expect(button('Intervals, 12 sounds')).toBeVisible();
+  expect(button('Intervals, 24 sounds')).toBeVisible();
   for (const track of ['Chords', 'Scales', 'Progressions']) {
     expect(button(`${track}, Premium`)).toBeVisible();
   }

@@ -5,6 +5,7 @@ import { TRACKS } from '../../redux/catalogue/tracks';
 import { weakPlan } from '../../redux/drill/pickers/weak';
 import {
   selectMemory,
+  selectCleared,
   selectPractised,
   selectWeakest,
 } from '../../redux/progress/progressSelectors';
@@ -22,6 +23,7 @@ export function InsightsScreen({ navigation }) {
   const practised = useShownSelector(selectPractised);
   const weakest = useShownSelector(selectWeakest);
   const memory = useShownSelector(selectMemory);
+  const cleared = useShownSelector(selectCleared);
   const start = useStartSession();
   const header = <BackHeader title="Insights" onBack={navigation.goBack} />;
   useSilenceOnLeaving();
@@ -54,7 +56,7 @@ export function InsightsScreen({ navigation }) {
           icon="barbell"
           filled
           disabled={weakest.length === 0}
-          onPress={() => start(weakPlan(weakest))}
+          onPress={() => start(weakPlan(weakest, cleared))}
         />
       }
     >

@@ -33,7 +33,7 @@ async function expectStillFree() {
 test('check 8: the Scales tile opens the Paywall, and after buying Lifetime its drills start', async () => {
   await openPaywall();
   await tap(/^Lifetime/);
-  await tap('Scales, 10 sounds');
+  await tap('Scales, 24 sounds');
   await tap('Start');
   expect(screen.getByText('Which scale?')).toBeVisible();
   expect(isFinished()).toEqual([true]);
@@ -158,7 +158,7 @@ test('a purchase that sends no word is looked up, and never leaves the plans dis
   await tap(/^Weekly/);
   expect(screen.getByText('The purchase did not go through')).toBeVisible();
   await tap(/^Weekly/);
-  expect(button('Scales, 10 sounds')).toBeVisible();
+  expect(button('Scales, 24 sounds')).toBeVisible();
 });
 
 describe('a pending purchase', () => {
@@ -199,7 +199,7 @@ describe('a pending purchase', () => {
     await leavePending();
     await act(async () => appShop.approvePending());
     await wait(20);
-    expect(button('Scales, 10 sounds')).toBeVisible();
+    expect(button('Scales, 24 sounds')).toBeVisible();
     expect(isFinished()).toEqual([true]);
   });
 
@@ -208,7 +208,7 @@ describe('a pending purchase', () => {
     const whileClosed = shopWith(appShop.rows());
     whileClosed.approvePending();
     await killAndReopen(storage, whileClosed);
-    expect(button('Scales, 10 sounds')).toBeVisible();
+    expect(button('Scales, 24 sounds')).toBeVisible();
     expect(isFinished()).toEqual([true]);
   });
 });
@@ -219,7 +219,7 @@ test('a purchase is finished only once it is saved, and again if finishing faile
   storage.before = failing(() => true);
   await tap(/^Lifetime/);
   await wait(10_000);
-  expect(button('Scales, 10 sounds')).toBeVisible();
+  expect(button('Scales, 24 sounds')).toBeVisible();
   expect(finish).not.toHaveBeenCalled();
   storage.before = () => {};
   await wait(2100);
@@ -235,7 +235,7 @@ test('buying what is already owned unlocks it', async () => {
   await tap('Scales, Premium');
   shop.script.listsPurchases = true;
   await tap(/^Lifetime/);
-  expect(button('Scales, 10 sounds')).toBeVisible();
+  expect(button('Scales, 24 sounds')).toBeVisible();
 });
 
 test('Restore answers with restored, nothing found or store unavailable', async () => {

@@ -337,7 +337,7 @@ describe('damage', () => {
   test('a damaged entitlement comes back from the store', async () => {
     await openApp(saved({ entitlement: '{' }), shopOwning('lifetime'));
     expect(screen.getByText(/being checked with the store/)).toBeVisible();
-    expect(button('Chords, 10 sounds')).toBeVisible();
+    expect(button('Chords, 38 sounds')).toBeVisible();
   });
 
   test('reset deletes what was set aside too', async () => {

@@ -5,7 +5,7 @@ import { getItem } from '../../redux/catalogue/catalogue';
 
 /** @param {{plan: import('../../redux/drill/pickers/pickers').Plan, onStart: () => void}} props */
 export function PairCard({ plan, onStart }) {
-  const [first, second] = plan.pools[0].itemIds.map(id => getItem(id).name);
+  const [first, second] = (plan.favoured ?? []).map(id => getItem(id).name);
   return (
     <Card>
       <Text>

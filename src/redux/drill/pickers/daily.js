@@ -34,7 +34,7 @@ function poolsOfDeck(lessons, track, exercise, mode) {
   const open = new Set(holders.flatMap(lesson => lesson.itemIds));
   const modes = [mode];
   if (exercise !== 'name' || open.size > MOST_BUTTONS) {
-    return holders.map(lesson => ({ ...lesson, modes }));
+    return holders.map(lesson => ({ ...lesson, modes, keyRounds: RUN_ROUNDS }));
   }
   const itemIds = idsOfTrack(track).filter(id => open.has(id));
   return open.size > 0 ? [{ exercise, itemIds, modes }] : [];

@@ -2,6 +2,8 @@ import { drawTarget, targetsOf } from './draw';
 
 /** @typedef {import('./pickers').Plan} Plan */
 
+const FAVOUR = 8;
+
 /**
  * @param {import('../../catalogue/lessons').Lesson} lesson
  * @returns {Plan}
@@ -27,12 +29,28 @@ export const customPlan = ({ itemIds, modes, rounds }) => ({
 });
 
 /**
- * Every sound and direction as often as any other.
+ * The pool whose turn it is, of several that play in order.
+ * @param {Plan['pools']} pools
+ * @param {number} round
+ * @returns {Plan['pools'][number]}
+ */
+const poolAt = ([pool, ...later], round) =>
+  later.length === 0 || round < (pool.rounds ?? 0)
+    ? pool
+    : poolAt(later, round - (pool.rounds ?? 0));
+
+/**
+ * Every sound and direction as often as any other, unless some are favoured.
  * @type {import('./pickers').Picker}
  */
-export const pickEvenly = (situation, random) =>
-  drawTarget(
-    { targets: targetsOf(situation.plan.pools[0]) },
+export function pickEvenly(situation, random) {
+  const { plan, asked } = situation;
+  return drawTarget(
+    {
+      targets: targetsOf(poolAt(plan.pools, asked.length)),
+      weightOf: ({ itemId }) => (plan.favoured?.includes(itemId) ? FAVOUR : 1),
+    },
     situation,
     random,
   );
+}

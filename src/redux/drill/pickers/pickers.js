@@ -14,7 +14,8 @@ import { pickWeak } from './weak';
  * @property {import('../../catalogue/catalogue').Pool[]} pools
  * @property {number} rounds
  * @property {Target[]} [missed] For a retry.
- * @property {Record<string, string>} [partners] For weak spots: the lone sound that each partner joins.
+ * @property {string[]} [favoured] The sounds that an even draw leans to.
+ * @property {import('./weak').Spot[]} [spots] For weak spots.
  */
 
 /**

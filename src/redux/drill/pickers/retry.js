@@ -11,12 +11,15 @@ const debtsFor = missed => missed.map(target => [target]);
 
 /**
  * The sounds missed and those they were taken for, topped up so that a round
- * has something to choose between.
+ * has something to choose between. In a key, the session's buttons stay.
  * @param {Pool} pool
  * @param {Attempt[]} misses
  * @returns {Pool}
  */
 function narrowed(pool, misses) {
+  if (pool.exercise !== 'name') {
+    return pool;
+  }
   const involved = new Set(
     misses.flatMap(miss => [miss.itemId, miss.answerId]),
   );

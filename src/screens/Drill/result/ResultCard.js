@@ -9,12 +9,32 @@ import { Text } from '../../../components/Text';
 import { aloud } from '../../../components/format';
 import { useIsShort } from '../../../components/useIsShort';
 import { getItem } from '../../../redux/catalogue/catalogue';
-import { playAnswers, playPrompt } from '../../../redux/drill/drillThunks';
+import { playGuess, playPrompt } from '../../../redux/drill/listening';
 import { useAppDispatch } from '../../../redux/hooks';
+import { scoreOf } from '../../../redux/sessions/session';
+import { fullNameOf } from '../../tracks';
+import { KeyButton } from '../KeyButton';
 import { Songs } from '../Songs';
 import { ResultKeys } from './ResultKeys';
 import { StepByStep } from './StepByStep';
-import { explain } from './explain';
+import { explain, wrongGuessIn } from './explain';
+
+const LOOKS = /** @type {const} */ ({
+  right: { tone: 'right', icon: 'checkmark-circle' },
+  partly: { tone: 'warm', icon: 'remove-circle' },
+  wrong: { tone: 'wrong', icon: 'close-circle' },
+});
+
+/** @param {import('../../../redux/sessions/session').Attempt[]} attempts */
+function verdictOn(attempts) {
+  const { correct, answered } = scoreOf({ attempts });
+  const name = fullNameOf(getItem(attempts[0].itemId));
+  const ofOne = correct ? `Correct: ${name}` : `It was ${name}`;
+  return {
+    verdict: answered > 1 ? `${correct} of ${answered} right` : ofOne,
+    ...LOOKS[correct === answered ? 'right' : correct > 0 ? 'partly' : 'wrong'],
+  };
+}
 
 /**
  * @param {object} props
@@ -24,15 +44,13 @@ import { explain } from './explain';
 export function ResultCard({ question, result }) {
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
-  const [{ itemId, correct, answerId }] = result;
-  const item = getItem(itemId);
-  const wrongId = correct ? null : answerId;
-  const verdict = correct ? `Correct: ${item.name}` : `It was ${item.name}`;
-  const tone = correct ? 'right' : 'wrong';
-  const explanation = explain(question, wrongId);
-  const { answer, title, notes, difference } = explanation;
-  const Notes = answer.steps[0].label ? StepByStep : ResultKeys;
-  const inWords = Notes === ResultKeys && difference !== '' && (
+  const answerIds = result.map(attempt => attempt.answerId);
+  const wrongIds = wrongGuessIn(question, answerIds);
+  const { verdict, tone, icon } = verdictOn(result);
+  const explanation = explain(question, answerIds);
+  const { answer, title, notes, difference, marks } = explanation;
+  const Notes = marks ? StepByStep : ResultKeys;
+  const inWords = difference !== '' && (
     <Text variant={isShort ? 'caption' : 'body'}>{difference}</Text>
   );
 
@@ -43,11 +61,7 @@ export function ResultCard({ question, result }) {
           message={aloud(`${verdict}. ${title}: ${notes}. ${difference}`)}
         >
           <Row gap={6}>
-            <Icon
-              name={correct ? 'checkmark-circle' : 'close-circle'}
-              size={22}
-              tone={tone}
-            />
+            <Icon name={icon} size={22} tone={tone} />
             <Text
               variant="title"
               tone={tone}
@@ -60,13 +74,13 @@ export function ResultCard({ question, result }) {
         <Notes explanation={explanation} />
         {!isShort && inWords}
         <ButtonRow>
-          {wrongId && (
+          {wrongIds && (
             <Button
               title="Your guess"
               label="Play your guess"
               icon="play"
               tone="wrong"
-              onPress={() => dispatch(playAnswers([wrongId]))}
+              onPress={() => dispatch(playGuess(wrongIds))}
             />
           )}
           <Button
@@ -79,7 +93,8 @@ export function ResultCard({ question, result }) {
         </ButtonRow>
         {/* After the buttons, so that those stay in view. */}
         {isShort && inWords}
-        <Songs item={item} question={question} />
+        {question.key && <KeyButton />}
+        <Songs item={getItem(result[0].itemId)} question={question} />
       </Card>
       <Text variant="caption" tone="muted" centered style={styles.hint}>
         Tap any answer to hear it from {answer.from}

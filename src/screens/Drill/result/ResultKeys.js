@@ -9,7 +9,14 @@ import { NamedKeys } from '../../NamedKeys';
  * @param {{explanation: import('./explain').Explanation}} props
  */
 export function ResultKeys({ explanation }) {
-  const { answer, title, notes, lacked, added } = explanation;
+  const {
+    answer,
+    title,
+    notes,
+    lacked = [],
+    added = [],
+    context = [],
+  } = explanation;
   const isShort = useIsShort();
   const variant = isShort ? 'caption' : 'body';
   return (
@@ -23,6 +30,14 @@ export function ResultKeys({ explanation }) {
         mark="right"
         exceptions={{
           ...marked(
+            context
+              .filter(
+                note => !notesIn(answer).some(own => own.midi === note.midi),
+              )
+              .map(note => note.midi),
+            'resting',
+          ),
+          ...marked(
             lacked.map(note => note.midi),
             'lacked',
           ),
@@ -31,7 +46,7 @@ export function ResultKeys({ explanation }) {
             'wrong',
           ),
         }}
-        others={added}
+        others={[...context, ...added]}
         height={isShort ? 42 : 68}
       />
     </>

@@ -2,33 +2,37 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useIsShort } from '../../../components/useIsShort';
-import { QUESTION_TAG, playStep } from '../../../redux/drill/drillThunks';
+import { QUESTION_TAG, playStep } from '../../../redux/drill/listening';
 import { notesIn } from '../../../redux/exercises/spelling';
 import { useAppDispatch } from '../../../redux/hooks';
 import { NamedKeys } from '../../NamedKeys';
 import { useSoundingStep } from '../../useSound';
+import { basisFor } from '../stepRows';
 import { StepChip } from './StepChip';
 
 /**
- * Each chord of the answer, to tap and hear, over the keys of one of them.
+ * Each chord or note of the answer, to tap and hear, over the keys of one of them.
  * @param {{explanation: import('./explain').Explanation}} props
  */
 export function StepByStep({ explanation }) {
-  const { answer, guess, title } = explanation;
+  const { answer, title, marks = [] } = explanation;
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
   const sounding = useSoundingStep();
-  const said = answer.steps.map(({ label }, place) => {
-    const guessed = guess?.steps[place]?.label;
-    return guessed === label ? undefined : guessed;
-  });
-  const [tapped, setTapped] = useState(Math.max(0, said.findIndex(Boolean)));
-  const shown = sounding?.tag === QUESTION_TAG ? sounding.index : tapped;
+  const [tapped, setTapped] = useState(
+    Math.max(
+      0,
+      marks.findIndex(mark => mark.outcome === 'wrong'),
+    ),
+  );
+  const shown =
+    sounding?.tag === QUESTION_TAG ? Math.max(0, sounding.index) : tapped;
 
   return (
     <>
       <Text variant={isShort ? 'caption' : 'body'} tone="muted">
-        {title}. Tap a chord to hear it.
+        {title}. Tap a {answer.steps[0].notes.length > 1 ? 'chord' : 'note'} to
+        hear it.
       </Text>
       <View style={styles.chips}>
         {answer.steps.map((step, place) => (
@@ -36,7 +40,8 @@ export function StepByStep({ explanation }) {
             key={place}
             step={step}
             place={place}
-            said={said[place]}
+            mark={marks[place]}
+            basis={basisFor(marks.length)}
             isShown={place === shown}
             onPress={() => {
               dispatch(playStep(place));

@@ -4,32 +4,41 @@ import { aloud } from '../../../components/format';
 import { themedStyles } from '../../../components/theme';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 
+const OUTCOMES = {
+  plain: { sign: '', spoken: '' },
+  right: { sign: '\u00A0✓', spoken: 'right' },
+  wrong: { sign: '\u00A0✕', spoken: 'skipped' },
+};
+
 /**
  * @param {object} props
  * @param {import('../../../redux/exercises/spelling').Spelling['steps'][number]} props.step
  * @param {number} props.place From 0.
- * @param {string} [props.said] What it was wrongly taken for.
+ * @param {import('./explain').Mark} props.mark
+ * @param {import('react-native').DimensionValue} props.basis
  * @param {boolean} props.isShown
  * @param {() => void} props.onPress
  */
-export function StepChip({ step, place, said, isShown, onPress }) {
+export function StepChip({ step, place, mark, basis, isShown, onPress }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { label = '', symbol } = step;
+  const { outcome, said } = mark;
   const mistake = said && `you said ${said}`;
-  const tone = said ? 'onFill' : 'ink';
+  const { sign, spoken } = OUTCOMES[outcome];
+  const tone = sign ? 'onFill' : 'ink';
   return (
     <Touchable
       label={aloud(
-        [`Play ${place + 1}: ${label}`, symbol, mistake]
+        [`Play ${place + 1}: ${label}`, symbol, mistake ?? spoken]
           .filter(Boolean)
           .join(', '),
       )}
       onPress={onPress}
       style={[
         styles.chip,
-        isLargeText && styles.wide,
-        said ? styles.wrong : null,
+        { flexBasis: isLargeText ? '45%' : basis },
+        styles[outcome],
         isShown && styles.shown,
       ]}
     >
@@ -39,10 +48,11 @@ export function StepChip({ step, place, said, isShown, onPress }) {
         centered
       >
         {label}
+        {label.length > 4 && said ? '' : sign}
       </Text>
       <Text
         variant="caption"
-        tone={said ? tone : 'muted'}
+        tone={sign ? tone : 'muted'}
         centered
         style={styles.small}
       >
@@ -60,14 +70,14 @@ export function StepChip({ step, place, said, isShown, onPress }) {
 const useStyles = themedStyles(colors => ({
   chip: {
     flexGrow: 1,
-    flexBasis: '21%',
     justifyContent: 'center',
     paddingVertical: 2,
     borderRadius: 12,
     borderWidth: 2,
     borderColor: colors.line,
   },
-  wide: { flexBasis: '45%' },
+  plain: {},
+  right: { borderColor: colors.right, backgroundColor: colors.right },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrong },
   shown: { borderColor: colors.accent },
   small: { fontSize: 11, lineHeight: 14 },

@@ -11,12 +11,18 @@ import { notesIn, spell } from '../../../redux/exercises/spelling';
 /**
  * @typedef {object} Explanation
  * @property {Spelling} answer
- * @property {Spelling | null} guess A wrong one.
  * @property {string} title
  * @property {string} notes
  * @property {string} difference
- * @property {Note[]} lacked
- * @property {Note[]} added
+ * @property {Note[]} [lacked]
+ * @property {Note[]} [added]
+ * @property {Note[]} [context] To show beside the answer's notes.
+ * @property {Mark[]} [marks] For an answer that is shown step by step.
+ */
+
+/**
+ * How one step of a longer answer went, and what it was wrongly taken for.
+ * @typedef {{outcome: 'plain' | 'right' | 'wrong', said?: string}} Mark
  */
 
 /** @param {Note[]} notes */
@@ -37,12 +43,17 @@ const pairOf = spelling =>
     .join(' to ');
 
 /**
- * @typedef {(answer: Spelling, guess: Spelling | null, ids: string[]) => Omit<Explanation, 'answer' | 'guess'>} Explainer
+ * @typedef {(answer: Spelling, guess: Spelling | null, question: Question, wrongIds: string[]) => Omit<Explanation, 'answer'>} Explainer
  */
 
 /** @type {Explainer} */
-function explainDistance(answer, guess, ids) {
-  const [size, guessed] = ids.map(id => getItem(id).semitones[1]);
+function explainDistance(
+  answer,
+  guess,
+  { parts: [{ itemId }] },
+  [wrongId = itemId],
+) {
+  const [size, guessed] = [itemId, wrongId].map(id => getItem(id).semitones[1]);
   const [right, wrong] = [answer, guess ?? answer].map(notesIn);
   const error = `${plural(Math.abs(guessed - size), 'semitone')} too ${guessed > size ? 'wide' : 'narrow'}`;
   return {
@@ -75,36 +86,100 @@ function explainStack(answer, guess) {
 }
 
 /** @type {Explainer} */
-function explainSequence(answer, guess) {
-  const labels = guess?.steps.map(step => step.label).join('–');
+function explainDegree(answer, guess, { rootMidi }) {
+  const [right, wrong] = [answer, guess ?? answer].map(notesIn);
+  const error = wrong[0].midi - right[0].midi;
+  const home = rootMidi + 12 * Math.floor((right[0].midi - rootMidi) / 12);
   return {
-    title: `In ${answer.title}`,
-    notes: answer.steps.map(step => step.symbol).join(' · '),
-    difference: guess ? `Your guess was ${labels}.` : '',
-    lacked: [],
-    added: [],
+    title: right[0].name,
+    notes: `in ${answer.title}`,
+    difference: guess
+      ? `Your guess, ${wrong[0].name}, is ${plural(Math.abs(error), 'semitone')} ${error > 0 ? 'higher' : 'lower'}.`
+      : '',
+    added: without(wrong, right, Infinity),
+    context: [{ midi: home, name: answer.from }],
   };
 }
 
+/** @param {Spelling} answer */
+const inItsKey = ({ title, steps }) => ({
+  title: `In ${title}`,
+  notes: steps.map(step => step.symbol).join(' · '),
+});
+
+/** @param {Spelling['steps']} steps */
+const labelsOf = steps => steps.map(step => step.label).join('–');
+
+/** @type {Explainer} */
+const explainSequence = (answer, guess) => ({
+  ...inItsKey(answer),
+  difference: guess ? `Your guess was ${labelsOf(guess.steps)}.` : '',
+  marks: answer.steps.map(({ label }, place) => {
+    const said = guess?.steps[place]?.label ?? label;
+    return said === label ? { outcome: 'plain' } : { outcome: 'wrong', said };
+  }),
+});
+
+/** @type {Explainer} */
+const explainEnding = (answer, guess) => ({
+  ...inItsKey(answer),
+  difference: `It ends ${labelsOf(answer.steps.slice(-2))}${guess ? `, and your guess would end ${labelsOf(guess.steps.slice(-2))}` : ''}.`,
+  marks: answer.steps.map(() => ({ outcome: 'plain' })),
+});
+
+/** @type {Record<string, Explainer>} */
 const EXPLAINERS = {
   distance: explainDistance,
   stack: explainStack,
+  degree: explainDegree,
   sequence: explainSequence,
+  ending: explainEnding,
 };
 
 /**
+ * @param {Spelling} answer
  * @param {Question} question
- * @param {string | null} wrongId
+ * @param {(string | null)[]} answerIds
+ * @returns {Omit<Explanation, 'answer'>}
+ */
+function explainLine(answer, { parts }, answerIds) {
+  /** @type {Mark[]} */
+  const marks = answer.steps.map(() => ({ outcome: 'plain' }));
+  parts.forEach(({ itemId, step }, part) => {
+    const answerId = answerIds[part];
+    marks[step] =
+      answerId === itemId
+        ? { outcome: 'right' }
+        : {
+            outcome: 'wrong',
+            said: answerId ? getItem(answerId).abbrev : undefined,
+          };
+  });
+  return { ...inItsKey(answer), difference: '', marks };
+}
+
+/**
+ * The answers given, unless they were all right or the round was skipped.
+ * @param {Question} question
+ * @param {(string | null)[]} answerIds
+ */
+export function wrongGuessIn({ parts }, answerIds) {
+  const given = answerIds.filter(id => id !== null);
+  return given.some((id, part) => id !== parts[part].itemId) ? given : null;
+}
+
+/**
+ * @param {Question} question
+ * @param {(string | null)[]} answerIds By part.
  * @returns {Explanation}
  */
-export function explain(question, wrongId) {
-  const [{ itemId }] = question.parts;
+export function explain(question, answerIds) {
   const answer = spell(question);
-  const guess = wrongId ? spell(question, wrongId) : null;
-  const explainer = EXPLAINERS[traitsOf(itemId).form];
-  return {
-    answer,
-    guess,
-    ...explainer(answer, guess, [itemId, wrongId ?? itemId]),
-  };
+  if (question.parts.length > 1) {
+    return { answer, ...explainLine(answer, question, answerIds) };
+  }
+  const wrongIds = wrongGuessIn(question, answerIds);
+  const guess = wrongIds && spell(question, wrongIds);
+  const explainer = EXPLAINERS[traitsOf(question.parts[0].itemId).form];
+  return { answer, ...explainer(answer, guess, question, wrongIds ?? []) };
 }

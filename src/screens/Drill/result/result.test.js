@@ -75,7 +75,7 @@ test.each([
       { tempoBpm: 100 },
       rootMidi,
     );
-    expect(explain(question, guessId)).toMatchObject({
+    expect(explain(question, [guessId])).toMatchObject({
       title,
       notes,
       difference,

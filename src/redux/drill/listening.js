@@ -1,0 +1,64 @@
+import { soundOf, soundOfChoice } from '../exercises/exercises';
+import { playSound } from '../playback/playbackThunks';
+
+/** The ways to hear a round. */
+
+/** @typedef {import('../store').Thunk} Thunk */
+/** @typedef {import('../exercises/exercises').Question} Question */
+
+export const QUESTION_TAG = 'question';
+
+/**
+ * @param {(question: Question, state: import('../store').RootState) => import('../playback/playbackSlice').Sound} soundFor
+ * @returns {Thunk}
+ */
+const play = soundFor => (dispatch, getState) => {
+  const { question } = getState().drill;
+  if (question) {
+    dispatch(playSound(soundFor(question, getState())));
+  }
+};
+
+/**
+ * The question after its key, if it has one. A fresh key needs only its tonic chord.
+ * @param {{isKeyFresh?: boolean}} [options]
+ */
+export const playWithKey = ({ isKeyFresh } = {}) =>
+  play(({ key, steps }) => ({
+    tag: QUESTION_TAG,
+    lead: isKeyFresh ? key?.reminder : key?.cadence,
+    steps,
+  }));
+
+/** The question alone, unless it resumes a pause or retries failed sound. */
+export const playPrompt = () =>
+  play(({ key, steps }, { drill, playback }) => ({
+    tag: QUESTION_TAG,
+    lead: drill.paused || playback.unavailable ? key?.cadence : undefined,
+    steps,
+  }));
+
+/**
+ * The question as it would have been with these answers.
+ * @param {string[]} answerIds
+ */
+export const playGuess = answerIds =>
+  play(question => ({ tag: 'guess', steps: soundOf(question, answerIds) }));
+
+/**
+ * One of the answer buttons, after the tonic chord if there is a key.
+ * @param {string} itemId
+ */
+export const playChoice = itemId =>
+  play((question, { settings }) => ({
+    tag: itemId,
+    lead: question.key?.reminder,
+    steps: soundOfChoice(question, itemId, settings),
+  }));
+
+/**
+ * One chord or note of the question.
+ * @param {number} place
+ */
+export const playStep = place =>
+  play(({ steps }) => ({ tag: 'step', steps: [steps[place]] }));

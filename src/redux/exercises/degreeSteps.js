@@ -1,0 +1,40 @@
+import { getItem } from '../catalogue/catalogue';
+import { pitchClassOf } from '../catalogue/degrees';
+import { stepOf } from '../playback/steps';
+
+/** From the tonic. Each degree is there twice, so that its height tells little. */
+export const DEGREE_RANGE = [-5, 18];
+
+/**
+ * The places of a degree within a range. `placesOf('deg-5', [-5, 12])` → `[-5, 7]`
+ * @param {string} itemId
+ * @param {number[]} range
+ */
+export function placesOf(itemId, [low, high]) {
+  const first = low + pitchClassOf(getItem(itemId).semitones[0] - low);
+  return [first, first + 12].filter(place => place <= high);
+}
+
+/**
+ * @param {string} itemId
+ * @param {number} midi
+ * @param {number} seconds
+ * @returns {import('../playback/steps').Step}
+ */
+export const degreeStep = (itemId, midi, seconds) => ({
+  ...stepOf([midi], seconds),
+  label: getItem(itemId).formula,
+});
+
+/**
+ * Another degree in place of a step, as near to it as can be.
+ * @param {string} itemId
+ * @param {import('../playback/steps').Step} step
+ * @param {number} tonicMidi
+ */
+export function degreeNear(itemId, { pitches: [midi], seconds }, tonicMidi) {
+  const [low, high] = placesOf(itemId, DEGREE_RANGE).map(
+    place => tonicMidi + place,
+  );
+  return degreeStep(itemId, midi - low <= high - midi ? low : high, seconds);
+}

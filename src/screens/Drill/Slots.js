@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { capitalised } from '../../components/format';
+import { themedStyles } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { slotChosen } from '../../redux/drill/drillSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { TRACK_LOOKS } from '../tracks';
+import { basisFor } from './stepRows';
+
+/**
+ * A slot for each part of a line, after any chord that is given.
+ * @param {{question: import('../../redux/exercises/exercises').Question}} props
+ */
+export function Slots({ question }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
+  const { answerIds, cursor } = useAppSelector(state => state.drill.slots);
+  const { steps, parts, choices } = question;
+  const noun = capitalised(TRACK_LOOKS[getItem(choices[0]).track].noun);
+  const size = { flexBasis: basisFor(steps.length) };
+
+  return (
+    <View style={styles.row}>
+      {steps.slice(0, parts[0].step).map(({ label }, step) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${noun} ${step + 1} is given: the tonic`}
+          style={[styles.slot, size]}
+        >
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+        </View>
+      ))}
+      {parts.map(({ step }, part) => {
+        const answerId = answerIds[part];
+        const item = answerId === null ? undefined : getItem(answerId);
+        const isNext = part === cursor;
+        return (
+          <Touchable
+            key={step}
+            label={`${noun} ${step + 1}: ${item?.spoken ?? 'empty'}${isNext ? ', chosen' : ''}`}
+            onPress={() => dispatch(slotChosen(part))}
+            style={[
+              styles.slot,
+              size,
+              item && styles.filled,
+              isNext && styles.next,
+            ]}
+          >
+            <Text variant="label" tone={isNext ? 'ink' : 'accent'}>
+              {item?.abbrev ?? (isNext ? '?' : ' ')}
+            </Text>
+            {item?.solfege && !isLargeText && (
+              <Text variant="caption" tone={isNext ? 'ink' : 'muted'}>
+                {item.solfege}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  slot: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: 10,
+    borderTopRightRadius: 10,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderBottomColor: colors.muted,
+  },
+  filled: { borderBottomColor: colors.accent, backgroundColor: colors.surface },
+  next: {
+    borderColor: colors.accent,
+    borderBottomColor: colors.accent,
+    backgroundColor: `${colors.accent}33`,
+  },
+}));
