@@ -1,0 +1,15 @@
+import { idsOfTrack } from './catalogue';
+import { groupsOf } from './groups';
+import { TRACKS } from './tracks';
+
+test.each(TRACKS)(
+  'every %s is in exactly one group, of twelve at most',
+  track => {
+    const groups = groupsOf(track);
+    expect(groups.flatMap(group => group.itemIds).sort()).toEqual(
+      idsOfTrack(track).sort(),
+    );
+    expect(groups.filter(group => group.itemIds.length > 12)).toEqual([]);
+    expect(new Set(groups.map(group => group.title)).size).toBe(groups.length);
+  },
+);
