@@ -1,3 +1,4 @@
+import { traitsOf } from '../../catalogue/catalogue';
 import { drawTarget, targetsOf } from './draw';
 
 /** @typedef {import('./pickers').Plan} Plan */
@@ -24,7 +25,7 @@ export const customPlan = ({ itemIds, modes, rounds }) => ({
   kind: 'custom',
   lessonId: null,
   picker: 'even',
-  pools: [{ exercise: 'name', itemIds, modes }],
+  pools: [{ exercise: traitsOf(itemIds[0]).exercises[0], itemIds, modes }],
   rounds,
 });
 
