@@ -4,6 +4,7 @@ import { stepOf } from '../playback/steps';
 
 /** From the tonic. Each degree is there twice, so that its height tells little. */
 export const DEGREE_RANGE = [-5, 18];
+const HIGHEST_MIDI = 84;
 
 /**
  * The places of a degree within a range. `placesOf('deg-5', [-5, 12])` → `[-5, 7]`
@@ -27,14 +28,13 @@ export const degreeStep = (itemId, midi, seconds) => ({
 });
 
 /**
- * Another degree in place of a step, as near to it as can be.
+ * Another degree in place of a step, as near to it as can be played.
  * @param {string} itemId
  * @param {import('../playback/steps').Step} step
  * @param {number} tonicMidi
  */
 export function degreeNear(itemId, { pitches: [midi], seconds }, tonicMidi) {
-  const [low, high] = placesOf(itemId, DEGREE_RANGE).map(
-    place => tonicMidi + place,
-  );
-  return degreeStep(itemId, midi - low <= high - midi ? low : high, seconds);
+  const lowest = Math.min(midi - 5, HIGHEST_MIDI - 11) - tonicMidi;
+  const [place] = placesOf(itemId, [lowest, lowest + 11]);
+  return degreeStep(itemId, tonicMidi + place, seconds);
 }
