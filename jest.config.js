@@ -16,11 +16,12 @@ const untranspiledPackages = [
   'uuid',
 ];
 
-const project = platform => ({
-  displayName: platform,
+const project = (displayName, platform, folders) => ({
+  displayName,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
+  testMatch: folders.map(folder => `<rootDir>/src/${folder}/*.test.js`),
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
@@ -28,7 +29,14 @@ const project = platform => ({
   ],
 });
 
+const SCREENS = ['screens/**', 'navigation'];
+
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: [
+    project('ios', 'ios', SCREENS),
+    project('android', 'android', SCREENS),
+    // The rules are the same on both.
+    project('rules', 'ios', ['redux/**', 'components']),
+  ],
   testTimeout: 60000,
 };

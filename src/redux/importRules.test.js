@@ -1,5 +1,5 @@
 import { Linter } from 'eslint';
-import { importRules } from '../scripts/importRules';
+import { importRules } from '../../scripts/importRules';
 
 const isRefused = (file, source) =>
   new Linter().verify(`import '${source}';`, importRules, `src/${file}`)
