@@ -6,6 +6,7 @@
  * @property {import('../components/Icon').IconName} icon
  * @property {'abbrev' | 'name' | 'bothNames'} headline What an answer button leads with.
  * @property {'name' | 'solfege'} [caption] What stands under that.
+ * @property {number} [captionsUpTo] With more buttons they lose their captions, to leave room for a line.
  * @property {'symbol' | 'words' | 'phrase'} length Of the headline.
  * @property {number} columns The most answer buttons in a row.
  * @property {number} largeTextColumns
@@ -77,6 +78,7 @@ export const TRACK_LOOKS = {
     icon: 'albums',
     headline: 'abbrev',
     caption: 'name',
+    captionsUpTo: 6,
     length: 'symbol',
     columns: 3,
     largeTextColumns: 2,

@@ -66,12 +66,13 @@ const HEADLINES = {
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
+ * @param {boolean} props.isBare Leaves out its caption.
  * @param {AnswerState} props.state
  * @param {boolean} [props.takesFocus]
  * @param {boolean} [props.wary]
  * @param {() => void} props.onPress
  */
-export function Answer({ item, state, takesFocus, wary, onPress }) {
+export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
   const colors = useColors();
   const isShort = useIsShort();
   const look = LOOKS[state];
@@ -101,7 +102,7 @@ export function Answer({ item, state, takesFocus, wary, onPress }) {
           <Icon name={look.icon} size={18} tone={look.name} />
         )}
       </Row>
-      {caption && (
+      {caption && !isBare && (
         <Text
           variant="caption"
           tone={look.name}

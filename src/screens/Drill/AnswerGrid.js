@@ -25,6 +25,8 @@ function columnsFor(items, isLargeText) {
  */
 const tallestRow = rows => (rows > 2 ? 68 : 92);
 
+const BARE_COLUMNS = 4;
+
 /** Room for the mark in an answer's corner, which the scroller would cut. */
 const BLEED = 6;
 
@@ -42,7 +44,10 @@ export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
   const gap = useIsShort() ? 6 : GAP;
   const isLargeText = useIsLargeText();
   const items = itemIds.map(getItem);
-  const columns = columnsFor(items, isLargeText);
+  const { captionsUpTo = Infinity } = TRACK_LOOKS[items[0].track];
+  const isBare = items.length > captionsUpTo;
+  const columns =
+    isBare && !isLargeText ? BARE_COLUMNS : columnsFor(items, isLargeText);
   const rows = Array.from(
     { length: Math.ceil(items.length / columns) },
     (_, row) => items.slice(row * columns, (row + 1) * columns),
@@ -53,6 +58,7 @@ export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
 
   return (
     <ScrollView
+      persistentScrollbar
       style={[styles.scroller, { maxHeight }]}
       contentContainerStyle={[styles.grid, { gap }]}
     >
@@ -62,6 +68,7 @@ export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
             <Answer
               key={item.id}
               item={item}
+              isBare={isBare}
               state={stateOf(item.id)}
               takesFocus={item === items[0] && takesFocus}
               wary={wary}

@@ -80,6 +80,7 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 2,
     borderColor: 'transparent',
     borderBottomColor: colors.muted,
+    backgroundColor: `${colors.line}66`,
   },
   filled: { borderBottomColor: colors.accent, backgroundColor: colors.surface },
   next: {
