@@ -41,7 +41,9 @@ class Source {
   }
 
   set buffer(buffer) {
-    this.samples = buffer.getChannelData(0).slice();
+    // The library copies a clip when it is first played.
+    buffer.played ??= buffer.getChannelData(0).slice();
+    this.samples = buffer.played;
   }
 
   /** The fader is the gain that feeds the output, and `level` any gain before it. */

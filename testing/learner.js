@@ -9,7 +9,7 @@ import { createAudio } from '../src/redux/playback/audio';
 import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
 import { identify, identifyInKey } from './identify.mjs';
-import { passedLessons } from './passedLessons.mjs';
+import { passedLessons, readyFor } from './passedLessons.mjs';
 import { seededRandom } from '../src/redux/random';
 
 /** Drives the whole app as a learner does: by what is shown and what is heard. */
@@ -218,3 +218,5 @@ export async function resetProgress(typed = 'RESET') {
 
 export const storageWithPassed = (count, ...except) =>
   createFakeStorage(passedLessons(count, {}, except));
+
+export const storageReadyFor = id => createFakeStorage(readyFor(id));

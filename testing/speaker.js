@@ -1,6 +1,15 @@
 import { Platform } from 'react-native';
 import { midiOf } from './acoustics.mjs';
 
+const pitchesFound = new WeakMap();
+
+function pitchOf(samples, sampleRate) {
+  if (!pitchesFound.has(samples)) {
+    pitchesFound.set(samples, midiOf(samples, sampleRate));
+  }
+  return pitchesFound.get(samples);
+}
+
 /** What `fakeAudioApi.js` plays into, and the system's hold on it. */
 export const speaker = {
   reset() {
@@ -24,7 +33,7 @@ export const speaker = {
   lastHeard() {
     const { sources, context } = speaker.sounds.at(-1);
     const pitches = sources.map(source =>
-      midiOf(source.samples, context.sampleRate),
+      pitchOf(source.samples, context.sampleRate),
     );
     const [first, second] = sources;
     const rises = pitches[1] > pitches[0];

@@ -10,18 +10,17 @@ import {
   openWithPremium,
   playRounds,
   startLesson,
+  storageReadyFor,
   storageWithPassed,
   tap,
   wait,
 } from '../../../testing/learner';
-import { createFakeStorage } from '../../../testing/fakeStorage';
-import { readyFor } from '../../../testing/passedLessons.mjs';
 
 const keyHeard = () => speaker.lastPhrases().key;
 const tonicHeard = () => keyHeard().at(-1)[0] + 12;
 
 async function openLesson(id) {
-  const storage = await openWithPremium(createFakeStorage(readyFor(id)));
+  const storage = await openWithPremium(storageReadyFor(id));
   await startLesson();
   return storage;
 }
@@ -129,7 +128,7 @@ test('a cadence follows its tonic chord alone, and shows both its names', async 
 });
 
 test('Meet the sounds plays a degree after its key, and Compare the key and then both', async () => {
-  await openWithPremium(createFakeStorage(readyFor('lesson-34')));
+  await openWithPremium(storageReadyFor('lesson-34'));
   await tap(/^Continue path/);
   await tap('Degree flat three');
   expect(speaker.lastPhrases()).toMatchObject({

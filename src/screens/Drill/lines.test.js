@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
-import { createFakeStorage } from '../../../testing/fakeStorage';
 import { identifyInKey } from '../../../testing/identify.mjs';
 import {
   answerRight,
@@ -14,9 +13,9 @@ import {
   playRounds,
   quit,
   startLesson,
+  storageReadyFor,
   tap,
 } from '../../../testing/learner';
-import { readyFor } from '../../../testing/passedLessons.mjs';
 import { ITEMS } from '../../redux/catalogue/catalogue';
 
 const slots = () =>
@@ -27,7 +26,7 @@ const slots = () =>
     );
 
 async function openLesson(id) {
-  const storage = await openWithPremium(createFakeStorage(readyFor(id)));
+  const storage = await openWithPremium(storageReadyFor(id));
   await startLesson();
   return storage;
 }

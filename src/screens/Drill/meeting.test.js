@@ -8,7 +8,7 @@ import {
   heardName,
   openApp,
   openWithPremium,
-  storageWithPassed,
+  storageReadyFor,
   tap,
   wait,
 } from '../../../testing/learner';
@@ -62,7 +62,7 @@ test('a tune plays with only its two notes lit', async () => {
 });
 
 test('several directions get a switch, which plays the chosen sound again', async () => {
-  await openWithPremium(storageWithPassed(13));
+  await openWithPremium(storageReadyFor('lesson-14'));
   await tap(/^Continue path/);
   expect(screen.getByText(/^A chord is three or more notes/)).toBeVisible();
   await choose('Harmonic');

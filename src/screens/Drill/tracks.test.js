@@ -6,16 +6,16 @@ import {
   heardItem,
   heardName,
   openWithPremium,
-  storageWithPassed,
+  storageReadyFor,
   tap,
 } from '../../../testing/learner';
 
 test.each([
   [14, 'Chords that want to resolve'],
   [18, 'Dorian and Mixolydian'],
-  [22, 'Two-five-one'],
+  [22, 'Four chords in major'],
 ])('lesson %i is passed by ear, and opens "%s"', async (order, next) => {
-  await openWithPremium(storageWithPassed(order - 1));
+  await openWithPremium(storageReadyFor(`lesson-${order}`));
   await finishLesson(16);
   expect(screen.getByText('16 of 20')).toBeVisible();
   expect(screen.getByText(next)).toBeVisible();
@@ -29,7 +29,7 @@ test.each([
   'the %s tile is ready to start, and a wrong guess plays back',
   async (tile, question) => {
     await openWithPremium();
-    await tap(new RegExp(`^${tile}`));
+    await tap(new RegExp(`^${tile},`));
     await tap('Start');
     expect(screen.getByText(question)).toBeVisible();
     const [asked, prompt] = [heardItem(), speaker.lastSteps()];

@@ -3,6 +3,7 @@ import { speaker } from '../../../testing/fakeAudioApi';
 import {
   button,
   finishLesson,
+  hearOutTheKey,
   openApp,
   openWithPremium,
   playRounds,
@@ -165,6 +166,7 @@ describe('Skip ahead', () => {
       // Its Start, on Meet the sounds, is one more.
       await startLesson(taps.at(-1));
       expect(taps.length + 1).toBeLessThanOrEqual(5);
+      await hearOutTheKey();
       await tap('Skip');
       expect(storage.read('practice').sessions.active.lessonId).toBe(id);
     },

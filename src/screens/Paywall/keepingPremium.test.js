@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Range } from 'tonal';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { network } from '../../../testing/fakeNetwork';
 import {
@@ -11,6 +12,7 @@ import {
   openApp,
   playRounds,
   resetProgress,
+  storageReadyFor,
   storageWithPassed,
   shopOwning,
   shopWith,
@@ -22,6 +24,11 @@ import {
 import { onPath } from '../../../testing/path';
 
 const PLANS = ['weekly', 'yearly', 'lifetime'];
+const everyFreeLessonPassed = () =>
+  storageWithPassed(
+    30,
+    ...Range.numeric([14, 24]).map(number => `lesson-${number}`),
+  );
 const hasPremium = () => !screen.queryByLabelText('Chords, Premium');
 const openOwning = (plan, storage) => openApp(storage, shopOwning(plan));
 
@@ -148,7 +155,7 @@ describe('a paying learner keeps Premium', () => {
   });
 
   test('to the end of a drill, though not for Retry missed', async () => {
-    await openOwning('weekly', storageWithPassed(13));
+    await openOwning('weekly', everyFreeLessonPassed());
     await startLesson();
     await playRounds({ right: 2 });
     appShop.lapse();
@@ -194,7 +201,7 @@ test.each([
 });
 
 test('after a lapse every way in leads to the Paywall, and the history stays', async () => {
-  await openOwning('yearly', storageWithPassed(13));
+  await openOwning('yearly', everyFreeLessonPassed());
   await finishLesson(17);
   await tap('Home');
   await tap(/^Scales/);
@@ -233,11 +240,7 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
 });
 
 test('the last free lesson leads to a Premium one, and buying does not skip the order', async () => {
-  await openApp(storageWithPassed(12));
-  for (let bridge = 0; bridge < 2; bridge++) {
-    await finishLesson(20);
-    await tap('Home');
-  }
+  await openApp(storageReadyFor('lesson-30'));
   await finishLesson(20);
   await expectPaywallFrom('Next lesson');
   await tap('Home');

@@ -97,7 +97,7 @@ test('a pass names every lesson that it unlocks', async () => {
 test('Next lesson leads to the Paywall once only Premium ones are left', async () => {
   await openApp();
   await tap('Lesson path');
-  await tap(await onPath('All twelve intervals, locked'));
+  await tap(await onPath('Thirteenths and fourteenths, locked'));
   await startLesson('Skip ahead');
   await playRounds({ right: 20 });
   await tap('Next lesson');

@@ -43,17 +43,25 @@ test('20 rounds come in runs of four, under their deck’s open sounds, and give
       expect(asked).toHaveLength(20);
       expect(repeatsIn(asked)).toEqual([]);
       asked.forEach(({ pool, itemId, mode }, round) => {
-        const { track } = getItem(itemId);
-        const open = idsOfTrack(track).filter(id =>
-          lessons.some(
-            each => each.modes.includes(mode) && each.itemIds.includes(id),
-          ),
+        const deck = lessons.filter(
+          each => each.exercise === pool.exercise && each.modes.includes(mode),
         );
+        const open = idsOfTrack(getItem(itemId).track).filter(id =>
+          deck.some(each => each.itemIds.includes(id)),
+        );
+        const isWhole = pool.exercise === 'name' && open.length <= 12;
         const first = asked[round - (round % 4)];
         expect(pool).toBe(first.pool);
         expect(mode).toBe(first.mode);
         expect(open).toContain(itemId);
-        expect(questions[round].choices).toEqual(open);
+        expect(
+          isWhole ? [open] : deck.map(each => each.itemIds),
+        ).toContainEqual(questions[round].choices);
+        if (pool.keys) {
+          expect(questions[round].rootMidi).toBe(
+            questions[round - (round % 4)].rootMidi,
+          );
+        }
       });
     }),
   );
@@ -101,7 +109,7 @@ describe('past twelve sounds', () => {
   const wide = lessonOf([A, B, 'int-unheard-of']);
 
   test('a run takes its buttons and options from one lesson, in one direction', () => {
-    expect(dailyPlan([low, wide]).pools).toEqual([
+    expect(dailyPlan([low, wide]).pools).toMatchObject([
       { ...low, modes: ['ascending'] },
       wide,
       lessonOf(INTERVALS, ['harmonic']),

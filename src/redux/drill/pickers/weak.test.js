@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { ITEMS } from '../../catalogue/catalogue';
+import { LESSONS, findLesson } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
 import { practisedIn } from '../../progress/practised';
 import { rankWeakest } from '../../progress/weakSpots';
@@ -17,11 +18,14 @@ function drill(runs, random) {
   return playOut(weakPlan(rankedAfter(runs)), random, { progress }).asked;
 }
 
-const histories = fc
-  .subarray(ITEMS, { minLength: 3, maxLength: 10 })
-  .chain(items =>
+const KEYLESS = ITEMS.filter(
+  ({ track }) => TRAITS[track].exercises[0] === 'name',
+);
+
+const historiesOf = items =>
+  fc.subarray(items, { minLength: 3, maxLength: 10 }).chain(chosen =>
     fc.tuple(
-      ...items.map(({ id, track }) =>
+      ...chosen.map(({ id, track }) =>
         fc.record({
           exercise: fc.constantFrom(...TRAITS[track].exercises),
           itemId: fc.constant(id),
@@ -35,7 +39,7 @@ const histories = fc
 
 test('the six weakest each come at least twice, with a partner only for one alone in its track, and no repeat', () => {
   fc.assert(
-    fc.property(histories, fc.integer(), (runs, seed) => {
+    fc.property(historiesOf(KEYLESS), fc.integer(), (runs, seed) => {
       const listed = rankedAfter(runs).slice(0, 6);
       const alone = listed.filter(
         ({ track }) => listed.filter(each => each.track === track).length === 1,
@@ -55,6 +59,39 @@ test('the six weakest each come at least twice, with a partner only for one alon
     }),
     { numRuns: 300 },
   );
+});
+
+test('in a key too each comes at least twice, under the buttons and key of a lesson that holds it', () => {
+  fc.assert(
+    fc.property(
+      historiesOf(ITEMS.slice(KEYLESS.length - 10)),
+      fc.integer(),
+      (runs, seed) => {
+        const asked = drill(runs, seededRandom(seed));
+        for (const { exercise, itemId } of rankedAfter(runs).slice(0, 6)) {
+          const rounds = asked.filter(
+            each => each.itemId === itemId && each.pool.exercise === exercise,
+          );
+          expect(rounds.length).toBeGreaterThanOrEqual(2);
+        }
+        const inKey = asked.filter(({ pool }) => pool.exercise !== 'name');
+        expect(inKey.filter(({ pool }) => !LESSONS.includes(pool))).toEqual([]);
+        expect(repeatsIn(asked)).toEqual([]);
+      },
+    ),
+  );
+});
+
+test('a degree takes a cleared lesson if one holds it', () => {
+  const ranked = rankedAfter(
+    ['deg-1', 'deg-2', 'deg-5'].map(itemId => ({
+      exercise: 'inKey',
+      itemId,
+      wrong: 5,
+    })),
+  );
+  const minor = findLesson('lesson-34');
+  expect(weakPlan(ranked, [minor]).pools).toEqual([minor]);
 });
 
 test('a partner is the commonest confusion, or else the neighbour', () => {

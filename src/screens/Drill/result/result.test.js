@@ -9,6 +9,7 @@ import {
   openApp,
   openWithPremium,
   startLesson,
+  storageReadyFor,
   storageWithPassed,
   tap,
 } from '../../../../testing/learner';
@@ -130,7 +131,7 @@ test('a result’s tune holds the very notes that were asked, and says when it i
 });
 
 test('a progression goes chord by chord, marks where the guess differs, and plays each', async () => {
-  await openWithPremium(storageWithPassed(21));
+  await openWithPremium(storageReadyFor('lesson-22'));
   await startLesson();
   await skipUntil('prog-1-6-4-5');
   const chords = speaker.lastSteps();
