@@ -40,6 +40,20 @@ function partnerOf(sound, itemIds) {
 }
 
 /**
+ * Custom can ask what no lesson does, such as a melody with a ♭2. That takes
+ * the buttons of a lesson that asks the sound alone.
+ * @param {Practised} sound
+ * @param {Lesson[]} preferred
+ */
+function lessonFor({ itemId, exercise }, preferred) {
+  const alone = lessonHolding({ itemId });
+  return (
+    lessonHolding({ itemId, exercise }, preferred) ??
+    (alone && { ...alone, exercise })
+  );
+}
+
+/**
  * The spots of some sounds that share their buttons. One that is alone gets a
  * partner, or its rounds would have one answer.
  * @param {Practised[]} sounds
@@ -74,7 +88,7 @@ export function weakPlan(ranked, cleared = []) {
     const inUse = [...groups.keys()].filter(key => typeof key !== 'string');
     const lesson =
       sound.exercise !== 'name' &&
-      lessonHolding(sound, [
+      lessonFor(sound, [
         ...inUse.filter(each => cleared.includes(each)),
         ...cleared,
       ]);

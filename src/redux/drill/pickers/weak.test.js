@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { ITEMS } from '../../catalogue/catalogue';
-import { LESSONS, findLesson } from '../../catalogue/lessons';
+import { findLesson } from '../../catalogue/lessons';
+import { unplayableIn } from '../../exercises/dictation';
 import { TRAITS } from '../../catalogue/tracks';
 import { practisedIn } from '../../progress/practised';
 import { rankWeakest } from '../../progress/weakSpots';
@@ -75,7 +76,10 @@ test('in a key too each comes at least twice, under the buttons and key of a les
           expect(rounds.length).toBeGreaterThanOrEqual(2);
         }
         const inKey = asked.filter(({ pool }) => pool.exercise !== 'name');
-        expect(inKey.filter(({ pool }) => !LESSONS.includes(pool))).toEqual([]);
+        for (const pool of new Set(inKey.map(target => target.pool))) {
+          expect(pool.itemIds).toBe(findLesson(pool.id).itemIds);
+          expect(pool.keys).toBe(findLesson(pool.id).keys);
+        }
         expect(repeatsIn(asked)).toEqual([]);
       },
     ),
@@ -93,6 +97,17 @@ test('a degree takes a cleared lesson if one holds it', () => {
   const minor = findLesson('lesson-34');
   expect(weakPlan(ranked, [minor]).pools).toEqual([minor]);
 });
+
+test.each(['deg-b2', 'deg-s4'])(
+  '%s, which no melody lesson holds, is still drilled in melodies',
+  itemId => {
+    const ranked = rankedAfter([{ exercise: 'dictation', itemId, wrong: 5 }]);
+    const [pool] = weakPlan(ranked).pools;
+    expect(pool.exercise).toBe('dictation');
+    expect(pool.itemIds).toContain(itemId);
+    expect(unplayableIn(pool)).toEqual([]);
+  },
+);
 
 test('a partner is the commonest confusion, or else the neighbour', () => {
   const ranked = rankedAfter([
