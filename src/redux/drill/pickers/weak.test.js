@@ -101,7 +101,11 @@ test('a degree takes a cleared lesson if one holds it', () => {
 test.each(['deg-b2', 'deg-s4'])(
   '%s, which no melody lesson holds, is still drilled in melodies',
   itemId => {
-    const ranked = rankedAfter([{ exercise: 'dictation', itemId, wrong: 5 }]);
+    const ranked = rankedAfter([
+      { exercise: 'dictation', itemId, wrong: 9 },
+      { itemId: 'int-p4', right: 5 },
+      { itemId: 'int-p5', right: 5 },
+    ]);
     const [pool] = weakPlan(ranked).pools;
     expect(pool.exercise).toBe('dictation');
     expect(pool.itemIds).toContain(itemId);
