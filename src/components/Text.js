@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { useColors } from './theme';
+import { themedStyles } from './theme';
 
 const variants = StyleSheet.create({
   score: { fontSize: 44, lineHeight: 52, fontWeight: '700' },
@@ -25,7 +25,7 @@ export function Text({
   style,
   ...rest
 }) {
-  const color = useColors()[tone];
+  const tones = useTones();
   return (
     <NativeText
       {...rest}
@@ -33,12 +33,18 @@ export function Text({
         styles.text,
         variants[variant],
         centered && styles.centered,
-        { color },
+        tones[tone],
         style,
       ]}
     />
   );
 }
+
+const useTones = themedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   // In a row, text wraps instead of pushing past the edge.

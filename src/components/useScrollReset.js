@@ -11,6 +11,7 @@ export function useScrollReset(key, target) {
     /** @type {import('react-native').ScrollView | null} */ (null),
   );
   const [room, setRoom] = useState(0);
+  const shownKey = useRef(key);
 
   useEffect(() => {
     /** @param {number} y */
@@ -22,9 +23,10 @@ export function useScrollReset(key, target) {
         (_x, y, _width, height) =>
           scrollTo(y + height <= room ? 0 : y - Math.max(0, room - height) / 2),
       );
-    } else if (key !== undefined) {
+    } else if (key !== shownKey.current) {
       scrollTo(0);
     }
+    shownKey.current = key;
   }, [key, target, room]);
 
   /** @param {import('react-native').LayoutChangeEvent} event */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { startSession } from '../redux/drill/drillThunks';
+import { leaveDrill, startSession } from '../redux/drill/drillThunks';
 import { useAppDispatch } from '../redux/hooks';
+import { wakeSound } from '../redux/playback/playbackThunks';
 
 /**
  * Gives a function that opens a session's drill, or the Paywall if it is locked.
@@ -10,15 +11,26 @@ export function useStartSession(move = 'navigate') {
   const dispatch = useAppDispatch();
   /** @type {import('../navigation/routes').ScreenProps<'Home'>['navigation']} */
   const navigation = useNavigation();
+
+  /** Mounting a screen holds the thread, so the first sound goes first. */
+  async function openDrill() {
+    await dispatch(wakeSound());
+    if (!navigation.isFocused()) {
+      dispatch(leaveDrill());
+    } else if (move === 'replace') {
+      navigation.replace('Drill');
+    } else {
+      navigation.navigate('Drill');
+    }
+  }
+
   /** @param {import('../redux/drill/pickers/pickers').Plan} plan */
   return plan => {
     const outcome = dispatch(startSession(plan));
     if (outcome === 'locked') {
       navigation.navigate('Paywall');
-    } else if (outcome === 'started' && move === 'replace') {
-      navigation.replace('Drill');
     } else if (outcome === 'started') {
-      navigation.navigate('Drill');
+      openDrill();
     }
   };
 }

@@ -51,6 +51,12 @@ export const warmUpSound =
   (_dispatch, getState, { player }) =>
     player.warmUp(steps, getState().settings.timbre);
 
+/** @returns {import('../store').Thunk<Promise<unknown>>} */
+export const wakeSound =
+  () =>
+  (_dispatch, _getState, { player }) =>
+    player.wake();
+
 /** @returns {Thunk} */
 export const stopSound =
   () =>

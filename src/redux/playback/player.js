@@ -5,6 +5,9 @@ import { onsetsOf } from './steps';
 /** @typedef {import('./synthesis/renderNote').Timbre} Timbre */
 /** @typedef {ReturnType<typeof createPlayer>} Player */
 
+/** An output wakes in about 10 ms. No screen waits for one that takes longer. */
+const HEAD_START_MS = 20;
+
 /**
  * Owns all sound: one sound at a time, and the latest request wins.
  * @param {import('./audio').Audio} audio
@@ -43,6 +46,14 @@ export function createPlayer(audio) {
         // Playing meets the same fault, and reports it.
       }
     },
+
+    /** Wakes the output, and resolves once that is done or has had a head start. */
+    wake: () =>
+      new Promise(resolve => {
+        setTimeout(resolve, HEAD_START_MS);
+        // Playing meets the same fault, and reports it.
+        audio.wake().then(resolve, resolve);
+      }),
 
     /**
      * With the output awake, the sound is scheduled before this returns.
