@@ -1,3 +1,4 @@
+import { tourCustom } from './customTour.mjs';
 import { button, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
@@ -69,6 +70,7 @@ export async function tour(page, url, look) {
   }
   await visit('Summary');
   await page.reload();
+  await tourCustom(page, visit);
   for (const track of ['Intervals', 'Chords', 'Scales', 'Progressions']) {
     await visitDrill(track);
   }

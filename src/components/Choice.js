@@ -13,9 +13,17 @@ import { GAP } from './theme';
  * @param {Value[]} props.options
  * @param {Value} props.value
  * @param {(option: Value) => void} props.onChange
- * @param {() => void} props.onSettle Called after each tap, on the chosen option too.
+ * @param {(option: Value) => string} [props.format]
+ * @param {() => void} [props.onSettle] Called after each tap, on the chosen option too.
  */
-export function Choice({ title, options, value, onChange, onSettle }) {
+export function Choice({
+  title,
+  options,
+  value,
+  onChange,
+  format = capitalised,
+  onSettle,
+}) {
   return (
     <View role="radiogroup" aria-label={title} style={styles.group}>
       <Text variant="label">{title}</Text>
@@ -24,11 +32,11 @@ export function Choice({ title, options, value, onChange, onSettle }) {
           <Option
             key={option}
             role="radio"
-            title={capitalised(option)}
+            title={format(option)}
             checked={option === value}
             onPress={() => {
               onChange(option);
-              onSettle();
+              onSettle?.();
             }}
           />
         ))}

@@ -9,7 +9,12 @@ import { Touchable } from './Touchable';
 export function Link({ title, label = title, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.link}>
-      <Text variant="label" tone="accent" centered>
+      <Text
+        variant="label"
+        tone="accent"
+        centered
+        aria-hidden={label !== title}
+      >
         {title}
       </Text>
     </Touchable>

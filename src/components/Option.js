@@ -25,7 +25,12 @@ export function Option({ role, title, checked, locked, compact, onPress }) {
       style={[styles.option, checked && styles.chosen]}
     >
       {checked && <Icon name="checkmark" size={16} tone={tone} />}
-      <Text variant={compact ? 'captionBold' : 'label'} tone={tone}>
+      <Text
+        variant={compact ? 'captionBold' : 'label'}
+        tone={tone}
+        centered
+        style={styles.title}
+      >
         {title}
       </Text>
       {locked && (
@@ -41,10 +46,12 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
+    paddingHorizontal: 2,
     borderRadius: 14,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  title: { flexShrink: 1 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

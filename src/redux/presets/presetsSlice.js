@@ -2,11 +2,11 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { progressReset } from '../events';
 import { CountSchema, IdSchema } from '../schemas';
-import { SelectionSchema, isPlayable, knownPartOf } from './selection';
+import { SelectionSchema, isComplete, knownPartOf } from './selection';
 
 const PresetSchema = v.pipe(
   v.object({ id: v.string(), name: v.string(), ...SelectionSchema.entries }),
-  v.check(preset => isPlayable(preset)),
+  v.check(preset => isComplete(preset)),
 );
 
 export const PresetsSchema = v.object({
@@ -63,7 +63,7 @@ export const selectPresets = createSelector(
   list =>
     list.flatMap(({ id, name, ...stored }) => {
       const selection = knownPartOf(stored);
-      return selection && isPlayable(selection) ? { id, name, selection } : [];
+      return selection && isComplete(selection) ? { id, name, selection } : [];
     }),
 );
 

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { problemsOf } from './selection';
+import { problemsOf } from './form';
 import { caseless, tidy } from '../typedText';
 import { presetSaved, selectPresets } from './presetsSlice';
 

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { idsOfTrack } from '../catalogue/catalogue';
+import { traitsOf } from '../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../catalogue/tracks';
 import { CountSchema, IdSchema, within } from '../schemas';
+import { basicSounds, offeredSounds, optionsOf } from './options';
 
 /** @typedef {import('../catalogue/tracks').Track} Track */
 
@@ -10,12 +11,16 @@ const DEFAULT_ROUNDS = 20;
 const MIN_ITEMS = 2;
 
 /**
- * What the Custom form holds, and a preset keeps.
- * @typedef {object} Selection
+ * @typedef {object} Basis
  * @property {Track} track
  * @property {string[]} itemIds
  * @property {import('../catalogue/tracks').Mode[]} modes
  * @property {number} rounds
+ */
+
+/**
+ * What the Custom form holds, and a preset keeps.
+ * @typedef {Basis & import('./options').Options} Selection
  */
 
 /** As stored, where it may name what this release does not know. */
@@ -24,6 +29,11 @@ export const SelectionSchema = v.object({
   itemIds: v.array(IdSchema),
   modes: v.array(IdSchema),
   rounds: v.pipe(CountSchema, within(ROUND_LIMITS)),
+  exercise: v.optional(IdSchema),
+  voicing: v.optional(IdSchema),
+  key: v.optional(IdSchema),
+  style: v.optional(IdSchema),
+  length: v.optional(CountSchema),
 });
 
 /** @typedef {v.InferOutput<typeof SelectionSchema>} StoredSelection */
@@ -35,41 +45,68 @@ export const SelectionSchema = v.object({
  */
 export function knownPartOf(stored) {
   const track = TRACKS.find(each => each === stored.track);
-  return (
-    track && {
-      track,
-      itemIds: idsOfTrack(track).filter(id => stored.itemIds.includes(id)),
-      modes: TRAITS[track].modes.filter(mode => stored.modes.includes(mode)),
-      rounds: stored.rounds,
-    }
-  );
+  if (!track) {
+    return undefined;
+  }
+  const setting = { track, ...optionsOf({ ...stored, track }) };
+  return {
+    ...setting,
+    itemIds: offeredSounds(setting).filter(id => stored.itemIds.includes(id)),
+    modes: TRAITS[track].modes.filter(mode => stored.modes.includes(mode)),
+    rounds: stored.rounds,
+  };
 }
 
 /**
- * A whole track in its usual direction, ready to start.
+ * A track's basic sounds in its usual direction, ready to start.
  * @param {Track} track
  * @returns {Selection}
  */
-export const wholeTrack = track => ({
-  track,
-  itemIds: idsOfTrack(track),
-  modes: [TRAITS[track].usualMode],
-  rounds: DEFAULT_ROUNDS,
+export function firstSelection(track) {
+  const setting = { track, ...optionsOf({ track }) };
+  return {
+    ...setting,
+    itemIds: basicSounds(setting),
+    modes: [TRAITS[track].usualMode],
+    rounds: DEFAULT_ROUNDS,
+  };
+}
+
+/**
+ * @param {Selection} selection With at least one sound.
+ * @returns {import('../catalogue/catalogue').Pool}
+ */
+export const poolOf = ({
+  itemIds,
+  modes,
+  exercise,
+  voicing,
+  key,
+  style,
+  length,
+}) => ({
+  exercise: exercise ?? traitsOf(itemIds[0]).exercises[0],
+  itemIds,
+  modes,
+  ...(voicing === 'open' && { voicing }),
+  ...(key && { keys: key === 'both' ? ['major', 'minor'] : [key] }),
+  ...(style && { style }),
+  ...(length && { length }),
 });
 
 /**
- * What keeps a selection from being played or saved, by field.
+ * What a selection lacks, by field. It is quick, and searches for no line.
  * @param {StoredSelection} selection
  */
-export const problemsOf = ({ itemIds, modes }) => ({
+export const gapsIn = ({ itemIds, modes }) => ({
   itemIds:
     itemIds.length < MIN_ITEMS ? `Pick at least ${MIN_ITEMS} sounds` : null,
   modes: modes.length === 0 ? 'Pick at least 1 direction' : null,
 });
 
 /** @param {StoredSelection} selection */
-export const isPlayable = selection =>
-  !Object.values(problemsOf(selection)).some(Boolean);
+export const isComplete = selection =>
+  !Object.values(gapsIn(selection)).some(Boolean);
 
 /**
  * Ticks or unticks one of `all`, keeping their order.

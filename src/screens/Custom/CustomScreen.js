@@ -10,90 +10,94 @@ import { BackHeader, Screen } from '../../components/Screen';
 import { StepSlider } from '../../components/StepSlider';
 import { capitalised } from '../../components/format';
 import { GAP } from '../../components/theme';
-import { idsOfTrack } from '../../redux/catalogue/catalogue';
-import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
+import { TRAITS } from '../../redux/catalogue/tracks';
+import { problemsOf, withOption } from '../../redux/presets/form';
 import {
   ROUND_LIMITS,
-  isPlayable,
+  firstSelection,
   knownPartOf,
-  problemsOf,
   toggled,
-  wholeTrack,
 } from '../../redux/presets/selection';
 import { selectionChanged } from '../../redux/presets/presetsSlice';
 import { customPlan } from '../../redux/drill/pickers/even';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { TRACK_LOOKS } from '../tracks';
 import { useNeedsPremium } from '../useNeedsPremium';
 import { useStartSession } from '../useStartSession';
+import { OptionFields } from './OptionFields';
 import { PresetList } from './PresetList';
 import { SavePreset } from './SavePreset';
+import { SetList } from './SetList';
 import { SoundPicker } from './SoundPicker';
+import { TrackPicker } from './TrackPicker';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Custom'>} props */
 export function CustomScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const [track, setTrack] = useState(route.params?.track ?? 'interval');
+  const [showsSets, setShowsSets] = useState(false);
+  const [loads, setLoads] = useState(0);
   const remembered = useAppSelector(state => state.presets.lastUsed[track]);
   const selection = useMemo(
-    () => (remembered && knownPartOf(remembered)) ?? wholeTrack(track),
+    () => (remembered && knownPartOf(remembered)) ?? firstSelection(track),
     [remembered, track],
   );
   const needsPremium = useNeedsPremium();
   const start = useStartSession();
-  const { itemIds, modes, rounds } = selection;
-  const problems = problemsOf(selection);
+  const { modes, rounds } = selection;
+  const problems = useMemo(() => problemsOf(selection), [selection]);
+  const isRefused = Object.values(problems).some(Boolean);
   const legalModes = TRAITS[track].modes;
 
   /** @param {Partial<typeof selection>} changes */
   const change = changes =>
     dispatch(selectionChanged({ ...selection, ...changes }));
 
-  /** @param {typeof selection} saved */
-  function load(saved) {
-    change(saved);
-    setTrack(saved.track);
+  /** @param {typeof track} next */
+  function open(next) {
+    setTrack(next);
+    setShowsSets(false);
   }
 
-  return (
-    <Screen
-      header={<BackHeader title="Custom" onBack={navigation.goBack} />}
-      footer={
-        <ButtonRow>
-          <SavePreset selection={selection} />
-          <Button
-            title="Start"
-            icon={needsPremium(selection) ? 'lock-closed' : 'play'}
-            filled
-            disabled={!isPlayable(selection)}
-            onPress={() => start(customPlan(selection))}
-          />
-        </ButtonRow>
-      }
-    >
-      <PresetList selection={selection} onLoad={load} />
-      <View role="radiogroup" aria-label="Track">
-        <ButtonRow minWidth={132} columns={2}>
-          {TRACKS.map(each => (
-            <Option
-              key={each}
-              role="radio"
-              title={TRACK_LOOKS[each].title}
-              checked={each === track}
-              locked={needsPremium({ itemIds: idsOfTrack(each) })}
-              onPress={() => setTrack(each)}
-            />
-          ))}
-        </ButtonRow>
-      </View>
+  /** @param {typeof selection} saved */
+  function load(saved) {
+    dispatch(selectionChanged(saved));
+    open(saved.track);
+    setLoads(loads + 1);
+  }
+
+  // A long list scrolls, so what is wrong with its sounds stays beside Start.
+  const footer = (
+    <View style={styles.stack}>
+      <Problem>{problems.itemIds}</Problem>
+      <ButtonRow>
+        <SavePreset selection={selection} disabled={isRefused} />
+        <Button
+          title="Start"
+          icon={needsPremium(selection) ? 'lock-closed' : 'play'}
+          filled
+          disabled={isRefused}
+          onPress={() => start(customPlan(selection))}
+        />
+      </ButtonRow>
+    </View>
+  );
+
+  const form = (
+    <>
+      <OptionFields
+        selection={selection}
+        onChange={(name, value) =>
+          dispatch(selectionChanged(withOption(selection, name, value)))
+        }
+      />
       <SoundPicker
-        track={track}
-        chosen={itemIds}
-        problem={problems.itemIds}
-        onChange={chosen => change({ itemIds: chosen })}
+        // Afresh, it unfolds the groups that hold the chosen sounds.
+        key={`${track} ${loads}`}
+        selection={selection}
+        onChange={itemIds => change({ itemIds })}
       />
       {legalModes.length > 1 && (
-        <View role="group" aria-label="Directions" style={styles.directions}>
+        <View role="group" aria-label="Directions" style={styles.stack}>
           <Heading>Directions</Heading>
           <ButtonRow minWidth={112}>
             {legalModes.map(mode => (
@@ -120,8 +124,23 @@ export function CustomScreen({ navigation, route }) {
           onChange={count => change({ rounds: count })}
         />
       </Card>
+    </>
+  );
+
+  return (
+    <Screen
+      header={<BackHeader title="Custom" onBack={navigation.goBack} />}
+      footer={!showsSets && footer}
+    >
+      <PresetList selection={selection} onLoad={load} />
+      <TrackPicker
+        track={showsSets ? null : track}
+        onTrack={open}
+        onSets={() => setShowsSets(true)}
+      />
+      {showsSets ? <SetList /> : form}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ directions: { gap: GAP } });
+const styles = StyleSheet.create({ stack: { gap: GAP } });

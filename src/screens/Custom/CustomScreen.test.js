@@ -94,6 +94,37 @@ test('each track remembers its selection, across tracks and visits', async () =>
   expect(ticked()).toEqual([]);
 });
 
+test('a track starts with its basic sounds', async () => {
+  await openCustom(openWithPremium);
+  for (const [track, share, last] of [
+    ['Intervals', '12 of 24', 'Octave'],
+    ['Chords', '10 of 38', 'Diminished seventh'],
+    ['Scales', '10 of 24', 'Blues scale'],
+    ['Progressions', '8 of 29', /^Lady Bird/],
+    ['Cadences', '4 of 4', 'Plagal cadence'],
+    ['Notes in a key', '7 of 12', 'Degree seven'],
+    ['Chords in a key', '6 of 10', 'Minor six'],
+  ]) {
+    await choose(track);
+    expect(screen.getByText(`${share} chosen`)).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: last })).toBeChecked();
+  }
+});
+
+test('a group unfolds, and its All and None leave the others alone', async () => {
+  await openCustom();
+  expect(screen.queryByLabelText('Minor ninth')).toBeNull();
+  await tap('All in Beyond an octave');
+  expect(screen.getByText('24 of 24 chosen')).toBeVisible();
+  await tap('None in Within an octave');
+  await tap('Beyond an octave, 12 of 12 chosen');
+  await tick('Minor ninth');
+  expect(screen.getByText('11 of 24 chosen')).toBeVisible();
+  await tap('Start');
+  const [[low], [high]] = speaker.lastPhrases().steps;
+  expect(high - low).toBeGreaterThan(13);
+});
+
 describe('presets', () => {
   test('one is saved, outlasts a relaunch, loads and is deleted', async () => {
     const storage = await openCustom();

@@ -11,12 +11,10 @@ import { Link } from '../../components/Link';
 import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { plural } from '../../components/format';
-import { TRAITS } from '../../redux/catalogue/tracks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { presetDeleted, selectPresets } from '../../redux/presets/presetsSlice';
 import { MAX_PRESETS } from '../../redux/presets/savePreset';
-import { TRACK_LOOKS } from '../tracks';
+import { describeSelection } from './describeSelection';
 
 /** @typedef {import('../../redux/presets/selection').Selection} Selection */
 /** @typedef {import('../../redux/presets/presetsSlice').Preset} Preset */
@@ -24,22 +22,9 @@ import { TRACK_LOOKS } from '../tracks';
 /** More would push the form out of sight. */
 const SHOWN_AT_FIRST = 3;
 
-/**
- * `'4 chords · harmonic · 20 rounds'`
- * @param {Selection} selection
- */
-export const describeSelection = ({ track, itemIds, modes, rounds }) =>
-  [
-    plural(itemIds.length, TRACK_LOOKS[track].noun),
-    TRAITS[track].modes.length > 1 && modes.join(', '),
-    plural(rounds, 'round'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-
 /** @param {Selection} selection */
-const contentOf = ({ itemIds, modes, rounds }) =>
-  String([itemIds, modes, rounds]);
+const contentOf = selection =>
+  `${selection.itemIds} ${describeSelection(selection)}`;
 
 /**
  * The saved presets, newest first. The one that the form holds is ticked,

@@ -6,19 +6,18 @@ import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { Problem } from '../../components/Problem';
 import { Text } from '../../components/Text';
-import { isPlayable } from '../../redux/presets/selection';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectPresets } from '../../redux/presets/presetsSlice';
 import { roomProblem, savePreset } from '../../redux/presets/savePreset';
-import { describeSelection } from './PresetList';
+import { describeSelection } from './describeSelection';
 
 const FIELD_LABEL = 'Preset name';
 
 /**
  * The button and its dialog. A name outlasts a refusal and a Cancel.
- * @param {{selection: import('../../redux/presets/selection').Selection}} props
+ * @param {{selection: import('../../redux/presets/selection').Selection, disabled: boolean}} props
  */
-export function SavePreset({ selection }) {
+export function SavePreset({ selection, disabled }) {
   const dispatch = useAppDispatch();
   const noRoom = useAppSelector(state => roomProblem(selectPresets(state)));
   const [isOpen, setIsOpen] = useState(false);
@@ -47,7 +46,7 @@ export function SavePreset({ selection }) {
       <Button
         title="Save preset"
         icon={saved === selection ? 'checkmark' : 'bookmark-outline'}
-        disabled={!isPlayable(selection)}
+        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && noRoom && (

@@ -1,4 +1,4 @@
-import { traitsOf } from '../../catalogue/catalogue';
+import { poolOf } from '../../presets/selection';
 import { drawTarget, targetsOf } from './draw';
 
 /** @typedef {import('./pickers').Plan} Plan */
@@ -21,12 +21,24 @@ export const lessonPlan = lesson => ({
  * @param {import('../../presets/selection').Selection} selection
  * @returns {Plan}
  */
-export const customPlan = ({ itemIds, modes, rounds }) => ({
+export const customPlan = selection => ({
   kind: 'custom',
   lessonId: null,
   picker: 'even',
-  pools: [{ exercise: traitsOf(itemIds[0]).exercises[0], itemIds, modes }],
-  rounds,
+  pools: [poolOf(selection)],
+  rounds: selection.rounds,
+});
+
+/**
+ * @param {import('../../catalogue/sets').ReadySet} set
+ * @returns {Plan}
+ */
+export const setPlan = ({ sections }) => ({
+  kind: 'custom',
+  lessonId: null,
+  picker: 'even',
+  pools: sections,
+  rounds: sections.reduce((sum, { rounds }) => sum + rounds, 0),
 });
 
 /**

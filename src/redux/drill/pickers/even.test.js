@@ -1,18 +1,17 @@
 import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
-import { idsOfTrack } from '../../catalogue/catalogue';
-import { TRACKS, TRAITS } from '../../catalogue/tracks';
+import { selectionsOf } from '../../../../testing/selections';
+import { SETS } from '../../catalogue/sets';
+import { TRACKS } from '../../catalogue/tracks';
+import { problemsOf } from '../../presets/form';
 import { seededRandom } from '../../random';
-import { customPlan } from './even';
+import { customPlan, setPlan } from './even';
 import { pick } from './pickers';
 
-const selections = fc.constantFrom(...TRACKS).chain(track =>
-  fc.record({
-    itemIds: fc.subarray(idsOfTrack(track), { minLength: 2 }),
-    modes: fc.subarray(TRAITS[track].modes, { minLength: 1 }),
-    rounds: fc.integer({ min: 5, max: 100 }),
-  }),
-);
+const selections = fc
+  .constantFrom(...TRACKS)
+  .chain(selectionsOf)
+  .filter(selection => !problemsOf(selection).itemIds);
 const pairOf = ({ itemId, mode }) => `${itemId} ${mode}`;
 const shareOf = (list, matches) => list.filter(matches).length / list.length;
 
@@ -36,7 +35,9 @@ test('rounds come from the selection, change root, and neither repeat nor give a
         ({ itemId, mode }, round) =>
           !selection.itemIds.includes(itemId) ||
           !selection.modes.includes(mode) ||
-          questions[round].rootMidi === questions[round - 1]?.rootMidi,
+          // A key is kept for some rounds.
+          (!questions[round].key?.age &&
+            questions[round].rootMidi === questions[round - 1]?.rootMidi),
       );
       expect(asked).toHaveLength(selection.rounds);
       expect([...illegal, ...repeatsIn(asked)]).toEqual([]);
@@ -76,3 +77,17 @@ test('every pair comes about as often, yet not in a bag that could be counted', 
   }
   expect(shareOf(drawn, (id, i) => id === drawn[i - 2])).toBeCloseTo(0.5, 1);
 });
+
+test.each(SETS)(
+  '$title plays its sections in order, each with its own buttons',
+  set => {
+    const { questions } = playOut(setPlan(set), seededRandom(1));
+    expect(
+      questions.map(({ exercise, choices }) => [exercise, choices]),
+    ).toEqual(
+      set.sections.flatMap(({ exercise, itemIds, rounds }) =>
+        Array(rounds).fill([exercise, itemIds]),
+      ),
+    );
+  },
+);

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { playOut } from '../../../testing/playOut';
+import { SETTINGS, selectionsOf } from '../../../testing/selections';
+import { ITEMS } from '../catalogue/catalogue';
+import { TRACKS } from '../catalogue/tracks';
+import { customPlan } from '../drill/pickers/even';
+import { pitchesOf } from '../playback/steps';
+import { seededRandom } from '../random';
+import { LIMITS, RANGES } from '../settings/settingsSlice';
+import { problemsOf, withOption } from './form';
+import { basicSounds, menuOf, offeredSounds } from './options';
+import { firstSelection, knownPartOf } from './selection';
+
+const isAccepted = selection =>
+  !Object.values(problemsOf(selection)).some(Boolean);
+const holding = (setting, itemIds) =>
+  knownPartOf({ ...firstSelection(setting.track), ...setting, itemIds });
+
+const faultsIn = (selection, tempoBpm, seed) =>
+  RANGES.flatMap(range => {
+    const { questions } = playOut(customPlan(selection), seededRandom(seed), {
+      settings: { range, tempoBpm },
+    });
+    expect(questions).toHaveLength(selection.rounds);
+    return questions.filter(
+      ({ steps, parts, key }) =>
+        pitchesOf(steps).some(midi => !(midi >= 36 && midi <= 84)) ||
+        parts.some(({ itemId }) => !selection.itemIds.includes(itemId)) ||
+        steps.length !== (selection.length ?? steps.length) ||
+        ![key?.quality, 'both'].includes(selection.key),
+    );
+  });
+
+test.each(TRACKS)(
+  'whatever Custom accepts of the %s track plays to its end as asked, at every range and tempo',
+  track => {
+    const { min, max } = LIMITS.tempoBpm;
+    fc.assert(
+      fc.property(
+        selectionsOf(track).filter(isAccepted),
+        fc.integer({ min, max }),
+        fc.integer(),
+        (...session) => {
+          expect(faultsIn(...session)).toEqual([]);
+        },
+      ),
+      { numRuns: 40 },
+    );
+  },
+);
+
+test('under every option, the basic sounds and all sounds are accepted and play', () => {
+  for (const setting of SETTINGS) {
+    expect(basicSounds(setting).length).toBeLessThanOrEqual(12);
+    for (const itemIds of [basicSounds(setting), offeredSounds(setting)]) {
+      const selection = holding(setting, itemIds);
+      expect(problemsOf(selection)).toEqual({ itemIds: null, modes: null });
+      expect(faultsIn(selection, 100, 1)).toEqual([]);
+    }
+  }
+});
+
+test('every sound is offered under some option', () => {
+  expect(new Set(SETTINGS.flatMap(offeredSounds))).toEqual(
+    new Set(ITEMS.map(item => item.id)),
+  );
+});
+
+test.each(['degree', 'numeral'])(
+  'no change of key or style leaves a %s selection refused',
+  track => {
+    fc.assert(
+      fc.property(selectionsOf(track), selection => {
+        for (const [name, values] of menuOf(selection)) {
+          const changed = values
+            .filter(
+              value =>
+                ['key', 'style'].includes(name) && value !== selection[name],
+            )
+            .map(value => withOption(selection, name, value));
+          expect(changed.filter(next => !isAccepted(next))).toEqual([]);
+          expect(changed.map(knownPartOf)).toEqual(changed);
+        }
+      }),
+      { numRuns: 60 },
+    );
+  },
+);
+
+test('a refusal names the one chord that no line can reach', () => {
+  const setting = { track: 'numeral', style: 'classical' };
+  expect(
+    problemsOf(holding(setting, ['num-1', 'num-4', 'num-1-inv2'])).itemIds,
+  ).toMatch(
+    /^No line of 4 can reach I64 from these sounds. Untick it, or pick more.$/,
+  );
+});

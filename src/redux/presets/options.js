@@ -1,0 +1,110 @@
+import { getItem, idsOfTrack } from '../catalogue/catalogue';
+import { TRAITS } from '../catalogue/tracks';
+
+/** @typedef {import('../catalogue/tracks').Track} Track */
+/** @typedef {import('../catalogue/tracks').ExerciseName} ExerciseName */
+
+/**
+ * How a track is asked. A selection holds only those that apply to it.
+ * @typedef {object} Options
+ * @property {ExerciseName} [exercise]
+ * @property {'close' | 'open'} [voicing]
+ * @property {'major' | 'minor' | 'both'} [key]
+ * @property {'pop' | 'classical'} [style]
+ * @property {number} [length]
+ */
+
+/** @typedef {keyof Options} OptionName */
+/** @typedef {Partial<Record<OptionName, (string | number)[]>>} Menu */
+/** @typedef {{track: Track} & Partial<Record<OptionName, string | number>>} Wanted */
+
+const ONE_KEY = ['major', 'minor'];
+const ANY_KEY = [...ONE_KEY, 'both'];
+
+/** @type {Partial<Record<Track, Record<string, Menu>>>} By track and exercise. */
+const MENUS = {
+  chord: { name: { voicing: ['close', 'open'] } },
+  cadence: { inKey: { key: ANY_KEY } },
+  degree: {
+    inKey: { key: ANY_KEY },
+    dictation: { key: ONE_KEY, length: [3, 4, 5, 6, 7, 8] },
+  },
+  numeral: {
+    dictation: { key: ONE_KEY, style: ['pop', 'classical'], length: [4, 5, 6] },
+  },
+};
+
+/** @type {Required<Options>} */
+const DEFAULTS = {
+  exercise: 'inKey',
+  voicing: 'close',
+  key: 'major',
+  style: 'pop',
+  length: 4,
+};
+
+/** @type {Record<Track, number | Record<string, string>>} A track's first few sounds, or by key their symbols. */
+const BASICS = {
+  interval: 12,
+  chord: 10,
+  scale: 10,
+  progression: 8,
+  cadence: 4,
+  degree: {
+    major: '1 2 3 4 5 6 7',
+    minor: '1 2 ♭3 4 5 ♭6 ♭7',
+    both: '1 2 ♭3 3 4 5 ♭6 6 ♭7 7',
+  },
+  numeral: { major: 'I ii iii IV V vi', minor: 'i ♭III iv v V ♭VI ♭VII' },
+};
+
+/**
+ * The options that apply, each with the values that it can take.
+ * @param {Wanted} wanted
+ */
+export function menuOf({ track, exercise }) {
+  const { exercises } = TRAITS[track];
+  const chosen = exercises.find(each => each === exercise) ?? exercises[0];
+  return /** @type {[OptionName, (string | number)[]][]} */ (
+    Object.entries({
+      ...(exercises.length > 1 && { exercise: exercises }),
+      ...MENUS[track]?.[chosen],
+    })
+  );
+}
+
+/**
+ * The options that apply, with the default for any that is missing or unknown.
+ * @param {Wanted} wanted
+ * @returns {Options}
+ */
+export const optionsOf = wanted =>
+  Object.fromEntries(
+    menuOf(wanted).map(([name, values]) => [
+      name,
+      values.find(value => value === wanted[name]) ?? DEFAULTS[name],
+    ]),
+  );
+
+/**
+ * The sounds to pick from. A style has only some chords in each key.
+ * @param {Options & {track: Track}} selection
+ */
+export const offeredSounds = ({ track, style, key }) =>
+  idsOfTrack(track).filter(
+    id => !style || getItem(id).next?.[`${style}-${key}`],
+  );
+
+/**
+ * The sounds to start with.
+ * @param {Options & {track: Track}} selection
+ */
+export function basicSounds(selection) {
+  const { track, key = DEFAULTS.key } = selection;
+  const basics = BASICS[track];
+  return offeredSounds(selection).filter((id, place) =>
+    typeof basics === 'number'
+      ? place < basics
+      : basics[key].split(' ').includes(getItem(id).abbrev),
+  );
+}

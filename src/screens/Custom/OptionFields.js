@@ -1,0 +1,54 @@
+import { Card } from '../../components/Card';
+import { Choice } from '../../components/Choice';
+import { StepSlider } from '../../components/StepSlider';
+import { capitalised, plural } from '../../components/format';
+import { menuOf } from '../../redux/presets/options';
+import { TRACK_LOOKS } from '../tracks';
+
+/** @typedef {import('../../redux/presets/options').OptionName} OptionName */
+
+/** @type {Record<OptionName, string>} */
+const TITLES = {
+  exercise: 'Listen to',
+  voicing: 'Voicing',
+  key: 'Key',
+  style: 'Style',
+  length: 'Length',
+};
+
+/** @type {Record<string, string>} */
+const WORDS = { inKey: 'One note', dictation: 'Melody' };
+
+/**
+ * A field for each option that applies: radio buttons for words, and a slider for a number.
+ * @param {object} props
+ * @param {import('../../redux/presets/selection').Selection} props.selection
+ * @param {(name: OptionName, value: string | number) => void} props.onChange
+ */
+export function OptionFields({ selection, onChange }) {
+  return menuOf(selection).map(([name, values]) => {
+    const value = selection[name];
+    return typeof value === 'number' ? (
+      <Card key={name}>
+        <StepSlider
+          title={TITLES[name]}
+          min={Number(values[0])}
+          max={Number(values.at(-1))}
+          step={1}
+          value={value}
+          format={count => plural(count, TRACK_LOOKS[selection.track].noun)}
+          onChange={count => onChange(name, count)}
+        />
+      </Card>
+    ) : (
+      <Choice
+        key={name}
+        title={TITLES[name]}
+        options={values.map(String)}
+        value={String(value)}
+        format={word => WORDS[word] ?? capitalised(word)}
+        onChange={word => onChange(name, word)}
+      />
+    );
+  });
+}

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Icon } from '../../components/Icon';
+import { Fill } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { getItem } from '../../redux/catalogue/catalogue';
+import { TRACK_LOOKS } from '../tracks';
+
+/** @typedef {(itemIds: string[], isTicked: boolean) => void} OnTick */
+
+/**
+ * A checkbox for each of some sounds of one track.
+ * @param {{itemIds: string[], chosen: string[], onTick: OnTick}} props
+ */
+export function SoundBoxes({ itemIds, chosen, onTick }) {
+  const items = itemIds.map(getItem);
+  const isWide = TRACK_LOOKS[items[0].track].length === 'phrase';
+  return (
+    <ButtonRow minWidth={isWide ? 200 : 120} columns={2} rowGap={0}>
+      {items.map(item => {
+        const isChosen = chosen.includes(item.id);
+        const caption = item.numerals ? item.abbrev : item.solfege;
+        return (
+          <Touchable
+            key={item.id}
+            role="checkbox"
+            label={item.spoken}
+            aria-checked={isChosen}
+            onPress={() => onTick([item.id], !isChosen)}
+            style={styles.sound}
+          >
+            <Icon
+              name={isChosen ? 'checkbox' : 'square-outline'}
+              size={24}
+              tone={isChosen ? 'accent' : 'muted'}
+            />
+            <Fill>
+              <Text style={styles.name}>{item.bothNames ?? item.name}</Text>
+              {caption && (
+                <Text variant="caption" tone="muted">
+                  {caption}
+                </Text>
+              )}
+            </Fill>
+          </Touchable>
+        );
+      })}
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  sound: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 3,
+  },
+  name: { fontSize: 15, lineHeight: 19 },
+});

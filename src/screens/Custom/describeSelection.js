@@ -1,0 +1,24 @@
+import { plural } from '../../components/format';
+import { TRAITS } from '../../redux/catalogue/tracks';
+import { lineNameOf } from '../../redux/presets/form';
+import { TRACK_LOOKS } from '../tracks';
+
+/**
+ * `'4 chords · harmonic · 20 rounds'`, `'7 notes · melody of 4 · minor key · 20 rounds'`
+ * @param {import('../../redux/presets/selection').Selection} selection
+ */
+export function describeSelection(selection) {
+  const { track, itemIds, modes, rounds, voicing, key, style, length } =
+    selection;
+  return [
+    plural(itemIds.length, TRACK_LOOKS[track].noun),
+    TRAITS[track].modes.length > 1 && modes.join(', '),
+    voicing === 'open' && 'open voicing',
+    length && lineNameOf(selection),
+    key && (key === 'both' ? 'major and minor keys' : `${key} key`),
+    style,
+    plural(rounds, 'round'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

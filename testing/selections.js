@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import { TRACKS, TRAITS } from '../src/redux/catalogue/tracks';
+import { menuOf, offeredSounds, optionsOf } from '../src/redux/presets/options';
+
+/** Every track under every mix of the options that Custom gives it. */
+export const SETTINGS = TRACKS.flatMap(track =>
+  TRAITS[track].exercises.flatMap(exercise =>
+    menuOf({ track, exercise })
+      .filter(([name]) => name !== 'exercise')
+      .reduce(
+        (settings, [name, values]) =>
+          settings.flatMap(setting =>
+            values.map(value => ({ ...setting, [name]: value })),
+          ),
+        [{ track, ...optionsOf({ track, exercise }) }],
+      ),
+  ),
+);
+
+/** Whatever can be ticked on a track. Few sounds come often, since they strain a line most. */
+export const selectionsOf = track =>
+  fc
+    .constantFrom(...SETTINGS.filter(setting => setting.track === track))
+    .chain(setting =>
+      fc
+        .record({
+          itemIds: fc.oneof(
+            fc.subarray(offeredSounds(setting), { minLength: 2, maxLength: 3 }),
+            fc.subarray(offeredSounds(setting), { minLength: 2 }),
+          ),
+          modes: fc.subarray(TRAITS[track].modes, { minLength: 1 }),
+          rounds: fc.integer({ min: 5, max: 100 }),
+        })
+        .map(ticked => ({ ...setting, ...ticked })),
+    );
