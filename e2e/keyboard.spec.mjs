@@ -1,18 +1,12 @@
 import { expect } from '@playwright/test';
 import { hearPair, nameInterval } from './ear.mjs';
-import { button, startLesson, takeInTheScreen, test } from './learner.mjs';
-
-/** Presses Tab until the control has the focus, as a learner with no pointer does. */
-async function tabTo(page, control) {
-  await expect(control).toBeEnabled();
-  for (let presses = 0; presses < 30; presses++) {
-    if (await control.evaluate(element => element === document.activeElement)) {
-      return;
-    }
-    await page.keyboard.press('Tab');
-  }
-  throw new Error('Tab never reached the control');
-}
+import {
+  button,
+  startLesson,
+  tabTo,
+  takeInTheScreen,
+  test,
+} from './learner.mjs';
 
 /** Meets one sound on the way to the first round. */
 async function startFromTheKeyboard(page) {

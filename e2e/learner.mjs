@@ -1,5 +1,12 @@
 import { test as base, expect } from '@playwright/test';
-import { installMicrophone } from './ear.mjs';
+import { readyFor } from '../testing/passedLessons.mjs';
+import {
+  EASY_LISTENING,
+  forgetNotes,
+  hearAnswers,
+  installMicrophone,
+} from './ear.mjs';
+import { seedLifetime, seedStorage } from './storage.mjs';
 
 /** Every test listens to the output, and ends with a clean console and no request to another origin. */
 export const test = base.extend({
@@ -45,4 +52,51 @@ export async function startLesson(page, name = /^Continue path/) {
     // Off its centre, where Skip will be and would wait out a double tap.
     await button(page, 'Start').click({ position: { x: 8, y: 8 } });
   }
+}
+
+/** Opens the app with Premium, at a Home whose Continue path leads to a lesson. */
+export async function openReadyFor(page, url, lessonId) {
+  await seedStorage(page, url, { ...readyFor(lessonId), ...EASY_LISTENING });
+  await seedLifetime(page);
+  await page.goto(url);
+  await button(page, /^Continue path(?!.*Premium)/).waitFor();
+}
+
+/** Taps answers, and Check after several. */
+export async function giveAnswers(page, items) {
+  for (const { spoken } of items) {
+    await button(page, spoken).click();
+  }
+  if (items.length > 1) {
+    await button(page, 'Check').click();
+  }
+}
+
+/** Answers rounds by ear and skips the rest: last, since a miss brings back the whole cadence. */
+export async function playRounds(page, { right, skipped }) {
+  for (let round = 0; round < right + skipped; round++) {
+    if (round < right) {
+      await giveAnswers(page, await hearAnswers(page));
+      await expect(page.getByRole('alert')).toContainText(
+        /Correct|(\d) of \1 right/,
+      );
+    } else {
+      await button(page, 'Skip').click();
+    }
+    await forgetNotes(page);
+    // Off its centre, where Check was and it would wait out a double tap.
+    await button(page, 'Next').click({ position: { x: 8, y: 8 } });
+  }
+}
+
+/** Presses Tab until the control has the focus, as a learner with no pointer does. */
+export async function tabTo(page, control) {
+  await expect(control).toBeEnabled();
+  for (let presses = 0; presses < 40; presses++) {
+    if (await control.evaluate(element => element === document.activeElement)) {
+      return;
+    }
+    await page.keyboard.press('Tab');
+  }
+  throw new Error('Tab never reached the control');
 }

@@ -1,6 +1,9 @@
 import { Chord, Interval, Note, RomanNumeral } from 'tonal';
 
-/** Names sounds by ear, as a musician would. `steps` holds the MIDI numbers of each onset, low to high. */
+/**
+ * Names sounds by ear, as a musician would. `steps` holds the MIDI numbers of each onset, low to high.
+ * In a recording, a note of a chord may lie unheard on another's overtone: `overtones` says how far above.
+ */
 
 const classOf = pitch => ((pitch % 12) + 12) % 12;
 const classesOf = pitches => new Set(pitches.map(classOf));
@@ -26,19 +29,22 @@ export function tonesOf(numeral) {
   };
 }
 
-function isChord(pitches, numeral, tonic) {
+function isChord(pitches, numeral, tonic, overtones) {
   const { tones, bass, spare } = tonesOf(numeral);
   const heard = classesOf(pitches.map(pitch => pitch - tonic));
+  const hidden = classesOf(
+    [...heard].flatMap(tone => overtones.map(step => tone + step)),
+  );
   return (
     classOf(pitches[0] - tonic) === bass &&
     [...heard].every(tone => tones.includes(tone)) &&
-    tones.every(tone => heard.has(tone) || tone === spare)
+    tones.every(tone => heard.has(tone) || hidden.has(tone) || tone === spare)
   );
 }
 
-const areChords = (steps, numerals, tonic) =>
+const areChords = (steps, numerals, tonic, overtones) =>
   steps.length === numerals.length &&
-  steps.every((pitches, i) => isChord(pitches, numerals[i], tonic));
+  steps.every((pitches, i) => isChord(pitches, numerals[i], tonic, overtones));
 
 /** Notes all together, or one at a time in one direction, as steps above the lowest. */
 function shapeOf(steps) {
@@ -55,7 +61,7 @@ function shapeOf(steps) {
 const sortedClasses = pitches => [...classesOf(pitches)].sort();
 
 /** A sound with no key. A chord may be spread out, and is then known by its bass and its notes. */
-export function identify(steps, items) {
+export function identify(steps, items, overtones = []) {
   const shape = shapeOf(steps);
   const of = (...tracks) => items.filter(item => tracks.includes(item.track));
   return (
@@ -66,26 +72,32 @@ export function identify(steps, items) {
       same(sortedClasses(item.semitones), sortedClasses(shape)),
     ) ??
     of('progression').find(({ numerals }) =>
-      areChords(steps, numerals, steps[0][0] - tonesOf(numerals[0]).bass),
+      areChords(
+        steps,
+        numerals,
+        steps[0][0] - tonesOf(numerals[0]).bass,
+        overtones,
+      ),
     )
   );
 }
 
 /** What was played after a key: one cadence, or else a degree or a chord for each step. */
-export function identifyInKey(steps, tonic, items) {
+export function identifyInKey(steps, tonic, items, overtones = []) {
   const cadence = items.find(({ forms }) =>
     Object.values(forms ?? {})
       .flat()
-      .some(form => areChords(steps, form.split(' '), tonic)),
+      .some(form => areChords(steps, form.split(' '), tonic, overtones)),
   );
   return cadence
     ? [cadence]
     : steps.map(pitches =>
         items.find(item =>
-          pitches.length === 1
-            ? item.track === 'degree' &&
+          item.track === 'degree'
+            ? pitches.length === 1 &&
               item.semitones[0] === classOf(pitches[0] - tonic)
-            : item.track === 'numeral' && isChord(pitches, item.abbrev, tonic),
+            : item.track === 'numeral' &&
+              isChord(pitches, item.abbrev, tonic, overtones),
         ),
       );
 }
