@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { passedLessons } from '../testing/passedLessons.mjs';
 import { hiddenControls, showSystemBars } from './bars.mjs';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { button, takeInTheScreen, tapUnhurried, test } from './learner.mjs';
 import { seedLifetime, seedStorage } from './storage.mjs';
 import { tour } from './tour.mjs';
 
@@ -89,6 +89,36 @@ for (const [width, height, colorScheme] of [
     }
   });
 }
+
+test('38 chords scroll on the smallest phone, and stay in place under a result that is in view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seedLifetime(page);
+  await page.goto('./');
+  for (const name of [/^Chords, \d/, 'All sounds', 'Start']) {
+    await tapUnhurried(page, name);
+  }
+  await expect(page.getByText('38 answers')).toBeInViewport({ ratio: 1 });
+  const answersAndFooter = async () => (await controlBoxes(page)).slice(-41);
+  for (const place of [37, 31, 34, 20, 0]) {
+    await expect(button(page, 'Skip')).toBeEnabled();
+    const answer = page.locator('[role=button]:visible').nth(2 + place);
+    await expect(answer).toBeEnabled();
+    await answer.scrollIntoViewIfNeeded();
+    await takeInTheScreen(page);
+    const before = await answersAndFooter();
+    await answer.click();
+    for (const shown of [
+      page.getByRole('alert'),
+      button(page, 'Play the answer'),
+    ]) {
+      await expect(shown).toBeInViewport({ ratio: 1 });
+    }
+    expect(await answersAndFooter()).toEqual(before);
+    await button(page, 'Next').click();
+  }
+});
 
 const BARS = { top: 24, bottom: 48 };
 

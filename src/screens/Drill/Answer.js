@@ -78,6 +78,7 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
   const look = LOOKS[state];
   const { spoken } = item;
   const { headline, caption, length } = TRACK_LOOKS[item.track];
+  const hasRoomForMark = length === 'symbol' && item.abbrev.length <= 4;
   return (
     <Touchable
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
@@ -98,7 +99,7 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
         >
           {item[headline]}
         </Text>
-        {look.icon && length === 'symbol' && (
+        {look.icon && hasRoomForMark && (
           <Icon name={look.icon} size={18} tone={look.name} />
         )}
       </Row>
@@ -112,7 +113,7 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
           {item[caption]}
         </Text>
       )}
-      {look.icon && length !== 'symbol' && (
+      {look.icon && !hasRoomForMark && (
         // In the corner, where it cannot make the words wrap.
         <View style={[styles.badge, { backgroundColor: colors.background }]}>
           <Icon

@@ -1,10 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GAP } from '../../components/theme';
+import { GAP, useColors } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRACK_LOOKS } from '../tracks';
 import { Answer } from './Answer';
+import { MOST_IN_VIEW } from './Stage';
 
 /**
  * @param {import('../../redux/catalogue/catalogue').Item[]} items
@@ -36,16 +37,25 @@ const BLEED = 6;
  * @param {object} props
  * @param {string[]} props.itemIds
  * @param {(itemId: string) => import('./Answer').AnswerState} props.stateOf
+ * @param {boolean} [props.isLine] Its slots need room too.
  * @param {boolean} [props.takesFocus]
  * @param {boolean} [props.wary] See `Touchable`.
  * @param {(itemId: string) => void} props.onPress
  */
-export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
+export function AnswerGrid({
+  itemIds,
+  stateOf,
+  isLine,
+  takesFocus,
+  wary,
+  onPress,
+}) {
+  const colors = useColors();
   const gap = useIsShort() ? 6 : GAP;
   const isLargeText = useIsLargeText();
   const items = itemIds.map(getItem);
   const { captionsUpTo = Infinity } = TRACK_LOOKS[items[0].track];
-  const isBare = items.length > captionsUpTo;
+  const isBare = items.length > captionsUpTo || Boolean(isLine && isLargeText);
   const columns =
     isBare && !isLargeText ? BARE_COLUMNS : columnsFor(items, isLargeText);
   const rows = Array.from(
@@ -59,7 +69,11 @@ export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
   return (
     <ScrollView
       persistentScrollbar
-      style={[styles.scroller, { maxHeight }]}
+      style={[
+        styles.scroller,
+        { maxHeight, borderColor: colors.line },
+        items.length > MOST_IN_VIEW && styles.ruled,
+      ]}
       contentContainerStyle={[styles.grid, { gap }]}
     >
       {rows.map((row, place) => (
@@ -83,6 +97,8 @@ export function AnswerGrid({ itemIds, stateOf, takesFocus, wary, onPress }) {
 
 const styles = StyleSheet.create({
   scroller: { marginTop: -BLEED, marginHorizontal: -BLEED },
+  // Sets answers that scroll apart from a result that does too.
+  ruled: { marginTop: 0, borderTopWidth: 1 },
   grid: { flexGrow: 1, paddingTop: BLEED, paddingHorizontal: BLEED },
   row: { flexGrow: 1, flexDirection: 'row' },
 });

@@ -1,12 +1,16 @@
 import { Button } from '../../components/Button';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { playWithKey } from '../../redux/drill/listening';
 import { useAppDispatch } from '../../redux/hooks';
 
-export function KeyButton() {
+/** @param {{sharesRow?: boolean}} props */
+export function KeyButton({ sharesRow }) {
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   return (
     <Button
-      title="Hear the key"
+      title={sharesRow && isLargeText ? 'Key' : 'Hear the key'}
+      label="Hear the key"
       icon="key-outline"
       onPress={() => dispatch(playWithKey())}
     />

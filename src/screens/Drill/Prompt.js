@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { MutedNote } from '../SoundNotice';
 import { TRACK_LOOKS } from '../tracks';
 import { Speaker } from './Speaker';
+import { MOST_IN_VIEW } from './Stage';
 
 /** @typedef {import('../../redux/exercises/exercises').Question} Question */
 
@@ -31,7 +32,11 @@ function wordsFor(question) {
     TRAITS[track].modes.length > 1
       ? capitalised(mode)
       : `${steps.length} chords`;
-  return [`Which ${asked}?`, key ? `In ${spell(question).title}` : manner];
+  const setting = key ? `In ${spell(question).title}` : manner;
+  // A list that is cut between two rows would look complete.
+  const count =
+    choices.length > MOST_IN_VIEW ? ` · ${choices.length} answers` : '';
+  return [`Which ${asked}?`, setting + count];
 }
 
 /**
@@ -48,6 +53,8 @@ export function Prompt({ question }) {
   const [title, detail] = wordsFor(question);
   const isLine = question.parts.length > 1;
   const isCramped = isLine ? isShort || isLargeText : isShort && isLargeText;
+  // The slots show what is asked, and Undo needs the room.
+  const leavesItToSlots = isLine && isShort && isLargeText;
   const replay = () => dispatch(playPrompt());
 
   return isPaused ? (
@@ -66,13 +73,15 @@ export function Prompt({ question }) {
           onPress={replay}
         />
       )}
-      <Text
-        variant={isCramped && isLargeText ? 'captionBold' : 'title'}
-        centered
-      >
-        {title}
-      </Text>
-      <Text variant="caption" tone="muted">
+      {!leavesItToSlots && (
+        <Text
+          variant={isCramped && isLargeText ? 'captionBold' : 'title'}
+          centered
+        >
+          {title}
+        </Text>
+      )}
+      <Text variant="caption" tone="muted" centered>
         {detail}
       </Text>
       <MutedNote />

@@ -12,21 +12,6 @@ import { Slots } from './Slots';
 import { Stage } from './Stage';
 import { ResultCard } from './result/ResultCard';
 
-function UndoButton() {
-  const dispatch = useAppDispatch();
-  const hasAnswers = useAppSelector(state =>
-    state.drill.slots.answerIds.some(Boolean),
-  );
-  return (
-    <Button
-      title="Undo"
-      icon="backspace-outline"
-      disabled={!hasAnswers}
-      onPress={() => dispatch(partUndone())}
-    />
-  );
-}
-
 /**
  * A question and its answers. A tap answers it, or fills a slot of its line.
  * After the result, each answer plays its own sound.
@@ -38,6 +23,9 @@ function UndoButton() {
 export function Round({ question, result, isOpen }) {
   const dispatch = useAppDispatch();
   const isLine = question.parts.length > 1;
+  const isBegun = useAppSelector(state =>
+    state.drill.slots.answerIds.some(Boolean),
+  );
 
   /** @param {string} id */
   function stateOf(id) {
@@ -68,9 +56,16 @@ export function Round({ question, result, isOpen }) {
             <Prompt question={question} />
             {isLine && <Slots question={question} />}
             {question.key && (
-              <ButtonRow>
-                <KeyButton />
-                {isLine && <UndoButton />}
+              <ButtonRow minWidth={84}>
+                <KeyButton sharesRow={isLine} />
+                {isLine && (
+                  <Button
+                    title="Undo"
+                    icon="backspace-outline"
+                    disabled={!isBegun}
+                    onPress={() => dispatch(partUndone())}
+                  />
+                )}
               </ButtonRow>
             )}
           </>
@@ -79,7 +74,9 @@ export function Round({ question, result, isOpen }) {
       <AnswerGrid
         itemIds={question.choices}
         stateOf={stateOf}
-        takesFocus={isOpen}
+        isLine={isLine}
+        // Also from Undo, once that has nothing left to undo.
+        takesFocus={isOpen && !isBegun}
         // A line is typed quickly, and a stray part can be undone.
         wary={!isLine}
         onPress={press}

@@ -9,7 +9,7 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
 
 /** More answers may have to scroll anyway, so the stage keeps room for a result. */
-const MOST_IN_VIEW = 12;
+export const MOST_IN_VIEW = 12;
 
 /**
  * The space above the answers. Its size does not follow its content, so that

@@ -27,6 +27,7 @@ export function StepChip({ step, place, mark, basis, isShown, onPress }) {
   const mistake = said && `you said ${said}`;
   const { sign, spoken } = OUTCOMES[outcome];
   const tone = sign ? 'onFill' : 'ink';
+  const flexBasis = isLargeText ? '45%' : basis;
   return (
     <Touchable
       label={aloud(
@@ -37,7 +38,7 @@ export function StepChip({ step, place, mark, basis, isShown, onPress }) {
       onPress={onPress}
       style={[
         styles.chip,
-        { flexBasis: isLargeText ? '45%' : basis },
+        { flexBasis },
         styles[outcome],
         isShown && styles.shown,
       ]}

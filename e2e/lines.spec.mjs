@@ -1,0 +1,101 @@
+import { expect } from '@playwright/test';
+import { hiddenControls, showSystemBars } from './bars.mjs';
+import { hearAnswers } from './ear.mjs';
+import { doubleTheText } from './largeText.mjs';
+import {
+  button,
+  openReadyFor,
+  startLesson,
+  tabTo,
+  takeInTheScreen,
+  test,
+} from './learner.mjs';
+
+const EIGHT_NOTES = 'lesson-44';
+const BARS = { top: 20, bottom: 0 };
+
+test.describe.configure({ mode: 'parallel' });
+test.use({ viewport: { width: 320, height: 568 } });
+
+const expectAllRight = page =>
+  expect(
+    page.getByRole('alert').getByText('8 of 8 right', { exact: true }),
+  ).toBeInViewport({ ratio: 1 });
+
+for (const [size, prepare] of [
+  ['ordinary', () => {}],
+  ['200%', doubleTheText],
+]) {
+  test(`a line of eight is entered in ${size} text, with nothing to scroll to`, async ({
+    page,
+    baseURL,
+  }) => {
+    await prepare(page);
+    await showSystemBars(page, BARS);
+    await openReadyFor(page, baseURL, EIGHT_NOTES);
+    await startLesson(page);
+    const line = await hearAnswers(page);
+    for (const { spoken } of line) {
+      expect(await hiddenControls(page, BARS)).toEqual([]);
+      await button(page, spoken).click();
+    }
+    expect(await hiddenControls(page, BARS)).toEqual([]);
+    await button(page, 'Check').click();
+    await expectAllRight(page);
+  });
+}
+
+test('a line of eight is entered and corrected from the keyboard alone', async ({
+  page,
+  baseURL,
+}) => {
+  async function press(name) {
+    await tabTo(page, button(page, name));
+    await page.keyboard.press('Enter');
+  }
+  await openReadyFor(page, baseURL, EIGHT_NOTES);
+  await press(/^Continue path/);
+  await expect(button(page, 'Start')).toBeFocused();
+  await takeInTheScreen(page);
+  await page.keyboard.press('Enter');
+  const line = await hearAnswers(page);
+  await expect(button(page, 'Degree one')).toBeFocused();
+
+  await press('Degree seven');
+  await press('Undo');
+  await expect(button(page, 'Degree one')).toBeFocused();
+  await press(line[0].spoken === 'Degree one' ? 'Degree two' : 'Degree one');
+  for (const { spoken } of line.slice(1)) {
+    await press(spoken);
+  }
+  await expect(button(page, 'Check')).toBeFocused();
+  await press(/^Note 1:/);
+  await press(line[0].spoken);
+  await expect(button(page, 'Check')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expectAllRight(page);
+  await expect(button(page, 'Next')).toBeFocused();
+  await takeInTheScreen(page);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Round 2 of 5')).toBeVisible();
+});
+
+test('a line of eight is entered and read back by a screen reader’s names', async ({
+  page,
+  baseURL,
+}) => {
+  await openReadyFor(page, baseURL, EIGHT_NOTES);
+  await startLesson(page);
+  const line = await hearAnswers(page);
+  for (const [place, { spoken }] of line.entries()) {
+    const slot = `Note ${place + 1}`;
+    await expect(button(page, `${slot}: empty, chosen`)).toBeVisible();
+    await button(page, spoken).dispatchEvent('click');
+    await expect(button(page, `${slot}: ${spoken}`)).toBeVisible();
+  }
+  await button(page, 'Check').dispatchEvent('click');
+  await expectAllRight(page);
+  await expect(
+    page.getByRole('button', { name: /^Play \d: .+, right$/ }),
+  ).toHaveCount(8);
+});
