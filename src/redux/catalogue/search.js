@@ -13,9 +13,13 @@ function entryFor(item) {
   const songs = hooks.map(({ title, alias = '', by }) =>
     [title, alias, by].join(' '),
   );
+  const symbols = [abbrev, ...aliases].map(symbolOf);
   return {
     item,
-    symbols: [abbrev, ...aliases].map(symbolOf),
+    // A degree's number is an interval's or a chord's symbol first.
+    ownSymbol: track === 'degree' ? '' : symbols[0],
+    symbols,
+    anyCase: symbols.map(each => each.toLowerCase()),
     name: fold(name),
     meanings: names.map(each => meaningOf(wordsOf(each))),
     names: names.map(each => wordsOf(`${each} ${track}`)),
@@ -25,8 +29,29 @@ function entryFor(item) {
   };
 }
 
-/** @type {ReturnType<typeof entryFor>[] | undefined} */
+/** @typedef {ReturnType<typeof entryFor>} Entry */
+/** @typedef {(entry: Entry) => boolean} Match */
+
+/** @type {Entry[] | undefined} */
 let entries;
+
+/** Builds the index, which a screen can do before the first key. */
+export const prepareSearch = () => (entries ??= ITEMS.map(entryFor));
+
+/** Letters with figures, or a Roman numeral: `M3`, `7#9`, `bVI`. */
+const SYMBOL = /^(?=.*\d)(?=.*\D)[^ -]+$|^b?[iv]+$/;
+/** The C of Cmaj7. The d of do is none. */
+const ROOT = /^[A-Ga-g][#b]?(?!o$)/;
+
+/**
+ * Whether a symbol has this one at its start or as a later part: `7sus4` has `sus4`.
+ * @param {string} symbol
+ * @param {string} part
+ */
+function hasPart(symbol, part) {
+  const at = symbol.indexOf(part);
+  return at === 0 || (at > 0 && /[\d ]/.test(symbol[at - 1]));
+}
 
 /**
  * Whether each term is one of the words or, unless it is a number, starts one.
@@ -55,22 +80,36 @@ export function searchItems(query) {
   const phrase = fold(query);
   const terms = wordsOf(query);
   const meaning = meaningOf(terms);
+  const anyCase = symbol.toLowerCase();
+  const rootless = symbol.replace(ROOT, '');
 
-  /** @type {((entry: ReturnType<typeof entryFor>) => boolean)[]} */
-  const closestFirst = [
-    ({ symbols }) => symbols[0] === symbol,
-    ({ name }) => name === phrase,
-    ({ symbols }) => symbols.includes(symbol),
-    ({ meanings }) => meaning !== '' && meanings[0] === meaning,
-    ({ meanings }) => meaning !== '' && meanings.includes(meaning),
+  /** @type {Match[]} */
+  const exact = [
+    entry => entry.ownSymbol === symbol,
+    entry => entry.name === phrase,
+    entry => entry.symbols.includes(symbol),
+    entry => meaning !== '' && entry.meanings[0] === meaning,
+    entry => meaning !== '' && entry.meanings.includes(meaning),
+    entry => entry.anyCase.includes(anyCase),
+    entry => entry.item.track === 'chord' && entry.symbols.includes(rootless),
+  ];
+  /** @type {Match[]} */
+  const loose = [
     ({ names }) => holds(names[0], terms),
     ({ names }) => names.some(words => holds(words, terms)),
     ({ title }) => phrase !== '' && title.includes(phrase),
     ({ songs }) => phrase !== '' && songs.includes(phrase),
     ({ everything }) => holds(everything, terms),
   ];
-  entries ??= ITEMS.map(entryFor);
-  return entries
+  /** @type {Match} */
+  const longer = entry => entry.anyCase.some(each => hasPart(each, anyCase));
+
+  // Read as words, M3 would find every name with an m and a three.
+  const isSymbol =
+    SYMBOL.test(anyCase) &&
+    prepareSearch().some(entry => exact.some(matches => matches(entry)));
+  const closestFirst = [...exact, ...(isSymbol ? [longer] : loose)];
+  return prepareSearch()
     .map(entry => ({
       item: entry.item,
       rank: closestFirst.findIndex(matches => matches(entry)),

@@ -62,6 +62,40 @@ test.each([
   ['somewhere over the rainbow', 'Octave'],
   ['beethovens 5th', 'Major third'],
   ['(', 'Melodic minor (jazz form)'],
+  ['compound major third', 'Major tenth'],
+  ['15ma', 'Double octave'],
+  ['7#9', 'Seventh, sharp nine'],
+  ['E7(#9)', 'Seventh, sharp nine'],
+  ['hendrix chord', 'Seventh, sharp nine'],
+  ['m(maj7)', 'Minor-major seventh'],
+  ['6/9', 'Six-nine chord'],
+  ['cmaj7', 'Major seventh chord'],
+  ['F#m7b5', 'Half-diminished seventh'],
+  ['Bbm', 'Minor triad'],
+  ['c/e', 'Major triad, first inversion'],
+  ['6/4', 'Major triad, second inversion'],
+  ['V65', 'Dominant seventh, first inversion'],
+  ['minor 2nd inversion', 'Minor triad, second inversion'],
+  ['octatonic', 'Whole-half diminished'],
+  ['super locrian', 'Altered scale'],
+  ['spanish', 'Phrygian dominant'],
+  ['byzantine', 'Double harmonic major'],
+  ['1 4 5', 'Major one-four-five'],
+  ['i-VI-III-VII', 'Minor pop progression'],
+  ['vi IV I V', 'Minor pop progression'],
+  ['authentic', 'Perfect cadence'],
+  ['half cadence', 'Imperfect cadence'],
+  ['deceptive', 'Interrupted cadence'],
+  ['amen', 'Plagal cadence'],
+  ['do', 'Degree 1'],
+  ['Sol', 'Degree 5'],
+  ['tonic', 'Degree 1'],
+  ['leading note', 'Degree 7'],
+  ['degree #4', 'Degree ♯4'],
+  ['V/V', 'Major two'],
+  ['VI', 'Flat six'],
+  ['vi', 'Minor six'],
+  ['Ic', 'One, second inversion'],
 ])('%j finds %s first', (query, name) => {
   expect(first(query)).toBe(name);
 });
@@ -72,6 +106,21 @@ test('"m7" finds the interval, and then the chord', () => {
       .slice(0, 2)
       .map(item => item.id),
   ).toEqual(['int-min7', 'chord-min7']);
+});
+
+test.each([
+  ['M3', 'M3 m3'],
+  ['m7', 'm7 min7 M7 maj7 m7♭5 maj7♯11 maj7♯5'],
+  ['sus4', 'sus4 7sus4 9sus4'],
+  ['♭VII', '♭VII'],
+])('the symbol %s finds only symbols', (query, abbrevs) => {
+  expect(searchItems(query).map(item => item.abbrev)).toEqual(
+    abbrevs.split(' '),
+  );
+});
+
+test('every sound has another name', () => {
+  expect(ITEMS.filter(item => item.aliases.length === 0)).toEqual([]);
 });
 
 test('every other name finds its sound, after at most those that share the name', () => {
@@ -104,9 +153,17 @@ test.each(['🎷', 'שלום', '<b>m3</b>', '.*', '[', '\\', 'x'.repeat(100_000)
 
 test('each sound comes first for its own name and abbreviation, and is found by its songs', () => {
   for (const item of ITEMS) {
-    expect([first(item.name), first(item.abbrev)]).toEqual([
-      item.name,
-      item.name,
+    expect(first(item.name)).toBe(item.name);
+    // A degree follows the interval or chord that is written as it is.
+    const ahead = ITEMS.filter(
+      other =>
+        item.track === 'degree' &&
+        ITEMS.indexOf(other) < ITEMS.indexOf(item) &&
+        [other.abbrev, ...other.aliases].includes(item.abbrev),
+    );
+    expect(searchItems(item.abbrev).slice(0, ahead.length + 1)).toEqual([
+      ...ahead,
+      item,
     ]);
     item.hooks.forEach(({ title }) =>
       expect(searchItems(title)).toContain(item),
