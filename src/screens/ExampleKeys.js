@@ -11,14 +11,18 @@ import { useSoundingStep } from './useSound';
 export function ExampleKeys({ example, height }) {
   const settings = useAppSelector(state => state.settings);
   const isSounding = useSoundingStep() !== null;
-  const spelling = spell(exampleOf(example, settings));
+  const question = exampleOf(example, settings);
+  const spelling = spell(question);
+  const tonic = question.key
+    ? [{ midi: question.rootMidi, name: spelling.from }]
+    : [];
   const [first] = spelling.steps;
   const chord = isSounding && spelling.steps.length > 1 ? [] : first.notes;
   return (
     <NamedKeys
       notes={first.symbol ? chord : notesIn(spelling)}
       mark="resting"
-      others={notesIn(spelling)}
+      others={[...tonic, ...notesIn(spelling)]}
       height={height}
     />
   );

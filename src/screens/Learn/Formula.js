@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { aloud, capitalised } from '../../components/format';
 import { themedStyles } from '../../components/theme';
-import { spell } from '../../redux/exercises/spelling';
 import { useSoundingStep } from '../useSound';
+import { formulaOf } from './formulaOf';
 
 /**
- * A sound's formula, each term lit as it sounds.
+ * A sound's formula over what each term comes to, lit as it sounds.
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
  * @param {import('../../redux/exercises/exercises').Question} props.example
@@ -13,35 +14,41 @@ import { useSoundingStep } from '../useSound';
 export function Formula({ item, example }) {
   const styles = useStyles();
   const sounding = useSoundingStep();
-  const spelling = spell(example);
-  const { steps } = spelling;
-  const hasChords = steps[0].symbol !== undefined;
-  const [title, formula] = hasChords
-    ? [`Chords, in ${spelling.from}`, steps.map(step => step.label)]
-    : ['Semitones above the root', item.semitones];
-  /** @param {number} step */
-  const isLit = step =>
-    hasChords
-      ? sounding?.index === step
-      : sounding?.pitches.includes(steps[step].notes[0].midi);
+  const { title, meaning, terms } = formulaOf(item, example);
+  const taught = terms.map(term => term.taught).join(', ');
+  const meant = terms.map(term => term.meant).join(', ');
 
   return (
     <View
       accessible
       role="group"
-      aria-label={`${title}: ${formula.join(', ')}`}
+      aria-label={aloud(
+        `${title}: ${taught}. ${capitalised(meaning)}: ${meant}`,
+      )}
       style={styles.formula}
     >
       <Text variant="caption" tone="muted" style={styles.title}>
-        {title}
+        {title}, with {meaning}
       </Text>
-      {formula.map((term, step) => (
-        <View key={step} style={[styles.term, isLit(step) && styles.lit]}>
-          <Text variant="label" tone={isLit(step) ? 'onFill' : 'ink'} centered>
-            {term}
-          </Text>
-        </View>
-      ))}
+      {terms.map((term, place) => {
+        // A key's own chords come before step 0, and light nothing.
+        const isLit =
+          sounding !== null &&
+          sounding.index >= 0 &&
+          (term.midi === undefined
+            ? sounding.index === term.step
+            : sounding.pitches.includes(term.midi));
+        return (
+          <View key={place} style={[styles.term, isLit && styles.lit]}>
+            <Text variant="label" tone={isLit ? 'onFill' : 'ink'} centered>
+              {term.taught}
+            </Text>
+            <Text variant="caption" tone={isLit ? 'onFill' : 'muted'} centered>
+              {term.meant}
+            </Text>
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -51,6 +58,7 @@ const useStyles = themedStyles(colors => ({
   title: { width: '100%' },
   term: {
     flexGrow: 1,
+    minWidth: 28,
     paddingHorizontal: 4,
     paddingVertical: 6,
     borderRadius: 10,

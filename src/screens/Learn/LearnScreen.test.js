@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Note } from 'tonal';
 import { speaker } from '../../../testing/fakeAudioApi';
+import { tonesOf } from '../../../testing/identify.mjs';
 import {
   heardItem,
   openApp,
@@ -8,47 +10,136 @@ import {
   type,
   wait,
 } from '../../../testing/learner';
+import { aloud } from '../../components/format';
 import { ITEMS } from '../../redux/catalogue/catalogue';
 import { WORDS } from '../../redux/catalogue/words';
-import { TRAITS } from '../../redux/catalogue/tracks';
+import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
+import { TRACK_LOOKS } from '../tracks';
 
 const keys = () => screen.getByLabelText(/^Keyboard/).props['aria-label'];
 const rows = () =>
   screen
     .getAllByRole('button')
     .slice(1)
-    .map(row => row.props.accessibilityLabel)
-    .filter(name => name !== 'What the words mean');
+    .filter(row => row.props.accessibilityState.expanded === undefined)
+    .map(row => row.props.accessibilityLabel);
+const formula = () =>
+  screen.getByLabelText(/^(Formula|Numerals|Degrees): /).props['aria-label'];
+const rowName = ({ track, spoken }) =>
+  track === 'numeral' ? `${spoken}, chord in a key` : spoken;
+const unfold = track =>
+  tap(new RegExp(`^${TRACK_LOOKS[track].title}, \\d+ sounds`));
 
 async function learn(name) {
   const storage = await openApp();
   await tap('Learn');
   if (name) {
-    await tap(name);
+    const item = ITEMS.find(each => each.name === name);
+    type('Search', name);
+    await tap(rowName(item));
   }
   return storage;
 }
 
-test('a free learner hears all 40 sounds in each direction, from middle C, and nothing is recorded', async () => {
-  const storage = await learn();
-  expect(rows()).toHaveLength(40);
-  for (const item of ITEMS) {
-    type('Search', item.name);
-    await tap(item.spoken);
-    expect(screen.getByText(item.description)).toBeVisible();
-    item.hooks.forEach(hook =>
-      expect(screen.getAllByText(hook.title).at(-1)).toBeVisible(),
-    );
-    for (const mode of TRAITS[item.track].modes) {
-      await tap(item.voicings ? 'Play' : `Play ${mode}`);
-      expect([heardItem(), speaker.lastHeard().mode]).toEqual([item, mode]);
-      expect(speaker.lastHeard().pitches).toContain(60);
-    }
-    await tap(/back/);
-    await wait(30);
-    expect(speaker.sounding()).toBe(0);
+test('the tracks unfold to all 150 sounds, no two of one name', async () => {
+  await learn();
+  expect(rows()).toEqual([]);
+  for (const track of TRACKS) {
+    await unfold(track);
   }
-  expect(storage.days()).toEqual({});
+  expect(new Set(rows()).size).toBe(150);
+  expect(rows().sort()).toEqual(ITEMS.map(rowName).sort());
+  expect(screen.getByRole('heading', { name: 'Inversions' })).toBeVisible();
+});
+
+test.each(TRACKS)(
+  'a free learner hears every %s in each direction, in or from C, and nothing is recorded',
+  async track => {
+    const storage = await learn();
+    const { modes, exercises } = TRAITS[track];
+    for (const item of ITEMS.filter(each => each.track === track)) {
+      type('Search', item.name);
+      await tap(rowName(item));
+      expect(screen.getByText(item.description)).toBeVisible();
+      expect(screen.queryAllByText('Listen for it in')).toHaveLength(
+        Math.min(1, item.hooks.length),
+      );
+      item.hooks.forEach(hook =>
+        expect(screen.getAllByText(hook.title).at(-1)).toBeVisible(),
+      );
+      if (track !== 'cadence') {
+        expect(formula()).toContain(aloud(item.formula.replaceAll(' ', ', ')));
+      }
+      for (const mode of modes) {
+        await tap(modes.length > 1 ? `Play ${mode}` : 'Play');
+        expect(heardItem()).toBe(item);
+        if (!exercises.includes('name')) {
+          expect(speaker.lastPhrases().key.at(-1)[0]).toBe(48);
+        } else if (track === 'progression') {
+          expect(formula()).toContain('Chords in C:');
+          expect(speaker.lastHeard().mode).toBe(mode);
+          expect(speaker.lastSteps()[0][0] % 12).toBe(
+            tonesOf(item.numerals[0]).bass,
+          );
+        } else {
+          expect(speaker.lastHeard().mode).toBe(mode);
+          expect(speaker.lastHeard().pitches).toContain(60);
+        }
+      }
+      await tap(/back/);
+      await wait(30);
+      expect(speaker.sounding()).toBe(0);
+    }
+    expect(storage.days()).toEqual({});
+  },
+);
+
+test.each([
+  ['Minor ninth', 'm9', 'Formula: 1, flat 9. Semitones above the root: 0, 13'],
+  [
+    'Major pentatonic',
+    'Maj pent',
+    'Formula: 1, 2, 3, 5, 6, 8. Semitones above the root: 0, 2, 4, 7, 9, 12',
+  ],
+  [
+    'Major triad, first inversion',
+    'Over middle C, it is A♭/C.',
+    'Formula: 3, 5, 1. Semitones above the bass: 0, 3, 8',
+  ],
+  ['Degree ♭3', '♭3 · me', 'Formula: flat 3. Semitones above home: 3'],
+  [
+    'Five seven',
+    'Chord V7',
+    'Degrees: 5, 7, 2, 4. Notes in C major: G, B, D, F',
+  ],
+  [
+    'Flat six',
+    'Its key, C minor, plays first.',
+    'Degrees: flat 6, 1, flat 3. Notes in C minor: A flat, C, E flat',
+  ],
+  [
+    'Plagal cadence',
+    'Plagal (amen)',
+    expect.stringMatching(/IV, I\. Chords in C: .*F, C$/),
+  ],
+])(
+  'the page of %s says %s, and gives its formula',
+  async (name, text, terms) => {
+    await learn(name);
+    expect(screen.getAllByText(text).at(-1)).toBeVisible();
+    expect(formula()).toEqual(terms);
+  },
+);
+
+test('a broad search shows the ten closest, and the rest when asked', async () => {
+  await learn();
+  type('Search', 'minor');
+  expect(rows()).toHaveLength(11);
+  const [count] = /\d+/.exec(rows().at(-1));
+  await tap(`Show all ${count} matches`);
+  expect(rows()).toHaveLength(Number(count));
+  type('Search', 'major');
+  expect(rows()).toHaveLength(11);
 });
 
 test('search puts an exact abbreviation first, across tracks, and says when nothing matches', async () => {
@@ -60,13 +151,16 @@ test('search puts an exact abbreviation first, across tracks, and says when noth
   type('Search', '<i>🎷');
   expect(screen.getByText('No sound matches')).toBeVisible();
   await tap('Clear search');
-  expect(rows()).toHaveLength(40);
+  await unfold('interval');
+  expect(rows()).toHaveLength(24);
 });
 
 test('keys light as they sound, and the speaker is handed back at the end', async () => {
   await learn('Minor triad');
   expect(
-    screen.getByLabelText('Semitones above the root: 0, 3, 7'),
+    screen.getByLabelText(
+      'Formula: 1, flat 3, 5. Semitones above the root: 0, 3, 7',
+    ),
   ).toBeVisible();
   await tap('Play descending');
   const lit = [];
@@ -84,16 +178,21 @@ test('keys light as they sound, and the speaker is handed back at the end', asyn
 });
 
 test('a progression lights chord by chord, and stops with the app', async () => {
-  await learn(/^Major two-five-one/);
+  await learn('Major two-five-one');
   expect(
-    screen.getByLabelText('Chords, in C: ii7, V7, Imaj7, Imaj7'),
+    screen.getByLabelText(
+      'Numerals: ii7, V7, Imaj7, Imaj7. Chords in C: Dm7, G7, Cmaj7, Cmaj7',
+    ),
   ).toBeVisible();
   await tap('Play');
+  const [first, second] = speaker
+    .lastSteps()
+    .map(chord => `Keyboard: ${chord.map(Note.fromMidi).join(', ')}`);
   await wait(1200);
-  expect(keys()).toBe('Keyboard: G3, D4, F4, B4');
+  expect(keys()).toBe(second);
   await setAppState('background');
   await wait(1200);
-  expect([keys(), speaker.sounding()]).toEqual(['Keyboard: D4, F4, A4, C5', 0]);
+  expect([keys(), speaker.sounding()]).toEqual([first, 0]);
 });
 
 test('a sound that fails says so, and Play tries again', async () => {
@@ -121,7 +220,8 @@ test('an interval plays its rising tune and its falling one', async () => {
 });
 
 test('each of the twelve words has a page with something to play', async () => {
-  await learn('What the words mean');
+  await learn();
+  await tap('What the words mean');
   expect(WORDS.map(word => word.title.toLowerCase()).join(' ')).toBe(
     'interval semitone direction root triad inversion scale mode key degree numeral cadence',
   );

@@ -2,32 +2,40 @@ import { memo } from 'react';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../components/theme';
+import { namesOf } from '../soundNames';
+import { TRACK_LOOKS, fullNameOf } from '../tracks';
 
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
+ * @param {boolean} [props.isFound] Among other tracks, it names its own.
  * @param {(itemId: string) => void} props.onOpen
  */
-function Row({ item, onOpen }) {
+function Row({ item, isFound, onOpen }) {
   const styles = useStyles();
-  const { id, name, abbrev, spoken, hooks } = item;
-  const songs = hooks.map(hook => hook.title).join(' · ');
+  const { id, track, name, abbrev, hooks } = item;
+  const caption = [
+    ...(isFound ? [TRACK_LOOKS[track].title] : []),
+    ...hooks.map(hook => hook.title),
+  ].join(' · ');
   return (
     <Touchable
-      label={spoken}
-      accessibilityHint={songs}
+      label={namesOf({ itemId: id }).spoken}
+      accessibilityHint={caption}
       onPress={() => onOpen(id)}
       style={styles.row}
     >
-      <Text variant="label">{name}</Text>
-      {abbrev !== name && (
+      <Text variant="label">{fullNameOf(item)}</Text>
+      {abbrev !== name && !item.bothNames && (
         <Text variant="label" tone="accent">
           {abbrev}
         </Text>
       )}
-      <Text variant="caption" tone="muted" style={styles.songs}>
-        {songs}
-      </Text>
+      {caption !== '' && (
+        <Text variant="caption" tone="muted" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -40,11 +48,12 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    alignContent: 'center',
     columnGap: 12,
     rowGap: 2,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  songs: { width: '100%' },
+  caption: { width: '100%' },
 }));

@@ -14,11 +14,13 @@ import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { tunesOf } from '../../redux/catalogue/tunes';
 import { exampleOf } from '../../redux/exercises/exercises';
+import { spell } from '../../redux/exercises/spelling';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { playExample } from '../../redux/examples/examples';
 import { ExampleKeys } from '../ExampleKeys';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { TuneButton } from '../TuneButton';
+import { namesOf } from '../soundNames';
 import { TRACK_LOOKS } from '../tracks';
 import { useSilenceOnLeaving } from '../useSound';
 import { Formula } from './Formula';
@@ -52,7 +54,9 @@ export function SoundScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<BackHeader title={item.name} onBack={navigation.goBack} />}
+      header={
+        <BackHeader title={namesOf(shown).shown} onBack={navigation.goBack} />
+      }
       footer={!isLargeText && playButtons}
     >
       <SoundNotice retry="Tap Play to try again." />
@@ -61,13 +65,26 @@ export function SoundScreen({ navigation, route }) {
         <View style={styles.summary}>
           <Text
             variant={
-              TRACK_LOOKS[item.track].length === 'phrase' ? 'title' : 'display'
+              TRACK_LOOKS[item.track].length === 'phrase' || item.bothNames
+                ? 'title'
+                : 'display'
             }
             tone="accent"
           >
-            {item.abbrev}
+            {item.bothNames ?? item.abbrev}
+            {item.solfege && ` · ${item.solfege}`}
           </Text>
           <Text>{item.description}</Text>
+          {item.inversionOf && (
+            <Text variant="caption" tone="muted">
+              Over middle C, it is {spell(example).title}.
+            </Text>
+          )}
+          {example.key && (
+            <Text variant="caption" tone="muted">
+              Its key, {spell(example).title}, plays first.
+            </Text>
+          )}
         </View>
         <ExampleKeys example={shown} height={isShort ? 72 : 110} />
         <Formula item={item} example={example} />

@@ -3,11 +3,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { getItem } from '../../redux/catalogue/catalogue';
 import { playExample } from '../../redux/examples/examples';
 import { useAppDispatch } from '../../redux/hooks';
 import { ExampleKeys } from '../ExampleKeys';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { namesOf } from '../soundNames';
 import { useSilenceOnLeaving } from '../useSound';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Word'>} props */
@@ -26,7 +26,7 @@ export function WordScreen({ navigation, route }) {
         ))}
       </Card>
       <Card>
-        <Text variant="label">{getItem(shown.itemId).name}</Text>
+        <Text variant="label">{namesOf(shown).shown}</Text>
         <ExampleKeys example={shown} height={72} />
         {examples.map(example => (
           <Button

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { Fold } from '../../components/Fold';
+import { Text } from '../../components/Text';
+import { plural } from '../../components/format';
+import { getItem, idsOfTrack } from '../../redux/catalogue/catalogue';
+import { groupsOf } from '../../redux/catalogue/groups';
+import { TRACKS } from '../../redux/catalogue/tracks';
+import { WORDS } from '../../redux/catalogue/words';
+import { TRACK_LOOKS } from '../tracks';
+import { SoundRow } from './SoundRow';
+import { WordList } from './WordList';
+
+/**
+ * @typedef {object} Ways
+ * @property {(itemId: string) => void} onSound
+ * @property {(word: import('../../redux/catalogue/words').Word) => void} onWord
+ */
+
+/** @param {{track: import('../../redux/catalogue/tracks').Track, onSound: Ways['onSound']}} props */
+function Families({ track, onSound }) {
+  const groups = groupsOf(track);
+  return groups.map(({ title, itemIds }) => (
+    <View key={title}>
+      {groups.length > 1 && (
+        <Text variant="captionBold" tone="muted" role="heading" aria-level={2}>
+          {title}
+        </Text>
+      )}
+      {itemIds.map(id => (
+        <SoundRow key={id} item={getItem(id)} onOpen={onSound} />
+      ))}
+    </View>
+  ));
+}
+
+/**
+ * All of Learn, folded.
+ * @param {Ways} props
+ */
+export function Contents({ onSound, onWord }) {
+  return (
+    <>
+      <Fold title="What the words mean" icon="book-outline">
+        <WordList words={WORDS} onOpen={onWord} />
+      </Fold>
+      {TRACKS.map(track => (
+        <Fold
+          key={track}
+          title={TRACK_LOOKS[track].title}
+          note={plural(idsOfTrack(track).length, 'sound')}
+          icon={TRACK_LOOKS[track].icon}
+        >
+          <Families track={track} onSound={onSound} />
+        </Fold>
+      ))}
+    </>
+  );
+}
