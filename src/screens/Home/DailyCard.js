@@ -2,11 +2,19 @@ import { useMemo } from 'react';
 import { abbreviate, getItem } from '../../redux/catalogue/catalogue';
 import { favouredSounds } from '../../redux/drill/pickers/daily';
 import { selectMemory } from '../../redux/progress/progressSelectors';
+import { namesOf } from '../soundNames';
 import { useShownSelector } from '../useShownSelector';
 import { useStartSession } from '../useStartSession';
 import { StartCard } from './StartCard';
 
 const NAMED_SOUNDS = 3;
+
+/**
+ * A bare 7 is a chord.
+ * @param {string} itemId
+ */
+const shortNameOf = itemId =>
+  `${getItem(itemId).track === 'degree' ? 'degree\u00A0' : ''}${abbreviate([itemId])}`;
 
 /**
  * `describe(20, ['m6', 'TT', 'dim'])` → `'20 rounds, with extra m6, TT and dim'`
@@ -38,7 +46,7 @@ export function DailyCard({ plan, isPathComplete }) {
   );
   const spoken = describe(
     plan.rounds,
-    favoured.map(id => getItem(id).spoken),
+    favoured.map(itemId => namesOf({ itemId }).spoken),
   );
   return (
     <StartCard
@@ -48,7 +56,7 @@ export function DailyCard({ plan, isPathComplete }) {
       title="Daily practice"
       detail={describe(
         plan.rounds,
-        favoured.map(id => abbreviate([id])),
+        favoured.map(id => shortNameOf(id)),
       )}
       onPress={() => start(plan)}
     />

@@ -3,7 +3,7 @@ import {
   answerRight,
   button,
   finishLesson,
-  heardItem,
+  heardAnswers,
   killAndReopen,
   openApp,
   openWithPremium,
@@ -12,6 +12,7 @@ import {
   tap,
 } from '../../../testing/learner';
 import { storageAfter } from '../../../testing/practised';
+import { LESSONS } from '../../redux/catalogue/lessons';
 
 const DAILY = /^Daily practice/;
 
@@ -19,7 +20,7 @@ async function tracksHeard() {
   const tracks = new Set();
   await tap(DAILY);
   for (let round = 0; round < 20; round++) {
-    tracks.add(heardItem().track);
+    tracks.add(heardAnswers()[0].track);
     await answerRight();
     await tap('Next');
   }
@@ -46,12 +47,12 @@ test('Daily practice comes with the first pass, is kept, and its misses can be r
 });
 
 test('a free learner hears only intervals, whatever was once passed', async () => {
-  await openApp(storageWithPassed(26));
+  await openApp(storageWithPassed(80));
   expect(await tracksHeard()).toEqual(['interval']);
 });
 
 test('a buyer hears the other tracks too', async () => {
-  await openWithPremium(storageWithPassed(26));
+  await openWithPremium(storageWithPassed(80));
   expect((await tracksHeard()).length).toBeGreaterThan(1);
 });
 
@@ -85,3 +86,28 @@ test.each([
     });
   },
 );
+
+test('with lessons in a key, the card names a missed degree, and every round is passed by ear', async () => {
+  const inKey = { exercise: 'inKey', itemId: 'deg-3', wrong: 9 };
+  const known = LESSONS.flatMap(({ exercise, itemIds, modes }) =>
+    itemIds.map(itemId => ({ exercise, itemId, mode: modes[0], right: 4 })),
+  );
+  await openWithPremium(
+    storageAfter(
+      [...known, inKey],
+      ['lesson-31', 'lesson-38', 'lesson-59', 'lesson-69'],
+    ),
+  );
+  expect(button(/^Daily practice.*extra Degree three/)).toHaveTextContent(
+    /extra degree.3/,
+  );
+  const tracks = new Set();
+  for (let session = 0; session < 3; session++) {
+    (await tracksHeard()).forEach(track => tracks.add(track));
+    expect(screen.getByText(/^(\d+) of \1$/)).toBeVisible();
+    await tap('Home');
+  }
+  expect([...tracks]).toEqual(
+    expect.arrayContaining(['cadence', 'degree', 'numeral']),
+  );
+});

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useAppDispatch } from '../../redux/hooks';
 import { warmUpSound } from '../../redux/playback/playbackThunks';
+import { useAfterPaint } from '../useAfterPaint';
 import { NextCards } from './NextCards';
 import { TodayCard } from './TodayCard';
 import { TrackTiles } from './TrackTiles';
@@ -23,12 +24,7 @@ const PLACES = /** @type {const} */ ([
 /** Opening the audio output takes about 50 ms, so it waits for the first paint. */
 function useWarmSound() {
   const dispatch = useAppDispatch();
-  useEffect(() => {
-    const frame = requestAnimationFrame(() =>
-      setTimeout(() => dispatch(warmUpSound()), 0),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [dispatch]);
+  useAfterPaint(useCallback(() => dispatch(warmUpSound()), [dispatch]));
 }
 
 /** @param {import('../../navigation/routes').ScreenProps<'Home'>} props */

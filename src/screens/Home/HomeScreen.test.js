@@ -29,9 +29,16 @@ test('check 1: a first launch is silent, with no streak and the first lesson nex
   expect(screen.getByText('10 rounds a day start a streak')).toBeVisible();
   expect(button(/^Continue path/)).toHaveTextContent(/Four easy distances/);
   expect(button('Intervals, 24 sounds')).toBeVisible();
-  for (const track of ['Chords', 'Scales', 'Progressions']) {
+  for (const track of [
+    'Chords',
+    'Scales',
+    'Progressions',
+    'Notes in a key',
+    'Chords in a key',
+  ]) {
     expect(button(`${track}, Premium`)).toBeVisible();
   }
+  expect(screen.queryByLabelText(/^Cadences/)).toBeNull();
   expect(speaker.sounds).toEqual([]);
   expect(speaker.hasFocus).toBe(false);
 });
@@ -106,7 +113,7 @@ test('practice dated after today waits for its day', async () => {
 });
 
 test('after the last lesson the path is complete, and Daily practice takes its place', async () => {
-  await openWithPremium(storageWithPassed(26, 'lesson-24'));
+  await openWithPremium(storageWithPassed(80, 'lesson-80'));
   await finishLesson(20);
   expect(screen.getByText('You have passed every lesson.')).toBeVisible();
   await tap('Home');
@@ -123,4 +130,13 @@ test('the Continue card names the unit, and the sounds that its lesson adds', as
   expect(button(/^Continue path, Lesson 2 of/)).toHaveTextContent(
     /Continue path · First steps, lesson 2 of 3Seconds and thirdsNew: M2 · m3/,
   );
+});
+
+test.each([
+  ['Notes in a key, 12 sounds', 'Degree one'],
+  ['Chords in a key, 19 sounds', 'One'],
+])('the tile %s opens its track', async (tile, sound) => {
+  await openWithPremium();
+  await tap(tile);
+  expect(screen.getByRole('checkbox', { name: sound })).toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -17,8 +17,11 @@ import { useShownSelector } from '../useShownSelector';
 /** @typedef {import('../../redux/catalogue/tracks').Track} Track */
 /** @typedef {{onOpen: (track: Track) => void, onLocked: () => void}} Ways */
 
-/** @param {Ways & {track: Track}} props */
-function Tile({ track, onOpen, onLocked }) {
+/** The narrowest screen on which Progressions fits a third of a row. */
+const THREE_TILES_WIDTH = 360;
+
+/** @param {Ways & {track: Track, isNarrow: boolean}} props */
+function Tile({ track, isNarrow, onOpen, onLocked }) {
   const { title, icon } = TRACK_LOOKS[track];
   const itemIds = idsOfTrack(track);
   const isPremiumOnly = useNeedsPremium()({ itemIds });
@@ -34,13 +37,16 @@ function Tile({ track, onOpen, onLocked }) {
     <Touchable
       label={`${title}, ${note}`}
       onPress={() => (isPremiumOnly ? onLocked() : onOpen(track))}
+      style={styles.tile}
     >
-      <Card style={isShort ? styles.short : styles.tall}>
-        <Row spread>
+      <Card style={[styles.card, isShort && styles.short]}>
+        <Row spread style={styles.icons}>
           <Icon name={icon} size={24} tone="accent" />
           {isPremiumOnly && <Icon name="lock-closed" size={16} tone="muted" />}
         </Row>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" style={[styles.title, isNarrow && styles.narrow]}>
+          {title}
+        </Text>
         <Text variant="caption" tone="muted">
           {note}
         </Text>
@@ -49,18 +55,33 @@ function Tile({ track, onOpen, onLocked }) {
   );
 }
 
+/** Cadences, with four sounds, are reached from the path and Custom. */
+const TILED = TRACKS.filter(track => track !== 'cadence');
+
 /** @param {Ways} props */
 export function TrackTiles(props) {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = width >= THREE_TILES_WIDTH * fontScale ? 3 : 2;
   return (
-    <ButtonRow minWidth={132} columns={2}>
-      {TRACKS.map(track => (
-        <Tile key={track} track={track} {...props} />
+    <ButtonRow minWidth={columns === 3 ? 96 : 132} columns={columns}>
+      {TILED.map(track => (
+        <Tile key={track} track={track} isNarrow={columns === 3} {...props} />
       ))}
     </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  short: { gap: 2, paddingVertical: 10 },
-  tall: { gap: 2, paddingVertical: 14 },
+  tile: { flexGrow: 1 },
+  card: {
+    flexGrow: 1,
+    gap: 2,
+    paddingLeft: 10,
+    paddingRight: 6,
+    paddingVertical: 12,
+  },
+  icons: { paddingRight: 4 },
+  short: { paddingVertical: 8 },
+  title: { marginTop: 'auto' },
+  narrow: { fontSize: 14, lineHeight: 18 },
 });
