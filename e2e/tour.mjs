@@ -45,10 +45,22 @@ export async function tour(page, url, look) {
   await visit('Learn', 'Learn');
   await visit('the words', 'What the words mean');
   await visit('a word', 'Triad', 'Play Minor');
-  await visit('an interval', /back/, 'Minor sixth', 'Play descending');
-  await visit('a scale', /back/, 'Harmonic minor');
-  await visit('a progression', /back/, /^Lady Bird/, 'Play');
+  await visit('a track unfolded', /back/, /^Intervals, 24 sounds/);
+  await visit('an interval', 'Minor sixth', 'Play descending');
+  await visit('a scale', /back/, /^Scales, 24 sounds/, 'Chromatic scale');
+  await visit(
+    'a progression',
+    /back/,
+    /^Progressions, 29/,
+    /^Lady Bird/,
+    'Play',
+  );
+  await visit('a cadence', /back/, /^Cadences, 4/, 'Interrupted cadence');
+  await visit('a degree', /back/, /^Notes in a key, 12/, 'Degree five', 'Play');
+  await visit('a numeral', /back/, /^Chords in a key, 19/, /^Five seven/);
   await tapUnhurried(page, /back/);
+  await page.getByLabel('Search').fill('7');
+  await visit('matches');
   await page.getByLabel('Search').fill('zzz');
   await visit('no match');
   await visit('Settings', /back/, 'Settings');
@@ -80,5 +92,6 @@ export async function tour(page, url, look) {
   await page.getByText('Path complete').waitFor();
   await visit('Home with the path complete');
   await visit('Insights with secure sounds', 'Progress', 'Insights');
+  await visit('a grid unfolded', /^Chords, \d+ sounds practised/);
   await tourLessons(page, url, visit);
 }

@@ -1,16 +1,15 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { getItem } from '../../redux/catalogue/catalogue';
+import { groupsOf } from '../../redux/catalogue/groups';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { accuracyOf } from '../../redux/progress/accuracy';
 import { traceOf } from '../../redux/progress/memory';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
-import { TRACK_LOOKS } from '../tracks';
+import { namesOf } from '../soundNames';
 import { SecureMark } from './SecureMark';
 
 const COLUMN_TITLES = {
@@ -40,32 +39,68 @@ const inkOn = band =>
   band === 'weak' ? 'onFill' : band === 'untried' ? 'muted' : 'ink';
 
 /**
- * A track's practised sounds against its directions.
+ * Sounds of one track in one exercise, by family, against its directions.
  * @param {object} props
- * @param {import('../../redux/catalogue/tracks').Track} props.track
- * @param {import('../../redux/progress/practised').Practised[]} props.sounds
+ * @param {import('../../redux/progress/practised').Practised[]} props.sounds At least one.
  * @param {import('../../redux/progress/memory').Memory} props.memory
  */
-export function AccuracyGrid({ track, sounds, memory }) {
+export function AccuracyGrid({ sounds, memory }) {
   const styles = useStyles();
+  const [{ track }] = sounds;
   const modes = TRAITS[track].modes;
   // With large text, the cells go under the name.
   const isStacked = useIsLargeText();
   const nameStyle = isStacked ? styles.stackedName : styles.name;
   const cellStyle = isStacked ? styles.stackedCell : styles.cell;
-  if (sounds.length === 0) {
-    return null;
+  const families = groupsOf(track)
+    .map(({ title, itemIds }) => ({
+      title,
+      members: sounds.filter(sound => itemIds.includes(sound.itemId)),
+    }))
+    .filter(({ members }) => members.length > 0);
+
+  /** @param {import('../../redux/progress/practised').Practised} sound */
+  function rowOf(sound) {
+    const { exercise, itemId } = sound;
+    const cells = modes.map(mode => {
+      const accuracy = accuracyOf(sound.modes[mode]);
+      const figure = accuracy === undefined ? null : percent(accuracy);
+      const { isSecure } = traceOf(memory, { exercise, itemId, mode });
+      return { mode, figure, band: bandOf(accuracy), isSecure };
+    });
+    const inWords = cells.map(
+      ({ mode, figure, isSecure }) =>
+        `${modes.length > 1 ? `${mode} ` : ''}${figure ?? 'not tried'}${isSecure ? ' and secure' : ''}`,
+    );
+    return (
+      <View
+        key={itemId}
+        accessible
+        role="img"
+        aria-label={`${namesOf(sound).spoken}: ${inWords.join(', ')}`}
+        style={styles.row}
+      >
+        <Text variant="caption" style={nameStyle}>
+          {namesOf({ itemId }).shown}
+        </Text>
+        {cells.map(({ mode, figure, band, isSecure }) => (
+          <View key={mode} style={[cellStyle, styles.filled, styles[band]]}>
+            {isSecure && <SecureMark tone={inkOn(band)} />}
+            <Text variant="captionBold" tone={inkOn(band)}>
+              {figure ?? '–'}
+            </Text>
+          </View>
+        ))}
+      </View>
+    );
   }
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.grid}>
       <View style={styles.row}>
-        <View style={nameStyle}>
-          <Heading>{TRACK_LOOKS[track].title}</Heading>
-          <Text variant="caption" tone="muted">
-            Over all answers
-          </Text>
-        </View>
+        <Text variant="caption" tone="muted" style={nameStyle}>
+          Over all answers
+        </Text>
         {modes.length > 1 &&
           modes.map(mode => (
             <View key={mode} aria-hidden style={cellStyle}>
@@ -75,46 +110,29 @@ export function AccuracyGrid({ track, sounds, memory }) {
             </View>
           ))}
       </View>
-      {sounds.map(({ exercise, itemId: id, modes: scores }) => {
-        const cells = modes.map(mode => {
-          const accuracy = accuracyOf(scores[mode]);
-          const figure = accuracy === undefined ? null : percent(accuracy);
-          const { isSecure } = traceOf(memory, { exercise, itemId: id, mode });
-          return { mode, figure, band: bandOf(accuracy), isSecure };
-        });
-        const inWords = cells.map(
-          ({ mode, figure, isSecure }) =>
-            `${mode} ${figure ?? 'not tried'}${isSecure ? ' and secure' : ''}`,
-        );
-        return (
-          <View
-            key={id}
-            accessible
-            role="img"
-            aria-label={`${getItem(id).name}: ${inWords.join(', ')}`}
-            style={styles.row}
-          >
-            <Text variant="caption" style={nameStyle}>
-              {getItem(id).name}
+      {families.map(({ title, members }) => (
+        <Fragment key={title}>
+          {families.length > 1 && (
+            <Text
+              variant="captionBold"
+              role="heading"
+              aria-level={2}
+              style={styles.family}
+            >
+              {title}
             </Text>
-            {cells.map(({ mode, figure, band, isSecure }) => (
-              <View key={mode} style={[cellStyle, styles.filled, styles[band]]}>
-                {isSecure && <SecureMark tone={inkOn(band)} />}
-                <Text variant="captionBold" tone={inkOn(band)}>
-                  {figure ?? '–'}
-                </Text>
-              </View>
-            ))}
-          </View>
-        );
-      })}
-    </Card>
+          )}
+          {members.map(rowOf)}
+        </Fragment>
+      ))}
+    </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  card: { gap: 4 },
+  grid: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  family: { marginTop: 6 },
   name: { flex: 1 },
   cell: { width: '20%' },
   stackedName: { width: '100%' },

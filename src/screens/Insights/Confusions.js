@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
@@ -8,23 +8,26 @@ import { Fill } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { plural } from '../../components/format';
-import { getItem } from '../../redux/catalogue/catalogue';
 import { useAppDispatch } from '../../redux/hooks';
 import { playComparison } from '../../redux/examples/examples';
 import { confusionsOf, weakestMode } from '../../redux/progress/weakSpots';
 import { MutedNote, SoundNotice } from '../SoundNotice';
+import { keyOf, namesOf } from '../soundNames';
 import { useShownSelector } from '../useShownSelector';
 
 const SHOWN_AT_FIRST = 4;
+/** There can be hundreds. */
+const SHOWN_NEXT = 20;
 
 /** @param {{practised: import('../../redux/progress/practised').Practised[]}} props */
 export function Confusions({ practised }) {
   const dispatch = useAppDispatch();
   const soundingId = useShownSelector(state => state.playback.sounding?.tag);
   const [tapped, setTapped] = useState('');
-  const [showsAll, setShowsAll] = useState(false);
-  const confusions = confusionsOf(practised);
-  const shown = showsAll ? confusions : confusions.slice(0, SHOWN_AT_FIRST);
+  const [count, setCount] = useState(SHOWN_AT_FIRST);
+  const confusions = useMemo(() => confusionsOf(practised), [practised]);
+  const shown = confusions.slice(0, count);
+  const left = confusions.length - shown.length;
 
   return (
     <Card style={styles.card}>
@@ -38,13 +41,13 @@ export function Confusions({ practised }) {
       <MutedNote />
       {shown.map(({ sound: asked, answerId, times }) => {
         const { itemId } = asked;
-        const key = `${itemId} ${answerId}`;
-        const [sound, answer] = [itemId, answerId].map(id => getItem(id).name);
+        const key = `${keyOf(asked)} ${answerId}`;
+        const [sound, answer] = [asked, { itemId: answerId }].map(namesOf);
         const heardId = key === tapped ? soundingId : undefined;
         return (
           <Touchable
             key={key}
-            label={`${sound}, taken for ${answer} ${plural(times, 'time')}. Play both`}
+            label={`${sound.spoken}, taken for ${answer.spoken} ${plural(times, 'time')}. Play both`}
             onPress={() => {
               const mode = weakestMode(asked);
               dispatch(playComparison({ itemId, mode }, answerId));
@@ -63,21 +66,28 @@ export function Confusions({ practised }) {
                 variant="label"
                 tone={heardId === itemId ? 'accent' : 'ink'}
               >
-                {sound}
+                {sound.shown}
               </Text>
               <Text
                 variant="caption"
                 tone={heardId === answerId ? 'accent' : 'muted'}
               >
-                taken for {answer}
+                taken for {answer.shown}
               </Text>
             </Fill>
             <Text tone="muted">{times}×</Text>
           </Touchable>
         );
       })}
-      {shown.length < confusions.length && (
-        <Link title="Show all confusions" onPress={() => setShowsAll(true)} />
+      {left > 0 && (
+        <Link
+          title={
+            left > SHOWN_NEXT
+              ? `Show ${SHOWN_NEXT} more of ${left} confusions`
+              : 'Show all confusions'
+          }
+          onPress={() => setCount(count + SHOWN_NEXT)}
+        />
       )}
     </Card>
   );

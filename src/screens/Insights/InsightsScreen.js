@@ -1,7 +1,6 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BackHeader, Screen } from '../../components/Screen';
-import { TRACKS } from '../../redux/catalogue/tracks';
 import { weakPlan } from '../../redux/drill/pickers/weak';
 import {
   selectMemory,
@@ -13,8 +12,8 @@ import { useNeedsPremium } from '../useNeedsPremium';
 import { useStartSession } from '../useStartSession';
 import { useShownSelector } from '../useShownSelector';
 import { useSilenceOnLeaving } from '../useSound';
-import { AccuracyGrid } from './AccuracyGrid';
 import { Confusions } from './Confusions';
+import { Grids } from './Grids';
 import { SecureNote } from './SecureMark';
 import { WeakSpots } from './WeakSpots';
 
@@ -63,14 +62,7 @@ export function InsightsScreen({ navigation }) {
       <WeakSpots ranked={weakest} />
       <Confusions practised={practised} />
       {practised.length > 0 && <SecureNote />}
-      {TRACKS.map(track => (
-        <AccuracyGrid
-          key={track}
-          track={track}
-          memory={memory}
-          sounds={practised.filter(sound => sound.track === track)}
-        />
-      ))}
+      <Grids practised={practised} memory={memory} />
     </Screen>
   );
 }

@@ -4,14 +4,14 @@ import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
 import { percent } from '../../components/format';
 import { themedStyles } from '../../components/theme';
-import { getItem } from '../../redux/catalogue/catalogue';
 import { WEAK_SOUNDS } from '../../redux/drill/pickers/weak';
 import { isWeak } from '../../redux/progress/weakSpots';
 import { WeakestNote } from '../WeakestNote';
+import { keyOf, namesOf } from '../soundNames';
 
 /**
  * The sounds that "Drill weak spots" is built from.
- * @param {{ranked: {itemId: string, accuracy: number}[]}} props
+ * @param {{ranked: (import('../../redux/progress/practised').Practised & {accuracy: number})[]}} props
  */
 export function WeakSpots({ ranked }) {
   const styles = useStyles();
@@ -21,15 +21,21 @@ export function WeakSpots({ ranked }) {
       <Heading>Weak spots</Heading>
       <WeakestNote weakest={weakest} />
       <View style={styles.chips}>
-        {weakest.map(({ itemId, accuracy }) => (
-          <View key={itemId} style={styles.chip}>
+        {weakest.map(sound => (
+          <View
+            key={keyOf(sound)}
+            accessible
+            role="group"
+            aria-label={`${namesOf(sound).spoken} ${percent(sound.accuracy)}`}
+            style={styles.chip}
+          >
             <Text variant="caption">
-              {getItem(itemId).name}{' '}
+              {namesOf(sound).shown}{' '}
               <Text
                 variant="captionBold"
-                tone={isWeak({ accuracy }) ? 'warm' : 'right'}
+                tone={isWeak(sound) ? 'warm' : 'right'}
               >
-                {percent(accuracy)}
+                {percent(sound.accuracy)}
               </Text>
             </Text>
           </View>

@@ -6,10 +6,10 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Fill } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { percent } from '../../components/format';
-import { getItem } from '../../redux/catalogue/catalogue';
 import { selectWeakest } from '../../redux/progress/progressSelectors';
 import { isWeak } from '../../redux/progress/weakSpots';
 import { WeakestNote } from '../WeakestNote';
+import { keyOf, namesOf } from '../soundNames';
 import { useShownSelector } from '../useShownSelector';
 import { BarRow } from './BarRow';
 
@@ -22,19 +22,19 @@ export function WeakestList({ onOpen }) {
     <Card style={styles.card}>
       <Heading>Weakest sounds</Heading>
       <WeakestNote weakest={weakest} />
-      {weakest.map(({ itemId, accuracy }) => (
+      {weakest.map(sound => (
         <Touchable
-          key={itemId}
-          label={`${getItem(itemId).name}, ${percent(accuracy)} right`}
+          key={keyOf(sound)}
+          label={`${namesOf(sound).spoken}, ${percent(sound.accuracy)} right`}
           accessibilityHint="Opens it in Learn"
-          onPress={() => onOpen(itemId)}
+          onPress={() => onOpen(sound.itemId)}
           style={styles.row}
         >
           <Fill>
-            <BarRow name={getItem(itemId).name} accuracy={accuracy}>
+            <BarRow name={namesOf(sound).shown} accuracy={sound.accuracy}>
               <ProgressBar
-                fraction={accuracy}
-                tone={isWeak({ accuracy }) ? 'warm' : 'right'}
+                fraction={sound.accuracy}
+                tone={isWeak(sound) ? 'warm' : 'right'}
               />
             </BarRow>
           </Fill>

@@ -1,0 +1,39 @@
+import { Fold } from '../../components/Fold';
+import { plural } from '../../components/format';
+import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
+import { TRACK_LOOKS } from '../tracks';
+import { AccuracyGrid } from './AccuracyGrid';
+
+/** With more sounds than this, the grids start folded. */
+const MOST_UNFOLDED = 24;
+
+/**
+ * A grid for each track and exercise that has been practised.
+ * @param {object} props
+ * @param {import('../../redux/progress/practised').Practised[]} props.practised
+ * @param {import('../../redux/progress/memory').Memory} props.memory
+ */
+export function Grids({ practised, memory }) {
+  return TRACKS.flatMap(track =>
+    TRAITS[track].exercises.map(exercise => {
+      const sounds = practised.filter(
+        sound => sound.track === track && sound.exercise === exercise,
+      );
+      const { title, icon } = TRACK_LOOKS[track];
+      const isMelodies = track === 'degree' && exercise === 'dictation';
+      return (
+        sounds.length > 0 && (
+          <Fold
+            key={`${track} ${exercise}`}
+            title={isMelodies ? 'Melodies' : title}
+            note={`${plural(sounds.length, 'sound')} practised`}
+            icon={icon}
+            startsOpen={practised.length <= MOST_UNFOLDED}
+          >
+            <AccuracyGrid sounds={sounds} memory={memory} />
+          </Fold>
+        )
+      );
+    }),
+  );
+}
