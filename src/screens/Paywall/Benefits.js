@@ -4,18 +4,19 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { RADIUS, themedStyles } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
-import { idsOfTrack } from '../../redux/catalogue/catalogue';
 import { LESSONS } from '../../redux/catalogue/lessons';
-
-/** @param {import('../../redux/catalogue/tracks').Track} track */
-const all = track => `${idsOfTrack(track).length} ${track}s`;
+import { allOf } from './premiumCounts';
 
 export function Benefits() {
   const styles = useStyles();
   const isShort = useIsShort();
   const benefits = /** @type {const} */ ([
-    ['layers', `${all('chord')}, ${all('scale')} and ${all('progression')}`],
-    ['trail-sign', `All ${LESSONS.length} lessons, up to jazz turnarounds`],
+    [
+      'layers',
+      `${allOf('chord')}, ${allOf('scale')} and ${allOf('progression')}`,
+    ],
+    ['musical-notes', 'Notes, chords, melodies and cadences in a key'],
+    ['trail-sign', `All ${LESSONS.length} lessons, and ready-made sets`],
     ['analytics', 'Insights, and drills of your weak spots'],
   ]);
   return (

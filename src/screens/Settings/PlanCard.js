@@ -12,12 +12,13 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { longDate } from '../../redux/dates';
 import { RestoreButton } from '../Paywall/RestoreButton';
 import { PendingNotice } from '../Paywall/ShopNotices';
+import { FREE_LESSONS, allOf } from '../Paywall/premiumCounts';
 
 /** @param {import('../../redux/entitlement/entitlementSlice').Entitlement} entitlement */
 function describe({ plan, active, subscription, expiresAt }) {
   if (!active) {
     return plan === 'none'
-      ? 'Intervals, their lessons and Learn.'
+      ? `All ${allOf('interval')}, their ${FREE_LESSONS} lessons and Learn. Premium adds chords, scales, progressions, hearing in a key and Insights.`
       : `Your ${plan} plan has ended. Your history stays.`;
   }
   if (plan === 'lifetime') {
