@@ -63,6 +63,9 @@ const HEADLINES = {
   phrase: { tall: 'label', short: 'captionBold' },
 };
 
+/** A longer one, such as “dim 1st”, leaves no room for a mark beside it. */
+const LONGEST_SYMBOL = 4;
+
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
@@ -77,8 +80,9 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
   const isShort = useIsShort();
   const look = LOOKS[state];
   const { spoken } = item;
-  const { headline, caption, length } = TRACK_LOOKS[item.track];
-  const hasRoomForMark = length === 'symbol' && item.abbrev.length <= 4;
+  const { headline, caption, length: usual } = TRACK_LOOKS[item.track];
+  const length =
+    usual === 'symbol' && item.abbrev.length > LONGEST_SYMBOL ? 'words' : usual;
   return (
     <Touchable
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
@@ -99,7 +103,7 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
         >
           {item[headline]}
         </Text>
-        {look.icon && hasRoomForMark && (
+        {look.icon && length === 'symbol' && (
           <Icon name={look.icon} size={18} tone={look.name} />
         )}
       </Row>
@@ -113,7 +117,7 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
           {item[caption]}
         </Text>
       )}
-      {look.icon && !hasRoomForMark && (
+      {look.icon && length !== 'symbol' && (
         // In the corner, where it cannot make the words wrap.
         <View style={[styles.badge, { backgroundColor: colors.background }]}>
           <Icon
