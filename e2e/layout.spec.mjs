@@ -4,7 +4,7 @@ import { passedLessons } from '../testing/passedLessons.mjs';
 import { hiddenControls, showSystemBars } from './bars.mjs';
 import { button, takeInTheScreen, tapUnhurried, test } from './learner.mjs';
 import { seedLifetime, seedStorage } from './storage.mjs';
-import { tour } from './tour.mjs';
+import { ROUTES, tour } from './tour.mjs';
 
 const controlBoxes = page =>
   page
@@ -37,29 +37,31 @@ for (const [width, height, colorScheme] of [
   test.describe(`at ${width}x${height}, ${colorScheme}`, () => {
     test.use({ viewport: { width, height }, colorScheme });
 
-    test('on every screen, axe finds nothing, controls fit a thumb and no words spill', async ({
-      page,
-      baseURL,
-    }) => {
-      await tour(page, baseURL, async name => {
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          .analyze();
-        const faults = violations.flatMap(({ id, nodes }) =>
-          nodes.map(node => `${id}: ${node.html}`),
-        );
-        const misfits = (await controlBoxes(page)).filter(
-          box =>
-            box.width < 48 ||
-            box.height < 48 ||
-            box.left < 0 ||
-            box.right > width,
-        );
-        expect
-          .soft([...faults, ...misfits, ...(await spills(page))], name)
-          .toEqual([]);
+    for (const route of Object.keys(ROUTES)) {
+      test(`on ${route}, axe finds nothing, controls fit a thumb and no words spill`, async ({
+        page,
+        baseURL,
+      }) => {
+        await tour(page, baseURL, route, async name => {
+          const { violations } = await new AxeBuilder({ page })
+            .setLegacyMode()
+            .analyze();
+          const faults = violations.flatMap(({ id, nodes }) =>
+            nodes.map(node => `${id}: ${node.html}`),
+          );
+          const misfits = (await controlBoxes(page)).filter(
+            box =>
+              box.width < 48 ||
+              box.height < 48 ||
+              box.left < 0 ||
+              box.right > width,
+          );
+          expect
+            .soft([...faults, ...misfits, ...(await spills(page))], name)
+            .toEqual([]);
+        });
       });
-    });
+    }
 
     for (const [track, count] of [
       ['Intervals', 12],

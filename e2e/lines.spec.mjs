@@ -8,6 +8,7 @@ import {
   startLesson,
   tabTo,
   takeInTheScreen,
+  tapUnhurried,
   test,
 } from './learner.mjs';
 
@@ -98,4 +99,24 @@ test('a line of eight is entered and read back by a screen reader’s names', as
   await expect(
     page.getByRole('button', { name: /^Play \d: .+, right$/ }),
   ).toHaveCount(8);
+});
+
+test('Custom’s melody of eight, from all twelve notes, is entered with nothing to scroll to', async ({
+  page,
+  baseURL,
+}) => {
+  await showSystemBars(page, BARS);
+  await openReadyFor(page, baseURL, EIGHT_NOTES);
+  await button(page, 'Custom').click();
+  await tapUnhurried(page, /^Notes in a key/, 'radio');
+  await tapUnhurried(page, 'Melody', 'radio');
+  await tapUnhurried(page, 'All sounds');
+  await button(page, 'Increase length').click({ clickCount: 4 });
+  await tapUnhurried(page, 'Start');
+  for (const { spoken } of await hearAnswers(page)) {
+    await button(page, spoken).click();
+    expect(await hiddenControls(page, BARS)).toEqual([]);
+  }
+  await button(page, 'Check').click();
+  await expectAllRight(page);
 });

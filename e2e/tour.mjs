@@ -1,18 +1,12 @@
 import { tourCustom } from './customTour.mjs';
+import { tourKeys } from './inKey.mjs';
 import { button, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
 
-/** Visits every screen, dialog and empty state, and calls `look` with the name of each. */
-export async function tour(page, url, look) {
-  async function visit(name, ...buttons) {
-    for (const each of buttons) {
-      await tapUnhurried(page, each);
-    }
-    await look(name);
-  }
+async function tourScreens(page, url, visit) {
   async function visitDrill(track) {
-    await visit(`${track} setup`, new RegExp(`^${track}`));
+    await visit(`${track} setup`, new RegExp(`^${track}, `));
     await visit(`${track} question`, 'Start');
     await page.locator('[role=button]:visible').nth(2).click();
     await visit(`${track} result`);
@@ -87,7 +81,7 @@ export async function tour(page, url, look) {
     await visitDrill(track);
   }
 
-  await seedStorage(page, url, await historyOf(9000));
+  await seedStorage(page, url, await historyOf(25_000));
   await page.goto(url);
   await page.getByText('Path complete').waitFor();
   await visit('Home with the path complete');
@@ -95,3 +89,18 @@ export async function tour(page, url, look) {
   await visit('a grid unfolded', /^Chords, \d+ sounds practised/);
   await tourLessons(page, url, visit);
 }
+
+/** Together they visit every screen, dialog and empty state. */
+export const ROUTES = {
+  'every screen': tourScreens,
+  'every state of a key or a line': tourKeys,
+};
+
+/** Follows one of the routes, and calls `look` with the name of each stop. */
+export const tour = (page, url, route, look) =>
+  ROUTES[route](page, url, async (name, ...buttons) => {
+    for (const each of buttons) {
+      await tapUnhurried(page, each);
+    }
+    await look(name);
+  });
