@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
@@ -73,9 +74,9 @@ const LONGEST_SYMBOL = 4;
  * @param {AnswerState} props.state
  * @param {boolean} [props.takesFocus]
  * @param {boolean} [props.wary]
- * @param {() => void} props.onPress
+ * @param {(itemId: string) => void} props.onPress
  */
-export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
+function AnswerButton({ item, isBare, state, takesFocus, wary, onPress }) {
   const colors = useColors();
   const isShort = useIsShort();
   const look = LOOKS[state];
@@ -89,7 +90,7 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
       disabled={state === 'closed'}
       takesFocus={takesFocus}
       wary={wary}
-      onPress={onPress}
+      onPress={() => onPress(item.id)}
       style={[
         styles.answer,
         { backgroundColor: colors[look.fill], borderColor: colors[look.edge] },
@@ -130,6 +131,9 @@ export function Answer({ item, isBare, state, takesFocus, wary, onPress }) {
     </Touchable>
   );
 }
+
+/** A result changes two buttons of up to 38. */
+export const Answer = memo(AnswerButton);
 
 const styles = StyleSheet.create({
   answer: {

@@ -86,7 +86,7 @@ export function AnswerGrid({
               state={stateOf(item.id)}
               takesFocus={item === items[0] && takesFocus}
               wary={wary}
-              onPress={() => onPress(item.id)}
+              onPress={onPress}
             />
           ))}
         </View>

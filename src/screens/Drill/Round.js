@@ -1,3 +1,4 @@
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { partEntered, partUndone } from '../../redux/drill/drillSlice';
@@ -36,14 +37,13 @@ export function Round({ question, result, isOpen }) {
     return id === itemId ? 'right' : id === answerId ? 'wrong' : 'open';
   }
 
-  /** @param {string} id */
-  function press(id) {
+  const press = useLatestCallback((/** @type {string} */ id) => {
     if (result) {
       dispatch(playChoice(id));
     } else {
       dispatch(isLine ? partEntered(id) : answerRound([id]));
     }
-  }
+  });
 
   return (
     <>
