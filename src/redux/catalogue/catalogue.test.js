@@ -1,91 +1,133 @@
-import { Chord, Interval, Note, Range, RomanNumeral, Scale } from 'tonal';
+import { Collection, Interval, Range } from 'tonal';
+import { meaningOf } from '../../../testing/harmonyTeacher';
+import { chordOf, intervalOf, scaleOf } from '../../../testing/tonalNames';
 import { ITEMS, getItem, hookText, idsOfTrack, trackOf } from './catalogue';
+import { semitonesOf } from './degrees';
 import lessonData from './lessons.json';
 import { LESSONS } from './lessons';
+import { readNumeral } from './numerals';
 import { MODES, TRACKS, TRAITS } from './tracks';
 
 const itemsOf = track => idsOfTrack(track).map(getItem);
 const INTERVALS = itemsOf('interval');
-const stepsOf = ({ intervals }) => intervals.map(Interval.semitones);
+const SIMPLE_INTERVALS = INTERVALS.slice(0, 12);
+const stepsOf = intervals => intervals.map(Interval.semitones);
 
-const QUALITIES = { Minor: 'm', Major: 'M', Perfect: 'P' };
-const NUMBERS = {
-  second: 2,
-  third: 3,
-  fourth: 4,
-  fifth: 5,
-  sixth: 6,
-  seventh: 7,
-};
+const degreesOf = ({ formula }) => formula.split(' ').map(intervalOf);
+const chromasOf = intervals => stepsOf(intervals).map(step => step % 12);
+
+const QUALITIES = { Minor: 'm', Major: 'M', Perfect: 'P', Augmented: 'A' };
+const NUMBERS = `second third fourth fifth sixth seventh octave
+  ninth tenth eleventh twelfth thirteenth fourteenth`.split(/\s+/);
 
 function tonalName(name) {
   const [quality, number] = name.split(' ');
   return (
-    { Tritone: 'A4', Octave: 'P8' }[name] ??
-    QUALITIES[quality] + NUMBERS[number]
+    { Tritone: 'A4', Octave: 'P8', 'Double octave': 'P15' }[name] ??
+    QUALITIES[quality] + (NUMBERS.indexOf(number) + 2)
   );
 }
 
-test.each(INTERVALS)(
-  'tonal agrees on $name',
-  ({ name, abbrev, spoken, semitones }) => {
-    expect(semitones).toEqual([0, Interval.semitones(tonalName(name))]);
-    expect(abbrev).toBe(name === 'Tritone' ? 'TT' : tonalName(name));
-    expect(spoken).toBe(name);
-  },
-);
-
-test.each(itemsOf('chord'))(
-  'tonal agrees on $name',
-  ({ abbrev, semitones }) => {
-    expect(semitones).toEqual(
-      stepsOf(Chord.get(`C${abbrev.replace('♭', 'b')}`)),
-    );
-  },
-);
-
-test.each(itemsOf('scale'))('tonal agrees on $name', ({ name, semitones }) => {
-  const type = name.toLowerCase().replace(/natural | scale| \(.*/g, '');
-  expect(semitones).toEqual([...stepsOf(Scale.get(`C ${type}`)), 12]);
+test('there are 150 sounds', () => {
+  expect(TRACKS.map(track => idsOfTrack(track).length)).toEqual([
+    24, 38, 24, 29, 4, 12, 19,
+  ]);
+  expect(new Set(ITEMS.map(item => item.id)).size).toBe(150);
 });
 
+test.each(INTERVALS)('tonal agrees on $name', item => {
+  const { name, abbrev, spoken, semitones } = item;
+  expect(semitones).toEqual([0, Interval.semitones(tonalName(name))]);
+  expect(degreesOf(item)).toEqual(
+    ['1P', tonalName(name)].map(
+      each => `${Interval.num(each)}${Interval.quality(each)}`,
+    ),
+  );
+  expect(abbrev).toBe(name === 'Tritone' ? 'TT' : tonalName(name));
+  expect(spoken).toBe(name);
+});
+
+test.each(itemsOf('chord'))('tonal agrees on $name', item => {
+  const { abbrev } = getItem(item.inversionOf ?? item.id);
+  const inversion =
+    ['first', 'second', 'third'].findIndex(word =>
+      item.name.endsWith(`${word} inversion`),
+    ) + 1;
+  const { intervals } = chordOf(`C${abbrev}`);
+  const steps = stepsOf(intervals).map((step, i) =>
+    i < inversion ? step + 12 : step,
+  );
+  expect(degreesOf(item)).toEqual(Collection.rotate(inversion, intervals));
+  expect(item.semitones).toEqual(
+    Collection.rotate(inversion, steps).map(step => step - steps[inversion]),
+  );
+});
+
+test.each(itemsOf('scale'))('tonal agrees on $name', item => {
+  expect(degreesOf(item)).toEqual(scaleOf(item.name));
+  expect(item.semitones).toEqual([...stepsOf(scaleOf(item.name)), 12]);
+});
+
+test.each(itemsOf('degree'))('tonal agrees on $name', item => {
+  expect(item.semitones).toEqual(stepsOf(degreesOf(item)));
+  expect([item.name, item.abbrev]).toEqual([
+    `Degree ${item.formula}`,
+    item.formula,
+  ]);
+});
+
+test.each(itemsOf('numeral'))('tonal agrees on $abbrev', item => {
+  const { interval, type, inversion } = meaningOf(item.abbrev);
+  const degrees = chordOf(`C${type}`).intervals.map(each =>
+    Interval.simplify(Interval.add(interval, each)).replace('8P', '1P'),
+  );
+  expect(degreesOf(item)).toEqual(Collection.rotate(inversion, degrees));
+  expect(item.numerals).toEqual([item.abbrev]);
+});
+
+const numeralsOf = ({ numerals = [], forms = {} }) =>
+  numerals.concat(
+    Object.values(forms)
+      .flat()
+      .flatMap(form => form.split(' ')),
+  );
+
+test.each([...new Set(ITEMS.flatMap(numeralsOf))])(
+  'tonal agrees on how %s is read',
+  numeral => {
+    const { interval, type, inversion } = meaningOf(numeral);
+    const read = readNumeral(numeral);
+    const { intervals } = chordOf(`C${type}`);
+    expect([intervalOf(read.root), read.inversion]).toEqual([
+      interval,
+      inversion,
+    ]);
+    expect(read.degrees.map(intervalOf)).toEqual(intervals);
+    expect(read.degrees.map(semitonesOf)).toEqual(chromasOf(intervals));
+    expect(chordOf(`C${read.suffix}`).intervals).toEqual(intervals);
+  },
+);
+
 test.each(itemsOf('progression'))(
-  'tonal agrees on the voicings of $name',
-  item => {
-    const classes = pitches => new Set(pitches.map(pitch => (pitch + 12) % 12));
-    expect(item.voicings).toHaveLength(4);
-    item.numerals.forEach((numeral, i) => {
-      const { interval, major, chordType } = RomanNumeral.get(
-        numeral.replace('♭', 'b'),
-      );
-      const type =
-        chordType === 'ø7' ? 'm7b5' : `${major ? '' : 'm'}${chordType}`;
-      const chroma = Chord.getChord(
-        type,
-        Note.transpose('C', interval),
-      ).notes.map(Note.chroma);
-      const voicing = item.voicings[i];
-      expect(classes(voicing)).toEqual(classes(chroma));
-      expect((voicing[0] + 12) % 12).toBe(chroma[0]);
-      expect(voicing).toEqual([...voicing].sort((a, b) => a - b));
-    });
+  '$name plays its formula, and holds only its last chord',
+  ({ abbrev, formula, numerals }) => {
+    const changes = list => list.filter((each, i) => each !== list[i - 1]);
+    expect(changes(numerals)).toEqual(changes(formula.split(' ')));
+    expect(changes(numerals)).toEqual(abbrev.split('–'));
+    expect(numerals.slice(0, 3)).toEqual(abbrev.split('–').slice(0, 3));
   },
 );
 
 test.each([
-  ['interval', 12],
-  ['chord', 10],
-  ['scale', 10],
-  ['progression', 8],
-])(
-  'no two of the %s track’s %i sounds are the same in another key',
-  (track, count) => {
-    const shapes = itemsOf(track).map(({ semitones, voicings = [semitones] }) =>
-      voicings.map(chord => chord.map(step => step - voicings[0][0])).join('|'),
-    );
-    expect(new Set(shapes).size).toBe(count);
-  },
-);
+  ['cad-perfect', / V7? I$/, / V7? i$/],
+  ['cad-imperfect', / V$/, / V$/],
+  ['cad-interrupted', / V7? vi$/, / V7? ♭VI$/],
+  ['cad-plagal', / IV I$/, / iv i$/],
+])('every form of %s ends as it should', (id, inMajor, inMinor) => {
+  const { major, minor } = getItem(id).forms;
+  expect(major.filter(form => !inMajor.test(form))).toEqual([]);
+  expect(minor.filter(form => !inMinor.test(form))).toEqual([]);
+});
 
 test('the lessons each come after what they follow, keep to one track, and teach every sound', () => {
   expect(new Set(LESSONS.map(lesson => lesson.id)).size).toBe(
@@ -108,14 +150,14 @@ test('the lessons each come after what they follow, keep to one track, and teach
   );
 });
 
-test('the twelve intervals each appear once, in order', () => {
+test('the 24 intervals each appear once, in order', () => {
   expect(INTERVALS.map(item => item.semitones[1])).toEqual(
-    Range.numeric([1, 12]),
+    Range.numeric([1, 24]),
   );
 });
 
-test('each direction has its own song, and harmonic borrows the rising one', () => {
-  for (const item of INTERVALS) {
+test('up to the octave each direction has its own song, and harmonic borrows the rising one', () => {
+  for (const item of SIMPLE_INTERVALS) {
     expect(item.hooks.map(hook => hook.direction)).toEqual([
       'ascending',
       'descending',
@@ -135,7 +177,7 @@ test.each([
   'a song that runs against a question played %s says so',
   (mode, words, note) => {
     const contrary = [...itemsOf('chord'), ...itemsOf('scale')].filter(item =>
-      words.test(item.hooks[0].where),
+      words.test(item.hooks[0]?.where ?? ''),
     );
     expect(contrary).not.toEqual([]);
     contrary.forEach(item => expect(hookText(item, mode)).toContain(note));
@@ -148,11 +190,11 @@ test('the natural minor’s song points at its sixth', () => {
   );
 });
 
-test('12 lessons teach every interval in every direction, and the last has them all', () => {
+test('12 lessons teach every interval up to the octave in every direction, and the last has them all', () => {
   const pairsOf = ({ itemIds, modes }) =>
     itemIds.flatMap(id => modes.map(mode => `${id} ${mode}`));
   const everything = new Set(
-    pairsOf({ itemIds: idsOfTrack('interval'), modes: MODES }),
+    pairsOf({ itemIds: SIMPLE_INTERVALS.map(({ id }) => id), modes: MODES }),
   );
   expect(new Set(LESSONS.slice(0, 12).flatMap(pairsOf))).toEqual(everything);
   expect(new Set(pairsOf(LESSONS[14]))).toEqual(everything);

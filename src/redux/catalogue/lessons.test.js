@@ -1,5 +1,5 @@
 import { abbreviate } from './catalogue';
-import { findLesson, newSoundsOf } from './lessons';
+import { LESSONS, findLesson, leadingUpTo, newSoundsOf } from './lessons';
 
 test.each([
   ['lesson-01', 'm2 · M3 · P5 · P8'],
@@ -9,4 +9,23 @@ test.each([
 ])('the new sounds of %s are "%s"', (id, sounds) => {
   const shown = abbreviate(newSoundsOf(findLesson(id)));
   expect(shown.replaceAll('\u00A0', ' ')).toBe(sounds);
+});
+
+test('no lesson adds over four sounds to those of the lessons above it', () => {
+  const met = new Set();
+  const steep = LESSONS.filter(({ itemIds }) => {
+    const before = met.size;
+    itemIds.forEach(id => met.add(id));
+    return met.size - before > 4;
+  });
+  expect(steep.map(({ id }) => id)).toEqual([]);
+});
+
+test('no lesson adds over four sounds, or four choices, to those that lead up to it', () => {
+  const steep = LESSONS.map(lesson => {
+    const counts = leadingUpTo(lesson).map(({ itemIds }) => itemIds.length);
+    const choices = lesson.itemIds.length - Math.max(0, ...counts);
+    return [lesson.id, newSoundsOf(lesson).length, choices];
+  }).filter(([, sounds, choices]) => sounds > 4 || choices > 4);
+  expect(steep).toEqual([]);
 });

@@ -30,6 +30,18 @@ const symbolOf = (root, suffix, bass) =>
 /** @param {string} itemId */
 const degreesOf = itemId => getItem(itemId).formula.split(' ');
 
+/** @type {Record<string, string>} Where a chord's symbol is not its button's text. */
+const SUFFIXES = { maj: '', mMaj7: 'm(maj7)', madd9: 'm(add9)' };
+
+/**
+ * A mode or a people keeps its capital. `inATitle('Melodic minor (jazz form)')` → `'melodic minor'`
+ * @param {string} name
+ */
+const inATitle = name =>
+  name
+    .replace(/^(?!\w+ian\b)\w/, letter => letter.toLowerCase())
+    .replace(/ \(.*/, '');
+
 /**
  * How a sound of each kind is titled.
  * @type {Record<import('../catalogue/tracks').Traits['titledBy'], (itemId: string, root: number, bass: number) => string>}
@@ -40,13 +52,21 @@ const TITLES = {
     const { abbrev } = getItem(getItem(itemId).inversionOf ?? itemId);
     return symbolOf(
       root,
-      abbrev.replace(/^maj$/, '').replace(/^min/, 'm'),
+      SUFFIXES[abbrev] ?? abbrev.replace(/^min/, 'm'),
       bass,
     );
   },
-  name: (itemId, root) =>
-    `${nameOf(root)} ${getItem(itemId).name.replace(/^(?!\w+ian\b)\w/, letter => letter.toLowerCase())}`,
+  name: (itemId, root) => `${nameOf(root)} ${inATitle(getItem(itemId).name)}`,
 };
+
+/**
+ * A root, renamed if some steps from it would take a double sharp or flat.
+ * @type {(root: number, steps: number[]) => number}
+ */
+const withoutDoubles = (root, steps) =>
+  steps.some(step => nameOf(root + step).length > 2)
+    ? plainestRoot(7 * root, steps)
+    : root;
 
 /**
  * An answer shares one note with the question, and keeps that note's name
@@ -68,9 +88,7 @@ function spellFromRoot(question, [answerId]) {
 
   const steps = answered.map(fifthsOf);
   const kept = anchor - steps[shared];
-  const root = steps.some(step => nameOf(kept + step).length > 2)
-    ? plainestRoot(7 * kept, steps)
-    : kept;
+  const root = withoutDoubles(kept, steps);
   const notes = steps.map(step => root + step);
   return {
     title: TITLES[titledBy](answerId, root, notes[0]),
@@ -100,16 +118,24 @@ function readLabel(label, tonic) {
 const SCALE_IDS = { major: 'scale-major', minor: 'scale-natural-minor' };
 
 /**
- * A key that is named before the answer is spelt by its scale, which gives nothing away.
+ * A key that is named before the answer is spelt by its scale, which gives
+ * nothing away. Any other is spelt by its chords, as long as it has a
+ * signature: there is no G♯ major.
  * @param {Question} question
+ * @param {Step[]} heard Its own steps, or a guess's.
  */
-const tonicOf = ({ rootMidi, key, steps }) =>
-  plainestRoot(
-    rootMidi,
-    key
-      ? degreesOf(SCALE_IDS[key.quality]).map(fifthsOf)
-      : steps.flatMap(({ label = '' }) => readLabel(label, 0).notes),
-  );
+function keyOf({ rootMidi, key, steps }, heard) {
+  const hasMinorTonic = heard.some(({ label = '' }) => /^i\d*$/.test(label));
+  const quality = key?.quality ?? (hasMinorTonic ? 'minor' : 'major');
+  const scale = degreesOf(SCALE_IDS[quality]).map(fifthsOf);
+  const notes = key
+    ? scale
+    : steps.flatMap(({ label = '' }) => readLabel(label, 0).notes);
+  return {
+    quality,
+    tonic: withoutDoubles(plainestRoot(rootMidi, notes), scale),
+  };
+}
 
 /**
  * @param {Question} question
@@ -117,13 +143,11 @@ const tonicOf = ({ rootMidi, key, steps }) =>
  * @returns {Spelling}
  */
 function spellInKey(question, answerIds) {
-  const tonic = tonicOf(question);
   const steps = soundOf(question, answerIds);
-  const hasMinorTonic = steps.some(({ label = '' }) => /^i\d*$/.test(label));
-  const quality = question.key?.quality ?? (hasMinorTonic ? 'minor' : 'major');
+  const { tonic, quality } = keyOf(question, steps);
   return {
     title: `${nameOf(tonic)} ${quality}`,
-    from: nameOf(tonic),
+    from: nameOf(keyOf(question, question.steps).tonic),
     steps: steps.map(step => {
       const { notes, symbol } = readLabel(step.label ?? '', tonic);
       return { notes: notesOf(step, notes), label: step.label, symbol };
