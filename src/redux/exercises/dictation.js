@@ -1,13 +1,12 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
-import { seededRandom } from '../random';
 import { chordSteps } from './chordSteps';
 import { degreeNear, degreeStep } from './degreeSteps';
 import { numeralNear } from './inKey';
 import { TONICS, frameInKey } from './key';
 import { chordLineRules } from './lines/chordLine';
 import { melodyRules } from './lines/melody';
-import { drawLine, searchLine } from './lines/search';
-import { voice } from './voicing/voicer';
+import { drawLine, findLine } from './lines/search';
+import { canVoice } from './voicing/voicer';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {import('../playback/steps').Step} Step */
@@ -17,7 +16,7 @@ import { voice } from './voicing/voicer';
 /**
  * @template Value
  * @typedef {object} LineForm
- * @property {(pool: Pool & {length: number}, key: Key) => import('./lines/search').Rules<Value>} rulesOf
+ * @property {(pool: Pool & {length: number}, key: Key, targetId: string) => import('./lines/search').Rules<Value>} rulesOf
  * @property {number} given How many of its first steps are shown, and not scored.
  * @property {(value: Value) => string} idOf
  * @property {(line: Value[], tonicMidi: number) => boolean} canSound
@@ -52,8 +51,7 @@ const chordLine = {
   rulesOf: chordLineRules,
   given: 1,
   idOf: id => id,
-  canSound: (line, tonicMidi) =>
-    voice(numeralsOf(line), tonicMidi, seededRandom(1)) !== null,
+  canSound: (line, tonicMidi) => canVoice(numeralsOf(line), tonicMidi),
   stepsOf: (line, frame, random) => chordSteps(numeralsOf(line), frame, random),
   instead: (itemId, step, question) =>
     numeralNear(itemId, question, step.pitches),
@@ -74,7 +72,7 @@ const formOf = itemId =>
 function rulesFor(pool, itemId, key, tonics) {
   const { rulesOf, given, idOf, canSound } = formOf(itemId);
   return {
-    ...rulesOf({ ...pool, length: pool.length ?? USUAL_LENGTH }, key),
+    ...rulesOf({ ...pool, length: pool.length ?? USUAL_LENGTH }, key, itemId),
     accepts: line =>
       line.some((value, place) => place >= given && idOf(value) === itemId) &&
       tonics.every(tonic => canSound(line, tonic)),
@@ -82,16 +80,32 @@ function rulesFor(pool, itemId, key, tonics) {
 }
 
 /**
+ * Those of a pool's sounds that some line asks in a key, from every tonic.
+ * @param {Pool} pool
+ * @param {Key} key
+ */
+function playableIn(pool, key) {
+  const playable = new Set();
+  for (const itemId of pool.itemIds) {
+    if (!playable.has(itemId)) {
+      const { given, idOf } = formOf(itemId);
+      const rules = rulesFor(pool, itemId, key, TONICS);
+      const line = findLine(rules, value => idOf(value) === itemId) ?? [];
+      line.slice(given).forEach(value => playable.add(idOf(value)));
+    }
+  }
+  return playable;
+}
+
+/**
  * Those of a pool's sounds that no line of it could hold, in one of its keys.
  * With none, every question can be asked.
  * @param {Pool} pool
  */
-export const unplayableIn = pool =>
-  pool.itemIds.filter(itemId =>
-    (pool.keys ?? ['major']).some(
-      key => !searchLine(rulesFor(pool, itemId, key, TONICS), seededRandom(1)),
-    ),
-  );
+export function unplayableIn(pool) {
+  const byKey = (pool.keys ?? ['major']).map(key => playableIn(pool, key));
+  return pool.itemIds.filter(id => byKey.some(playable => !playable.has(id)));
+}
 
 /**
  * Take down a melody or a line of chords, part by part.

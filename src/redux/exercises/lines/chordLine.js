@@ -8,26 +8,74 @@ import { getItem } from '../../catalogue/catalogue';
 const TONIC_IDS = { major: 'num-1', minor: 'num-1m' };
 const NO_ENDINGS = ['I64', 'V7', 'V6', 'ii6', 'II', 'III'];
 
+/** @typedef {import('./search').Option<string>} Option */
+
+/** @param {number[]} numbers */
+const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0);
+
 /**
- * A line of chords, by their ids, from the tonic.
+ * A line of chords from the tonic, by their ids, that holds a target after its
+ * first. Each chord is weighed by its chance of leading to such a line. That
+ * gives the odds of redrawing until the target appears, with no dead end to search.
  * @param {import('../../catalogue/catalogue').Pool & {length: number}} pool
  * @param {import('../../catalogue/catalogue').Key} key
+ * @param {string} targetId
  * @returns {import('./search').Rules<string>}
  */
-export function chordLineRules({ itemIds, length, style = 'pop' }, key) {
-  const chords = itemIds.map(getItem);
+export function chordLineRules(
+  { itemIds, length, style = 'pop' },
+  key,
+  targetId,
+) {
+  const table = `${style}-${key}`;
+  // A target of another style or key is in no line, and nothing need be weighed.
+  const chords = getItem(targetId).next?.[table] ? itemIds.map(getItem) : [];
   const endings = chords.filter(({ abbrev }) => !NO_ENDINGS.includes(abbrev));
+  /** @type {Map<string, Option[]>} */
+  const known = new Map();
+
+  /**
+   * The weights add up to the chance that the line ends well.
+   * @param {string} lastId
+   * @param {number} left How many chords are still to come.
+   * @param {boolean} hasTarget
+   * @returns {Option[]}
+   */
+  function weigh(lastId, left, hasTarget) {
+    const weights = getItem(lastId).next?.[table] ?? {};
+    const followers = (left === 1 ? endings : chords).filter(
+      ({ abbrev }) => abbrev in weights,
+    );
+    const total = sumOf(followers.map(({ abbrev }) => weights[abbrev]));
+    return followers
+      .map(({ id, abbrev }) => {
+        const holds = hasTarget || id === targetId;
+        const chance =
+          left === 1
+            ? Number(holds)
+            : sumOf(optionsOf(id, left - 1, holds).map(each => each.weight));
+        return { value: id, weight: (chance * weights[abbrev]) / total };
+      })
+      .filter(option => option.weight > 0);
+  }
+
+  /** @type {typeof weigh} */
+  function optionsOf(lastId, left, hasTarget) {
+    const state = `${lastId} ${left} ${hasTarget}`;
+    const options = known.get(state) ?? weigh(lastId, left, hasTarget);
+    known.set(state, options);
+    return options;
+  }
+
   return {
     length,
-    optionsAfter(line) {
-      if (line.length === 0) {
-        return [{ value: TONIC_IDS[key], weight: 1 }];
-      }
-      const weights =
-        getItem(line[line.length - 1]).next?.[`${style}-${key}`] ?? {};
-      return (line.length === length - 1 ? endings : chords)
-        .filter(({ abbrev }) => abbrev in weights)
-        .map(({ id, abbrev }) => ({ value: id, weight: weights[abbrev] }));
-    },
+    optionsAfter: line =>
+      line.length === 0
+        ? [{ value: TONIC_IDS[key], weight: 1 }]
+        : optionsOf(
+            line[line.length - 1],
+            length - line.length,
+            line.includes(targetId, 1),
+          ),
   };
 }

@@ -17,31 +17,44 @@ const THIRDS = { major: 4, minor: 3 };
 /** @param {number} move */
 const isStep = move => move !== 0 && Math.abs(move) <= 2;
 
+/** @type {(from: number, to: number) => boolean} */
+const isLeToTi = (from, to) =>
+  pitchClassOf(from) === LE && pitchClassOf(to) === TI;
+
 /**
  * How well a note follows some others, by its move alone.
  * @param {number[]} places At least one.
- * @param {number} next
+ * @returns {(next: number) => number}
  */
-function moveWeight(places, next) {
+function moveWeigher(places) {
   const count = places.length;
   const last = places[count - 1];
-  const move = next - last;
   const before = last - places[count - 2];
-  const isBarred =
-    (Math.abs(move) === TI - LE && pitchClassOf(Math.min(last, next)) === LE) ||
-    (move === 0 && places.some((place, i) => place === places[i + 1])) ||
-    (next === places[count - 2] && last === places[count - 3]) ||
-    places.some(place => Math.abs(next - place) > WIDEST_SPAN);
-  if (isBarred) {
-    return 0;
-  }
-  const carriesOn = move * before > 0;
-  return (
-    (MOVE_WEIGHTS[Math.abs(move)] ?? 0) *
-    (carriesOn && isStep(move) && isStep(before) ? 2 : 1) *
-    (move === 1 && pitchClassOf(last) === TI ? 2 : 1) *
-    (carriesOn && Math.abs(before) >= LEAP ? 0.5 : 1)
-  );
+  const lowest = Math.max(...places) - WIDEST_SPAN;
+  const highest = Math.min(...places) + WIDEST_SPAN;
+  const hasRepeated = places.some((place, i) => place === places[i + 1]);
+  return next => {
+    const move = next - last;
+    const weight = MOVE_WEIGHTS[Math.abs(move)];
+    const isBarred =
+      !weight ||
+      next < lowest ||
+      next > highest ||
+      (move === 0 && hasRepeated) ||
+      (next === places[count - 2] && last === places[count - 3]) ||
+      isLeToTi(last, next) ||
+      isLeToTi(next, last);
+    if (isBarred) {
+      return 0;
+    }
+    const carriesOn = move * before > 0;
+    return (
+      weight *
+      (carriesOn && isStep(move) && isStep(before) ? 2 : 1) *
+      (move === 1 && pitchClassOf(last) === TI ? 2 : 1) *
+      (carriesOn && Math.abs(before) >= LEAP ? 0.5 : 1)
+    );
+  };
 }
 
 /**
@@ -61,16 +74,24 @@ function degreeWeight(degree, third, position) {
 /**
  * @param {import('../../catalogue/catalogue').Pool & {length: number}} pool
  * @param {import('../../catalogue/catalogue').Key} key
+ * @param {string} targetId
  * @returns {import('./search').Rules<Note>}
  */
-export function melodyRules({ itemIds, length, range = USUAL_RANGE }, key) {
-  const notes = itemIds.flatMap(itemId =>
+export function melodyRules(
+  { itemIds, length, range = USUAL_RANGE },
+  key,
+  targetId,
+) {
+  // A target outside the range would be searched for through every melody.
+  const playable = placesOf(targetId, range).length > 0 ? itemIds : [];
+  const notes = playable.flatMap(itemId =>
     placesOf(itemId, range).map(place => ({ itemId, place })),
   );
   return {
     length,
     optionsAfter(line) {
-      const places = line.map(note => note.place);
+      const moveWeight =
+        line.length === 0 ? () => 1 : moveWeigher(line.map(note => note.place));
       const position =
         line.length === 0
           ? 'first'
@@ -81,7 +102,7 @@ export function melodyRules({ itemIds, length, range = USUAL_RANGE }, key) {
         .map(value => ({
           value,
           weight:
-            (line.length === 0 ? 1 : moveWeight(places, value.place)) *
+            moveWeight(value.place) *
             degreeWeight(pitchClassOf(value.place), THIRDS[key], position),
         }))
         .filter(option => option.weight > 0);

@@ -1,11 +1,16 @@
 import { drawWeighted } from '../../random';
 
 /**
+ * @template Value
+ * @typedef {{value: Value, weight: number}} Option
+ */
+
+/**
  * The rules of a sequence that is built one value at a time.
  * @template Value
  * @typedef {object} Rules
  * @property {number} length
- * @property {(line: Value[]) => {value: Value, weight: number}[]} optionsAfter
+ * @property {(line: Value[]) => Option<Value>[]} optionsAfter
  * @property {(line: Value[]) => boolean} [accepts] A whole line.
  */
 
@@ -28,14 +33,14 @@ export function searchLine(rules, random, line = []) {
   if (line.length === rules.length) {
     return (rules.accepts?.(line) ?? true) ? line : null;
   }
-  const options = rules.optionsAfter(line);
+  let options = rules.optionsAfter(line);
   while (options.length > 0) {
     const option = drawWeighted(options, weightOf, random);
-    const found = searchLine(rules, random, [...line, option.value]);
+    const found = searchLine(rules, random, line.concat([option.value]));
     if (found) {
       return found;
     }
-    options.splice(options.indexOf(option), 1);
+    options = options.filter(other => other !== option);
   }
   return null;
 }
@@ -62,4 +67,21 @@ export function drawLine(rules, random) {
     }
   }
   return searchLine(rules, random);
+}
+
+/**
+ * Any line at all, the same each time. Trying a wanted value first keeps the search short.
+ * @template Value
+ * @param {Rules<Value>} rules
+ * @param {(value: Value) => boolean} isWanted
+ */
+export function findLine(rules, isWanted) {
+  /** @param {Value[]} line */
+  function optionsAfter(line) {
+    const options = rules.optionsAfter(line);
+    return options
+      .filter(option => isWanted(option.value))
+      .concat(options.filter(option => !isWanted(option.value)));
+  }
+  return searchLine({ ...rules, optionsAfter }, () => 0);
 }

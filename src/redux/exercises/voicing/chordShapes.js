@@ -69,7 +69,7 @@ function stacksOn(bass, tones) {
       const taller = [];
       for (let pitch = from; pitch <= to; pitch++) {
         if (voice === 0 ? pitch % 12 === bass : tones.includes(pitch % 12)) {
-          taller.push([...below, pitch]);
+          taller.push(below.concat(pitch));
         }
       }
       return taller;

@@ -1,6 +1,23 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { searchLine } from '../lines/search';
 import { chordIn } from './chordShapes';
 import { leadsWell, motionOf } from './voiceLeading';
+
+/** @typedef {import('./chordShapes').Chord} Chord */
+/** @typedef {import('../lines/search').Option<number[]>} Option */
+
+/** @type {(chord: Chord) => Option[]} */
+const openingsOf = weakMapMemoize(chord =>
+  chord.shapes.map(value => ({ value, weight: 1 })),
+);
+
+/** @type {(chord: Chord, next: Chord, pitches: number[]) => Option[]} The shapes that may follow one. */
+const followersOf = weakMapMemoize((chord, next, pitches) => {
+  const from = { chord, pitches };
+  return next.shapes
+    .filter(shape => leadsWell(from, { chord: next, pitches: shape }))
+    .map(value => ({ value, weight: Math.exp(-motionOf(pitches, value) / 3) }));
+});
 
 /**
  * Gives chords to four voices, afresh each time, or null if the rules allow no
@@ -20,26 +37,23 @@ export function voice(numerals, tonicMidi, random) {
       /** @param {number[][]} line */
       optionsAfter(line) {
         const place = line.length;
-        const chord = chords[place];
         if (place === 0) {
-          return chord.shapes.map(value => ({ value, weight: 1 }));
+          return openingsOf(chords[0]);
         }
-        const from = { chord: chords[place - 1], pitches: line[place - 1] };
-        tried[place - 1].add(from.pitches);
-        return chord.shapes
-          .filter(
-            pitches =>
-              !tried[place].has(pitches) && leadsWell(from, { chord, pitches }),
-          )
-          .map(value => ({
-            value,
-            weight: Math.exp(-motionOf(from.pitches, value) / 3),
-          }));
+        const last = line[place - 1];
+        tried[place - 1].add(last);
+        return followersOf(chords[place - 1], chords[place], last).filter(
+          option => !tried[place].has(option.value),
+        );
       },
     },
     random,
   );
 }
+
+/** @type {(numerals: string[], tonicMidi: number) => boolean} */
+export const canVoice = (numerals, tonicMidi) =>
+  voice(numerals, tonicMidi, () => 0.5) !== null;
 
 /**
  * One chord, placed as near as it can be to another.

@@ -1,0 +1,55 @@
+/** The rules of melodies and chord lines in docs/music.md, written apart from the generators. */
+import items from '../src/redux/catalogue/items.json';
+
+const { abs, max, min } = Math;
+const mod12 = semitones => ((semitones % 12) + 12) % 12;
+const ITEMS = Object.fromEntries(items.map(item => [item.id, item]));
+
+const MOVES = [0, 1, 2, 3, 4, 5, 7, 8, 9];
+const NO_ENDINGS = ['I64', 'V7', 'V6', 'ii6', 'II', 'III'];
+
+export const movesOf = places =>
+  places.slice(1).map((place, i) => place - places[i]);
+
+/** Whether some semitones from the tonic are a melody, or the start of one. */
+export function isMelody(places, [low, high] = [-5, 12]) {
+  const moves = movesOf(places);
+  const isLeAndTi = (a, b) =>
+    min(mod12(a), mod12(b)) === 8 && max(mod12(a), mod12(b)) === 11;
+  return (
+    places.every(place => place >= low && place <= high) &&
+    max(...places) - min(...places) <= 12 &&
+    moves.every(move => MOVES.includes(abs(move))) &&
+    moves.filter(move => move === 0).length <= 1 &&
+    !places.some((place, i) => isLeAndTi(place, places[i + 1])) &&
+    !places.some(
+      (a, i) => a === places[i + 2] && places[i + 1] === places[i + 3],
+    )
+  );
+}
+
+/** Whether any melody of a pool holds a degree. It grows outwards from that note. */
+export function hasMelodyWith({ itemIds, length }, targetId) {
+  const placesOf = id =>
+    [-12, 0, 12].map(octave => ITEMS[id].semitones[0] + octave);
+  const notes = itemIds.flatMap(placesOf);
+  const grows = line =>
+    isMelody(line) &&
+    (line.length === length ||
+      notes.some(note => grows([...line, note]) || grows([note, ...line])));
+  return placesOf(targetId).some(place => grows([place]));
+}
+
+/** Every line of a pool's chords in a key, as ids, whether or not it can be voiced. */
+export function chordLinesOf({ itemIds, length, style }, key) {
+  let lines = [[key === 'major' ? 'num-1' : 'num-1m']];
+  while (lines[0]?.length < length) {
+    lines = lines.flatMap(line => {
+      const next = ITEMS[line.at(-1)].next[`${style}-${key}`] ?? {};
+      return itemIds
+        .filter(id => next[ITEMS[id].abbrev] > 0)
+        .map(id => line.concat(id));
+    });
+  }
+  return lines.filter(line => !NO_ENDINGS.includes(ITEMS[line.at(-1)].abbrev));
+}
