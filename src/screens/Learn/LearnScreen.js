@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
 import { BackHeader, Screen } from '../../components/Screen';
@@ -15,14 +15,17 @@ export function LearnScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const isLargeText = useIsLargeText();
   useAfterPaint(prepareSearch);
-  /** @type {import('./Contents').Ways} */
-  const ways = {
-    onSound: useCallback(
-      itemId => navigation.navigate('Sound', { itemId }),
-      [navigation],
-    ),
-    onWord: word => navigation.navigate('Word', { word }),
-  };
+  const ways = useMemo(
+    /** @returns {import('./Contents').Ways} */
+    () => ({
+      onSound: itemId => navigation.navigate('Sound', { itemId }),
+      onWord: word => navigation.navigate('Word', { word }),
+    }),
+    [navigation],
+  );
+  // Kept through a search, so that it comes back at once and as it was left.
+  const contents = useMemo(() => <Contents {...ways} />, [ways]);
+  const isSearching = symbolOf(query) !== '';
 
   return (
     <Screen
@@ -43,13 +46,18 @@ export function LearnScreen({ navigation }) {
         </View>
       }
     >
-      {symbolOf(query) === '' ? (
-        <Contents {...ways} />
-      ) : (
+      <View style={isSearching ? styles.hidden : styles.contents}>
+        {contents}
+      </View>
+      {isSearching && (
         <Matches {...ways} query={query} onClear={() => setQuery('')} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: GAP } });
+const styles = StyleSheet.create({
+  header: { marginBottom: GAP },
+  contents: { gap: GAP },
+  hidden: { display: 'none' },
+});
