@@ -1,12 +1,14 @@
 import { expect } from '@playwright/test';
-import { hearItem } from './ear.mjs';
-import { button, tapUnhurried, test } from './learner.mjs';
+import { EASY_LISTENING, hearAnswers } from './ear.mjs';
+import { button, giveAnswers, tapUnhurried, test } from './learner.mjs';
 import { seedLifetime, seedStorage } from './storage.mjs';
 
 for (const platform of ['ios', 'android']) {
   test(`check 8, in the ${platform} shapes: only an approved purchase opens Scales, and the store remembers it`, async ({
     page,
+    baseURL,
   }) => {
+    await seedStorage(page, baseURL, EASY_LISTENING);
     await page.goto(`./?${platform}`);
     await button(page, 'Scales, Premium').click();
     await expect(
@@ -25,7 +27,7 @@ for (const platform of ['ios', 'android']) {
     await tapUnhurried(page, 'Approve');
     await tapUnhurried(page, 'Scales, 24 sounds');
     await button(page, 'Start').click();
-    await button(page, (await hearItem(page, 'scale')).spoken).click();
+    await giveAnswers(page, await hearAnswers(page));
     await expect(page.getByRole('alert')).toContainText('Correct');
 
     await page.reload();
