@@ -72,7 +72,7 @@ test('Space and Enter work radios and checkboxes, and Escape closes a dialog', a
   await page.goto('./');
   await tabTo(page, button(page, 'Custom'));
   await page.keyboard.press('Enter');
-  await tabTo(page, page.getByRole('radio', { name: 'Chords' }));
+  await tabTo(page, page.getByRole('radio', { name: 'Chords, Premium' }));
   await page.keyboard.press('Space');
   const triad = page.getByRole('checkbox', { name: 'Major triad' });
   await tabTo(page, triad);

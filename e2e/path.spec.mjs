@@ -1,20 +1,20 @@
 import { expect } from '@playwright/test';
-import { passedLessons } from '../testing/passedLessons.mjs';
+import { passedLessons, readyFor } from '../testing/passedLessons.mjs';
 import { button, test } from './learner.mjs';
 import { seedStorage } from './storage.mjs';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-for (const [passed, current] of [
-  [0, 'Four easy distances'],
-  [12, 'Seconds to fifths, every way'],
-  [21, 'Four-chord progressions'],
+for (const [stored, current] of [
+  [passedLessons(0), 'Four easy distances'],
+  [passedLessons(12), 'Seconds to fifths, every way'],
+  [readyFor('lesson-22'), 'Four-chord progressions'],
 ]) {
-  test(`after ${passed} lessons the path opens with the current one in view`, async ({
+  test(`the path opens with the current lesson, ${current}, in view`, async ({
     page,
     baseURL,
   }) => {
-    await seedStorage(page, baseURL, passedLessons(passed));
+    await seedStorage(page, baseURL, stored);
     await page.goto('./');
     await button(page, 'Lesson path').click();
     await expect(

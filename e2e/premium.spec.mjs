@@ -99,6 +99,8 @@ test('with no connection the Paywall says so at once, and a lapse locks again', 
   context,
 }) => {
   await page.goto('./', { waitUntil: 'networkidle' });
+  await button(page, 'Chords, Premium').waitFor();
+  await page.evaluate(() => document.fonts.ready);
   await context.setOffline(true);
   await button(page, 'Chords, Premium').click();
   await expect(page.getByText('Store unavailable, try later')).toBeVisible({
