@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { passedLessons, readyFor } from '../testing/passedLessons.mjs';
 import { button, test } from './learner.mjs';
-import { seedStorage } from './storage.mjs';
+import { seedLifetime, seedStorage } from './storage.mjs';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -15,6 +15,7 @@ for (const [stored, current] of [
     baseURL,
   }) => {
     await seedStorage(page, baseURL, stored);
+    await seedLifetime(page);
     await page.goto('./');
     await button(page, 'Lesson path').click();
     await expect(
