@@ -9,6 +9,12 @@ export const RATE = 44100;
 
 export const decibels = ratio => 20 * log10(ratio);
 
+export function median(values) {
+  const sorted = [...values].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
 export const between = (samples, fromSeconds, toSeconds) =>
   samples.subarray(round(fromSeconds * RATE), round(toSeconds * RATE));
 
@@ -59,27 +65,53 @@ export function exactHz(samples, hz) {
   return hz + atan2(sin(drift), cos(drift)) / (2 * PI * seconds);
 }
 
-/** The strongest component that is no harmonic of `hz`, in dB under the strongest of all. */
-export function strongestAliasDb(samples, hz) {
-  const size = 32768;
-  const fft = new FFT(size);
+const SPECTRUM_SIZE = 32768;
+
+/** The level in each bin, over three quarters of a second. */
+export function spectrumOf(samples, fromSeconds) {
+  const fft = new FFT(SPECTRUM_SIZE);
   const bins = fft.createComplexArray();
-  const steady = samples.subarray(RATE / 4, RATE / 4 + size);
+  const first = round(fromSeconds * RATE);
   fft.realTransform(
     bins,
-    Float64Array.from(steady, (x, i) => x * taper(i, size)),
+    Float64Array.from(
+      samples.subarray(first, first + SPECTRUM_SIZE),
+      (x, i) => x * taper(i, SPECTRUM_SIZE),
+    ),
   );
-  const spacing = (hz * size) / RATE;
-  let strongest = 0;
-  let alias = 0;
-  for (let bin = 0; bin < size / 2; bin++) {
-    const level = hypot(bins[2 * bin], bins[2 * bin + 1]);
-    strongest = max(strongest, level);
-    if (abs(bin - round(bin / spacing) * spacing) > 12) {
-      alias = max(alias, level);
-    }
-  }
-  return decibels(alias / strongest);
+  return Float64Array.from({ length: SPECTRUM_SIZE / 2 }, (_, bin) =>
+    hypot(bins[2 * bin], bins[2 * bin + 1]),
+  );
+}
+
+export const binOf = hz => (hz * SPECTRUM_SIZE) / RATE;
+
+/** The strongest component that is no harmonic of `hz`, in dB under the strongest of all. */
+export function strongestAliasDb(samples, hz) {
+  const levels = spectrumOf(samples, 0.25);
+  const spacing = binOf(hz);
+  const aliases = levels.filter(
+    (_, bin) => abs(bin - round(bin / spacing) * spacing) > 12,
+  );
+  return decibels(peak(aliases) / peak(levels));
+}
+
+/** The same for a note whose partials are stretched: the strongest above 12 kHz, from 0.5 s. */
+export function strongestTrebleDb(samples) {
+  const levels = spectrumOf(samples, 0.5);
+  return decibels(peak(levels.subarray(round(binOf(12000)))) / peak(levels));
+}
+
+/** The pitch that the McLeod method hears, as the median over the first second. */
+export function heardHz(samples) {
+  const size = 4096;
+  const listener = PitchDetector.forFloat32Array(size);
+  return median(
+    Array.from({ length: 10 }, (_, frame) => {
+      const first = (frame + 0.5) * size;
+      return listener.findPitch(samples.subarray(first, first + size), RATE)[0];
+    }),
+  );
 }
 
 function biquad(samples, [b0, b1, b2], k, q) {
@@ -120,17 +152,22 @@ export function clickDb(samples) {
   return decibels(peak(highPass(thenSilence, 14000, 8)) / peak(samples));
 }
 
-/** Loudness of the loudest 400 ms, by ITU-R BS.1770. */
-export function lufs(samples) {
+/** Through the K-weighting of ITU-R BS.1770. */
+export function kWeighted(samples) {
   const [k, q, top] = [warp(1681.97), 0.70718, 10 ** (3.99984 / 20)];
   const middle = (top ** 0.49967 * k) / q;
   const shelf = [top + middle + k * k, 2 * (k * k - top), top - middle + k * k];
-  const weighted = biquad(
+  return biquad(
     biquad(samples, shelf, k, q),
     [1, -2, 1],
     warp(38.135),
     0.50033,
   );
+}
+
+/** Loudness of the loudest 400 ms, by ITU-R BS.1770. */
+export function lufs(samples) {
+  const weighted = kWeighted(samples);
   const length = 0.4 * RATE;
   let energy = 0;
   let loudest = 0;

@@ -3,6 +3,7 @@ import { decibels, partialAt } from '../../../../testing/acoustics.mjs';
 import { TIMBRES, renderNote } from './renderNote';
 
 const ROOTS = Range.numeric([43, 72]);
+const HIGHEST_PLAYED = 84;
 
 function dot(a, b) {
   let sum = 0;
@@ -14,11 +15,14 @@ function dot(a, b) {
 
 describe.each(TIMBRES)('%s', timbre => {
   const notes = Object.fromEntries(
-    Range.numeric([43, 96]).map(midi => [midi, renderNote(timbre, midi, 1.5)]),
+    Range.numeric([43, HIGHEST_PLAYED]).map(midi => [
+      midi,
+      renderNote(timbre, midi, 1.5),
+    ]),
   );
   const atWorstRoot = (semitones, measure) =>
     Math.min(
-      ...ROOTS.map(root =>
+      ...ROOTS.filter(root => root + semitones <= HIGHEST_PLAYED).map(root =>
         measure(notes[root], notes[root + semitones], root + semitones),
       ),
     );

@@ -18,6 +18,12 @@ export const frequencyOf = midi => 440 * 2 ** ((midi - 69) / 12);
 export const toSamples = seconds => Math.round(seconds * SAMPLE_RATE);
 
 /**
+ * The rate r for which e^(−rt) falls by that many dB a second.
+ * @param {number} dbPerSecond
+ */
+export const nepersOf = dbPerSecond => (dbPerSecond * Math.LN10) / 20;
+
+/**
  * The shortest loop within half a cent of a pitch.
  * `findLoop(440)` → `{length: 401, periods: 4}`
  * @param {number} hz
@@ -47,27 +53,32 @@ function polarity(partial) {
 }
 
 /**
- * Sums partials into one loop.
+ * Partial `number` of a note, which makes whole `cycles` in a loop.
+ * @typedef {{number: number, cycles: number, amplitude: number}} Sine
+ */
+
+const SILENT = { number: 1, cycles: 0, amplitude: 0 };
+
+/**
+ * Sums sines into one loop.
  *
  * Hermes interprets, so array accesses and calls are the cost. Sines come from
  * sin((i+1)w) = 2 cos(w) sin(iw) − sin((i−1)w), two partials share each pass,
  * and only half the loop is summed: the other half is its negative mirror.
  *
- * @param {LoopShape} shape
- * @param {number[]} amplitudes Of consecutive partials.
- * @param {number} [firstPartial] 1 is the fundamental.
+ * @param {number} length
+ * @param {Sine[]} sines
  */
-export function fillLoop({ length, periods }, amplitudes, firstPartial = 1) {
+export function fillLoop(length, sines) {
   const loop = new Float32Array(length);
   const half = length / 2;
-  const radians = (2 * Math.PI * periods) / length;
-  for (let k = 0; k < amplitudes.length; k += 2) {
-    const n = firstPartial + k;
-    const stepA = 2 * Math.cos(n * radians);
-    const stepB = 2 * Math.cos((n + 1) * radians);
-    let oddA = polarity(n) * amplitudes[k] * Math.sin(n * radians);
-    let oddB =
-      polarity(n + 1) * (amplitudes[k + 1] ?? 0) * Math.sin((n + 1) * radians);
+  const radians = (2 * Math.PI) / length;
+  for (let k = 0; k < sines.length; k += 2) {
+    const [a, b] = [sines[k], sines[k + 1] ?? SILENT];
+    const stepA = 2 * Math.cos(a.cycles * radians);
+    const stepB = 2 * Math.cos(b.cycles * radians);
+    let oddA = polarity(a.number) * a.amplitude * Math.sin(a.cycles * radians);
+    let oddB = polarity(b.number) * b.amplitude * Math.sin(b.cycles * radians);
     let evenA = 0;
     let evenB = 0;
     // Odd and even samples leapfrog, which saves swapping the two.
@@ -85,6 +96,21 @@ export function fillLoop({ length, periods }, amplitudes, firstPartial = 1) {
   }
   return loop;
 }
+
+/**
+ * A loop of true harmonics.
+ * @param {LoopShape} shape
+ * @param {number[]} amplitudes From the fundamental up.
+ */
+export const harmonicLoop = ({ length, periods }, amplitudes) =>
+  fillLoop(
+    length,
+    amplitudes.map((amplitude, k) => ({
+      number: k + 1,
+      cycles: (k + 1) * periods,
+      amplitude,
+    })),
+  );
 
 /**
  * Fills `out` with repeats of a loop, doubling the filled part with each copy.

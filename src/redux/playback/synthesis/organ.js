@@ -1,20 +1,20 @@
-import { fillLoop, findLoop, tile } from './loop';
-import { loudnessGain, lowPass, scale, spectrum } from './spectrum';
+import { findLoop, frequencyOf, harmonicLoop, tile } from './loop';
+import { harmonicGain, lowPass, scale, spectrum } from './spectrum';
 
 /** Partials 1 to 8. A drawbar organ has no seventh. */
 const DRAWBARS = [1, 0.75, 0.55, 0.55, 0.2, 0.45, 0, 0.45];
 
 /**
  * Steady drawbar partials.
- * @param {Float32Array} out
- * @param {number} hz
+ * @type {import('./renderNote').Voice}
  */
-export function organ(out, hz) {
+export function organ(out, midi) {
+  const hz = frequencyOf(midi);
   const amplitudes = spectrum(
     hz,
     DRAWBARS.length,
     (partial, partialHz) => DRAWBARS[partial - 1] * lowPass(partialHz, 3000),
   );
-  const gain = loudnessGain(hz, amplitudes);
-  tile(out, fillLoop(findLoop(hz), scale(amplitudes, gain)));
+  const gain = harmonicGain(hz, amplitudes);
+  tile(out, harmonicLoop(findLoop(hz), scale(amplitudes, gain)));
 }

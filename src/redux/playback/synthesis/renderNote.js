@@ -1,13 +1,10 @@
-import { frequencyOf, toSamples } from './loop';
+import { toSamples } from './loop';
 import { organ } from './organ';
-import { piano } from './piano';
+import { stringVoice } from './stringVoice';
+import { GUITAR, PIANO } from './stringTable';
 import { synth } from './synth';
 
-const VOICES = { piano, organ, synth };
-
-/** @typedef {keyof typeof VOICES} Timbre */
-
-export const TIMBRES = /** @type {Timbre[]} */ (Object.keys(VOICES));
+/** @typedef {(out: Float32Array, midi: number) => void} Voice Fills `out` with a note. */
 
 /**
  * A smooth rise from 0 to 1: a corner in the envelope would click.
@@ -21,8 +18,17 @@ function rise(seconds) {
   );
 }
 
-const ATTACK = rise(0.008);
+const INSTRUMENTS = {
+  piano: { voice: stringVoice(PIANO), attack: rise(0.004) },
+  guitar: { voice: stringVoice(GUITAR), attack: rise(0.005) },
+  organ: { voice: organ, attack: rise(0.008) },
+  synth: { voice: synth, attack: rise(0.008) },
+};
 const RELEASE = rise(0.03);
+
+/** @typedef {keyof typeof INSTRUMENTS} Timbre */
+
+export const TIMBRES = /** @type {Timbre[]} */ (Object.keys(INSTRUMENTS));
 
 /**
  * One note as mono PCM at 44.1 kHz, from silence to silence.
@@ -36,9 +42,10 @@ export function renderNote(timbre, midi, seconds) {
     throw new RangeError(`Not a MIDI note: ${midi}`);
   }
   const out = new Float32Array(toSamples(seconds));
-  VOICES[timbre](out, frequencyOf(midi));
-  for (let i = 0; i < ATTACK.length; i++) {
-    out[i] *= ATTACK[i];
+  const { voice, attack } = INSTRUMENTS[timbre];
+  voice(out, midi);
+  for (let i = 0; i < attack.length; i++) {
+    out[i] *= attack[i];
   }
   const last = out.length - 1;
   for (let i = 0; i < RELEASE.length; i++) {

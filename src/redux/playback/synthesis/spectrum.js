@@ -1,8 +1,8 @@
-/** As loud as leaves headroom for five notes together. */
+/** As loud as leaves headroom for six notes together. */
 const TARGET_LUFS = -19.5;
 const LOW_CUT_HZ = 280;
 const MAX_PARTIALS = 48;
-const TOP_HZ = 9000;
+export const TOP_HZ = 9000;
 
 /**
  * How many partials a bright note gets. None is near enough to Nyquist to alias.
@@ -20,8 +20,15 @@ export const lowPass = (hz, cutoffHz) =>
   1 / Math.hypot(1, (hz / cutoffHz) ** 2);
 
 /**
- * Amplitudes of a note's first partials. Bass that a phone speaker cannot play
- * is weakened, so that it does not use up the note's loudness.
+ * Weakens bass that a phone speaker cannot play, so that it does not use up a
+ * note's loudness.
+ * @param {number} hz
+ * @param {number} cutoffHz
+ */
+export const lowCut = (hz, cutoffHz) => hz / Math.hypot(hz, cutoffHz);
+
+/**
+ * Amplitudes of a note's first harmonics, with the bass cut.
  * @param {number} hz The fundamental.
  * @param {number} count
  * @param {(partial: number, partialHz: number) => number} amplitudeOf
@@ -29,8 +36,7 @@ export const lowPass = (hz, cutoffHz) =>
 export const spectrum = (hz, count, amplitudeOf) =>
   Array.from({ length: count }, (_, index) => {
     const partialHz = (index + 1) * hz;
-    const lowCut = partialHz / Math.hypot(partialHz, LOW_CUT_HZ);
-    return amplitudeOf(index + 1, partialHz) * lowCut;
+    return amplitudeOf(index + 1, partialHz) * lowCut(partialHz, LOW_CUT_HZ);
   });
 
 /**
@@ -47,17 +53,22 @@ function kWeighting(hz) {
 /**
  * The gain that makes a note as loud as every other.
  * LUFS = −0.691 + 10 log₁₀ Σ K(f) a² / 2
- * @param {number} hz The fundamental.
- * @param {number[]} amplitudes Of each partial, as RMS over the first 400 ms.
+ * @param {{hz: number, rms: number}[]} partials With their amplitudes as RMS over the first 400 ms.
  */
-export function loudnessGain(hz, amplitudes) {
-  const power = amplitudes.reduce(
-    (sum, amplitude, index) =>
-      sum + (kWeighting((index + 1) * hz) * amplitude ** 2) / 2,
+export function loudnessGain(partials) {
+  const power = partials.reduce(
+    (sum, { hz, rms }) => sum + (kWeighting(hz) * rms ** 2) / 2,
     0,
   );
   return Math.sqrt(10 ** ((TARGET_LUFS + 0.691) / 10) / power);
 }
+
+/**
+ * @param {number} hz The fundamental.
+ * @param {number[]} amplitudes From the fundamental up.
+ */
+export const harmonicGain = (hz, amplitudes) =>
+  loudnessGain(amplitudes.map((rms, k) => ({ hz: (k + 1) * hz, rms })));
 
 /** The window over which loudness is measured. */
 export const LOUDNESS_SECONDS = 0.4;

@@ -1,7 +1,7 @@
-import { fillLoop, findLoop, tile, toSamples } from './loop';
+import { findLoop, frequencyOf, harmonicLoop, tile, toSamples } from './loop';
 import {
   LOUDNESS_SECONDS,
-  loudnessGain,
+  harmonicGain,
   lowPass,
   partialCount,
   scale,
@@ -14,10 +14,10 @@ const SWEEP_SECONDS = 0.15;
 
 /**
  * A low-passed sawtooth whose filter closes as the note begins.
- * @param {Float32Array} out
- * @param {number} hz
+ * @type {import('./renderNote').Voice}
  */
-export function synth(out, hz) {
+export function synth(out, midi) {
+  const hz = frequencyOf(midi);
   const count = partialCount(hz);
   /** @param {number} cutoffHz */
   const saw = cutoffHz =>
@@ -25,14 +25,14 @@ export function synth(out, hz) {
   const body = saw(CUTOFF_HZ);
   const sparkle = saw(OPENING_CUTOFF_HZ).map((open, k) => open - body[k]);
   const meanSparkle = SWEEP_SECONDS / 2 / LOUDNESS_SECONDS;
-  const gain = loudnessGain(
+  const gain = harmonicGain(
     hz,
     body.map((amplitude, k) => amplitude + sparkle[k] * meanSparkle),
   );
 
   const shape = findLoop(hz);
-  tile(out, fillLoop(shape, scale(body, gain)));
-  const bright = fillLoop(shape, scale(sparkle, gain));
+  tile(out, harmonicLoop(shape, scale(body, gain)));
+  const bright = harmonicLoop(shape, scale(sparkle, gain));
   const sweep = toSamples(SWEEP_SECONDS);
   const { length } = shape;
   for (let i = 0; i < sweep; i++) {
