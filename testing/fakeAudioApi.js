@@ -57,6 +57,7 @@ class Source {
       throw new Error('Cannot call start more than once');
     }
     this.startsAt = when;
+    this.margin = when - this.context.currentTime;
     speaker.events.push('start');
     this.#endAt(when + this.samples.length / this.context.sampleRate);
     if (this.context.isDriven && this.fader.isConnected) {
@@ -166,6 +167,11 @@ export class AudioContext {
 
   createBuffer(_channels, length) {
     speaker.events.push('render');
+    if (speaker.renderMs > 0) {
+      // Time passes, but no timer runs, as on a busy thread.
+      jest.setSystemTime(Date.now() + speaker.renderMs);
+      this.secondsPlayed += this.isDriven ? speaker.renderMs / 1000 : 0;
+    }
     const samples = new Float32Array(length);
     return { length, getChannelData: () => samples };
   }

@@ -18,6 +18,8 @@ export const speaker = {
       resume: 'works',
       /** How long after `resume()` the state still reads 'suspended', as on Android. */
       startingMs: 0,
+      /** How long each note takes to render, while the clock runs on. */
+      renderMs: 0,
       /** One entry for each gain node that reached the output. */
       sounds: [],
       /** 'render' for each note made and 'start' for each one scheduled, in order. */

@@ -9,7 +9,7 @@ import { newSession, withRound } from '../sessions/session';
 import { entering, undoing } from './slots';
 
 /** @typedef {import('../exercises/exercises').Target} Target */
-/** @typedef {{target: Target, question: import('../exercises/exercises').Question}} Round */
+/** @typedef {{target: Target, question: import('../exercises/exercises').Question, timbre: import('../playback/timbre').Timbre}} Round */
 
 /**
  * A session, with what was not stored of it.

@@ -8,6 +8,7 @@ import {
   stopSound,
   warmUpSound,
 } from '../playback/playbackThunks';
+import { drawTimbre, takeUpTimbre } from '../playback/timbre';
 import {
   acceptsAnswer,
   drillPaused,
@@ -38,11 +39,12 @@ const KEY_LASTS_MS = 15_000;
  */
 const drawRound =
   ({ plan, asked }, previous) =>
-  (_dispatch, getState, { random }) => {
+  (dispatch, getState, { random }) => {
     const { practice, today, settings } = getState();
     const { progress } = practice;
     const target = pick({ plan, asked, progress, today }, random);
-    return { target, question: ask(target, { settings, previous, random }) };
+    const question = ask(target, { settings, previous, random });
+    return { target, question, timbre: dispatch(drawTimbre()) };
   };
 
 /**
@@ -66,6 +68,7 @@ export const startSession =
     const { progress } = practice;
     const isMeeting = opensWithMeeting(plan, progress);
     const lessonsBefore = progress.lessons;
+    dispatch(takeUpTimbre(first.timbre));
     dispatch(
       sessionStarted({ plan, opening, lessonsBefore, first, isMeeting }),
     );
@@ -129,9 +132,11 @@ const drawNextRound = () => (dispatch, getState) => {
  */
 export const prepareNextRound = () => (dispatch, getState) => {
   const { isMeeting, question } = getState().drill;
-  const coming = isMeeting ? question : dispatch(drawNextRound())?.question;
+  const next = isMeeting ? null : dispatch(drawNextRound());
+  const coming = isMeeting ? question : next?.question;
   if (coming) {
-    dispatch(warmUpSound([...(coming.key?.cadence ?? []), ...coming.steps]));
+    const steps = [...(coming.key?.cadence ?? []), ...coming.steps];
+    dispatch(warmUpSound(steps, next?.timbre));
   }
 };
 
@@ -151,6 +156,7 @@ export const nextRound =
         (playback.sounding ||
           clock.now() - playback.silentSince < KEY_LASTS_MS),
       );
+      dispatch(takeUpTimbre(next.timbre));
       dispatch(roundAdvanced());
       dispatch(playWithKey({ isKeyFresh }));
     }

@@ -2,6 +2,7 @@ import { isRunning } from '../drill/drillSlice';
 import { exampleOf, soundOf } from '../exercises/exercises';
 import { playSound, releaseSound } from '../playback/playbackThunks';
 import { restOf } from '../playback/steps';
+import { drawTimbre, takeUpTimbre } from '../playback/timbre';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { tuneSound } from './tuneSound';
 
@@ -76,6 +77,15 @@ export const playSample = () => (dispatch, getState) => {
   const { min, max } = ROOT_RANGES[getState().settings.range];
   const rootMidi = Math.round((min + max) / 2);
   dispatch(playExample({ itemId: 'int-p5', mode: 'ascending' }, { rootMidi }));
+};
+
+/**
+ * The sample, which under Mixed is on another instrument each time.
+ * @returns {Thunk}
+ */
+export const playTimbreSample = () => dispatch => {
+  dispatch(takeUpTimbre(dispatch(drawTimbre())));
+  dispatch(playSample());
 };
 
 /**

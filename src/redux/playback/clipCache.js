@@ -4,14 +4,13 @@ import { renderNote } from './synthesis/renderNote';
 const MAX_SAMPLES = 4_000_000;
 
 /**
- * Rendered notes of the current timbre. The oldest make room for new ones.
+ * Rendered notes of any timbre. The least recently used make room for new ones.
  * @template {{length: number}} Clip
  * @param {(samples: Float32Array) => Clip} createClip
  */
 export function createClipCache(createClip) {
   /** @type {Map<string, Clip>} */
   const clips = new Map();
-  let cachedTimbre = '';
   let cachedSamples = 0;
 
   /**
@@ -19,14 +18,12 @@ export function createClipCache(createClip) {
    * @param {{midi: number, seconds: number}} note
    */
   return function clipFor(timbre, { midi, seconds }) {
-    if (timbre !== cachedTimbre) {
-      clips.clear();
-      cachedTimbre = timbre;
-      cachedSamples = 0;
-    }
-    const key = `${midi}/${seconds}`;
+    const key = `${timbre}/${midi}/${seconds}`;
     const cached = clips.get(key);
     if (cached) {
+      // A map keeps the order of insertion.
+      clips.delete(key);
+      clips.set(key, cached);
       return cached;
     }
     const clip = createClip(renderNote(timbre, midi, seconds));

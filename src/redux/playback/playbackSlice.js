@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /** @typedef {import('@reduxjs/toolkit').PayloadAction<{at: number}>} TimedEvent */
+/** @typedef {import('./synthesis/renderNote').Timbre} Timbre */
 
 /**
  * @typedef {object} Sound
@@ -12,12 +13,13 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /** @typedef {Sound & {at: number}} Sounding */
 
-/** @type {{unavailable: boolean, soundsStarted: number, sounding: Sounding | null, silentSince: number}} */
+/** @type {{unavailable: boolean, soundsStarted: number, sounding: Sounding | null, silentSince: number, timbre: Timbre}} */
 const initialState = {
   unavailable: false,
   soundsStarted: 0,
   sounding: null,
   silentSince: 0,
+  timbre: 'piano',
 };
 
 /**
@@ -35,6 +37,10 @@ const playbackSlice = createSlice({
   name: 'playback',
   initialState,
   reducers: {
+    /** @param {import('@reduxjs/toolkit').PayloadAction<Timbre>} event */
+    timbreChanged(state, event) {
+      state.timbre = event.payload;
+    },
     /** @param {import('@reduxjs/toolkit').PayloadAction<Sounding>} event */
     soundStarted(state, event) {
       state.unavailable = false;
@@ -58,6 +64,7 @@ const playbackSlice = createSlice({
 });
 
 export const {
+  timbreChanged,
   soundStarted,
   leadEnded,
   soundFailed,

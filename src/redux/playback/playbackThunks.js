@@ -6,6 +6,7 @@ import {
   soundStarted,
 } from './playbackSlice';
 import { secondsOf, stepOf } from './steps';
+import { timbreOf } from './timbre';
 
 /** @typedef {import('../store').Thunk} Thunk */
 
@@ -18,8 +19,9 @@ export const playSound =
   (sound, onEnd) =>
   async (dispatch, getState, { player, clock }) => {
     const { lead = [], steps } = sound;
-    const { settings } = getState();
-    const outcome = await player.play([...lead, ...steps], settings, () => {
+    const { volume } = getState().settings;
+    const voice = { timbre: timbreOf(getState()), volume };
+    const outcome = await player.play([...lead, ...steps], voice, () => {
       dispatch(soundEnded({ at: clock.now() }));
       onEnd?.();
     });
@@ -44,12 +46,13 @@ export const playSound =
 /**
  * Pays for the audio output and for synthesis before the tap that needs them.
  * @param {import('./steps').Step[]} [steps] Without any, one short note.
+ * @param {import('./synthesis/renderNote').Timbre} [timbre] If not the present one.
  * @returns {Thunk}
  */
 export const warmUpSound =
-  (steps = [stepOf([60], 0.6)]) =>
+  (steps = [stepOf([60], 0.6)], timbre) =>
   (_dispatch, getState, { player }) =>
-    player.warmUp(steps, getState().settings.timbre);
+    player.warmUp(steps, timbre ?? timbreOf(getState()));
 
 /** @returns {import('../store').Thunk<Promise<unknown>>} */
 export const wakeSound =

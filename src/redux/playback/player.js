@@ -1,5 +1,6 @@
 import { createClipCache } from './clipCache';
 import { onsetsOf } from './steps';
+import { createWarmUp } from './warmUp';
 
 /** @typedef {import('./steps').Step} Step */
 /** @typedef {import('./synthesis/renderNote').Timbre} Timbre */
@@ -14,6 +15,7 @@ const HEAD_START_MS = 20;
  */
 export function createPlayer(audio) {
   const clipFor = createClipCache(audio.createClip);
+  const warmUp = createWarmUp();
   let latestRequest = 0;
 
   /**
@@ -36,16 +38,11 @@ export function createPlayer(audio) {
   return {
     /**
      * Opens the output and renders steps ahead of the tap that plays them.
+     * That stops when a sound is asked for, and goes on once it has ended.
      * @param {Step[]} steps
      * @param {Timbre} timbre
      */
-    warmUp(steps, timbre) {
-      try {
-        cuesFor(steps, timbre).forEach(cue => cue.getClip());
-      } catch {
-        // Playing meets the same fault, and reports it.
-      }
-    },
+    warmUp: (steps, timbre) => warmUp.start(cuesFor(steps, timbre)),
 
     /** Wakes the output, and resolves once that is done or has had a head start. */
     wake: () =>
@@ -65,6 +62,7 @@ export function createPlayer(audio) {
     async play(steps, { timbre, volume }, onEnd) {
       const request = ++latestRequest;
       const isLatest = () => request === latestRequest;
+      warmUp.pause();
       try {
         if (!audio.isAwake()) {
           await audio.wake();
@@ -72,7 +70,10 @@ export function createPlayer(audio) {
         if (!isLatest()) {
           return 'superseded';
         }
-        audio.play(cuesFor(steps, timbre), volume, onEnd);
+        audio.play(cuesFor(steps, timbre), volume, () => {
+          warmUp.resume();
+          onEnd?.();
+        });
         return 'started';
       } catch {
         return isLatest() ? 'failed' : 'superseded';
@@ -88,6 +89,7 @@ export function createPlayer(audio) {
     /** Silence, letting other apps play again. */
     release() {
       latestRequest++;
+      warmUp.cancel();
       audio.release();
     },
   };

@@ -204,26 +204,34 @@ test.each([0, 199, 200, 1000])(
 );
 
 describe('the cache', () => {
-  test('renders a note once for each timbre in turn', () => {
+  test('renders a note once for each timbre', () => {
     const clipFor = createClipCache(samples => samples);
     const note = { midi: 60, seconds: 0.6 };
     const piano = clipFor('piano', note);
     expect(clipFor('piano', note)).toBe(piano);
     expect(clipFor('organ', note)).not.toEqual(piano);
-    expect(clipFor('piano', note)).not.toBe(piano);
+    expect(clipFor('piano', note)).toBe(piano);
   });
 
-  test('holds at most 20 MB', () => {
+  test('drops the least recently used note first', () => {
+    const clipFor = createClipCache(() => ({ length: 1_500_000 }));
+    const clipOf = midi => clipFor('organ', { midi, seconds: 0.1 });
+    const [used, unused] = [60, 61, 60, 62].map(clipOf);
+    expect(clipOf(60)).toBe(used);
+    expect(clipOf(61)).not.toBe(unused);
+  });
+
+  test('holds at most 20 MB over all timbres', () => {
     const clipFor = createClipCache(({ length }) => ({ length }));
     const rendered = [1.5, 1, 0.75, 0.6].flatMap(seconds =>
       Range.numeric([32, 84]).map(midi => {
-        const note = { midi, seconds };
-        return { note, clip: clipFor('organ', note) };
+        const note = [TIMBRES[midi % TIMBRES.length], { midi, seconds }];
+        return { note, clip: clipFor(...note) };
       }),
     );
     const kept = rendered
       .reverse()
-      .filter(({ note, clip }) => clipFor('organ', note) === clip);
+      .filter(({ note, clip }) => clipFor(...note) === clip);
     const bytes = kept.reduce((sum, { clip }) => sum + 4 * clip.length, 0);
     expect(bytes).toBeGreaterThan(10e6);
     expect(bytes).toBeLessThanOrEqual(20e6);

@@ -39,7 +39,8 @@ export function createSound(output, volume) {
 
   return {
     /**
-     * Later notes are rendered while the opening ones already sound.
+     * Later notes are rendered while the opening ones already sound, the
+     * soonest due first, and each is started before the next is rendered.
      * @param {Cue[]} cues In order of their starts.
      * @param {() => void} onSilent Called once all have ended or faded.
      */

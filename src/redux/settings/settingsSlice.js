@@ -14,6 +14,8 @@ export const RANGES = /** @type {(keyof typeof ROOT_RANGES)[]} */ (
   Object.keys(ROOT_RANGES)
 );
 
+export const TIMBRE_CHOICES = [...TIMBRES, /** @type {const} */ ('mixed')];
+
 export const LIMITS = {
   tempoBpm: { min: 60, max: 160, step: 5 },
   volume: { min: 0, max: 1, step: 0.05 },
@@ -21,7 +23,7 @@ export const LIMITS = {
 };
 
 export const SettingsSchema = v.object({
-  timbre: v.picklist(TIMBRES),
+  timbre: v.picklist(TIMBRE_CHOICES),
   tempoBpm: v.pipe(within(LIMITS.tempoBpm), v.integer()),
   volume: within(LIMITS.volume),
   dailyGoal: v.pipe(within(LIMITS.dailyGoal), v.integer()),

@@ -9,14 +9,14 @@ import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { percent, plural } from '../../components/format';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { TIMBRES } from '../../redux/playback/synthesis/renderNote';
 import { STREAK_ROUNDS } from '../../redux/progress/streak';
 import {
   LIMITS,
   RANGES,
+  TIMBRE_CHOICES,
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
-import { playSample } from '../../redux/examples/examples';
+import { playSample, playTimbreSample } from '../../redux/examples/examples';
 import { PolicyLinks } from '../Paywall/PolicyLinks';
 import { SoundNotice } from '../SoundNotice';
 import { useSilenceOnLeaving } from '../useSound';
@@ -42,11 +42,16 @@ export function SettingsScreen({ navigation }) {
       <Card>
         <Choice
           title="Timbre"
-          options={TIMBRES}
+          options={TIMBRE_CHOICES}
           value={settings.timbre}
           onChange={timbre => change({ timbre })}
-          onSettle={sample}
+          onSettle={() => dispatch(playTimbreSample())}
         />
+        {settings.timbre === 'mixed' && (
+          <Text variant="caption" tone="muted">
+            The instrument changes with each round.
+          </Text>
+        )}
         <Choice
           title="Pitch range"
           options={RANGES}

@@ -15,7 +15,7 @@ import {
   tap,
   wait,
 } from '../../../testing/learner';
-import { renderNote } from '../../redux/playback/synthesis/renderNote';
+import { TIMBRES, renderNote } from '../../redux/playback/synthesis/renderNote';
 
 async function openSettings(storage) {
   const opened = await openApp(storage);
@@ -37,7 +37,7 @@ async function slide(name, value) {
 const timbreHeard = () => {
   const [{ samples }] = speaker.sounds.at(-1).sources;
   const [midi] = speaker.lastHeard().pitches;
-  return ['piano', 'organ', 'synth'].find(timbre =>
+  return TIMBRES.find(timbre =>
     renderNote(timbre, midi, 0.6).every((sample, i) => sample === samples[i]),
   );
 };
@@ -52,7 +52,7 @@ test('the defaults are piano, mid, 100 BPM, 80% and 20 rounds', async () => {
   }
 });
 
-test.each(['Organ', 'Synth', 'Piano'])(
+test.each(['Guitar', 'Organ', 'Synth', 'Piano'])(
   'check 3: %s plays a sample, and then the drill',
   async name => {
     await openSettings();
