@@ -15,7 +15,7 @@ import {
   tap,
   wait,
 } from '../../../testing/learner';
-import { TIMBRES, renderNote } from '../../redux/playback/synthesis/renderNote';
+import { timbreHeard } from '../../../testing/timbreHeard';
 
 async function openSettings(storage) {
   const opened = await openApp(storage);
@@ -33,14 +33,6 @@ async function slide(name, value) {
   fireEvent(track, 'slidingComplete', value);
   await wait(20);
 }
-
-const timbreHeard = () => {
-  const [{ samples }] = speaker.sounds.at(-1).sources;
-  const [midi] = speaker.lastHeard().pitches;
-  return TIMBRES.find(timbre =>
-    renderNote(timbre, midi, 0.6).every((sample, i) => sample === samples[i]),
-  );
-};
 
 test('the defaults are piano, mid, 100 BPM, 80% and 20 rounds', async () => {
   await openSettings();
