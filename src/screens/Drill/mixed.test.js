@@ -81,7 +81,7 @@ test('a line shares its instrument with its key and its single chords', async ()
   await hearOutTheKey();
   await tap('Skip');
   await wait(700);
-  expect(await heardAfter(/^Chord 2/)).toBe(timbre);
+  expect(await heardAfter(/^Play 2:/)).toBe(timbre);
 });
 
 test('the sounds that are met share an instrument with the first round', async () => {
