@@ -57,13 +57,13 @@ function polarity(partial) {
  * @typedef {{number: number, cycles: number, amplitude: number}} Sine
  */
 
-const SILENT = { number: 1, cycles: 0, amplitude: 0 };
+const SILENT = { step: 0, first: 0 };
 
 /**
  * Sums sines into one loop.
  *
  * Hermes interprets, so array accesses and calls are the cost. Sines come from
- * sin((i+1)w) = 2 cos(w) sin(iw) − sin((i−1)w), two partials share each pass,
+ * sin((i+1)w) = 2 cos(w) sin(iw) − sin((i−1)w), three partials share each pass,
  * and only half the loop is summed: the other half is its negative mirror.
  *
  * @param {number} length
@@ -72,27 +72,40 @@ const SILENT = { number: 1, cycles: 0, amplitude: 0 };
 export function fillLoop(length, sines) {
   const loop = new Float32Array(length);
   const half = length / 2;
-  const radians = (2 * Math.PI) / length;
-  for (let k = 0; k < sines.length; k += 2) {
-    const [a, b] = [sines[k], sines[k + 1] ?? SILENT];
-    const stepA = 2 * Math.cos(a.cycles * radians);
-    const stepB = 2 * Math.cos(b.cycles * radians);
-    let oddA = polarity(a.number) * a.amplitude * Math.sin(a.cycles * radians);
-    let oddB = polarity(b.number) * b.amplitude * Math.sin(b.cycles * radians);
+  const terms = sines.map(({ number, cycles, amplitude }) => {
+    const radians = (2 * Math.PI * cycles) / length;
+    return {
+      step: 2 * Math.cos(radians),
+      first: polarity(number) * amplitude * Math.sin(radians),
+    };
+  });
+  for (let k = 0; k < terms.length; k += 3) {
+    const [a, b = SILENT, c = SILENT] = terms.slice(k, k + 3);
+    const stepA = a.step;
+    const stepB = b.step;
+    const stepC = c.step;
+    let oddA = a.first;
+    let oddB = b.first;
+    let oddC = c.first;
     let evenA = 0;
     let evenB = 0;
+    let evenC = 0;
     // Odd and even samples leapfrog, which saves swapping the two.
     for (let i = 1; i < half; i += 2) {
       evenA = stepA * oddA - evenA;
       evenB = stepB * oddB - evenB;
-      loop[i] += oddA + oddB;
-      loop[i + 1] += evenA + evenB;
+      evenC = stepC * oddC - evenC;
+      loop[i] += oddA + oddB + oddC;
+      loop[i + 1] += evenA + evenB + evenC;
       oddA = stepA * evenA - oddA;
       oddB = stepB * evenB - oddB;
+      oddC = stepC * evenC - oddC;
     }
   }
-  for (let i = 1; i < half; i++) {
-    loop[length - i] = -loop[i];
+  if (terms.length > 0) {
+    for (let i = 1; i < half; i++) {
+      loop[length - i] = -loop[i];
+    }
   }
   return loop;
 }

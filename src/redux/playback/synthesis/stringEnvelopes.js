@@ -71,6 +71,7 @@ export function mixByColumn(out, loops, { weights, depth, rates, beat }) {
     [highFast, highPrompt, highAfter],
   ] = weights;
   const { length } = low0;
+  const twoRepeats = 2 * length;
   const end = out.length;
 
   const perSample = rates.map(rate => Math.exp(-rate / SAMPLE_RATE));
@@ -109,15 +110,19 @@ export function mixByColumn(out, loops, { weights, depth, rates, beat }) {
       (lowPrompt * low + middlePrompt * middle + highPrompt * high);
     let after = afterGain * lasting;
     let swing = beating * sine;
-    let lastSwing = beating * sineAbove;
-    for (let i = column; i < end; i += length) {
+    let otherSwing = beating * sineAbove;
+    // Two repeats at a time, so that the swings leapfrog. A write past the end is dropped.
+    for (let i = column; i < end; i += twoRepeats) {
       out[i] = fast + prompt + after + swing;
+      otherSwing = swingStep * swing - swingFall * otherSwing;
       fast *= fastFall;
       prompt *= promptFall;
       after *= afterFall;
-      const nextSwing = swingStep * swing - swingFall * lastSwing;
-      lastSwing = swing;
-      swing = nextSwing;
+      out[i + length] = fast + prompt + after + otherSwing;
+      swing = swingStep * otherSwing - swingFall * swing;
+      fast *= fastFall;
+      prompt *= promptFall;
+      after *= afterFall;
     }
 
     fastGain *= fastStep;
