@@ -13,6 +13,7 @@ const REDUX_FOLDERS = [
   'drill',
   'examples',
   'persistence',
+  'backup',
 ];
 
 /** These join the folders. The other files of `redux/` lie under them all. */
@@ -24,6 +25,8 @@ const DEVICE_LIBRARIES = {
   'react-native-audio-api': 'src/redux/playback/audio.js',
   '@react-native-async-storage/async-storage':
     'src/redux/persistence/storage.js',
+  '@react-native-documents/picker': 'src/redux/backup/files.js',
+  'react-native-file-access': 'src/redux/backup/files.js',
 };
 
 const ABOVE_REDUX = ['navigation', 'screens', 'components'];
@@ -59,7 +62,7 @@ function forbid(files, names) {
       ignores: ['**/*.test.js'],
       rules: rulesFor(),
     },
-    ...Object.values(DEVICE_LIBRARIES)
+    ...[...new Set(Object.values(DEVICE_LIBRARIES))]
       .filter(owner => owner.startsWith(files))
       .map(owner => ({ files: [owner], rules: rulesFor(owner) })),
   ];
