@@ -7,7 +7,7 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 180_000,
   // Busy cores make the recorded audio drop out.
-  workers: 1,
+  workers: 2,
   reporter: 'list',
   use: {
     ...PHONE,

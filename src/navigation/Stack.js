@@ -9,23 +9,29 @@ import { useColors } from '../components/theme';
 import { useReducedMotion } from '../components/useReducedMotion';
 import { leaveDrill } from '../redux/drill/drillThunks';
 import { useAppDispatch } from '../redux/hooks';
-import { CustomScreen } from '../screens/Custom/CustomScreen';
-import { DrillScreen } from '../screens/Drill/DrillScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
-import { InsightsScreen } from '../screens/Insights/InsightsScreen';
-import { LearnScreen } from '../screens/Learn/LearnScreen';
-import { SoundScreen } from '../screens/Learn/SoundScreen';
-import { WordScreen } from '../screens/Learn/WordScreen';
-import { LessonPathScreen } from '../screens/LessonPath/LessonPathScreen';
-import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
-import { PolicyScreen } from '../screens/Paywall/PolicyScreen';
-import { ProgressScreen } from '../screens/Progress/ProgressScreen';
-import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { SummaryScreen } from '../screens/Summary/SummaryScreen';
+import { useAfterPaint } from '../screens/useAfterPaint';
+import { loadScreens, screenFor } from './screenLoader';
 import { useBrowserHistory } from './useBrowserHistory';
 
 /** @type {ReturnType<typeof createNativeStackNavigator<import('./routes').Routes>>} */
 const { Navigator, Screen } = createNativeStackNavigator();
+
+/** @type {import('./routes').LaterRoute[]} */
+const LATER_ROUTES = [
+  'Drill',
+  'LessonPath',
+  'Summary',
+  'Custom',
+  'Learn',
+  'Sound',
+  'Word',
+  'Settings',
+  'Paywall',
+  'Policy',
+  'Progress',
+  'Insights',
+];
 
 /** From iOS 26 a swipe anywhere goes back, and the drill would hear of it too late to ask. */
 const DRILL_OPTIONS = { gestureEnabled: false };
@@ -38,6 +44,7 @@ export function Stack() {
   /** @type {ReturnType<typeof useNavigationContainerRef<import('./routes').Routes>>} */
   const navigation = useNavigationContainerRef();
   useBrowserHistory(navigation);
+  useAfterPaint(loadScreens);
 
   const { background } = useColors();
   const theme = useMemo(
@@ -53,18 +60,14 @@ export function Stack() {
     >
       <Navigator screenOptions={{ headerShown: false, animation }}>
         <Screen name="Home" component={HomeScreen} />
-        <Screen name="LessonPath" component={LessonPathScreen} />
-        <Screen name="Drill" component={DrillScreen} options={DRILL_OPTIONS} />
-        <Screen name="Summary" component={SummaryScreen} />
-        <Screen name="Settings" component={SettingsScreen} />
-        <Screen name="Custom" component={CustomScreen} />
-        <Screen name="Learn" component={LearnScreen} />
-        <Screen name="Sound" component={SoundScreen} />
-        <Screen name="Word" component={WordScreen} />
-        <Screen name="Progress" component={ProgressScreen} />
-        <Screen name="Insights" component={InsightsScreen} />
-        <Screen name="Paywall" component={PaywallScreen} />
-        <Screen name="Policy" component={PolicyScreen} />
+        {LATER_ROUTES.map(route => (
+          <Screen
+            key={route}
+            name={route}
+            getComponent={() => screenFor(route)}
+            options={route === 'Drill' ? DRILL_OPTIONS : undefined}
+          />
+        ))}
       </Navigator>
     </NavigationContainer>
   );

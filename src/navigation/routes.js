@@ -16,6 +16,8 @@
  * }} Routes
  */
 
+/** @typedef {Exclude<keyof Routes, 'Home'>} LaterRoute */
+
 /**
  * @template {keyof Routes} Name
  * @typedef {import('@react-navigation/native-stack').NativeStackScreenProps<Routes, Name>} ScreenProps

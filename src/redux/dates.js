@@ -1,7 +1,7 @@
-import moment from 'moment';
 import * as v from 'valibot';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const MONTH = /\d{4}-(?:0[1-9]|1[0-2])/.source;
 const DATE = `${MONTH}-(?:0[1-9]|[12]\\d|3[01])`;
@@ -24,7 +24,7 @@ function isRealDay(date) {
 
 /**
  * A test for text of a pattern that starts with a date, on a day that exists.
- * A rebuild checks two for each answer, which moment is too slow for.
+ * A rebuild checks two for each answer, which a date library is too slow for.
  * @param {RegExp} pattern
  * @returns {(text: unknown) => text is string}
  */
@@ -57,7 +57,11 @@ export const TimeSchema = v.custom(isTime);
  * The date on the device's calendar, as YYYY-MM-DD.
  * @param {number} epochMs
  */
-export const localDate = epochMs => moment(epochMs).format('YYYY-MM-DD');
+export const localDate = epochMs =>
+  timestamp(epochMs - new Date(epochMs).getTimezoneOffset() * MINUTE_MS).slice(
+    0,
+    10,
+  );
 
 /** @param {number} epochMs */
 export const timestamp = epochMs => new Date(epochMs).toISOString();
@@ -76,15 +80,3 @@ export const dayNumber = date => Date.parse(date) / DAY_MS;
  */
 export const addDays = (date, days) =>
   timestamp((dayNumber(date) + days) * DAY_MS).slice(0, 10);
-
-/**
- * `shortDate('2026-12-07')` → `'7 Dec'`
- * @param {string} date
- */
-export const shortDate = date => moment(date).format('D MMM');
-
-/**
- * A moment's date on the device's calendar, as in `7 December 2026`.
- * @param {string} time
- */
-export const longDate = time => moment(time).format('D MMMM YYYY');

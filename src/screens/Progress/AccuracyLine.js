@@ -8,7 +8,7 @@ import { percent } from '../../components/format';
 import { useColors } from '../../components/theme';
 import { useWidth } from '../../components/useWidth';
 import { CHART_DAYS } from '../../redux/progress/accuracy';
-import { shortDate } from '../../redux/dates';
+import { shortDate } from '../dateWords';
 import { selectRecentDays } from '../../redux/progress/progressSelectors';
 import { useShownSelector } from '../useShownSelector';
 

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { hasLifetime } from '../../redux/entitlement/entitlementSlice';
 import { manageSubscription } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { longDate } from '../../redux/dates';
+import { longDate } from '../dateWords';
 import { RestoreButton } from '../Paywall/RestoreButton';
 import { PendingNotice } from '../Paywall/ShopNotices';
 import { FREE_LESSONS, allOf } from '../Paywall/premiumCounts';
