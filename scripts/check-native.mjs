@@ -14,6 +14,7 @@ import { checkIdentity } from './native/identity.mjs';
 import { checkLaunch } from './native/launch.mjs';
 import { checkLibraries } from './native/libraries.mjs';
 import { checkPermissions } from './native/permissions.mjs';
+import { checkPhone } from './native/phone/check.mjs';
 import { checkPrivacy } from './native/privacy.mjs';
 import { checkSigning } from './native/signing.mjs';
 
@@ -30,6 +31,7 @@ const CHECKS = {
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   bundles: checkBundles,
+  phone: checkPhone,
 };
 
 const known = Object.keys(CHECKS);
@@ -42,7 +44,7 @@ if (!asked.every(name => known.includes(name))) {
 for (const name of asked.length > 0 ? asked : known) {
   const scratch = mkdtempSync(path.join(tmpdir(), 'ear-training-'));
   try {
-    console.log(`ok   ${name}: ${CHECKS[name](scratch)}`);
+    console.log(`ok   ${name}: ${await CHECKS[name](scratch)}`);
   } catch (error) {
     console.error(`FAIL ${name}: ${error.message}`);
     process.exitCode = 1;

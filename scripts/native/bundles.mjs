@@ -37,10 +37,9 @@ function checkContents(platform, code, sources) {
   );
 }
 
-function checkBundle(platform, scratch) {
+/** Makes a release bundle, with its source map beside it, and gives its path. */
+export function makeBundle(platform, scratch) {
   const bundle = path.join(scratch, `${platform}.js`);
-  const map = `${bundle}.map`;
-  const bytecode = `${bundle}.hbc`;
   reactNative(
     'bundle',
     '--entry-file=index.js',
@@ -49,9 +48,15 @@ function checkBundle(platform, scratch) {
     '--minify=false',
     `--platform=${platform}`,
     `--bundle-output=${bundle}`,
-    `--sourcemap-output=${map}`,
+    `--sourcemap-output=${bundle}.map`,
   );
-  checkContents(platform, read(bundle), readJson(map).sources);
+  return bundle;
+}
+
+function checkBundle(platform, scratch) {
+  const bundle = makeBundle(platform, scratch);
+  const bytecode = `${bundle}.hbc`;
+  checkContents(platform, read(bundle), readJson(`${bundle}.map`).sources);
   run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
   return `${platform} ${Math.round(statSync(bytecode).size / 1024)} KB`;
 }

@@ -1,0 +1,55 @@
+/** Runs each release bundle in Node, with only its native side stood in for. */
+import assert from 'node:assert/strict';
+import vm from 'node:vm';
+import { makeBundle } from '../bundles.mjs';
+import { expectEqual } from '../expect.mjs';
+import { PLATFORMS, captures, read } from '../project.mjs';
+import { createLearner } from './learner.mjs';
+import { createPhone, launch } from './phone.mjs';
+import { walk } from './walk.mjs';
+
+const ROUTES = captures(read('src/navigation/routes.js'), /^ \* {3}(\w+):/gm);
+
+/** React's stacks run to hundreds of lines. */
+const firstLines = text => text.split('\n').slice(0, 8).join('\n');
+
+async function checkPlatform(platform, scratch) {
+  const file = makeBundle(platform, scratch);
+  const bundle = new vm.Script(read(file), { filename: `${platform}.js` });
+  const complaints = new Set();
+  const complain = problem =>
+    complaints.add(firstLines(String(problem?.stack ?? problem)));
+  const visited = new Set();
+
+  async function open(phone) {
+    const learner = createLearner(launch(phone), visited);
+    await learner.wait();
+    learner.isOn('Home');
+    return learner;
+  }
+
+  process.on('unhandledRejection', complain);
+  await walk(() => createPhone(platform, bundle, complain), open).catch(
+    complain,
+  );
+  process.off('unhandledRejection', complain);
+
+  // All of them in order, since the first is usually the cause of the rest.
+  assert.ok(
+    complaints.size === 0,
+    `On ${platform}:\n${[...complaints].join('\n')}`,
+  );
+  assert.ok(ROUTES.includes('Home'), 'The routes could not be read');
+  expectEqual(
+    `Screens not visited on ${platform}`,
+    ROUTES.filter(route => !visited.has(route)),
+    [],
+  );
+}
+
+export async function checkPhone(scratch) {
+  for (const platform of PLATFORMS) {
+    await checkPlatform(platform, scratch);
+  }
+  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, buy Premium and relaunch, with nothing logged`;
+}

@@ -1,0 +1,147 @@
+/** Uses one run of the app as a learner does: by what is shown and what is heard. */
+import assert from 'node:assert/strict';
+import { midiOf } from '../../../testing/acoustics.mjs';
+import { identify } from '../../../testing/identify.mjs';
+import { readJson } from '../project.mjs';
+import { descendants } from './fabric.mjs';
+
+const ITEMS = readJson('src/redux/catalogue/items.json');
+const PRESS_MS = 80;
+/** Longer than the app waits for the second half of a double tap. */
+const UNHURRIED_MS = 700;
+
+/** A stack shows only its top screen. */
+const shownChildren = ({ type, children }) =>
+  (type === 'RNSScreenStack' ? children.slice(-1) : children).filter(
+    child => child.props.display !== 'none',
+  );
+
+const textOf = node =>
+  descendants([node])
+    .map(({ type, props }) => (type === 'RCTRawText' ? props.text : ''))
+    .join('');
+
+const matches = (text, wanted) =>
+  typeof wanted === 'string' ? text === wanted : wanted.test(text);
+
+/** @param visited A set that gathers the route of each screen seen. */
+export function createLearner(app, visited) {
+  const { fabric, timers, speaker } = app;
+
+  function shown() {
+    const nodes = descendants(fabric.roots(), shownChildren);
+    const dialog = nodes.findLast(node => node.type === 'RCTModalHostView');
+    return dialog ? descendants([dialog]) : nodes;
+  }
+
+  const texts = () =>
+    shown()
+      .filter(node => node.type === 'RCTText')
+      .map(textOf);
+
+  /** React Navigation gives a screen its route's key: the name, a dash and an id. */
+  const route = () =>
+    descendants(fabric.roots(), shownChildren)
+      .findLast(node => node.type === 'RNSScreen')
+      ?.props.screenId.split('-')[0];
+
+  const expectShown = (found, what) =>
+    assert.ok(found, `No ${what} among: ${texts().join(' | ')}`);
+
+  function control(name) {
+    const node = shown().findLast(
+      ({ props }) =>
+        props.accessibilityLabel && matches(props.accessibilityLabel, name),
+    );
+    expectShown(node, `control "${name}"`);
+    return node;
+  }
+
+  async function wait(ms = UNHURRIED_MS) {
+    await timers.advance(ms);
+    visited.add(route());
+  }
+
+  async function press(node) {
+    const place = { pageX: 100, pageY: 100, locationX: 10, locationY: 10 };
+    const send = (type, isDown) => {
+      const touch = {
+        ...place,
+        identifier: 0,
+        target: node.tag,
+        timestamp: timers.uptime(),
+      };
+      const touches = isDown ? [touch] : [];
+      fabric.send(node, type, { ...touch, touches, changedTouches: [touch] });
+    };
+    send('topTouchStart', true);
+    await timers.advance(PRESS_MS);
+    speaker.length = 0;
+    send('topTouchEnd', false);
+    await wait();
+  }
+
+  return {
+    app,
+    wait,
+    texts,
+
+    /** Taps controls in turn, by their accessible names. */
+    async tap(...names) {
+      for (const name of names) {
+        await press(control(name));
+      }
+    },
+
+    async type(label, text) {
+      fabric.send(control(label), 'topChange', { text, eventCount: 1 });
+      await wait();
+    },
+
+    /** By Android's back button, or by a swipe on iOS, which the app hears of afterwards. */
+    async goBack() {
+      if (app.phone.platform === 'android') {
+        app.emit('hardwareBackPress');
+      } else {
+        const screen = shown().findLast(node => node.type === 'RNSScreen');
+        fabric.send(screen, 'topDismissed', { dismissCount: 1 });
+      }
+      await wait();
+    },
+
+    async leaveAndReturn() {
+      for (const state of ['background', 'active']) {
+        app.emit('appStateDidChange', { app_state: state });
+        await wait();
+      }
+    },
+
+    isOn: name => expectShown(route() === name, `${name} screen`),
+
+    sees: wanted =>
+      expectShown(
+        texts().some(text => matches(text, wanted)),
+        `text "${wanted}"`,
+      ),
+
+    seesView: type =>
+      expectShown(
+        shown().some(node => node.type === type),
+        `view ${type}`,
+      ),
+
+    /** Names what has played since the last tap, from its samples alone. */
+    hears() {
+      const onsets = [...new Set(speaker.map(note => note.when))];
+      const steps = onsets.map(onset =>
+        speaker
+          .filter(note => note.when === onset)
+          .map(note => midiOf(note.samples, note.sampleRate)),
+      );
+      assert.ok(steps.length > 0, `Nothing sounded on ${route()}`);
+      const item = identify(steps, ITEMS);
+      assert.ok(item, `No sound is made of ${JSON.stringify(steps)}`);
+      return item.spoken;
+    },
+  };
+}
