@@ -1,0 +1,128 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { seededRandom } from '../src/redux/random';
+import { speaker } from './fakeAudioApi';
+import { network } from './fakeNetwork';
+import {
+  appShop,
+  leaveAndReturn,
+  pressSystemBack,
+  setAppState,
+  tap,
+  wait,
+} from './learner';
+
+const MAY_SOUND = ['Drill', 'Sound', 'Word', 'Settings', 'Insights', 'Summary'];
+const TYPED = ['', 'reset', 'm3', 'Set A', '🎷(', 'x'.repeat(40)];
+
+export const nameOf = node => node.props.accessibilityLabel;
+
+/** What can be reached: the open dialog, or else the top screen. */
+export function look() {
+  const hosts = (root, matches) =>
+    root.findAll(node => typeof node.type === 'string' && matches(node));
+  const top = hosts(screen.root, node => node.type === 'RNSScreen').at(-1);
+  const dialog = hosts(top, node => node.type === 'Modal').at(-1);
+  const reachable = matches => hosts(dialog ?? top, matches);
+  const hasBareText = node =>
+    node.type === 'View' &&
+    node.children.some(each => typeof each === 'string');
+  expect(reachable(hasBareText).map(node => node.children)).toEqual([]);
+  return {
+    place: top.props.screenId.split('-')[0],
+    dialog,
+    fields: reachable(node => node.type === 'TextInput'),
+    controls: reachable(
+      ({ props }) =>
+        ['button', 'radio', 'checkbox', 'switch'].includes(props.role) &&
+        !props.accessibilityState.disabled,
+    ),
+  };
+}
+
+export const goBack = ({ dialog }) =>
+  dialog ? act(async () => dialog.props.onRequestClose()) : pressSystemBack();
+
+export async function findTheWayHome() {
+  for (let move = 0; move < 12 && look().place !== 'Home'; move++) {
+    const view = look();
+    const quit =
+      view.dialog && view.controls.find(control => nameOf(control) === 'Quit');
+    await (quit ? tap(quit) : goBack(view));
+    await wait(40);
+  }
+  expect(look().place).toBe('Home');
+}
+
+/**
+ * Lets a monkey loose on the open app. It gives a function that makes one
+ * random move on a `look`, checks what must always hold, and looks again.
+ */
+export function createMonkey(seed) {
+  const random = seededRandom(seed);
+  const pick = list => list[Math.floor(random() * list.length)];
+  appShop.script.choose = () =>
+    pick(['approve', 'approve', 'cancel', 'pending', 'fail']);
+
+  const mishaps = [
+    goBack,
+    goBack,
+    goBack,
+    ({ fields }) =>
+      fields.forEach(field => fireEvent.changeText(field, pick(TYPED))),
+    () => act(async () => speaker.emit('interruption', { type: 'began' })),
+    () => jest.setSystemTime(Date.now() + (random() - 0.4) * 5 * 86_400_000),
+    () => wait(random() * 4000),
+    () => network.set(pick(['wifi', 'wifi', 'wifi', 'none'])),
+    () =>
+      (speaker.resume = pick([
+        'works',
+        'works',
+        'works',
+        'works',
+        'rejects',
+        10,
+      ])),
+    async () => {
+      await act(async () =>
+        pick([appShop.refund, appShop.lapse, appShop.approvePending])(),
+      );
+      await leaveAndReturn();
+    },
+    async () => {
+      await setAppState('background');
+      await wait(40);
+      expect(speaker.sounding()).toBe(0);
+      await setAppState('active');
+    },
+  ];
+
+  const tried = new Set();
+
+  /** Leans toward moving on, or no drill would ever end, and then toward the untried. */
+  function tapSomething({ controls }) {
+    const onward = controls.filter(control =>
+      /^(Next|Skip|Keep going|Insights.*|Skip ahead|Start)$/.test(
+        nameOf(control),
+      ),
+    );
+    const untried = controls.filter(control => !tried.has(nameOf(control)));
+    const leaning = [onward, untried].find(
+      some => some.length > 0 && random() < 0.7,
+    );
+    const chosen = pick(leaning ?? controls);
+    tried.add(nameOf(chosen));
+    return tap(chosen);
+  }
+
+  return async function move(view) {
+    await (random() < 0.8 ? tapSomething(view) : pick(mishaps)(view));
+    await wait(40);
+
+    const after = look();
+    expect(after.controls.length).toBeGreaterThan(0);
+    expect(speaker.sounding()).toBeLessThanOrEqual(
+      MAY_SOUND.includes(after.place) ? 1 : 0,
+    );
+    return after;
+  };
+}
