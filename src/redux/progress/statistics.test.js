@@ -29,7 +29,7 @@ const histories = fc
       const answerId = pick([id, id, null, pick(idsOfTrack(track))]);
       const [mode, date] = [pick(TRAITS[track].modes), pick(DATES)];
       return {
-        exercise: 'name',
+        exercise: TRAITS[track].exercises[0],
         itemId: id,
         mode,
         date,
