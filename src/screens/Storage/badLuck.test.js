@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { contentsOf, recordCuts } from '../../../testing/cuts';
 import { network } from '../../../testing/fakeNetwork';
 import {
   createFakeStorage,
@@ -7,7 +8,6 @@ import {
   failing,
 } from '../../../testing/fakeStorage';
 import {
-  appShop,
   finishLesson,
   kill,
   openApp,
@@ -20,40 +20,11 @@ import {
 } from '../../../testing/learner';
 import { seededRandom } from '../../redux/random';
 
-/** What a stored state holds, read without the app's code. */
-function contentsOf(values) {
-  const read = key => JSON.parse(values[key] ?? 'null');
-  const [practice, presets] = [read('practice'), read('presets')];
-  const generation = read('generation')?.generation ?? 0;
-  const archived = Object.keys(values)
-    .filter(key => key.startsWith(`archive/${generation}/`))
-    .map(key => read(key).session);
-  const { active, unarchived } =
-    practice.generation === generation ? practice.sessions : { unarchived: [] };
-  const sessions = [
-    ...archived,
-    ...unarchived.map(each => each.session),
-    active ?? [],
-  ].flat();
-  const idsOf = list =>
-    list.flatMap(session => session.attempts.map(({ id }) => id)).sort();
-  return {
-    generation,
-    answers: [...new Set(idsOf(sessions))],
-    archivedAnswers: idsOf(archived),
-    hasPassed: sessions.some(session => session.state === 'completed'),
-    presets: presets.generation === generation ? presets.list.length : 0,
-    isPremium: read('entitlement').active,
-  };
-}
-
 /** Buys, passes a lesson, saves a preset, resets and practises on. Gives the state before each write. */
 async function liveALittle(seed, failureRate) {
   const random = seededRandom(seed + Platform.OS.length);
   const storage = await openApp();
-  const moments = [];
-  const remember = () =>
-    moments.push({ values: { ...storage.values }, rows: appShop.rows() });
+  const { moments, remember } = recordCuts(storage);
   storage.before = async method => {
     remember();
     await delayedBy(random() * 60)();

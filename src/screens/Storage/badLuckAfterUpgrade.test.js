@@ -1,0 +1,160 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { contentsOf, recordCuts, sessionsIn } from '../../../testing/cuts';
+import { network } from '../../../testing/fakeNetwork';
+import { createFakeStorage, delayedBy } from '../../../testing/fakeStorage';
+import {
+  choose,
+  kill,
+  openApp,
+  playRounds,
+  quit,
+  tap,
+  type,
+  wait,
+} from '../../../testing/learner';
+import version2 from '../../redux/persistence/fixtures/version-2.json';
+import { seededRandom } from '../../redux/random';
+
+const MELODY_NOTES = 4;
+
+const attemptsIn = values => sessionsIn(values).flatMap(each => each.attempts);
+
+/** Each skill as docs/daily-practice.md defines it, by exercise, sound and direction. */
+function skillsAfter(attempts) {
+  const memory = {};
+  for (const { exercise = 'name', itemId, mode, correct } of attempts) {
+    const modes = ((memory[exercise] ??= {})[itemId] ??= {});
+    const { skill } = modes[mode] ?? { skill: 0.4 };
+    modes[mode] = { skill: skill + 0.2 * (correct - skill) };
+  }
+  return memory;
+}
+
+async function play(start) {
+  await tap(start);
+  await playRounds({ right: 1, wrong: 1 });
+  await quit();
+}
+
+/** What is done after the first launch, and how its last state shows that it was saved. */
+const DOINGS = {
+  'nothing more': {
+    live() {},
+    check: ({ practice }) => expect(practice).toContain('"memory"'),
+  },
+  'Daily practice': {
+    live: () => play(/^Daily practice/),
+    check: values => expect(sessionsIn(values).at(-1).kind).toBe('daily'),
+  },
+  'a set': {
+    async live() {
+      await tap('Custom');
+      await choose('Ready-made sets');
+      await play(/^Start Exam level 5/);
+    },
+    check: values =>
+      expect(sessionsIn(values).at(-1)).toMatchObject({
+        track: 'mixed',
+        attempts: [{ correct: true }, { correct: false }],
+      }),
+  },
+  'a preset with options, and its melodies': {
+    async live() {
+      await tap('Custom');
+      for (const name of ['Notes in a key', 'Melody', 'Minor']) {
+        await choose(name);
+      }
+      await tap('Save preset');
+      type('Preset name', 'Tunes');
+      await tap('Save');
+      await play('Start');
+    },
+    check(values) {
+      const { list, lastUsed } = JSON.parse(values.presets);
+      const options = { exercise: 'dictation', key: 'minor' };
+      expect(list.at(-1)).toMatchObject({ name: 'Tunes', ...options });
+      expect(lastUsed.degree).toMatchObject(options);
+      expect(sessionsIn(values).at(-1).attempts).toHaveLength(2 * MELODY_NOTES);
+    },
+  },
+  'new settings': {
+    async live() {
+      await tap('Settings');
+      await choose('Mixed');
+      await tap(screen.getByRole('switch'));
+    },
+    check: ({ settings }) =>
+      expect(JSON.parse(settings)).toMatchObject({
+        timbre: 'mixed',
+        movesOn: true,
+      }),
+  },
+};
+
+/** Gives the state before each write, from the first launch on what 0.2.0 stored. */
+async function upgradeAnd(live) {
+  const random = seededRandom(Platform.OS.length);
+  const storage = createFakeStorage(version2);
+  const { moments, remember } = recordCuts(storage);
+  storage.before = method => {
+    if (!method.startsWith('get')) {
+      remember();
+    }
+    return delayedBy(random() * 60)();
+  };
+  await openApp(storage);
+  await wait(300);
+  await live();
+  await wait(2000);
+  remember();
+  return moments.map(({ values }) => values);
+}
+
+test.each(Object.keys(DOINGS))(
+  'cut at every write of an upgrade from 0.2.0, then %s',
+  async doing => {
+    network.set('none');
+    const { live, check } = DOINGS[doing];
+    const cuts = await upgradeAnd(live);
+    expect(cuts[0]).toEqual(version2);
+    check(cuts.at(-1));
+
+    let earlier = [];
+    for (const values of cuts) {
+      const [saved, attempts] = [contentsOf(values), attemptsIn(values)];
+      expect(saved.answers).toEqual(expect.arrayContaining(earlier));
+      earlier = saved.answers;
+      // A melody is saved whole or not at all.
+      expect(
+        attempts.filter(each => each.exercise === 'dictation').length %
+          MELODY_NOTES,
+      ).toBe(0);
+
+      kill();
+      const storage = await openApp(createFakeStorage(values));
+      expect(screen.getByLabelText(/^Daily practice/)).toBeVisible();
+      expect(screen.queryByText(/damaged|Not saved/)).toBeNull();
+      expect(contentsOf(storage.values)).toEqual({
+        ...saved,
+        archivedAnswers: saved.answers,
+        isPremium: true,
+      });
+      expect(
+        Object.values(storage.days()).reduce(
+          (sum, day) => sum + day.answered,
+          0,
+        ),
+      ).toBe(attempts.length);
+      expect(storage.read('practice').progress.memory).toMatchObject(
+        skillsAfter(attempts),
+      );
+      for (const key of ['settings', 'presets']) {
+        expect(storage.read(key)).toMatchObject({
+          ...JSON.parse(values[key]),
+          version: 3,
+        });
+      }
+    }
+  },
+);
