@@ -44,10 +44,12 @@ test('ten years are rebuilt under a moving bar to the same totals, past a damage
   });
   storage.before = delayedBy(10);
   await openWithPremium(storage);
+  // Archives are read 200 at a time.
+  const rebuildMs = (10 * storage.keys('archive').length) / 200;
   const shown = [];
   for (let look = 0; look < 4; look++) {
     shown.push(screen.getByRole('progressbar').props['aria-valuenow']);
-    await wait(250);
+    await wait(rebuildMs / 4);
   }
   expect(shown.map(percent => Math.floor(percent / 25))).toEqual([0, 1, 2, 3]);
 
