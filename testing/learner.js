@@ -10,6 +10,7 @@ import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
 import { identify, identifyInKey } from './identify.mjs';
 import { passedLessons, readyFor } from './passedLessons.mjs';
+import { lastByRole } from './shown';
 import { seededRandom } from '../src/redux/random';
 
 /** Drives the whole app as a learner does: by what is shown and what is heard. */
@@ -79,7 +80,7 @@ export function killAndReopen(storage, shop = shopWith(appShop.rows())) {
 }
 
 /** The topmost button of that name, which is a dialog's if one is open. */
-export const button = name => screen.getAllByRole('button', { name }).at(-1);
+export const button = name => lastByRole('button', name);
 
 export async function tap(name) {
   fireEvent.press(

@@ -18,11 +18,14 @@ export const nameOf = node => node.props.accessibilityLabel;
 
 /** What can be reached: the open dialog, or else the top screen. */
 export function look() {
-  const hosts = (root, matches) =>
-    root.findAll(node => typeof node.type === 'string' && matches(node));
-  const top = hosts(screen.root, node => node.type === 'RNSScreen').at(-1);
-  const dialog = hosts(top, node => node.type === 'Modal').at(-1);
-  const reachable = matches => hosts(dialog ?? top, matches);
+  const hostsIn = root => root.findAll(node => typeof node.type === 'string');
+  const top = screen.root
+    .findAll(node => node.type === 'RNSScreen', { deep: false })
+    .at(-1);
+  const onTop = hostsIn(top);
+  const dialog = onTop.findLast(node => node.type === 'Modal');
+  const hosts = dialog ? hostsIn(dialog) : onTop;
+  const reachable = matches => hosts.filter(matches);
   const hasBareText = node =>
     node.type === 'View' &&
     node.children.some(each => typeof each === 'string');
