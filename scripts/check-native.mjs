@@ -9,6 +9,7 @@ import { checkAutolinking } from './native/autolinking.mjs';
 import { checkBackup } from './native/backup.mjs';
 import { checkBundles } from './native/bundles.mjs';
 import { checkCodegen } from './native/codegen.mjs';
+import { checkEngine } from './native/engine/engine.mjs';
 import { checkIcons } from './native/icons.mjs';
 import { checkIdentity } from './native/identity.mjs';
 import { checkLaunch } from './native/launch.mjs';
@@ -18,7 +19,7 @@ import { checkPhone } from './native/phone/check.mjs';
 import { checkPrivacy } from './native/privacy.mjs';
 import { checkSigning } from './native/signing.mjs';
 
-/** Each is given a scratch folder, and throws or returns what it found. */
+/** Each is given a scratch folder, and throws, or returns what it found or why it was `skipped`. */
 const CHECKS = {
   identity: checkIdentity,
   icons: checkIcons,
@@ -30,6 +31,7 @@ const CHECKS = {
   libraries: checkLibraries,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
+  engine: checkEngine,
   bundles: checkBundles,
   phone: checkPhone,
 };
@@ -44,7 +46,12 @@ if (!asked.every(name => known.includes(name))) {
 for (const name of asked.length > 0 ? asked : known) {
   const scratch = mkdtempSync(path.join(tmpdir(), 'ear-training-'));
   try {
-    console.log(`ok   ${name}: ${await CHECKS[name](scratch)}`);
+    const found = await CHECKS[name](scratch);
+    console.log(
+      found.skipped
+        ? `SKIP ${name}: ${found.skipped}`
+        : `ok   ${name}: ${found}`,
+    );
   } catch (error) {
     console.error(`FAIL ${name}: ${error.message}`);
     process.exitCode = 1;

@@ -1,0 +1,9 @@
+/** What the check takes from the app. `appCode.mjs` bundles it. */
+export { ask, exampleOf } from '../../../src/redux/exercises/exercises';
+export { createAudio } from '../../../src/redux/playback/audio';
+export { createPlayer } from '../../../src/redux/playback/player';
+export {
+  TIMBRES,
+  renderNote,
+} from '../../../src/redux/playback/synthesis/renderNote';
+export { seededRandom } from '../../../src/redux/random';
