@@ -17,7 +17,7 @@ async function shoot(colorScheme) {
   shots.push((await page.screenshot()).toString('base64'));
 }
 const tap = name =>
-  page.getByRole('button', { name }).last().click({ delay: 350 });
+  page.getByRole('button', { name }).last().click({ delay: 650 });
 
 await seedStorage(page, url, await historyOf(1200));
 await seedLifetime(page);
@@ -28,15 +28,19 @@ await tap(/^Progress$/);
 await shoot('dark');
 await page.reload();
 await tap(/^Intervals, /);
-await tap('Start');
-await shoot('light');
+await tap(/^Start$/);
 const heard = nameInterval(await hearPair(page));
 await tap(heard === 'Perfect fourth' ? 'Perfect fifth' : 'Perfect fourth');
+await shoot('light');
+await page.reload();
+await tap(/^Notes in a key, /);
+await page.getByRole('radio', { name: 'Melody' }).click();
+for (const name of [/^Start$/, 'Replay', 'Degree one', 'Degree three']) {
+  await tap(name);
+}
 await shoot('dark');
 await page.reload();
-await tap('Learn');
-await tap('Dominant seventh');
-await tap('Play harmonic');
+await tap('Lesson path');
 await shoot('light');
 
 const sheet = await browser.newPage();

@@ -10,11 +10,17 @@ import { StartCard } from './StartCard';
 const NAMED_SOUNDS = 3;
 
 /**
- * A bare 7 is a chord.
+ * A bare 7 is a chord, and a scale has no symbol that anyone knows.
  * @param {string} itemId
  */
-const shortNameOf = itemId =>
-  `${getItem(itemId).track === 'degree' ? 'degree\u00A0' : ''}${abbreviate([itemId])}`;
+function shortNameOf(itemId) {
+  const { track, name } = getItem(itemId);
+  const symbol = abbreviate([itemId]);
+  if (track === 'degree') {
+    return `degree\u00A0${symbol}`;
+  }
+  return track === 'scale' ? name : symbol;
+}
 
 /**
  * `describe(20, ['m6', 'TT', 'dim'])` → `'20 rounds, with extra m6, TT and dim'`
