@@ -34,10 +34,10 @@ test('checks 1, 4 and 9: a lesson is passed by ear, offline, and is there after 
   await expect(page.getByRole('button', { name: ', available' })).toHaveCount(
     1,
   );
-  await button(page, /back/).click();
+  await button(page, /back$/).click();
   await button(page, 'Progress').click();
   await expect(page.getByText('No practice yet')).toBeVisible();
-  await button(page, /back/).click();
+  await button(page, /back$/).click();
 
   await startLesson(page);
   for (let round = 1; round <= 20; round++) {
@@ -107,7 +107,7 @@ test('check 3: a piano note dies away, and after choosing the organ a prompt hol
   expect(await decay()).toBeLessThan(0.7);
   await button(page, 'Settings').click();
   await page.getByRole('radio', { name: 'Organ' }).click();
-  await button(page, /back/).click();
+  await button(page, /back$/).click();
   expect(await decay()).toBeCloseTo(1, 1);
 });
 

@@ -121,7 +121,7 @@ test('with no connection the Paywall says so at once, and a lapse locks again', 
   await expect(page.getByText(/Your weekly plan has ended/)).toBeVisible({
     timeout: 15_000,
   });
-  await button(page, /back/).click();
+  await button(page, /back$/).click();
   await expect(button(page, 'Chords, Premium')).toBeVisible();
 });
 

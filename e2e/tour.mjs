@@ -22,7 +22,7 @@ async function tourScreens(page, url, visit) {
   await visit('empty Progress', 'Progress');
   await visit('Paywall', /^Insights/);
   await visit('Terms', 'Terms');
-  await visit('store sheet', /back/, /^Yearly/);
+  await visit('store sheet', /back$/, /^Yearly/);
   await visit('pending', 'Leave pending');
   await visit('empty Insights', /^Yearly/, 'Approve', 'Insights');
 
@@ -31,7 +31,7 @@ async function tourScreens(page, url, visit) {
   await button(page, /^Chords, \d/).waitFor();
   await visit('Home');
   await visit('Lesson Path', 'Lesson path');
-  await visit('Progress', /back/, 'Progress');
+  await visit('Progress', /back$/, 'Progress');
   await visit('Insights', 'Insights');
   await page.reload();
   await visit('Daily practice', /^Daily practice/);
@@ -39,25 +39,31 @@ async function tourScreens(page, url, visit) {
   await visit('Learn', 'Learn');
   await visit('the words', 'What the words mean');
   await visit('a word', 'Triad', 'Play Minor');
-  await visit('a track unfolded', /back/, /^Intervals, 24 sounds/);
+  await visit('a track unfolded', /back$/, /^Intervals, 24 sounds/);
   await visit('an interval', 'Minor sixth', 'Play descending');
-  await visit('a scale', /back/, /^Scales, 24 sounds/, 'Chromatic scale');
+  await visit('a scale', /back$/, /^Scales, 24 sounds/, 'Chromatic scale');
   await visit(
     'a progression',
-    /back/,
+    /back$/,
     /^Progressions, 29/,
     /^Lady Bird/,
     'Play',
   );
-  await visit('a cadence', /back/, /^Cadences, 4/, 'Interrupted cadence');
-  await visit('a degree', /back/, /^Notes in a key, 12/, 'Degree five', 'Play');
-  await visit('a numeral', /back/, /^Chords in a key, 19/, /^Five seven/);
-  await tapUnhurried(page, /back/);
+  await visit('a cadence', /back$/, /^Cadences, 4/, 'Interrupted cadence');
+  await visit(
+    'a degree',
+    /back$/,
+    /^Notes in a key, 12/,
+    'Degree five',
+    'Play',
+  );
+  await visit('a numeral', /back$/, /^Chords in a key, 19/, /^Five seven/);
+  await tapUnhurried(page, /back$/);
   await page.getByLabel('Search').fill('7');
   await visit('matches');
   await page.getByLabel('Search').fill('zzz');
   await visit('no match');
-  await visit('Settings', /back/, 'Settings');
+  await visit('Settings', /back$/, 'Settings');
   await visit('reset dialog', 'Reset all progress');
   await page.reload();
 

@@ -34,6 +34,11 @@ export function createFakeStorage(initial = {}) {
     }
   };
 
+  function put(key, text) {
+    values[key] = text;
+    storage.longestWritten = Math.max(storage.longestWritten, text.length);
+  }
+
   const storage = {
     values,
     calls: [],
@@ -68,10 +73,12 @@ export function createFakeStorage(initial = {}) {
       }
       return Object.fromEntries(keys.map(key => [key, values[key] ?? null]));
     }),
-    setItem: call('setItem', (key, text) => {
-      values[key] = text;
-      storage.longestWritten = Math.max(storage.longestWritten, text.length);
-    }),
+    setItem: call('setItem', put),
+    /** One transaction. `before` gets its keys. */
+    setMany: texts =>
+      call('setMany', keys => keys.forEach(key => put(key, texts[key])))(
+        Object.keys(texts),
+      ),
     removeMany: call('removeMany', keys =>
       keys.forEach(key => delete values[key]),
     ),

@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 import { speaker } from './fakeAudioApi';
+import { disk } from './fakeFiles';
 import { network } from './fakeNetwork';
 
 jest.mock('react-native-audio-api', () => require('./fakeAudioApi'));
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('./fakeFiles').picker,
+);
+jest.mock('react-native-file-access', () => require('./fakeFiles').fileAccess);
 jest.mock('react-native-safe-area-context', () => ({
   ...require('react-native-safe-area-context/jest/mock').default,
   useSafeAreaFrame: () => ({ x: 0, y: 0, width: 390, height: 844 }),
@@ -24,6 +30,7 @@ beforeEach(() => {
   jest.spyOn(console, 'warn');
   speaker.reset();
   network.reset();
+  disk.reset();
   global.fetch = jest.fn();
 });
 

@@ -11,7 +11,7 @@ test('a swipe leaves Settings on iOS, and never a drill', async () => {
   await openApp();
   await tap('Settings');
   expect(canSwipeBack()).toBe(Platform.OS === 'ios');
-  await tap(/back/);
+  await tap(/back$/);
   await startLesson();
   expect(canSwipeBack()).toBe(false);
 });

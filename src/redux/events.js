@@ -32,3 +32,13 @@ export const sessionAbandoned = createAction('sessionAbandoned');
 
 /** @type {Event<{generation: number}>} */
 export const progressReset = createAction('progressReset');
+
+/**
+ * Its settings are null where the device keeps its own.
+ * @type {Event<{
+ *   progress: import('./progress/tally').Progress,
+ *   presets: import('./presets/presetsSlice').Presets['list'],
+ *   settings: import('./settings/settingsSlice').Settings | null,
+ * }>}
+ */
+export const backupMerged = createAction('backupMerged');

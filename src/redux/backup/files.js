@@ -18,7 +18,10 @@ import { BackupProblem } from './problem';
 
 const SPARE_BYTES = 1_000_000;
 
-/** @param {any} error On iOS perhaps not an `Error`. */
+/**
+ * @param {any} error On iOS perhaps not an `Error`.
+ * @returns {never}
+ */
 function rethrow(error) {
   const isCancelled = error?.code === 'OPERATION_CANCELED';
   throw isCancelled ? new BackupProblem('cancelled') : error;

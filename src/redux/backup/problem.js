@@ -1,6 +1,6 @@
 /**
  * @typedef {'empty' | 'cut' | 'foreign' | 'newer' | 'tooLarge' | 'damaged' | 'unopened'
- *   | 'noSpace' | 'unsaved' | 'unread' | 'unmerged' | 'changed' | 'cancelled'} Reason
+ *   | 'noSpace' | 'unsaved' | 'unmerged' | 'changed' | 'cancelled'} Reason
  */
 
 /** Why a save or a restore stopped, with nothing changed. */

@@ -28,6 +28,16 @@ const SCHEMAS = {
 
 export class NewerFormatError extends Error {}
 
+/**
+ * A kept slice's state, without redux-persist's own field.
+ * @template {object} State
+ * @param {State} state
+ */
+export function plain(state) {
+  const { _persist, ...value } = /** @type {any} */ (state);
+  return /** @type {State} */ (value);
+}
+
 /** @param {object} value */
 export const encode = value =>
   JSON.stringify({ version: FORMAT_VERSION, ...value });

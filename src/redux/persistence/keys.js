@@ -33,22 +33,57 @@ export const archiveKey = (generation, sequence) =>
 export const damagedKey = (generation, key, epochMs) =>
   `damaged/${generation}/${key}/${epochMs}`;
 
+/**
+ * A session that came from a backup. It counts once its restore has a `mergedKey`.
+ * @param {number} generation
+ * @param {string} restore
+ * @param {number} number
+ */
+export const restoredKey = (generation, restore, number) =>
+  `restored/${generation}/${restore}/${number}`;
+
+/**
+ * @param {number} generation
+ * @param {string} restore
+ */
+export const mergedKey = (generation, restore) =>
+  `merged/${generation}/${restore}`;
+
+/**
+ * The sessions among `keys` whose restore never finished.
+ * @param {string[]} keys
+ */
+export function unmergedAmong(keys) {
+  const merged = new Set(keys.filter(key => key.startsWith('merged/')));
+  return keys.filter(
+    key =>
+      key.startsWith('restored/') &&
+      !merged.has(`merged${key.slice(key.indexOf('/'), key.lastIndexOf('/'))}`),
+  );
+}
+
 /** @typedef {{key: string, generation: number, sequence: number}} Archive */
 
 /**
- * The archives among `keys`, oldest first.
+ * The archives among `keys` in the order written, with restored ones first as number 0.
  * @param {string[]} keys
  * @returns {Archive[]}
  */
-export const archivesAmong = keys =>
-  keys
-    .filter(key => key.startsWith('archive/'))
+export function archivesAmong(keys) {
+  const unmerged = new Set(unmergedAmong(keys));
+  return keys
+    .filter(key => /^(archive|restored)\//.test(key) && !unmerged.has(key))
     .map(key => {
-      const [, generation, sequence] = key.split('/').map(Number);
-      return { key, generation, sequence };
+      const [kind, generation, sequence] = key.split('/');
+      return {
+        key,
+        generation: Number(generation),
+        sequence: kind === 'archive' ? Number(sequence) : 0,
+      };
     })
     .filter(({ generation, sequence }) => isCount(generation) && sequence >= 0)
     .sort((a, b) => a.sequence - b.sequence);
+}
 
 /**
  * The number that follows a generation's archives.
@@ -66,10 +101,14 @@ export function sequenceAfter(archives, generation) {
  * @param {number} generation
  */
 export const predates = (key, generation) =>
-  /^(archive|damaged)\//.test(key) && Number(key.split('/')[1]) < generation;
+  /^(archive|restored|merged|damaged)\//.test(key) &&
+  Number(key.split('/')[1]) < generation;
 
-/** @param {string[]} keys */
-export const inBatches = keys =>
-  Array.from({ length: Math.ceil(keys.length / BATCH_KEYS) }, (_, batch) =>
-    keys.slice(batch * BATCH_KEYS, (batch + 1) * BATCH_KEYS),
+/**
+ * @template Item
+ * @param {Item[]} items
+ */
+export const inBatches = (items, size = BATCH_KEYS) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, batch) =>
+    items.slice(batch * size, (batch + 1) * size),
   );

@@ -28,7 +28,7 @@ export const openStorage =
       await claimStorage();
       dispatch(storageClaimed());
       loaded = await load(storage, fraction =>
-        dispatch(rebuildAdvanced(fraction)),
+        dispatch(rebuildAdvanced(Math.floor(100 * fraction) / 100)),
       );
     } catch (error) {
       const isNewer = error instanceof NewerFormatError;

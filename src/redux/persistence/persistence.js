@@ -1,5 +1,5 @@
 import { FLUSH, persistReducer, persistStore } from 'redux-persist';
-import { encode } from './format';
+import { encode, plain } from './format';
 import { writeHealthChanged } from './storageSlice';
 import { createWriter } from './writer';
 
@@ -39,10 +39,10 @@ export function createPersistence(storage, getStore) {
   const engine = {
     /**
      * @param {string} key
-     * @param {{_persist: unknown}} state
+     * @param {object} state
      */
-    setItem(key, { _persist, ...value }) {
-      const text = encode(value);
+    setItem(key, state) {
+      const text = encode(plain(state));
       latest.set(key, text);
       return writer.save(key, text);
     },

@@ -1,44 +1,68 @@
 import { NO_SESSIONS } from '../sessions/unarchived';
 import { noProgress, tallySession } from '../progress/tally';
-import { decode } from './format';
-import { inBatches, sequenceAfter } from './keys';
+import { sequenceAfter } from './keys';
+import {
+  createIndex,
+  notArchived,
+  readSessions,
+  stageOf,
+} from './pastSessions';
 
 /** @typedef {import('../progress/practiceSlice').Practice} Practice */
+/** @typedef {import('./pastSessions').OnProgress} OnProgress */
 
 /**
  * Where past sessions are read from.
  * @typedef {object} Source
  * @property {import('./storage').Storage} storage
- * @property {import('./keys').Archive[]} archives Of one generation, oldest first.
- * @property {(fraction: number) => void} onProgress Called before each batch.
+ * @property {import('./keys').Archive[]} archives Of one generation, in the order written.
+ * @property {OnProgress} onProgress Called before each batch.
  */
 
 /**
- * The progress that the archives add up to, followed by some later sessions.
- * One that is in both counts once. It only reads.
- * @param {Source} source
- * @param {import('../sessions/session').Session[]} [later]
+ * The progress that some sessions add up to, each counted once, by `startedAt`
+ * and then id. If they are not in that order, it reads them a second time. It only reads.
+ * @param {import('./storage').Storage} storage
+ * @param {import('./pastSessions').Place[]} places
+ * @param {OnProgress} onProgress
  */
-export async function replay({ storage, archives, onProgress }, later = []) {
-  const progress = noProgress();
-  const laterIds = new Set(later.map(({ id }) => id));
-  let unreadableSessions = 0;
-  const batches = inBatches(archives.map(({ key }) => key));
-  for (const [done, keys] of batches.entries()) {
-    onProgress(done / batches.length);
-    const texts = await storage.getMany(keys);
-    for (const key of keys) {
-      const session = decode('archive', texts[key])?.session;
-      if (!session) {
-        unreadableSessions++;
-      } else if (!laterIds.has(session.id)) {
-        tallySession(progress, session);
+export async function replay(storage, places, onProgress) {
+  const index = createIndex();
+  let progress = noProgress();
+  let shown = 0;
+  /** The second reading gets half of what is left of the bar when disorder shows. */
+  let disorderAt = 0;
+  const unreadableSessions = await readSessions(
+    storage,
+    places,
+    done => {
+      disorderAt = index.isInOrder() ? done : disorderAt;
+      onProgress((shown = (done + disorderAt) / 2));
+    },
+    batch => {
+      for (const { session, place } of batch) {
+        if (index.add(session, place) && index.isInOrder()) {
+          tallySession(progress, session);
+        }
       }
-    }
+    },
+  );
+  if (!index.isInOrder()) {
+    progress = noProgress();
+    const rest = stageOf(onProgress, shown, 1);
+    await readSessions(storage, index.places(), rest, batch =>
+      batch.forEach(({ session }) => tallySession(progress, session)),
+    );
   }
-  later.forEach(session => tallySession(progress, session));
   return { progress, unreadableSessions };
 }
+
+/**
+ * @param {Source} source
+ * @param {import('../sessions/session').Session[]} [later] Those with no archive yet.
+ */
+const replayArchives = ({ storage, archives, onProgress }, later = []) =>
+  replay(storage, [...archives.map(({ key }) => key), ...later], onProgress);
 
 /**
  * Recounts a lost practice from the archived sessions.
@@ -46,7 +70,7 @@ export async function replay({ storage, archives, onProgress }, later = []) {
  * @param {number} generation
  */
 export async function rebuildPractice(source, generation) {
-  const { progress, unreadableSessions } = await replay(source);
+  const { progress, unreadableSessions } = await replayArchives(source);
   const nextSequence = sequenceAfter(source.archives, generation);
   const sessions = { ...NO_SESSIONS, nextSequence };
   return { practice: { generation, sessions, progress }, unreadableSessions };
@@ -60,11 +84,10 @@ export async function rebuildPractice(source, generation) {
  * @returns {Promise<Practice['progress']>}
  */
 export async function withMemory(source, { sessions, progress }) {
-  const { unarchived, active } = sessions;
-  const { progress: replayed } = await replay(source, [
-    ...unarchived.map(({ session }) => session),
-    ...(active ? [active] : []),
-  ]);
+  const { progress: replayed } = await replayArchives(
+    source,
+    notArchived(sessions),
+  );
   const lessons = Object.entries(progress.lessons).map(([id, result]) => [
     id,
     { ...result, failsInARow: replayed.lessons[id]?.failsInARow ?? 0 },

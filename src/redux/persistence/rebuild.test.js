@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { createFakeStorage } from '../../../testing/fakeStorage';
 import { knowing, playOut } from '../../../testing/playOut';
 import { LESSONS } from '../catalogue/lessons';
-import { timestamp } from '../dates';
 import { dailyPlan } from '../drill/pickers/daily';
 import { lessonPlan } from '../drill/pickers/even';
 import { roundAnswered, sessionAbandoned } from '../events';
@@ -26,23 +25,29 @@ const sittings = fc.array(
   { minLength: 1, maxLength: 12, size: 'max' },
 );
 
-/** Answers through the reducer. The last session stays active if it is unfinished. */
-function practiceAfter(history, random) {
-  let practice;
+function played(history, random) {
   let now = Date.now();
-  for (const { plan, hoursLater, rounds, known } of history) {
+  return history.map(({ plan, hoursLater, rounds, known }) => {
     now += hoursLater * HOUR_MS;
     const answer = knowing(known, random);
     const { opening, session } = playOut(plan, random, { answer, now });
-    practice = [
-      sessionAbandoned({ at: timestamp(now) }),
-      ...session.attempts
-        .slice(0, rounds)
-        .map(attempt => roundAnswered({ opening, attempts: [attempt] })),
-    ].reduce(practiceReducer, practice);
-  }
-  return practice;
+    return { opening, attempts: session.attempts.slice(0, rounds) };
+  });
 }
+
+const byStart = sessions => {
+  const key = ({ opening }) => opening.startedAt + opening.id;
+  return [...sessions].sort((a, b) => (key(a) < key(b) ? -1 : 1));
+};
+
+/** Answers through the reducer. The last session stays active if it is unfinished. */
+const practiceAfter = sessions =>
+  sessions
+    .flatMap(({ opening, attempts }) => [
+      sessionAbandoned({ at: opening.startedAt }),
+      ...attempts.map(each => roundAnswered({ opening, attempts: [each] })),
+    ])
+    .reduce(practiceReducer, undefined);
 
 /** Archives some sessions. A kill may leave the last of them in the practice too. */
 function filed(practice, count, isKilled) {
@@ -67,7 +72,7 @@ const asOlderRelease = practice =>
     UNCOUNTED.includes(name) ? undefined : value,
   );
 
-test('memory replayed from archives equals memory built answer by answer', () =>
+test('memory replayed from archives equals memory built answer by answer, in the order that the sessions started', () =>
   fc.assert(
     fc.asyncProperty(
       sittings,
@@ -75,7 +80,9 @@ test('memory replayed from archives equals memory built answer by answer', () =>
       fc.boolean(),
       fc.nat(),
       async (history, count, isKilled, seed) => {
-        const lived = practiceAfter(history, seededRandom(seed));
+        const sessions = played(history, seededRandom(seed));
+        const lived = practiceAfter(sessions);
+        const inOrder = practiceAfter(byStart(sessions)).progress;
         const { archives, practice } = filed(lived, count, isKilled);
         const { values, setAside } = await load(
           createFakeStorage({
@@ -85,9 +92,43 @@ test('memory replayed from archives equals memory built answer by answer', () =>
           () => {},
         );
         expect(lived.progress.memory.name).toBeDefined();
-        expect(values.practice).toEqual(practice);
+        const lessons = Object.entries(lived.progress.lessons).map(
+          ([id, result]) => [
+            id,
+            { ...result, failsInARow: inOrder.lessons[id].failsInARow },
+          ],
+        );
+        expect(values.practice).toEqual({
+          ...practice,
+          progress: {
+            ...practice.progress,
+            memory: inOrder.memory,
+            lessons: Object.fromEntries(lessons),
+          },
+        });
         expect(setAside).toEqual({});
       },
     ),
     { numRuns: 40 },
+  ));
+
+test('a lost practice is recounted in the order that the sessions started', () =>
+  fc.assert(
+    fc.asyncProperty(sittings, fc.nat(), async (history, seed) => {
+      const sessions = played(history, seededRandom(seed));
+      const ended = practiceReducer(
+        practiceAfter(sessions),
+        sessionAbandoned({ at: sessions.at(-1).opening.startedAt }),
+      );
+      const { archives } = filed(ended, sessions.length);
+      const shown = [];
+      const { values } = await load(createFakeStorage(archives), fraction =>
+        shown.push(fraction),
+      );
+      expect(values.practice.progress).toEqual(
+        practiceAfter(byStart(sessions)).progress,
+      );
+      expect(shown).toEqual([...shown].sort((a, b) => a - b));
+    }),
+    { numRuns: 15 },
   ));

@@ -5,7 +5,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
  * so may be empty.
  * @typedef {Pick<
  *   import('@react-native-async-storage/async-storage').AsyncStorage,
- *   'getMany' | 'setItem' | 'removeMany' | 'getAllKeys'
+ *   'getMany' | 'setItem' | 'setMany' | 'removeMany' | 'getAllKeys'
  * > & {onReopened: (listener: () => void) => void}} Storage
  */
 

@@ -68,6 +68,11 @@ export function createStorage() {
     async setItem(key, text) {
       await transact('readwrite', table => [table.put(text, key)]);
     },
+    async setMany(texts) {
+      await transact('readwrite', table =>
+        Object.entries(texts).map(([key, text]) => table.put(text, key)),
+      );
+    },
     async removeMany(keys) {
       await transact('readwrite', table => keys.map(key => table.delete(key)));
     },

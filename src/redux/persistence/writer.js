@@ -12,7 +12,7 @@ export const HUNG_MS = 5000;
 export function createWriter(storage, onHealthChange) {
   /** @type {Map<string, Change>} */
   const unsaved = new Map();
-  /** @type {Promise<void>} */
+  /** @type {Promise<unknown>} */
   let lastChange = Promise.resolve();
   let changesInLine = 0;
   /** @type {Promise<void> | undefined} */
@@ -29,13 +29,14 @@ export function createWriter(storage, onHealthChange) {
 
   /**
    * Runs one change, once, after those before it. With none, it starts at once.
-   * @param {Change} change
+   * @template Result
+   * @param {() => Promise<Result>} change
    */
   function inTurn(change) {
     async function run() {
       const watchdog = setTimeout(() => report(true), HUNG_MS);
       try {
-        await change();
+        return await change();
       } finally {
         clearTimeout(watchdog);
         if (--changesInLine === 0 && unsaved.size === 0) {

@@ -1,10 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { progressReset } from '../events';
+import { backupMerged, progressReset } from '../events';
 import { CountSchema, IdSchema } from '../schemas';
 import { SelectionSchema, isComplete, knownPartOf } from './selection';
 
-const PresetSchema = v.pipe(
+export const PresetSchema = v.pipe(
   v.object({ id: v.string(), name: v.string(), ...SelectionSchema.entries }),
   v.check(preset => isComplete(preset)),
 );
@@ -52,19 +52,28 @@ const presetsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(progressReset, (_state, { payload }) =>
-      noPresets(payload.generation),
-    ),
+    builder
+      .addCase(backupMerged, (state, { payload }) => {
+        state.list = payload.presets;
+      })
+      .addCase(progressReset, (_state, { payload }) =>
+        noPresets(payload.generation),
+      ),
 });
 
-/** The presets that this release can play. Any other is kept, and not shown. */
+/**
+ * The presets that this release can play. Any other is kept, and not shown.
+ * @param {Presets['list']} list
+ */
+export const playable = list =>
+  list.flatMap(({ id, name, ...stored }) => {
+    const selection = knownPartOf(stored);
+    return selection && isComplete(selection) ? { id, name, selection } : [];
+  });
+
 export const selectPresets = createSelector(
   [(/** @type {{presets: Presets}} */ state) => state.presets.list],
-  list =>
-    list.flatMap(({ id, name, ...stored }) => {
-      const selection = knownPartOf(stored);
-      return selection && isComplete(selection) ? { id, name, selection } : [];
-    }),
+  playable,
 );
 
 export const { presetSaved, presetDeleted, selectionChanged } =

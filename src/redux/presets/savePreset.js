@@ -4,7 +4,7 @@ import { caseless, tidy } from '../typedText';
 import { presetSaved, selectPresets } from './presetsSlice';
 
 export const MAX_PRESETS = 20;
-const MAX_NAME_LENGTH = 30;
+export const MAX_NAME_LENGTH = 30;
 
 /**
  * Why no more presets can be saved, or null while there is room.

@@ -1,6 +1,11 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { progressReset, roundAnswered, sessionAbandoned } from '../events';
+import {
+  backupMerged,
+  progressReset,
+  roundAnswered,
+  sessionAbandoned,
+} from '../events';
 import { CountSchema } from '../schemas';
 import { newSession, withRound } from '../sessions/session';
 import {
@@ -72,6 +77,9 @@ const practiceSlice = createSlice({
             endedAt: payload.at,
           });
         }
+      })
+      .addCase(backupMerged, (practice, { payload }) => {
+        practice.progress = payload.progress;
       })
       .addCase(progressReset, (_practice, { payload }) =>
         noPractice(payload.generation),

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { backupMerged } from '../events';
 import { TIMBRES } from '../playback/synthesis/renderNote';
 import { within } from '../schemas';
 
@@ -52,6 +53,10 @@ const settingsSlice = createSlice({
       Object.assign(state, event.payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(backupMerged, (state, { payload }) => {
+      Object.assign(state, payload.settings);
+    }),
 });
 
 export const { settingsChanged } = settingsSlice.actions;

@@ -89,7 +89,7 @@ test('each track remembers its selection, across tracks and visits', async () =>
   await tap('None');
   await choose('Intervals');
   expect(ticked()).toEqual(['Tritone', 'Octave', 'Ascending']);
-  await tap(/back/);
+  await tap(/back$/);
   await tap(/^Progressions/);
   expect(ticked()).toEqual([]);
 });
@@ -221,7 +221,7 @@ describe('presets', () => {
     await save('Set 21');
     expect(screen.getByText('Set 21')).toBeVisible();
 
-    await tap(/back/);
+    await tap(/back$/);
     await tap('Settings');
     await resetProgress();
     await killAndReopen(storage);

@@ -20,7 +20,7 @@ async function openMixed(storage) {
   const opened = await openWithPremium(storage);
   await tap('Settings');
   await choose('Mixed');
-  await tap(/back/);
+  await tap(/back$/);
   return opened;
 }
 

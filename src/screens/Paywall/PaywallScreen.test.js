@@ -25,7 +25,7 @@ async function openPaywall(script) {
 }
 
 async function expectStillFree() {
-  await tap(/back/);
+  await tap(/back$/);
   await leaveAndReturn();
   expect(button('Scales, Premium')).toBeVisible();
 }
@@ -83,7 +83,7 @@ describe('an unavailable store', () => {
     ]) {
       await tap(policy);
       expect(screen.getByText(heading)).toBeVisible();
-      await tap(/back/);
+      await tap(/back$/);
     }
   });
 

@@ -37,7 +37,7 @@ async function expectPaywallFrom(name) {
   await tap(name);
   expect(button(/^Lifetime/)).toBeVisible();
   expect(speaker.sounds).toHaveLength(soundsBefore);
-  await tap(/back/);
+  await tap(/back$/);
 }
 
 describe('a paying learner keeps Premium', () => {
@@ -208,7 +208,7 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
   await tap('Save preset');
   type('Preset name', 'Modes');
   await tap('Save');
-  await tap(/back/);
+  await tap(/back$/);
   await tap('Progress');
   await tap('Insights');
   appShop.lapse();
@@ -216,12 +216,12 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
   await wait(10_000);
   expect(screen.queryByText(/Confusions|Drill weak spots/)).toBeNull();
   await expectPaywallFrom('See plans');
-  await tap(/back/);
+  await tap(/back$/);
   expect(
     screen.getByLabelText('Chords: 85% right, 0 of 4 secure'),
   ).toBeVisible();
   await expectPaywallFrom('Insights, Premium');
-  await tap(/back/);
+  await tap(/back$/);
 
   await expectPaywallFrom(/^Continue path.*Premium$/);
   await expectPaywallFrom('Progressions, Premium');
@@ -231,7 +231,7 @@ test('after a lapse every way in leads to the Paywall, and the history stays', a
   );
   await tap(await onPath('Jazz turnarounds, locked, Premium'));
   await expectPaywallFrom('Skip ahead');
-  await tap(/back/);
+  await tap(/back$/);
   await tap('Custom');
   await tap('Load Modes');
   await expectPaywallFrom('Start');

@@ -73,7 +73,7 @@ describe('a pending purchase', () => {
 
   test('is what Restore tells of, until it is approved', async () => {
     await leavePending('Yearly');
-    await tap(/back/);
+    await tap(/back$/);
     await tap('Restore purchases');
     expect(screen.queryByText('No purchases found')).toBeNull();
     expect(screen.getByText('Nothing to restore yet')).toBeVisible();
@@ -94,7 +94,7 @@ describe('a pending purchase', () => {
     'is dropped at two days old, while the app %s',
     async (_how, lookAgain) => {
       const storage = await leavePending('Yearly');
-      await tap(/back/);
+      await tap(/back$/);
       jest.setSystemTime(Date.now() + 47.9 * HOUR_MS);
       await lookAgain(storage);
       expect(isAwaited()).toBe(true);

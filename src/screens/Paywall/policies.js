@@ -33,11 +33,13 @@ export const POLICIES = {
       'What is collected':
         'Nothing. Ear Training has no account, no analytics, no advertising and no server. It never records sound.',
       'What stays on this device':
-        'Your answers, lesson scores, presets and settings, and which plan you hold. They are left out of backups.',
+        'Your answers, lesson scores, presets and settings, and which plan you hold. They are left out of the phone’s automatic backups.',
+      'Backups that you save':
+        'Save a backup, in Settings, writes your answers, lesson scores, presets and settings to one file, in the place that you choose. The app sends it nowhere, and it holds no purchase. It is not encrypted, so anyone who has the file can read it. To restore, the app reads only the file that you pick.',
       'The store':
         'The app asks the store for prices and for what you have bought, and makes no other network call. The store handles payment under its own privacy policy, and the app never sees your payment details.',
       'Deleting your data':
-        'Reset all progress, in Settings, deletes your practice and presets. Deleting the app removes everything.',
+        'Reset all progress, in Settings, deletes your practice and presets. Deleting the app removes everything but the backups that you saved, which are yours to delete.',
     },
   },
 };

@@ -66,7 +66,7 @@ describe('a store that hangs', () => {
     await wait(10_000);
     expect(screen.getByText(SLOW)).toBeVisible();
     appShop.script.hanging = [];
-    await tap(/back/);
+    await tap(/back$/);
     await tap('See plans');
     await tap(/^Yearly/);
     expect(screen.getByText('Premium, yearly')).toBeVisible();
@@ -107,7 +107,7 @@ test('a Lifetime owner reaches Terms and Privacy from Settings', async () => {
   ]) {
     await tap(policy);
     expect(screen.getByText(heading)).toBeVisible();
-    await tap(/back/);
+    await tap(/back$/);
   }
 });
 

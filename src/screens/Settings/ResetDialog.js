@@ -11,6 +11,9 @@ import {
   matchResetWord,
   resetProgress,
 } from '../../redux/persistence/reset';
+import { JobStatus } from './JobStatus';
+import { SaveButton } from './SaveButton';
+import { useBackupJob } from './useBackupJob';
 
 const FIELD_LABEL = `Type ${RESET_WORD} to confirm`;
 const WRONG_WORD = `That is not ${RESET_WORD}. Type those five Latin letters, in any case.`;
@@ -24,9 +27,10 @@ export function ResetDialog({ onCancel, onDone }) {
   const [status, setStatus] = useState(
     /** @type {'ready' | 'working' | 'failed'} */ ('ready'),
   );
+  const backup = useBackupJob();
   const match = matchResetWord(typed);
   const isWorking = status === 'working';
-  const canReset = match === 'complete' && !isWorking;
+  const canReset = match === 'complete' && !isWorking && !backup.isBusy;
   const problem =
     match === 'wrong' ? WRONG_WORD : status === 'failed' && NOT_RESET;
 
@@ -51,6 +55,12 @@ export function ResetDialog({ onCancel, onDone }) {
         This deletes your streak, your lesson scores, your presets and every
         answer, for good. Your settings and Premium stay.
       </Text>
+      <JobStatus job={backup} />
+      <SaveButton
+        job={backup}
+        title="Save a backup first"
+        disabled={isWorking}
+      />
       <Text variant="label">{FIELD_LABEL}</Text>
       <Field
         label={FIELD_LABEL}

@@ -20,8 +20,10 @@ import { playSample, playTimbreSample } from '../../redux/examples/examples';
 import { PolicyLinks } from '../Paywall/PolicyLinks';
 import { SoundNotice } from '../SoundNotice';
 import { useSilenceOnLeaving } from '../useSound';
+import { BackupCard } from './BackupCard';
 import { PlanCard } from './PlanCard';
 import { ResetDialog } from './ResetDialog';
+import { useBackupJob } from './useBackupJob';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Settings'>} props */
 export function SettingsScreen({ navigation }) {
@@ -30,6 +32,7 @@ export function SettingsScreen({ navigation }) {
   const [reset, setReset] = useState(
     /** @type {'idle' | 'asking' | 'done'} */ ('idle'),
   );
+  const job = useBackupJob();
   useSilenceOnLeaving();
 
   /** @param {Partial<typeof settings>} changes */
@@ -97,6 +100,7 @@ export function SettingsScreen({ navigation }) {
         />
       </Card>
       <PlanCard onSeePlans={() => navigation.navigate('Paywall')} />
+      <BackupCard job={job} />
       {reset === 'done' && (
         <Notice
           title="Progress reset"
@@ -108,11 +112,9 @@ export function SettingsScreen({ navigation }) {
       <Button
         title="Reset all progress"
         tone="wrong"
+        disabled={job.isBusy}
         onPress={() => setReset('asking')}
       />
-      <Text variant="caption" tone="muted" centered>
-        Your practice is stored only on this device.
-      </Text>
       <PolicyLinks
         onOpen={policy => navigation.navigate('Policy', { policy })}
       />

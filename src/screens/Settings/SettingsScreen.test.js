@@ -24,7 +24,7 @@ async function openSettings(storage) {
 }
 
 async function startDrill() {
-  await tap(/back/);
+  await tap(/back$/);
   await startLesson();
 }
 
@@ -63,7 +63,7 @@ test('a sample frees the speaker when it ends, and stops on leaving', async () =
   expect(speaker.hasFocus).toBe(false);
   await choose('Synth');
   expect(speaker.sounding()).toBe(1);
-  await tap(/back/);
+  await tap(/back$/);
   await wait(10);
   expect(speaker.sounding()).toBe(0);
 });
@@ -145,7 +145,7 @@ describe('reset', () => {
     await choose('Organ');
     await resetProgress();
     expect(screen.getByText('Progress reset')).toBeVisible();
-    await tap(/back/);
+    await tap(/back$/);
     expect(screen.getByLabelText('Streak: 0 days')).toBeVisible();
     expect(storage.keys('archive')).toEqual([]);
     expect(storage.read('practice').progress).toEqual({
@@ -170,7 +170,7 @@ describe('reset', () => {
   ])('takes %j', async typed => {
     await openSettings(storageWithPassed(3));
     await resetProgress(typed);
-    await tap(/back/);
+    await tap(/back$/);
     expect(button(/^Continue path, Lesson 1 of/)).toBeVisible();
   });
 
@@ -188,7 +188,7 @@ describe('reset', () => {
     await wait(20);
     expect(screen.queryByText(/^That is not RESET/) !== null).toBe(isExplained);
     await tap('Cancel');
-    await tap(/back/);
+    await tap(/back$/);
     expect(button(/^Continue path.*The tritone/)).toBeVisible();
   });
 
@@ -203,7 +203,7 @@ describe('reset', () => {
 
     storage.before = () => {};
     await tap('Cancel');
-    await tap(/back/);
+    await tap(/back$/);
     await wait(10_000);
     expect(screen.getByLabelText('Today: 3 of 20')).toBeVisible();
     expect(storage.values).toEqual(before);

@@ -4,11 +4,10 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  View,
 } from 'react-native';
 import { Button } from '../../components/Button';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { Notice } from '../../components/Notice';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { GUTTER, useColors } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -45,16 +44,7 @@ function Rebuilding({ fraction }) {
       <Text tone="muted" centered>
         {title} from your past sessions…
       </Text>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(100 * fraction)}
-      >
-        <ProgressBar fraction={fraction} />
-      </View>
+      <LabelledProgress label={title} fraction={fraction} />
     </>
   );
 }

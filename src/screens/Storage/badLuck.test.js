@@ -44,7 +44,7 @@ async function liveALittle(seed, failureRate) {
   await tap('Save preset');
   type('Preset name', 'All');
   await tap('Save');
-  await tap(/back/);
+  await tap(/back$/);
   await practise(2);
   await wait(failureRate * 60_000);
   expect(contentsOf(storage.values).answers.length).toBeGreaterThanOrEqual(
@@ -53,7 +53,7 @@ async function liveALittle(seed, failureRate) {
   await tap('Settings');
   await resetProgress();
   await wait(500);
-  await tap(/back/);
+  await tap(/back$/);
   await practise(3);
   await wait(60_000);
   remember();

@@ -44,7 +44,7 @@ test('what 0.1.0 stored opens whole', async () => {
   await tap('Lesson path');
   expect(button('Four easy distances, passed, best 85%')).toBeVisible();
   expect(button('Seconds and thirds, available, best 75%')).toBeVisible();
-  await tap(/back/);
+  await tap(/back$/);
   await tap('Settings');
   for (const name of ['Organ', 'High']) {
     expect(screen.getByRole('radio', { name })).toBeChecked();
@@ -52,7 +52,7 @@ test('what 0.1.0 stored opens whole', async () => {
   expect(screen.getByText('120 BPM')).toBeVisible();
   expect(screen.getByText('75%')).toBeVisible();
 
-  await tap(/back/);
+  await tap(/back$/);
   await tap('Progress');
   expect(
     screen.getByLabelText('Daily accuracy: 3 Jan 87%, 4 Jan 74%'),
@@ -89,7 +89,7 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
   expect(button('Load Café 🎷')).toHaveTextContent(
     /10 chords · harmonic · 15 rounds/,
   );
-  await tap(/back/);
+  await tap(/back$/);
   await tap('Settings');
   expect(screen.getByText('Premium, yearly')).toBeVisible();
 
@@ -208,7 +208,7 @@ test('a sound, direction or exercise that this release lacks is kept, and not sh
   );
   await tap('Custom');
   expect(button('Load Café 🎷')).toHaveTextContent(/9 chords/);
-  await tap(/back/);
+  await tap(/back$/);
   await tap('Progress');
   await tap('Insights');
   expect(screen.queryByText(/damaged|kazoo|sideways/i)).toBeNull();

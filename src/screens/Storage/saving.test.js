@@ -147,7 +147,7 @@ describe('a reset whose write hangs', () => {
       await wait(5000);
       expect(screen.queryByText('Resetting…')).toBeNull();
       expect(screen.getByText('Not saved yet')).toBeVisible();
-      await tap(/back/);
+      await tap(/back$/);
       await practise(2);
       expect(screen.getByLabelText('Today: 2 of 20')).toBeVisible();
 
@@ -167,7 +167,7 @@ describe('a reset whose write hangs', () => {
     await resetProgress();
     storage.before = () => {};
     await wait(5000);
-    await tap(/back/);
+    await tap(/back$/);
     await practise(2);
     await wait(20_000);
     expect(screen.queryByText('Not saved yet')).toBeNull();
@@ -226,7 +226,7 @@ describe('a reset killed halfway', () => {
     storage.before = failing(method => method === 'removeMany');
     await tap('Settings');
     await resetProgress();
-    await tap(/back/);
+    await tap(/back$/);
     await practise(2);
 
     const reopened = await killAndReopen(storage);

@@ -1,0 +1,119 @@
+import * as v from 'valibot';
+import { createIndex } from '../persistence/pastSessions';
+import {
+  EndSchema,
+  FILE_FORMAT,
+  FILE_VERSION,
+  StateSchema,
+  TitleSchema,
+  sessionOf,
+} from './fileFormat';
+import { headOf, readLines, tailOf } from './lines';
+import { BackupProblem } from './problem';
+
+export const MAX_FILE_BYTES = 100_000_000;
+
+const SIGNATURE = `{"format":"${FILE_FORMAT}","version":`;
+
+/** @typedef {import('./files').PickedFile} PickedFile */
+/** @typedef {import('../persistence/pastSessions').OnProgress} OnProgress */
+
+/**
+ * What is wrong with a file, as far as its size and its two ends tell.
+ * @param {PickedFile} file
+ * @returns {Promise<import('./problem').Reason | undefined>}
+ */
+async function plainFaultOf(file) {
+  if (file.size > MAX_FILE_BYTES) {
+    return 'tooLarge';
+  }
+  const head = (await headOf(file)).replace(/\s/g, '');
+  if (head === '') {
+    return 'empty';
+  }
+  if (!SIGNATURE.startsWith(head.slice(0, SIGNATURE.length))) {
+    return 'foreign';
+  }
+  if (parseInt(head.slice(SIGNATURE.length), 10) > FILE_VERSION) {
+    return 'newer';
+  }
+  return /\{\s*"end":\s*\d+\s*\}/.test(await tailOf(file)) ? undefined : 'cut';
+}
+
+/**
+ * An editor may have written a preset's name out in UTF-8.
+ * @param {string} bytes
+ */
+const fromUtf8 = bytes =>
+  /[^\0-\x7F]/.test(bytes) ? decodeURIComponent(escape(bytes)) : bytes;
+
+/**
+ * Checks every line, and hands over the sessions a few at a time.
+ * @param {PickedFile} file
+ * @param {OnProgress} onProgress It throws to stop.
+ * @param {(sessions: import('../sessions/session').Session[]) => void | Promise<void>} visit
+ * @throws {BackupProblem}
+ */
+export async function readBackup(file, onProgress, visit) {
+  const fault = await plainFaultOf(file);
+  if (fault) {
+    throw new BackupProblem(fault);
+  }
+  /** @type {v.InferOutput<typeof TitleSchema> | undefined} */
+  let title;
+  /** @type {import('./fileFormat').SavedState | undefined} */
+  let state;
+  /** @type {number | undefined} */
+  let end;
+  let sessionLines = 0;
+
+  /** @param {string} text */
+  function sessionsIn(text) {
+    try {
+      const line = JSON.parse(fromUtf8(text));
+      if (end !== undefined) {
+        throw new Error('A line follows the last');
+      } else if (!title) {
+        title = v.parse(TitleSchema, line);
+      } else if (!state) {
+        state = v.parse(StateSchema, line, { abortEarly: true });
+      } else if ('end' in line) {
+        end = v.parse(EndSchema, line).end;
+      } else {
+        sessionLines++;
+        return [sessionOf(line)];
+      }
+      return [];
+    } catch {
+      throw new BackupProblem('damaged');
+    }
+  }
+
+  await readLines(file, onProgress, lines => visit(lines.flatMap(sessionsIn)));
+  if (!title || !state || end !== sessionLines) {
+    throw new BackupProblem('damaged');
+  }
+  return { savedAt: title.savedAt, ...state };
+}
+
+/**
+ * Checks a whole file and says what it holds. It changes nothing.
+ * @param {PickedFile} file
+ * @param {OnProgress} onProgress
+ */
+export async function inspectBackup(file, onProgress) {
+  const index = createIndex();
+  const { savedAt, presets, settings } = await readBackup(
+    file,
+    onProgress,
+    sessions => sessions.forEach(session => index.add(session, '')),
+  );
+  return {
+    savedAt,
+    ...index.totals(),
+    presets: presets.length,
+    hasSettings: settings !== null,
+  };
+}
+
+/** @typedef {Awaited<ReturnType<typeof inspectBackup>>} Contents */

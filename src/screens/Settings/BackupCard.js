@@ -1,0 +1,92 @@
+import { useEffect, useState } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Heading } from '../../components/Heading';
+import { Text } from '../../components/Text';
+import { pickFile } from '../../redux/backup/files';
+import { mergeBackup } from '../../redux/backup/mergeBackup';
+import { MAX_FILE_BYTES, inspectBackup } from '../../redux/backup/readBackup';
+import { useAppDispatch } from '../../redux/hooks';
+import { describeAdded } from './backupWords';
+import { JobStatus } from './JobStatus';
+import { RestoreDialog } from './RestoreDialog';
+import { SaveButton } from './SaveButton';
+
+const NOT_RESTORED = 'Nothing was restored';
+
+/**
+ * @typedef {object} Offer
+ * @property {import('../../redux/backup/files').PickedFile} file
+ * @property {import('../../redux/backup/readBackup').Contents} contents
+ */
+
+/** @param {{job: import('./useBackupJob').BackupJob}} props */
+export function BackupCard({ job }) {
+  const dispatch = useAppDispatch();
+  const [offer, setOffer] = useState(/** @type {Offer | null} */ (null));
+  useEffect(
+    () => () => {
+      offer?.file.close();
+    },
+    [offer],
+  );
+
+  const choose = () =>
+    job.run({
+      doing: 'Reading the file',
+      failed: NOT_RESTORED,
+      otherwise: 'unopened',
+      async work(onProgress) {
+        const file = await pickFile(MAX_FILE_BYTES);
+        try {
+          const contents = await inspectBackup(file, onProgress);
+          onProgress(1);
+          setOffer({ file, contents });
+        } catch (error) {
+          await file.close();
+          throw error;
+        }
+      },
+    });
+
+  /** @param {Offer} accepted */
+  const merge = ({ file }) =>
+    job.run({
+      doing: 'Merging',
+      failed: NOT_RESTORED,
+      otherwise: 'unmerged',
+      async work(onProgress) {
+        try {
+          const added = await dispatch(mergeBackup(file, onProgress));
+          return { title: 'Backup restored', detail: describeAdded(added) };
+        } finally {
+          setOffer(null);
+        }
+      },
+    });
+
+  return (
+    <Card>
+      <Heading>Backup</Heading>
+      <Text variant="caption" tone="muted">
+        Your practice is stored only on this device. A backup is one file that
+        takes it to a new phone, with your presets and settings.
+      </Text>
+      {!offer && <JobStatus job={job} />}
+      <SaveButton job={job} title="Save a backup" />
+      <Button
+        title="Restore from a backup"
+        disabled={job.isBusy}
+        onPress={choose}
+      />
+      {offer && (
+        <RestoreDialog
+          contents={offer.contents}
+          job={job}
+          onMerge={() => merge(offer)}
+          onCancel={job.isBusy ? job.cancel : () => setOffer(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { selectIsUnpractised } from '../../redux/backup/mergeBackup';
+import { useAppSelector } from '../../redux/hooks';
+import { longDate } from '../dateWords';
+import { holdings } from './backupWords';
+import { JobStatus } from './JobStatus';
+
+/**
+ * @param {object} props
+ * @param {import('../../redux/backup/readBackup').Contents} props.contents
+ * @param {import('./useBackupJob').BackupJob} props.job
+ * @param {() => void} props.onMerge
+ * @param {() => void} props.onCancel
+ */
+export function RestoreDialog({ contents, job, onMerge, onCancel }) {
+  const isUnpractised = useAppSelector(selectIsUnpractised);
+  return (
+    <Dialog title="Restore this backup?" onDismiss={onCancel}>
+      <Text>
+        Saved on {longDate(contents.savedAt)}, with {holdings(contents)}.
+      </Text>
+      <Text tone="muted">
+        Merging adds what this device lacks. Nothing is lost or counted twice.{' '}
+        {isUnpractised && contents.hasSettings
+          ? 'Its settings come too.'
+          : 'Your settings stay as they are.'}
+      </Text>
+      <JobStatus job={job} />
+      <ButtonRow>
+        <Button title="Cancel" onPress={onCancel} />
+        <Button title="Merge" filled disabled={job.isBusy} onPress={onMerge} />
+      </ButtonRow>
+    </Dialog>
+  );
+}
