@@ -111,7 +111,7 @@ export function createLearner(app, visited) {
 
     async leaveAndReturn() {
       for (const state of ['background', 'active']) {
-        app.emit('appStateDidChange', { app_state: state });
+        app.setState(state);
         await wait();
       }
     },

@@ -7,6 +7,7 @@ import { readJson } from '../project.mjs';
 
 const ROOT_TAG = 1;
 const WARNING_LEVEL = 2;
+const SHEET_MS = 200;
 
 /**
  * @param bundle A `vm.Script`.
@@ -19,6 +20,8 @@ export const createPhone = (platform, bundle, complain) => ({
   clock: { now: new Date(2027, 0, 5, 10).getTime() },
   databases: {},
   purchases: [],
+  cache: new Map(),
+  documents: new Map(),
 });
 
 /** Starts the app in a new realm, as the native host does. An earlier run just gets no more time. */
@@ -41,6 +44,18 @@ export function launch(phone) {
       callables
         .get('RCTDeviceEventEmitter')()
         .emit(...event),
+    setState: state => app.emit('appStateDidChange', { app_state: state }),
+
+    /** Shows a sheet of the system's, which on Android sends the app to the background. */
+    async showSheet(choose) {
+      const leavesApp = phone.platform === 'android';
+      if (leavesApp) {
+        timers.schedule(() => app.setState('background'));
+        timers.schedule(() => app.setState('active'), SHEET_MS + 1);
+      }
+      await new Promise(resolve => timers.schedule(resolve, SHEET_MS));
+      return choose();
+    },
   };
 
   timers.installIn(realm);

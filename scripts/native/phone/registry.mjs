@@ -1,6 +1,7 @@
 /** The native modules that the bundle can ask for. */
 import { nativeLibraries } from '../project.mjs';
 import { audio } from './modules/audio.mjs';
+import { documentPicker, fileAccess } from './modules/files.mjs';
 import { MAY_BE_ABSENT, reactNativeModules } from './modules/reactNative.mjs';
 import { shop } from './modules/shop.mjs';
 import * as small from './modules/small.mjs';
@@ -8,7 +9,14 @@ import { storage } from './modules/storage.mjs';
 import { expectInSpec } from './specs.mjs';
 
 /** Each has the module's `name`, its `spec` under node_modules, and `create(app)`. */
-const LIBRARIES = [audio, shop, storage, ...Object.values(small)];
+const LIBRARIES = [
+  audio,
+  documentPicker,
+  fileAccess,
+  shop,
+  storage,
+  ...Object.values(small),
+];
 
 /** Only the app's own dependencies are linked into it. */
 const isLinked = ({ spec }) =>

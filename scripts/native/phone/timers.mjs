@@ -31,8 +31,11 @@ export function createTimers(clock) {
     cancel,
     uptime,
 
-    /** A promise for what native code works out on another thread. */
-    later: work => new Promise(resolve => schedule(resolve, 1)).then(work),
+    /** Makes a native method that works on another thread, and answers with a promise. */
+    deferred:
+      work =>
+      (...args) =>
+        new Promise(resolve => schedule(resolve, 1)).then(() => work(...args)),
 
     /** Runs all that falls due, in order, each with its microtasks. */
     async advance(ms) {

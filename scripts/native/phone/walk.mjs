@@ -81,19 +81,56 @@ async function readHistory(learner) {
   return history;
 }
 
+async function findPremiumAndCharts(learner) {
+  await learner.tap('Progress');
+  learner.seesView('RNSVGPath');
+  await learner.tap(/^Insights/);
+  learner.isOn('Insights');
+  await learner.tap('Go back', 'Go back');
+}
+
+async function saveBackup(learner) {
+  const { cache, documents } = learner.app.phone;
+  await learner.tap('Settings', 'Save a backup');
+  learner.sees('Backup saved');
+  expectEqual('Documents saved', documents.size, 1);
+  expectEqual('Left in the cache by saving', [...cache.keys()], []);
+}
+
+async function restoreBackup(learner) {
+  const { cache } = learner.app.phone;
+  await learner.tap('Settings', 'Restore from a backup', 'Merge');
+  learner.sees('Backup restored');
+  expectEqual('Left in the cache by restoring', [...cache.keys()], []);
+  await learner.goBack();
+}
+
 export async function walk(newPhone, open) {
-  const phone = newPhone();
-  const learner = await open(phone);
+  const oldPhone = newPhone();
+  let learner = await open(oldPhone);
   await passLesson(learner);
   await browse(learner);
   await buyPremium(learner);
   await savePreset(learner);
   const history = await readHistory(learner);
 
-  const next = await open(phone);
-  expectEqual('After a relaunch', await readHistory(next), history);
-  await next.tap('Progress');
-  next.seesView('RNSVGPath');
-  await next.tap(/^Insights/);
-  next.isOn('Insights');
+  learner = await open(oldPhone);
+  expectEqual('After a relaunch', await readHistory(learner), history);
+  await findPremiumAndCharts(learner);
+  await saveBackup(learner);
+
+  // The file and the store account move to a new phone, and nothing else does.
+  const { clock, documents, purchases } = oldPhone;
+  const phone = { ...newPhone(), clock, documents, purchases };
+  learner = await open(phone);
+  assert.notDeepEqual(await readHistory(learner), history);
+  await restoreBackup(learner);
+  expectEqual('After restoring', await readHistory(learner), history);
+
+  learner = await open(phone);
+  expectEqual(
+    'After restoring and a relaunch',
+    await readHistory(learner),
+    history,
+  );
 }

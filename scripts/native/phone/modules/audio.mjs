@@ -77,8 +77,8 @@ function createContext(app, sampleRate, listeners) {
   let ranMs = 0;
   let changedAt = 0;
 
-  const become = state => () =>
-    timers.later(() => {
+  const become = state =>
+    timers.deferred(() => {
       if (context.state === 'closed' && state !== 'closed') {
         throw new app.realm.Error('The context is closed');
       }
@@ -137,7 +137,7 @@ export const audio = {
   spec: 'react-native-audio-api/src/specs/NativeAudioAPIModule.ts',
   create: app => ({
     install: () => install(app),
-    setAudioSessionActivity: () => app.timers.later(() => {}),
+    setAudioSessionActivity: app.timers.deferred(() => {}),
     ...unseen('setAudioSessionOptions', 'observeAudioInterruptions'),
   }),
 };

@@ -81,7 +81,7 @@ const ONLY_ON = {
     ModalManager: EMITTER,
     LinkingManager: {
       ...EMITTER,
-      getInitialURL: () => timers.later(() => null),
+      getInitialURL: timers.deferred(() => null),
     },
     StatusBarManager: {
       ...EMITTER,
@@ -103,7 +103,7 @@ const ONLY_ON = {
     },
     NativeAnimatedModule: ANIMATED,
     DeviceEventManager: unseen('invokeDefaultBackPressHandler'),
-    IntentAndroid: { getInitialURL: () => timers.later(() => null) },
+    IntentAndroid: { getInitialURL: timers.deferred(() => null) },
     SoundManager: unseen('playTouchSound'),
     StatusBarManager: {
       ...constants({ HEIGHT: INSETS.top, DEFAULT_BACKGROUND_COLOR: 0 }),

@@ -69,12 +69,13 @@ function requestedProduct({ apple, google }) {
   return id;
 }
 
-function createIap({ phone: { platform, purchases, clock }, timers }) {
+function createIap({
+  phone: { platform, purchases, clock },
+  timers,
+  showSheet,
+}) {
   const listeners = [];
-  const answering =
-    work =>
-    (...args) =>
-      timers.later(() => work(...args));
+  const { deferred } = timers;
   const owned = type =>
     purchases
       .filter(row => !type || PRODUCTS[row.productId].type === type)
@@ -83,24 +84,25 @@ function createIap({ phone: { platform, purchases, clock }, timers }) {
   return {
     ...unseen('addPurchaseErrorListener'),
     addPurchaseUpdatedListener: listener => listeners.push(listener),
-    initConnection: answering(() => true),
-    syncIOS: answering(() => true),
-    fetchProducts: answering((ids, type) =>
+    initConnection: deferred(() => true),
+    syncIOS: deferred(() => true),
+    fetchProducts: deferred((ids, type) =>
       ids
         .filter(id => PRODUCTS[id]?.type === type)
         .map(id => productOf(platform, id)),
     ),
     // The outcome goes to the listeners, and not to the caller.
-    requestPurchase: answering(request => {
-      const productId = requestedProduct(request);
-      const row = { productId, at: clock.now, isFinished: false };
-      purchases.push(row);
-      timers.schedule(() =>
-        listeners.forEach(listener => listener(purchaseOf(platform, row))),
-      );
-      return null;
-    }),
-    finishTransaction: answering(({ ios, android }) => {
+    requestPurchase: request =>
+      showSheet(() => {
+        const productId = requestedProduct(request);
+        const row = { productId, at: clock.now, isFinished: false };
+        purchases.push(row);
+        timers.schedule(() =>
+          listeners.forEach(listener => listener(purchaseOf(platform, row))),
+        );
+        return null;
+      }),
+    finishTransaction: deferred(({ ios, android }) => {
       assert.ok(!android?.isConsumable, 'Premium was consumed');
       const index = owned().findIndex(
         ({ id, purchaseToken }) =>
@@ -109,8 +111,8 @@ function createIap({ phone: { platform, purchases, clock }, timers }) {
       purchases[index].isFinished = true;
       return true;
     }),
-    getAvailablePurchases: answering(options => owned(options?.android?.type)),
-    getActiveSubscriptions: answering(() =>
+    getAvailablePurchases: deferred(options => owned(options?.android?.type)),
+    getActiveSubscriptions: deferred(() =>
       owned('subs').map(purchase => ({ ...purchase, isActive: true })),
     ),
   };

@@ -9,8 +9,11 @@ export const netInfo = {
   create: ({ timers }) => ({
     ...EMITTER,
     ...unseen('configure'),
-    getCurrentState: () =>
-      timers.later(() => ({ type: 'wifi', isConnected: true, details: {} })),
+    getCurrentState: timers.deferred(() => ({
+      type: 'wifi',
+      isConnected: true,
+      details: {},
+    })),
   }),
 };
 

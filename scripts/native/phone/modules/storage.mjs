@@ -3,10 +3,10 @@ export const storage = {
   name: 'RNAsyncStorage',
   spec: '@react-native-async-storage/async-storage/src/native-module/NativeAsyncStorage.ts',
   create({ phone: { databases }, timers }) {
-    const using =
-      work =>
-      (name, ...args) =>
-        timers.later(() => work((databases[name] ??= new Map()), ...args));
+    const using = work =>
+      timers.deferred((name, ...args) =>
+        work((databases[name] ??= new Map()), ...args),
+      );
     return {
       getValues: using((rows, keys) =>
         keys.map(key => ({ key, value: rows.get(key) ?? null })),
