@@ -1,5 +1,6 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Theme } from './components/theme';
 import { Root } from './navigation/Root';
 
 /** @param {{store: import('./redux/store').Store, children?: import('react').ReactNode}} props */
@@ -7,8 +8,10 @@ export function App({ store, children }) {
   return (
     <Provider store={store}>
       <SafeAreaProvider>
-        <Root />
-        {children}
+        <Theme>
+          <Root />
+          {children}
+        </Theme>
       </SafeAreaProvider>
     </Provider>
   );

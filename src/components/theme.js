@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 const light = {
@@ -49,7 +50,17 @@ export const RADIUS = 16;
 export const MIN_TARGET = 48;
 export const MAX_COLUMN_WIDTH = 520;
 
-export const useIsDark = () => useColorScheme() === 'dark';
+const IsDark = createContext(false);
+
+/**
+ * Follows the system's light or dark setting once, and not in every piece of text.
+ * @param {{children: import('react').ReactNode}} props
+ */
+export const Theme = ({ children }) => (
+  <IsDark value={useColorScheme() === 'dark'}>{children}</IsDark>
+);
+
+export const useIsDark = () => useContext(IsDark);
 
 export const useColors = () => (useIsDark() ? dark : light);
 
