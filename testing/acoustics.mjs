@@ -39,17 +39,20 @@ export function midiOf(samples, sampleRate = RATE) {
   return round(69 + 12 * log2(hz / 440));
 }
 
-const taper = (i, length) => sin((PI * i) / length) ** 8;
+const taperOf = length =>
+  Float64Array.from({ length }, (_, i) => sin((PI * i) / length) ** 8);
+
+const PARTIAL_TAPER = taperOf(RATE / 4);
 
 /** The component at one frequency, over a quarter of a second. */
 export function partialAt(samples, hz, fromSeconds) {
   const first = round(fromSeconds * RATE);
-  const length = RATE / 4;
+  const { length } = PARTIAL_TAPER;
   let real = 0;
   let imaginary = 0;
   for (let i = 0; i < length; i++) {
     const angle = (2 * PI * hz * (first + i)) / RATE;
-    const sample = samples[first + i] * taper(i, length);
+    const sample = samples[first + i] * PARTIAL_TAPER[i];
     real += sample * cos(angle);
     imaginary -= sample * sin(angle);
   }
@@ -66,20 +69,20 @@ export function exactHz(samples, hz) {
 }
 
 const SPECTRUM_SIZE = 32768;
+const SPECTRUM_TAPER = taperOf(SPECTRUM_SIZE);
+const fft = new FFT(SPECTRUM_SIZE);
 
 /** The level in each bin, over three quarters of a second. */
 export function spectrumOf(samples, fromSeconds) {
-  const fft = new FFT(SPECTRUM_SIZE);
-  const bins = fft.createComplexArray();
+  const bins = new Float64Array(2 * SPECTRUM_SIZE);
   const first = round(fromSeconds * RATE);
   fft.realTransform(
     bins,
-    Float64Array.from(
-      samples.subarray(first, first + SPECTRUM_SIZE),
-      (x, i) => x * taper(i, SPECTRUM_SIZE),
+    new Float64Array(samples.subarray(first, first + SPECTRUM_SIZE)).map(
+      (x, i) => x * SPECTRUM_TAPER[i],
     ),
   );
-  return Float64Array.from({ length: SPECTRUM_SIZE / 2 }, (_, bin) =>
+  return new Float64Array(SPECTRUM_SIZE / 2).map((_, bin) =>
     hypot(bins[2 * bin], bins[2 * bin + 1]),
   );
 }

@@ -23,9 +23,12 @@ async function openInsights(runs) {
 async function playDrill() {
   const asked = {};
   for (let round = 0; round < 20; round++) {
-    asked[heardItem().id] = ITEMS.filter(item =>
-      screen.queryByLabelText(item.spoken),
-    ).map(item => item.id);
+    const labels = screen
+      .getAllByLabelText(/./)
+      .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+    asked[heardItem().id] = ITEMS.flatMap(({ id, spoken }) =>
+      labels.filter(label => label === spoken).map(() => id),
+    );
     await answerRight();
     await tap('Next');
   }
