@@ -1,3 +1,6 @@
+const { readFileSync, readdirSync } = require('node:fs');
+const path = require('node:path');
+
 // A zone with daylight saving, so that the tests of local dates mean something.
 process.env.TZ = 'America/New_York';
 
@@ -33,35 +36,60 @@ const BUSY_GLOBALS = [
   'Reflect',
   'Set',
   'String',
-  'Symbol',
   'WeakMap',
   'process',
 ];
 
-const project = (displayName, platform, folders) => ({
+const project = (displayName, platform, files) => ({
   displayName,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/src'],
-  testMatch: folders.map(folder => `<rootDir>/src/${folder}/*.test.js`),
+  testMatch: files.map(file => `<rootDir>/src/${file}`),
   setupFiles: ['<rootDir>/testing/overheads.js'],
   globals: { __DEV__: true },
   sandboxInjectedGlobals: BUSY_GLOBALS,
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/testing/transform.js' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
 });
 
-const SCREENS = ['screens/**', 'navigation'];
+/** What a screen test names if it reaches code that differs between iOS and Android. */
+const BY_PLATFORM = [
+  /\bPlatform\b/,
+  /\b(pressSystemBack|recreateScreens)\b/,
+  /\b(appShop|shopWith)\b/,
+  /\bspeaker\.(emit|changeRoute|startingMs)\b/,
+  /\bslidingComplete\b/,
+  /\btesting\/(backups|fakeFiles)\b/,
+];
+
+const SOURCE = path.join(__dirname, 'src');
+
+const differsByPlatform = file => {
+  const text = readFileSync(path.join(SOURCE, file), 'utf8');
+  return BY_PLATFORM.some(sign => sign.test(text));
+};
+
+const tests = readdirSync(SOURCE, { recursive: true })
+  .filter(file => file.endsWith('.test.js'))
+  .map(file => file.replaceAll(path.sep, '/'));
+const isOfScreens = file => /^(screens|navigation)\//.test(file);
+const screens = tests.filter(isOfScreens);
 
 module.exports = {
   projects: [
-    project('ios', 'ios', SCREENS),
-    project('android', 'android', SCREENS),
-    // The rules are the same on both.
-    project('rules', 'ios', ['redux/**', 'components']),
+    project('ios', 'ios', screens),
+    project('android', 'android', screens.filter(differsByPlatform)),
+    project(
+      'rules',
+      'ios',
+      tests.filter(file => !isOfScreens(file)),
+    ),
   ],
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/testing/sequencer.js',
   testTimeout: 60000,
 };
