@@ -1,3 +1,4 @@
+import { tourBackup } from './backup.mjs';
 import { tourCustom } from './customTour.mjs';
 import { tourKeys } from './inKey.mjs';
 import { button, tapUnhurried } from './learner.mjs';
@@ -64,6 +65,7 @@ async function tourScreens(page, url, visit) {
   await page.getByLabel('Search').fill('zzz');
   await visit('no match');
   await visit('Settings', /back$/, 'Settings');
+  await tourBackup(page, visit);
   await visit('reset dialog', 'Reset all progress');
   await page.reload();
 

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { seededRandom } from '../src/redux/random';
 import { speaker } from './fakeAudioApi';
+import { disk } from './fakeFiles';
 import { network } from './fakeNetwork';
+import { FROZEN } from './frozenBackup';
 import {
   appShop,
   leaveAndReturn,
@@ -114,6 +116,14 @@ export function createMonkey(seed) {
     );
     const chosen = pick(leaning ?? controls);
     tried.add(nameOf(chosen));
+    if (/backup/.test(nameOf(chosen))) {
+      disk.cancelsSaving = random() < 0.25;
+      disk.picked = pick([
+        FROZEN,
+        disk.saved.at(-1)?.text ?? FROZEN,
+        pick([null, '', FROZEN.slice(0, 999)]),
+      ]);
+    }
     return tap(chosen);
   }
 

@@ -13,7 +13,8 @@ import { BackupProblem } from './problem';
 
 export const MAX_FILE_BYTES = 100_000_000;
 
-const SIGNATURE = `{"format":"${FILE_FORMAT}","version":`;
+const SIGNATURE = `"format":"${FILE_FORMAT}"`;
+const TITLE_LENGTH = 200;
 
 /** @typedef {import('./files').PickedFile} PickedFile */
 /** @typedef {import('../persistence/pastSessions').OnProgress} OnProgress */
@@ -27,17 +28,17 @@ async function plainFaultOf(file) {
   if (file.size > MAX_FILE_BYTES) {
     return 'tooLarge';
   }
-  const head = (await headOf(file)).replace(/\s/g, '');
+  const head = (await headOf(file)).replace(/\s/g, '').slice(0, TITLE_LENGTH);
   if (head === '') {
     return 'empty';
   }
-  if (!SIGNATURE.startsWith(head.slice(0, SIGNATURE.length))) {
-    return 'foreign';
+  if (!head.includes(SIGNATURE)) {
+    return `{${SIGNATURE}`.startsWith(head) ? 'cut' : 'foreign';
   }
-  if (parseInt(head.slice(SIGNATURE.length), 10) > FILE_VERSION) {
+  if (Number(/"version":(\d+)/.exec(head)?.[1]) > FILE_VERSION) {
     return 'newer';
   }
-  return /\{\s*"end":\s*\d+\s*\}/.test(await tailOf(file)) ? undefined : 'cut';
+  return /"end"\s*:[^}]*\}/.test(await tailOf(file)) ? undefined : 'cut';
 }
 
 /**

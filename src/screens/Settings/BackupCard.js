@@ -84,7 +84,10 @@ export function BackupCard({ job }) {
           contents={offer.contents}
           job={job}
           onMerge={() => merge(offer)}
-          onCancel={job.isBusy ? job.cancel : () => setOffer(null)}
+          onCancel={() => {
+            job.cancel();
+            setOffer(null);
+          }}
         />
       )}
     </Card>

@@ -8,6 +8,7 @@ import { StepSlider } from '../../components/StepSlider';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { percent, plural } from '../../components/format';
+import { selectIsUnpractised } from '../../redux/backup/mergeBackup';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { STREAK_ROUNDS } from '../../redux/progress/streak';
 import {
@@ -32,6 +33,7 @@ export function SettingsScreen({ navigation }) {
   const [reset, setReset] = useState(
     /** @type {'idle' | 'asking' | 'done'} */ ('idle'),
   );
+  const isUnpractised = useAppSelector(selectIsUnpractised);
   const job = useBackupJob();
   useSilenceOnLeaving();
 
@@ -101,7 +103,7 @@ export function SettingsScreen({ navigation }) {
       </Card>
       <PlanCard onSeePlans={() => navigation.navigate('Paywall')} />
       <BackupCard job={job} />
-      {reset === 'done' && (
+      {reset === 'done' && isUnpractised && (
         <Notice
           title="Progress reset"
           detail="You are back at the first lesson, with your settings kept."
@@ -121,7 +123,10 @@ export function SettingsScreen({ navigation }) {
       {reset === 'asking' && (
         <ResetDialog
           onCancel={() => setReset('idle')}
-          onDone={() => setReset('done')}
+          onDone={() => {
+            job.forget();
+            setReset('done');
+          }}
         />
       )}
     </Screen>

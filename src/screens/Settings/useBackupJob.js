@@ -44,7 +44,7 @@ export function useBackupJob() {
       setOutcome(result ?? null);
     } catch (error) {
       const reason = reasonOf(error, job.otherwise);
-      if (reason !== 'cancelled') {
+      if (reason !== 'cancelled' && !ticket.isCancelled) {
         setOutcome({
           title: job.failed,
           detail: CAUSES[reason],
@@ -57,7 +57,16 @@ export function useBackupJob() {
     setFraction(null);
   }
 
-  return { run, cancel, doing, fraction, outcome, isBusy: doing !== null };
+  const forget = () => setOutcome(null);
+  return {
+    forget,
+    run,
+    cancel,
+    doing,
+    fraction,
+    outcome,
+    isBusy: doing !== null,
+  };
 }
 
 /** @typedef {ReturnType<typeof useBackupJob>} BackupJob */
