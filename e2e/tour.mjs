@@ -9,6 +9,7 @@ async function tourScreens(page, url, visit) {
   async function visitDrill(track) {
     await visit(`${track} setup`, new RegExp(`^${track}, `));
     await visit(`${track} question`, 'Start');
+    await page.getByRole('button', { name: 'Replay' }).waitFor();
     await page.locator('[role=button]:visible').nth(2).click();
     await visit(`${track} result`);
     await page.reload();
