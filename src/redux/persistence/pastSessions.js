@@ -57,11 +57,18 @@ export const stageOf = (onProgress, from, to) => fraction =>
 export async function readSessions(storage, places, onProgress, visit) {
   let unreadable = 0;
   const batches = inBatches(places, BATCH_SESSIONS);
+  /** @param {Place[]} batch */
+  const fetchTexts = batch =>
+    storage.getMany(batch.filter(place => typeof place === 'string'));
+  /** @type {ReturnType<typeof fetchTexts> | undefined} */
+  let ahead;
   for (const [done, batch] of batches.entries()) {
     onProgress(done / batches.length);
-    const texts = await storage.getMany(
-      batch.filter(place => typeof place === 'string'),
-    );
+    const texts = await (ahead ?? fetchTexts(batch));
+    // Storage reads the next batch while this one is counted.
+    ahead = batches[done + 1] && fetchTexts(batches[done + 1]);
+    // Its failure is met above, unless the work has stopped by then.
+    ahead?.catch(() => {});
     const found = batch.flatMap(place => {
       const session =
         typeof place === 'string'
