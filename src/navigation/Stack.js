@@ -3,7 +3,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { useColors } from '../components/theme';
 import { useReducedMotion } from '../components/useReducedMotion';
@@ -11,11 +10,12 @@ import { leaveDrill } from '../redux/drill/drillThunks';
 import { useAppDispatch } from '../redux/hooks';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { useAfterPaint } from '../screens/useAfterPaint';
+import { createStack } from './createStack';
 import { loadScreens, screenFor } from './screenLoader';
 import { useBrowserHistory } from './useBrowserHistory';
 
-/** @type {ReturnType<typeof createNativeStackNavigator<import('./routes').Routes>>} */
-const { Navigator, Screen } = createNativeStackNavigator();
+/** @type {ReturnType<typeof createStack<import('./routes').Routes>>} */
+const { Navigator, Screen } = createStack();
 
 /** @type {import('./routes').LaterRoute[]} */
 const LATER_ROUTES = [
