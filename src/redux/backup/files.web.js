@@ -8,7 +8,8 @@ export async function saveFile(fileName, write) {
   /** @type {Blob[]} The browser keeps these outside the page's memory. */
   const parts = [];
   const result = await write(async text => {
-    parts.push(new Blob([text]));
+    // With `new Blob`, Chrome runs batch after batch in one task, and draws nothing.
+    parts.push(await new window.Response(text).blob());
   });
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob(parts, { type: 'text/plain' }));
