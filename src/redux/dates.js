@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const MONTH = /\d{4}-(?:0[1-9]|1[0-2])/.source;

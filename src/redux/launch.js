@@ -3,11 +3,9 @@ import { pauseDrill } from './drill/drillThunks';
 import { timeObserved } from './entitlement/entitlementSlice';
 import { refreshShop } from './entitlement/shopThunks';
 import { openStorage } from './persistence/openStorage';
-import { localDate } from './dates';
+import { MINUTE_MS, localDate } from './dates';
 import { dateObserved } from './progress/todaySlice';
 import { createStore } from './store';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Follows the date and the interruptions for as long as the app lives.

@@ -1,6 +1,5 @@
-import { restOf, stepOf } from '../playback/steps';
+import { HIGHEST_MIDI, restOf, stepOf } from '../playback/steps';
 
-const HIGHEST_MIDI = 84;
 const LOWEST_MIDI = 36;
 
 /** @param {import('../catalogue/tunes').Tune} tune */

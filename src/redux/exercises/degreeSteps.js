@@ -1,10 +1,9 @@
 import { getItem } from '../catalogue/catalogue';
 import { pitchClassOf } from '../catalogue/degrees';
-import { stepOf } from '../playback/steps';
+import { HIGHEST_MIDI, stepOf } from '../playback/steps';
 
 /** From the tonic. Each degree is there twice, so that its height tells little. */
 export const DEGREE_RANGE = [-5, 18];
-const HIGHEST_MIDI = 84;
 
 /**
  * The places of a degree within a range. `placesOf('deg-5', [-5, 12])` → `[-5, 7]`

@@ -1,7 +1,7 @@
 import { mudOf } from './voicing/lowLimits';
+import { HIGHEST_MIDI } from '../playback/steps';
 
 const LOWEST_MIDI = 43;
-const HIGHEST_MIDI = 84;
 const FEWEST_ROOTS = 13;
 
 /**

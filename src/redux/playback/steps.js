@@ -41,3 +41,6 @@ export const pitchesOf = steps => steps.flatMap(step => step.pitches);
 /** @param {Step[]} steps */
 export const secondsOf = steps =>
   steps.reduce((sum, step) => sum + step.seconds, 0);
+
+/** C6, the highest note that any step holds. */
+export const HIGHEST_MIDI = 84;

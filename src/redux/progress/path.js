@@ -2,7 +2,7 @@ import { LESSONS } from '../catalogue/lessons';
 import { clearedLessons } from './cleared';
 import { PASS_ACCURACY } from './tally';
 
-export const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
+const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
 
 /** @typedef {import('./tally').Progress['lessons']} LessonResults */
 

@@ -22,7 +22,7 @@ const selectTallies = state => state.practice.progress.tallies;
 export const selectPractised = createSelector([selectTallies], practisedIn);
 
 /** @param {RootState} state */
-export const selectLessonResults = state => state.practice.progress.lessons;
+const selectLessonResults = state => state.practice.progress.lessons;
 
 export const selectPath = createSelector([selectLessonResults], lessonPath);
 
