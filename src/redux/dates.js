@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 export const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+const DAYS_BY_MONTH = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 const MONTH = /\d{4}-(?:0[1-9]|1[0-2])/.source;
 const DATE = `${MONTH}-(?:0[1-9]|[12]\\d|3[01])`;
@@ -11,10 +12,13 @@ const CLOCK = /(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d+)?/.source;
  * `daysInMonth('2028-02')` → `29`
  * @param {string} month Or any date in it.
  */
-export const daysInMonth = month =>
-  new Date(
-    Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)), 0),
-  ).getUTCDate();
+export function daysInMonth(month) {
+  const number = Number(month.slice(5, 7));
+  // Launch asks for each month practised, and a Date is slow on Hermes.
+  return number === 2
+    ? new Date(Date.UTC(Number(month.slice(0, 4)), 2, 0)).getUTCDate()
+    : DAYS_BY_MONTH[number - 1];
+}
 
 /** @param {string} date */
 function isRealDay(date) {
@@ -47,7 +51,10 @@ function onRealDay(pattern) {
 export const isDate = onRealDay(RegExp(`^${DATE}$`));
 export const isTime = onRealDay(RegExp(`^${DATE}T${CLOCK}Z$`));
 
-export const MonthSchema = v.pipe(v.string(), v.regex(RegExp(`^${MONTH}$`)));
+const WHOLE_MONTH = RegExp(`^${MONTH}$`);
+/** @param {string} text */
+export const isMonth = text => WHOLE_MONTH.test(text);
+
 /** @type {v.GenericSchema<string>} */
 export const DateSchema = v.custom(isDate);
 /** @type {v.GenericSchema<string>} */

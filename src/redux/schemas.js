@@ -1,17 +1,18 @@
 import * as v from 'valibot';
 
-const { MAX_SAFE_INTEGER } = Number;
+/* eslint no-bitwise: ["error", {allow: [">>>"]}] */
+
+const { prototype } = Object;
+const { isArray } = Array;
 
 /**
- * In operators alone, since on Hermes a built-in call costs more than all four.
+ * The shift spares all but a huge count a call, which is slow on Hermes.
  * @param {unknown} value
  * @returns {value is number}
  */
 export const isCount = value =>
   typeof value === 'number' &&
-  value >= 0 &&
-  value <= MAX_SAFE_INTEGER &&
-  value % 1 === 0;
+  (value >>> 0 === value || (value > 0 && Number.isSafeInteger(value)));
 
 /**
  * A whole number from 0.
@@ -29,7 +30,7 @@ export const within = ({ min, max }) =>
  * @param {unknown} id
  * @returns {id is string}
  */
-export const isId = id => typeof id === 'string' && !(id in Object.prototype);
+export const isId = id => typeof id === 'string' && !(id in prototype);
 
 /** @type {v.GenericSchema<string>} */
 export const IdSchema = v.custom(isId);
@@ -60,16 +61,22 @@ export function hasFields(tests) {
 /**
  * A test for an object keyed by ids, whose values all pass.
  * @template Value
- * @param {(value: unknown) => value is Value} test
+ * @param {(value: unknown, id: string) => value is Value} test
  */
 export const byId =
   test =>
   /** @returns {record is Record<string, Value>} */
-  (/** @type {any} */ record) =>
-    typeof record === 'object' &&
-    record !== null &&
-    !Array.isArray(record) &&
-    Object.keys(record).every(id => isId(id) && test(record[id]));
+  (/** @type {any} */ record) => {
+    if (typeof record !== 'object' || record === null || isArray(record)) {
+      return false;
+    }
+    for (const id in record) {
+      if (id in prototype || !test(record[id], id)) {
+        return false;
+      }
+    }
+    return true;
+  };
 
 /**
  * @template Value
@@ -80,3 +87,10 @@ export const schemaOf = test => v.custom(test);
 
 /** @param {unknown} value */
 export const isBoolean = value => typeof value === 'boolean';
+
+/**
+ * @param {unknown} value
+ * @returns {value is number}
+ */
+export const isShare = value =>
+  typeof value === 'number' && value >= 0 && value <= 1;

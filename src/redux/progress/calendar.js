@@ -1,47 +1,50 @@
-import * as v from 'valibot';
-import { isCount } from '../schemas';
-import { MonthSchema, daysInMonth } from '../dates';
+import { daysInMonth, isMonth } from '../dates';
+import { byId, schemaOf } from '../schemas';
+
+/* eslint no-bitwise: ["error", {allow: [">>>"]}] */
 
 const MONTH_DAYS = 31;
 
-const DailyCounts = /** @type {v.GenericSchema<number[]>} */ (
-  v.custom(counts => Array.isArray(counts) && counts.length === MONTH_DAYS)
-);
+/** @param {unknown} counts */
+const isMonthLong = counts =>
+  Array.isArray(counts) && counts.length === MONTH_DAYS;
 
 /**
- * One loop for the whole month, which keeps ten years quick to open on Hermes.
- * @param {[string, {answered: number[], correct: number[]}]} entry
+ * With no call for each day, which would double the time that ten years take to check on Hermes.
+ * @param {any} totals
+ * @param {string} month
+ * @returns {totals is {answered: number[], correct: number[]}}
  */
-function isPossible([month, { answered, correct }]) {
-  const days = daysInMonth(month);
+function isPossible(totals, month) {
+  const { answered, correct } = totals ?? {};
+  if (!isMonth(month) || !isMonthLong(answered) || !isMonthLong(correct)) {
+    return false;
+  }
+  let lastDay = 0;
   for (let i = 0; i < MONTH_DAYS; i++) {
     const count = answered[i];
     const right = correct[i];
     if (
-      !isCount(count) ||
-      !isCount(right) ||
-      right > count ||
-      (i >= days && count > 0)
+      typeof count !== 'number' ||
+      typeof right !== 'number' ||
+      count >>> 0 !== count ||
+      right >>> 0 !== right ||
+      right > count
     ) {
       return false;
     }
+    lastDay = count > 0 ? i + 1 : lastDay;
   }
-  return true;
+  return lastDay <= daysInMonth(month);
 }
 
 /**
  * Day totals by YYYY-MM, the 1st at index 0. An answer then copies one month,
  * and not a table of every day.
  */
-export const CalendarSchema = v.pipe(
-  v.record(
-    MonthSchema,
-    v.object({ answered: DailyCounts, correct: DailyCounts }),
-  ),
-  v.check(calendar => Object.entries(calendar).every(isPossible)),
-);
+export const CalendarSchema = schemaOf(byId(isPossible));
 
-/** @typedef {v.InferOutput<typeof CalendarSchema>} Calendar */
+/** @typedef {import('valibot').InferOutput<typeof CalendarSchema>} Calendar */
 /** @typedef {{answered: number, correct: number}} Count */
 
 /** @param {string} date */

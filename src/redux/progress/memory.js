@@ -1,5 +1,5 @@
 import { dayNumber, isDate } from '../dates';
-import { byId, hasFields, isBoolean, isCount, schemaOf } from '../schemas';
+import { byId, isCount, isShare, schemaOf } from '../schemas';
 
 const FIRST_SKILL = 0.4;
 const LEARNING_RATE = 0.2;
@@ -9,20 +9,22 @@ const SECURE_DOWN_TO_SKILL = 0.6;
 export const SECURE_DAYS = 3;
 
 /**
- * @param {unknown} value
- * @returns {value is number}
+ * @typedef {object} Trace
+ * @property {number} skill A running average of the results.
+ * @property {number} good The days that began with a right answer, halved by each miss.
+ * @property {string} day When it was last answered.
+ * @property {boolean} isSecure
  */
-const isShare = value => typeof value === 'number' && value >= 0 && value <= 1;
 
-const isTrace = hasFields({
-  /** A running average of the results. */
-  skill: isShare,
-  /** The days that began with a right answer, halved by each miss. */
-  good: isCount,
-  /** When it was last answered. */
-  day: isDate,
-  isSecure: isBoolean,
-});
+/**
+ * @param {any} trace
+ * @returns {trace is Trace}
+ */
+const isTrace = trace =>
+  isShare(trace?.skill) &&
+  isCount(trace.good) &&
+  isDate(trace.day) &&
+  typeof trace.isSecure === 'boolean';
 
 /** By exercise, then sound, then direction. */
 export const MemorySchema = schemaOf(byId(byId(byId(isTrace))));
@@ -50,7 +52,8 @@ export const traceOf = (memory, { exercise, itemId, mode }) =>
  */
 export function remember(memory, attempt) {
   const { exercise, itemId, mode, correct, date } = attempt;
-  const before = traceOf(memory, attempt);
+  const traces = ((memory[exercise] ??= {})[itemId] ??= {});
+  const before = traces[mode] ?? NO_TRACE;
   const skill = before.skill + LEARNING_RATE * (Number(correct) - before.skill);
   const good = correct
     ? before.good + Number(date > before.day)
@@ -58,9 +61,7 @@ export function remember(memory, attempt) {
   const isSecure = before.isSecure
     ? skill >= SECURE_DOWN_TO_SKILL
     : skill >= SECURE_FROM_SKILL && good >= SECURE_DAYS;
-  memory[exercise] ??= {};
-  memory[exercise][itemId] ??= {};
-  memory[exercise][itemId][mode] = { skill, good, day: date, isSecure };
+  traces[mode] = { skill, good, day: date, isSecure };
 }
 
 /**

@@ -1,28 +1,23 @@
 import * as v from 'valibot';
-import {
-  CountSchema,
-  IdSchema,
-  byId,
-  hasFields,
-  isCount,
-  schemaOf,
-  within,
-} from '../schemas';
+import { byId, hasFields, isCount, isShare, schemaOf } from '../schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
-import { TimeSchema } from '../dates';
+import { isTime } from '../dates';
 import { MemorySchema, remember } from './memory';
 
 export const PASS_ACCURACY = 0.8;
 export const RECENT_RESULTS = 50;
 
-const hasCounts = hasFields({ answered: isCount, correct: isCount });
+const NOT_A_RESULT = /[^01]/;
 
 /**
- * @param {unknown} score
+ * @param {any} score
  * @returns {score is {answered: number, correct: number}}
  */
-const isScore = score => hasCounts(score) && score.correct <= score.answered;
+const isScore = score =>
+  isCount(score?.answered) &&
+  isCount(score.correct) &&
+  score.correct <= score.answered;
 
 /**
  * @param {unknown} text
@@ -31,36 +26,34 @@ const isScore = score => hasCounts(score) && score.correct <= score.answered;
 const isResults = text =>
   typeof text === 'string' &&
   text.length <= RECENT_RESULTS &&
-  /^[01]*$/.test(text);
+  !NOT_A_RESULT.test(text);
 
-const TallySchema = schemaOf(
-  hasFields({
-    /** The latest results, oldest first: 1 for right, 0 for wrong. */
-    recent: isResults,
-    modes: byId(isScore),
-    /** How often each other sound was named in its place. */
-    confusions: byId(isCount),
-  }),
-);
+const isTally = hasFields({
+  /** The latest results, oldest first: 1 for right, 0 for wrong. */
+  recent: isResults,
+  modes: byId(isScore),
+  /** How often each other sound was named in its place. */
+  confusions: byId(isCount),
+});
+
+const isLessonResult = hasFields({
+  bestAccuracy: isShare,
+  passedAt: time => time === null || isTime(time),
+  /** Formats 1 and 2 had none. */
+  failsInARow: count => count === undefined || isCount(count),
+  updatedAt: isTime,
+});
 
 export const ProgressSchema = v.object({
-  lessons: v.record(
-    IdSchema,
-    v.object({
-      bestAccuracy: within({ min: 0, max: 1 }),
-      passedAt: v.nullable(TimeSchema),
-      failsInARow: v.optional(CountSchema, 0),
-      updatedAt: TimeSchema,
-    }),
-  ),
+  lessons: schemaOf(byId(isLessonResult)),
   calendar: CalendarSchema,
   /** By exercise, then by sound. */
-  tallies: v.record(IdSchema, v.record(IdSchema, TallySchema)),
+  tallies: schemaOf(byId(byId(isTally))),
   memory: MemorySchema,
 });
 
 /** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
-/** @typedef {v.InferOutput<typeof TallySchema>} Tally */
+/** @typedef {Progress['tallies'][string][string]} Tally */
 /** @typedef {Progress['tallies']} Tallies */
 
 /** @returns {Progress} */
@@ -81,14 +74,12 @@ export function tallyAttempt(progress, attempt) {
   const { exercise, itemId, mode, answerId, correct, date } = attempt;
   addToDay(progress.calendar, date, { answered: 1, correct: Number(correct) });
   remember(progress.memory, attempt);
-  progress.tallies[exercise] ??= {};
-  const sounds = progress.tallies[exercise];
-  sounds[itemId] ??= { recent: '', modes: {}, confusions: {} };
-  const item = sounds[itemId];
+  const sounds = (progress.tallies[exercise] ??= {});
+  const item = (sounds[itemId] ??= { recent: '', modes: {}, confusions: {} });
   item.recent = (item.recent + Number(correct)).slice(-RECENT_RESULTS);
-  item.modes[mode] ??= { answered: 0, correct: 0 };
-  item.modes[mode].answered++;
-  item.modes[mode].correct += Number(correct);
+  const score = (item.modes[mode] ??= { answered: 0, correct: 0 });
+  score.answered++;
+  score.correct += Number(correct);
   if (!correct && answerId !== null) {
     item.confusions[answerId] = (item.confusions[answerId] ?? 0) + 1;
   }
