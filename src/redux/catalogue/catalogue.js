@@ -1,5 +1,5 @@
 import itemData from './items.json';
-import { TRAITS } from './tracks';
+import { TRACKS, TRAITS } from './tracks';
 
 /** @typedef {import('./tracks').Mode} Mode */
 /** @typedef {import('./tracks').Track} Track */
@@ -63,9 +63,15 @@ export const getItem = id => itemsById[id];
 /** @param {string} id */
 export const traitsOf = id => TRAITS[getItem(id).track];
 
+const idsByTrack = Object.fromEntries(
+  TRACKS.map(track => [
+    track,
+    ITEMS.filter(item => item.track === track).map(item => item.id),
+  ]),
+);
+
 /** @param {Track} track */
-export const idsOfTrack = track =>
-  ITEMS.filter(item => item.track === track).map(item => item.id);
+export const idsOfTrack = track => idsByTrack[track];
 
 /**
  * The track that some sounds share, if they do.

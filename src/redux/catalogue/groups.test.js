@@ -7,7 +7,7 @@ test.each(TRACKS)(
   track => {
     const groups = groupsOf(track);
     expect(groups.flatMap(group => group.itemIds).sort()).toEqual(
-      idsOfTrack(track).sort(),
+      [...idsOfTrack(track)].sort(),
     );
     expect(groups.filter(group => group.itemIds.length > 12)).toEqual([]);
     expect(new Set(groups.map(group => group.title)).size).toBe(groups.length);

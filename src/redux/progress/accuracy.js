@@ -1,4 +1,5 @@
-import { TRACKS } from '../catalogue/tracks';
+import { idsOfTrack } from '../catalogue/catalogue';
+import { TRACKS, TRAITS } from '../catalogue/tracks';
 import { countOn } from './calendar';
 import { addDays } from '../dates';
 
@@ -31,13 +32,21 @@ export const recentDays = (calendar, today) =>
   });
 
 /**
- * Every track's accuracy over all its answers.
- * @param {import('./practised').Practised[]} practised
+ * Every track's accuracy over all its answers. It is on Home, so it copies no tally.
+ * @param {import('./tally').Tallies} tallies
  */
-export const accuracyByTrack = practised =>
+export const accuracyByTrack = tallies =>
   TRACKS.map(track => {
-    const counts = practised
-      .filter(sound => sound.track === track)
-      .flatMap(sound => Object.values(sound.modes));
-    return { track, accuracy: accuracyOf(total(counts)) };
+    const count = { answered: 0, correct: 0 };
+    for (const exercise of TRAITS[track].exercises) {
+      const sounds = tallies[exercise] ?? {};
+      for (const itemId of idsOfTrack(track)) {
+        const modes = sounds[itemId]?.modes;
+        for (const mode in modes) {
+          count.answered += modes[mode].answered;
+          count.correct += modes[mode].correct;
+        }
+      }
+    }
+    return { track, accuracy: accuracyOf(count) };
   });

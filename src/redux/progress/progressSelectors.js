@@ -50,7 +50,7 @@ export const selectRecentDays = createSelector(
 );
 
 export const selectTrackAccuracy = createSelector(
-  [selectPractised],
+  [selectTallies],
   accuracyByTrack,
 );
 

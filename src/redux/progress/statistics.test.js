@@ -60,7 +60,7 @@ test('daily and track accuracy equal a plain recount, with gaps for no practice'
           accuracy: accuracy(history.filter(each => each.date === date)),
         })),
       );
-      for (const row of accuracyByTrack(practisedIn(tallies))) {
+      for (const row of accuracyByTrack(tallies)) {
         expect(row.accuracy).toBe(
           accuracy(
             history.filter(each => getItem(each.itemId).track === row.track),

@@ -11,15 +11,21 @@ export const STREAK_ROUNDS = 10;
  */
 export function streaksOf(calendar, today) {
   const todayNumber = dayNumber(today);
-  let [run, longest, lastDay] = [0, 0, -Infinity];
+  let run = 0;
+  let longest = 0;
+  let lastDay = -Infinity;
   for (const month of Object.keys(calendar).sort()) {
     const { answered } = calendar[month];
     const first = dayNumber(`${month}-01`);
     const days = Math.min(answered.length, todayNumber - first + 1);
     for (let i = 0; i < days; i++) {
-      if (answered[i] >= STREAK_ROUNDS) {
-        run = first + i === lastDay + 1 ? run + 1 : 1;
-        lastDay = first + i;
+      const from = i;
+      while (i < days && answered[i] >= STREAK_ROUNDS) {
+        i++;
+      }
+      if (i > from) {
+        run = i - from + (first + from === lastDay + 1 ? run : 0);
+        lastDay = first + i - 1;
         longest = Math.max(longest, run);
       }
     }
