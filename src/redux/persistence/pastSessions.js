@@ -88,7 +88,7 @@ export async function readSessions(storage, places, onProgress, visit) {
  * @param {Entry} a
  * @param {Entry} b
  */
-const byStart = (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1);
+export const byStart = (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1);
 
 /**
  * Where each session is, by id. Of two copies it keeps the fuller, since one
@@ -97,29 +97,23 @@ const byStart = (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1);
 export function createIndex() {
   /** @type {Map<string, Entry>} */
   const entries = new Map();
-  /** @type {Entry | undefined} */
-  let last;
-  let isInOrder = true;
 
   return {
     /**
      * @param {Session} session
      * @param {Place} place
-     * @returns {boolean} Whether it holds anything new, and so was kept.
+     * @returns {Entry | undefined} None, if it holds nothing new.
      */
     add({ id, startedAt, attempts }, place) {
       const known = entries.get(id);
       const answers = attempts.length;
       if (known && known.answers >= answers) {
-        return false;
+        return undefined;
       }
       const entry = { id, start: Date.parse(startedAt), answers, place };
-      isInOrder &&= !known && (!last || byStart(last, entry) < 0);
-      entries.set(id, (last = entry));
-      return true;
+      entries.set(id, entry);
+      return entry;
     },
-    /** Whether the sessions so far were added in the order of `places`. */
-    isInOrder: () => isInOrder,
     /** By `startedAt`, then id. */
     places: () => [...entries.values()].sort(byStart).map(({ place }) => place),
     totals: () => ({

@@ -7,6 +7,7 @@ import {
   readSessions,
   stageOf,
 } from './pastSessions';
+import { createRunningCount } from './runningCount';
 
 /** @typedef {import('../progress/practiceSlice').Practice} Practice */
 /** @typedef {import('./pastSessions').OnProgress} OnProgress */
@@ -21,14 +22,14 @@ import {
 
 /**
  * The progress that some sessions add up to, each counted once, by `startedAt`
- * and then id. If they are not in that order, it reads them a second time. It only reads.
+ * and then id. If they are far from that order, it reads them a second time. It only reads.
  * @param {import('./storage').Storage} storage
  * @param {import('./pastSessions').Place[]} places
  * @param {OnProgress} onProgress
  */
 export async function replay(storage, places, onProgress) {
   const index = createIndex();
-  let progress = noProgress();
+  const running = createRunningCount();
   let shown = 0;
   /** The second reading gets half of what is left of the bar when disorder shows. */
   let disorderAt = 0;
@@ -36,19 +37,20 @@ export async function replay(storage, places, onProgress) {
     storage,
     places,
     done => {
-      disorderAt = index.isInOrder() ? done : disorderAt;
+      disorderAt = running.isSpoilt() ? disorderAt : done;
       onProgress((shown = (done + disorderAt) / 2));
     },
-    batch => {
-      for (const { session, place } of batch) {
-        if (index.add(session, place) && index.isInOrder()) {
-          tallySession(progress, session);
-        }
-      }
-    },
+    batch =>
+      running.add(
+        batch.flatMap(({ session, place }) => {
+          const entry = index.add(session, place);
+          return entry ? { entry, session } : [];
+        }),
+      ),
   );
-  if (!index.isInOrder()) {
-    progress = noProgress();
+  const counted = running.finish();
+  const progress = counted ?? noProgress();
+  if (!counted) {
     const rest = stageOf(onProgress, shown, 1);
     await readSessions(storage, index.places(), rest, batch =>
       batch.forEach(({ session }) => tallySession(progress, session)),

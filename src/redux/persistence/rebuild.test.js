@@ -132,3 +132,30 @@ test('a lost practice is recounted in the order that the sessions started', () =
     }),
     { numRuns: 15 },
   ));
+
+test.each([
+  ['in order', 0, 1],
+  ['a little late', 10, 1],
+  ['far too late', 50, 2],
+])(
+  'a session filed %s is counted in its place',
+  async (_, placesLate, readings) => {
+    const sitting = { plan: lessonPlan(FEW[0]), hoursLater: 5, known: 0.5 };
+    const sessions = played(
+      Array(80).fill({ ...sitting, rounds: 2 }),
+      seededRandom(1),
+    );
+    const inOrder = practiceAfter(sessions).progress;
+    sessions.splice(15 + placesLate, 0, ...sessions.splice(15, 1));
+    const ended = practiceReducer(
+      practiceAfter(sessions),
+      sessionAbandoned({ at: sessions.at(-1).opening.startedAt }),
+    );
+    const storage = createFakeStorage(filed(ended, 80).archives);
+    const { values } = await load(storage, () => {});
+    expect(values.practice.progress).toEqual(inOrder);
+    expect(
+      storage.calls.filter(([, keys]) => keys?.includes(archiveKey(0, 1))),
+    ).toHaveLength(readings);
+  },
+);
