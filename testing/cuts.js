@@ -44,7 +44,7 @@ export function contentsOf(values) {
     answers: idsOf(sessions),
     archivedAnswers: idsOf(archivedIn(values)),
     hasPassed: sessions.some(session => session.state === 'completed'),
-    presets: presets.generation === generation ? presets.list.length : 0,
-    isPremium: readFrom(values, 'entitlement').active,
+    presets: presets?.generation === generation ? presets.list.length : 0,
+    isPremium: readFrom(values, 'entitlement')?.active ?? false,
   };
 }

@@ -39,8 +39,17 @@ export function plain(state) {
 }
 
 /** @param {object} value */
-export const encode = value =>
-  JSON.stringify({ version: FORMAT_VERSION, ...value });
+export const versioned = value => ({ version: FORMAT_VERSION, ...value });
+
+/** @param {object} value */
+export const encode = value => JSON.stringify(versioned(value));
+
+/**
+ * Whether a text starts as this release's do.
+ * @param {string} text
+ */
+export const isCurrent = text =>
+  text.startsWith(`{"version":${FORMAT_VERSION},`);
 
 /**
  * The value in a stored text, in the current format, or undefined if it is

@@ -1,6 +1,6 @@
 import { NO_ENTITLEMENT } from '../entitlement/entitlementSlice';
 import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
-import { decode } from './format';
+import { decode, isCurrent } from './format';
 import { isMidReset, settleGeneration } from './generation';
 import {
   ENTITLEMENT_KEY,
@@ -93,6 +93,13 @@ export async function load(storage, onRebuildProgress) {
   if (unreadablePresets > 0) {
     damaged.push(PRESETS_KEY);
   }
+  const migrated = LAUNCH_KEYS.filter(
+    key => texts[key] && !isCurrent(texts[key]),
+  );
+  const unsaved = [...damaged, ...cleared, ...migrated];
+  if (!stored?.progress.memory) {
+    unsaved.push(PRACTICE_KEY);
+  }
   return {
     values: {
       [PRACTICE_KEY]: practice,
@@ -100,6 +107,7 @@ export async function load(storage, onRebuildProgress) {
       [ENTITLEMENT_KEY]: entitlement ?? NO_ENTITLEMENT,
       [PRESETS_KEY]: { generation, list, lastUsed },
     },
+    unsaved,
     setAside: Object.fromEntries(damaged.map(key => [key, texts[key] ?? ''])),
     repairs: {
       keys: unreadable.filter(key => key !== GENERATION_KEY),

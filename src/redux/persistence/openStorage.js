@@ -36,7 +36,7 @@ export const openStorage =
       return;
     }
 
-    const { values, setAside } = loaded;
+    const { values, unsaved, setAside } = loaded;
     const { generation, sessions } = values.practice;
     // First in the writer's line, so each copy is safe before its value is replaced.
     for (const [key, text] of Object.entries(setAside)) {
@@ -45,7 +45,7 @@ export const openStorage =
     if (loaded.needsRecord) {
       persistence.save(GENERATION_KEY, encode({ generation, swept: true }));
     }
-    await persistence.start(values);
+    await persistence.start(values, unsaved);
 
     const { active } = sessions;
     if (active) {

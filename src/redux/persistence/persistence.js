@@ -1,5 +1,13 @@
-import { FLUSH, persistReducer, persistStore } from 'redux-persist';
-import { encode, plain } from './format';
+import { shallowEqual } from 'react-redux';
+import {
+  FLUSH,
+  PERSIST,
+  REHYDRATE,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
+import { plain, versioned } from './format';
+import { jsonTextOf } from './jsonText';
 import { writeHealthChanged } from './storageSlice';
 import { createWriter } from './writer';
 
@@ -21,17 +29,17 @@ export function createPersistence(storage, getStore) {
   let persistor;
 
   /**
-   * The last text handed to the writer, by key.
-   * @type {Map<string, string>}
+   * By key, the value last read or handed to the writer.
+   * @type {Map<string, Partial<import('./jsonText').JsonText>>}
    */
   const latest = new Map();
-  let hasChanged = false;
+  /** @type {Set<string>} */
+  const changedKeys = new Set();
   /** @type {Promise<unknown> | undefined} */
   let saved;
 
   function saveChanges() {
-    if (persistor && hasChanged) {
-      hasChanged = false;
+    if (persistor && changedKeys.size > 0) {
       saved = persistor.flush();
     }
   }
@@ -42,15 +50,20 @@ export function createPersistence(storage, getStore) {
      * @param {object} state
      */
     setItem(key, state) {
-      const text = encode(plain(state));
-      latest.set(key, text);
-      return writer.save(key, text);
+      const [value, before] = [versioned(plain(state)), latest.get(key)];
+      // redux-persist saves again whatever it is filled with.
+      if (shallowEqual(value, before?.value)) {
+        return Promise.resolve();
+      }
+      const json = jsonTextOf(value, before);
+      latest.set(key, json);
+      return writer.save(key, json.text);
     },
   };
 
   // Or a cleared database would get only the values that change from now on.
   storage.onReopened(() =>
-    latest.forEach((text, key) => writer.save(key, text)),
+    latest.forEach(({ value }, key) => writer.save(key, JSON.stringify(value))),
   );
 
   return {
@@ -75,16 +88,25 @@ export function createPersistence(storage, getStore) {
           timeout: 0,
           getStoredState: async () => loaded[key],
         },
-        reducer,
+        (_state, /** @type {any} */ { next }) => next,
       );
+      // redux-persist copies the state at every action, so it hears only those that concern it.
       return (state, action) => {
-        const next = persisted(state, action);
         if (action.type === FLUSH) {
-          // Its copy of an unchanged state would redraw the screens.
+          if (changedKeys.delete(key)) {
+            persisted(state, action);
+          }
           return state;
         }
-        hasChanged ||= next !== state;
-        return next;
+        const next = reducer(state, action);
+        const isFilling =
+          action.type === PERSIST ||
+          (action.type === REHYDRATE && action.key === key);
+        if (next === state && !isFilling) {
+          return state;
+        }
+        changedKeys.add(key);
+        return persisted(state, { ...action, next });
       };
     },
 
@@ -102,11 +124,15 @@ export function createPersistence(storage, getStore) {
     /**
      * Fills the store, and saves its changes from then on.
      * @param {Record<string, object>} values By key.
+     * @param {string[]} unsaved The keys whose values launch has repaired or migrated.
      * @returns {Promise<void>}
      */
-    start: values =>
+    start: (values, unsaved) =>
       new Promise(resolve => {
         loaded = values;
+        Object.keys(values)
+          .filter(key => !unsaved.includes(key))
+          .forEach(key => latest.set(key, { value: versioned(values[key]) }));
         // Saves once when all the values are in, not as each arrives.
         const filling = persistStore(getStore(), null, () => {
           persistor = filling;

@@ -181,6 +181,14 @@ test.each(KEYS)('a newer format of %s is never written over', async key => {
   expect(changesTo(storage)).toEqual([]);
 });
 
+test('a launch that finds nothing to put right writes nothing', async () => {
+  network.set('none');
+  const storage = await killAndReopen(await openApp(saved()));
+  await wait(1000);
+  expectFixtureLearner();
+  expect(changesTo(storage)).toEqual([]);
+});
+
 test('what format 3 stored opens whole and unchanged', async () => {
   network.set('none');
   const storage = await openApp(createFakeStorage(version3));
