@@ -3,6 +3,7 @@ import {
   createListenerMiddleware,
   isAnyOf,
 } from '@reduxjs/toolkit';
+import { setAutoFreeze } from 'immer';
 import { openShop } from './entitlement/shopThunks';
 import { roundAnswered, sessionAbandoned } from './events';
 import { archiveSessions } from './persistence/archive';
@@ -11,6 +12,9 @@ import { storageOpened } from './persistence/storageSlice';
 import { createPlayer } from './playback/player';
 import { sequenceTaken } from './progress/practiceSlice';
 import { createRootReducer } from './rootReducer';
+
+// Freezing catches a change made in place, but in a release it would walk years of history at the first answer.
+setAutoFreeze(__DEV__);
 
 /**
  * All that the app takes from the device.

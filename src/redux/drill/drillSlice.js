@@ -129,9 +129,13 @@ const drillSlice = createSlice({
     meetingEnded(drill) {
       drill.isMeeting = false;
     },
-    roundAdvanced(drill) {
-      const { run, next } = original(drill) ?? drill;
-      return run && next ? atRound(run, next) : drill;
+    /** @param {import('@reduxjs/toolkit').PayloadAction<Round>} event */
+    roundAdvanced(drill, event) {
+      const { run } = original(drill) ?? drill;
+      if (run) {
+        // Immer would search the whole of a returned state for drafts.
+        Object.assign(drill, atRound(run, event.payload));
+      }
     },
     /** @param {import('../playback/playbackSlice').TimedEvent} event */
     drillPaused(drill, event) {

@@ -113,17 +113,15 @@ export const answerRound =
   };
 
 /**
- * The next round, if one is due. It is drawn once.
+ * The next round, if one is due: the one drawn ahead, or else a new one.
  * @returns {Thunk<import('./drillSlice').Round | null>}
  */
-const drawNextRound = () => (dispatch, getState) => {
+const dueRound = () => (dispatch, getState) => {
   const { drill } = getState();
   if (!drill.run || !drill.question || !hasNextRound(drill)) {
     return null;
   }
-  const next = drill.next ?? dispatch(drawRound(drill.run, drill.question));
-  dispatch(nextRoundDrawn(next));
-  return next;
+  return drill.next ?? dispatch(drawRound(drill.run, drill.question));
 };
 
 /**
@@ -132,7 +130,10 @@ const drawNextRound = () => (dispatch, getState) => {
  */
 export const prepareNextRound = () => (dispatch, getState) => {
   const { isMeeting, question } = getState().drill;
-  const next = isMeeting ? null : dispatch(drawNextRound());
+  const next = isMeeting ? null : dispatch(dueRound());
+  if (next) {
+    dispatch(nextRoundDrawn(next));
+  }
   const coming = isMeeting ? question : next?.question;
   if (coming) {
     const steps = [...(coming.key?.cadence ?? []), ...coming.steps];
@@ -148,7 +149,7 @@ export const nextRound =
   () =>
   (dispatch, getState, { clock }) => {
     const { drill, playback } = getState();
-    const next = dispatch(drawNextRound());
+    const next = dispatch(dueRound());
     if (next) {
       const isKeyFresh = Boolean(
         next.question.key?.age &&
@@ -157,7 +158,7 @@ export const nextRound =
           clock.now() - playback.silentSince < KEY_LASTS_MS),
       );
       dispatch(takeUpTimbre(next.timbre));
-      dispatch(roundAdvanced());
+      dispatch(roundAdvanced(next));
       dispatch(playWithKey({ isKeyFresh }));
     }
   };
