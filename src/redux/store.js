@@ -4,11 +4,9 @@ import {
   isAnyOf,
 } from '@reduxjs/toolkit';
 import { setAutoFreeze } from 'immer';
-import { openShop } from './entitlement/shopThunks';
 import { roundAnswered, sessionAbandoned } from './events';
 import { archiveSessions } from './persistence/archive';
 import { createPersistence } from './persistence/persistence';
-import { storageOpened } from './persistence/storageSlice';
 import { createPlayer } from './playback/player';
 import { sequenceTaken } from './progress/practiceSlice';
 import { createRootReducer } from './rootReducer';
@@ -53,18 +51,8 @@ export function createStore(device) {
 
   const listeners = createListenerMiddleware();
   listeners.startListening({
-    matcher: isAnyOf(
-      roundAnswered,
-      sessionAbandoned,
-      sequenceTaken,
-      storageOpened,
-    ),
+    matcher: isAnyOf(roundAnswered, sessionAbandoned, sequenceTaken),
     effect: () => store.dispatch(archiveSessions()),
-  });
-  // Not sooner, or the stored entitlement would land on top of the store's answer.
-  listeners.startListening({
-    actionCreator: storageOpened,
-    effect: () => store.dispatch(openShop()),
   });
 
   /** @type {Store} */

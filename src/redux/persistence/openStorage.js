@@ -1,4 +1,6 @@
+import { openShop } from '../entitlement/shopThunks';
 import { sessionAbandoned } from '../events';
+import { archiveSessions } from './archive';
 import { claimStorage } from './claim';
 import { NewerFormatError, encode } from './format';
 import { GENERATION_KEY, damagedKey } from './keys';
@@ -53,6 +55,9 @@ export const openStorage =
       dispatch(sessionAbandoned({ at }));
     }
     dispatch(storageOpened(loaded.repairs));
+    dispatch(archiveSessions());
+    // Not sooner, or the stored entitlement would land on top of the store's answer.
+    dispatch(openShop());
     if (loaded.needsSweep) {
       dispatch(sweepOldHistory());
     }

@@ -20,7 +20,6 @@ function isPossible(totals, month) {
   if (!isMonth(month) || !isMonthLong(answered) || !isMonthLong(correct)) {
     return false;
   }
-  let lastDay = 0;
   for (let i = 0; i < MONTH_DAYS; i++) {
     const count = answered[i];
     const right = correct[i];
@@ -33,9 +32,13 @@ function isPossible(totals, month) {
     ) {
       return false;
     }
-    lastDay = count > 0 ? i + 1 : lastDay;
   }
-  return lastDay <= daysInMonth(month);
+  for (let i = daysInMonth(month); i < MONTH_DAYS; i++) {
+    if (answered[i] > 0) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /**

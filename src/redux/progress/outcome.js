@@ -7,7 +7,7 @@ import { PASS_ACCURACY, passes, tallyLesson } from './tally';
 
 /**
  * What a completed session did for the path, or null if it was no lesson.
- * @param {import('./path').LessonResults} before As the session started.
+ * @param {import('./cleared').LessonResults} before As the session started.
  * @param {import('../sessions/session').Session} session
  */
 export function lessonOutcome(before, session) {

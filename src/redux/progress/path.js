@@ -1,10 +1,8 @@
 import { LESSONS } from '../catalogue/lessons';
-import { clearedLessons } from './cleared';
+import { clearedIds } from './cleared';
 import { PASS_ACCURACY } from './tally';
 
 const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
-
-/** @typedef {import('./tally').Progress['lessons']} LessonResults */
 
 /**
  * @typedef {object} PathStep
@@ -17,11 +15,11 @@ const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
 
 /**
  * Every lesson with its state. A failed try at a locked one leaves no mark.
- * @param {LessonResults} results
+ * @param {import('./cleared').LessonResults} results
  * @returns {PathStep[]}
  */
 export function lessonPath(results) {
-  const cleared = new Set(clearedLessons(results).map(({ id }) => id));
+  const cleared = clearedIds(results);
   return LESSONS.map(lesson => {
     const isOpen = lesson.follows === null || cleared.has(lesson.follows);
     const result = isOpen ? results[lesson.id] : undefined;

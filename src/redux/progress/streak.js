@@ -16,7 +16,7 @@ export function streaksOf(calendar, today) {
   let lastDay = -Infinity;
   for (const month of Object.keys(calendar).sort()) {
     const { answered } = calendar[month];
-    const first = dayNumber(`${month}-01`);
+    const first = dayNumber(month);
     const days = Math.min(answered.length, todayNumber - first + 1);
     for (let i = 0; i < days; i++) {
       const from = i;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { byId, hasFields, isCount, isShare, schemaOf } from '../schemas';
+import { byId, isCount, isShare, schemaOf } from '../schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
 import { isTime } from '../dates';
@@ -28,21 +28,42 @@ const isResults = text =>
   text.length <= RECENT_RESULTS &&
   !NOT_A_RESULT.test(text);
 
-const isTally = hasFields({
-  /** The latest results, oldest first: 1 for right, 0 for wrong. */
-  recent: isResults,
-  modes: byId(isScore),
-  /** How often each other sound was named in its place. */
-  confusions: byId(isCount),
-});
+const isScores = byId(isScore);
+const isCounts = byId(isCount);
 
-const isLessonResult = hasFields({
-  bestAccuracy: isShare,
-  passedAt: time => time === null || isTime(time),
-  /** Formats 1 and 2 had none. */
-  failsInARow: count => count === undefined || isCount(count),
-  updatedAt: isTime,
-});
+/**
+ * @typedef {object} Tally
+ * @property {string} recent The latest results, oldest first: 1 for right, 0 for wrong.
+ * @property {Record<string, import('./calendar').Count>} modes
+ * @property {Record<string, number>} confusions How often each other sound was named in its place.
+ */
+
+/**
+ * @param {any} tally
+ * @returns {tally is Tally}
+ */
+const isTally = tally =>
+  isResults(tally?.recent) &&
+  isScores(tally.modes) &&
+  isCounts(tally.confusions);
+
+/**
+ * @typedef {object} LessonResult
+ * @property {number} bestAccuracy
+ * @property {string | null} passedAt
+ * @property {number} [failsInARow] Formats 1 and 2 had none.
+ * @property {string} updatedAt
+ */
+
+/**
+ * @param {any} result
+ * @returns {result is LessonResult}
+ */
+const isLessonResult = result =>
+  isShare(result?.bestAccuracy) &&
+  (result.passedAt === null || isTime(result.passedAt)) &&
+  (result.failsInARow === undefined || isCount(result.failsInARow)) &&
+  isTime(result.updatedAt);
 
 export const ProgressSchema = v.object({
   lessons: schemaOf(byId(isLessonResult)),
@@ -53,7 +74,6 @@ export const ProgressSchema = v.object({
 });
 
 /** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
-/** @typedef {Progress['tallies'][string][string]} Tally */
 /** @typedef {Progress['tallies']} Tallies */
 
 /** @returns {Progress} */
