@@ -71,3 +71,14 @@ test.each([
       .map(props => props.children),
   ).toEqual([]);
 });
+
+test('Home is not drawn again as a drill covers it', async () => {
+  await openWithPremium(storageAfter([], ['lesson-01']));
+  const before = screen.root
+    .findAll(node => node.type === 'Text')
+    .map(text => text.props);
+  await tap(/^Daily practice/);
+  const after = propsUnderTheDrill();
+  expect(after).toHaveLength(before.length);
+  expect(after.filter((props, i) => props !== before[i])).toEqual([]);
+});
