@@ -1,4 +1,5 @@
 import { Suspense, use } from 'react';
+import { findAccidentals } from '../components/findAccidentals.web';
 import { NotLoaded } from '../screens/Crash/NotLoaded';
 
 /** @typedef {typeof import('./laterScreens').LATER_SCREENS} Screens */
@@ -11,7 +12,10 @@ let loaded;
 /** Fetches every other screen in one go, after which the app needs no network. */
 export const loadScreens = () =>
   (loading ??= import('./laterScreens').then(
-    ({ LATER_SCREENS }) => (loaded = LATER_SCREENS),
+    ({ LATER_SCREENS }) => {
+      setTimeout(findAccidentals, 0);
+      return (loaded = LATER_SCREENS);
+    },
     () => null,
   ));
 
