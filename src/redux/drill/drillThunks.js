@@ -4,6 +4,7 @@ import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
 import { ask } from '../exercises/exercises';
 import { soundEnded } from '../playback/playbackSlice';
 import {
+  playSound,
   releaseSound,
   stopSound,
   warmUpSound,
@@ -19,7 +20,7 @@ import {
   nextRoundDrawn,
   roundAdvanced,
 } from './drillSlice';
-import { playWithKey } from './listening';
+import { afterKey, playWithKey } from './listening';
 import { opensWithMeeting } from './meeting';
 import { pick } from './pickers/pickers';
 import { attemptsFor, openingOf } from './record';
@@ -158,8 +159,9 @@ export const nextRound =
           clock.now() - playback.silentSince < KEY_LASTS_MS),
       );
       dispatch(takeUpTimbre(next.timbre));
+      // The sound need not wait for the store, which hears that it started only after this tap.
+      dispatch(playSound(afterKey(next.question, { isKeyFresh })));
       dispatch(roundAdvanced(next));
-      dispatch(playWithKey({ isKeyFresh }));
     }
   };
 

@@ -20,15 +20,17 @@ const play = soundFor => (dispatch, getState) => {
 };
 
 /**
- * The question after its key, if it has one. A fresh key needs only its tonic chord.
+ * A question after its key, if it has one. A fresh key needs only its tonic chord.
+ * @param {Question} question
  * @param {{isKeyFresh?: boolean}} [options]
  */
-export const playWithKey = ({ isKeyFresh } = {}) =>
-  play(({ key, steps }) => ({
-    tag: QUESTION_TAG,
-    lead: isKeyFresh ? key?.reminder : key?.cadence,
-    steps,
-  }));
+export const afterKey = ({ key, steps }, { isKeyFresh } = {}) => ({
+  tag: QUESTION_TAG,
+  lead: isKeyFresh ? key?.reminder : key?.cadence,
+  steps,
+});
+
+export const playWithKey = () => play(question => afterKey(question));
 
 /** The question alone, unless it resumes a pause or retries failed sound. */
 export const playPrompt = () =>
