@@ -122,6 +122,27 @@ test('38 chords scroll on the smallest phone, and stay in place under a result t
   }
 });
 
+test('a result that was scrolled leaves the next question and result at their tops', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 420 });
+  await page.goto('./');
+  for (const name of [/^Intervals, \d/, 'Start']) {
+    await tapUnhurried(page, name);
+  }
+  const stage = page.locator('[tabindex="0"]:not([role]):visible');
+  const scrollToEnd = () =>
+    stage.evaluate(each => {
+      each.scrollTop = each.scrollHeight;
+      return each.scrollTop;
+    });
+  for (const name of ['Skip', 'Next', 'Skip']) {
+    expect(await scrollToEnd()).toBeGreaterThan(0);
+    await tapUnhurried(page, name);
+    await expect(stage).toHaveJSProperty('scrollTop', 0);
+  }
+});
+
 const BARS = { top: 24, bottom: 48 };
 
 for (const [name, ...taps] of [

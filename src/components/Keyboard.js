@@ -63,17 +63,25 @@ export function Keyboard({
     /** @type {const} */ (`${(100 * whiteKeys) / whites}%`);
 
   return (
-    <View accessible role="img" aria-label={label} style={{ height }}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.keyboard, { height }]}
+    >
       {keys.map(({ midi, left }) => {
         const mark = marks[midi];
-        const width = across(isBlack(midi) ? BLACK_KEY_WIDTH : 1);
         return (
           <View
             key={midi}
             style={[
               styles.key,
-              isBlack(midi) ? styles.black : styles.white,
-              { left: across(left), width },
+              isBlack(midi)
+                ? [
+                    styles.black,
+                    { left: across(left), width: across(BLACK_KEY_WIDTH) },
+                  ]
+                : styles.white,
               mark && styles[mark],
             ]}
           >
@@ -105,8 +113,8 @@ export function Keyboard({
 }
 
 const useStyles = themedStyles(colors => ({
+  keyboard: { flexDirection: 'row' },
   key: {
-    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingBottom: 3,
@@ -115,11 +123,12 @@ const useStyles = themedStyles(colors => ({
     borderBottomRightRadius: 4,
   },
   white: {
-    height: '100%',
+    flex: 1,
     borderColor: colors.keyEdge,
     backgroundColor: colors.whiteKey,
   },
   black: {
+    position: 'absolute',
     zIndex: 1,
     height: '60%',
     borderColor: colors.blackKey,

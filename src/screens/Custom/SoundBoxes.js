@@ -21,6 +21,9 @@ export function SoundBoxes({ itemIds, chosen, onTick }) {
       {items.map(item => {
         const isChosen = chosen.includes(item.id);
         const caption = item.numerals ? item.abbrev : item.solfege;
+        const name = (
+          <Text style={styles.name}>{item.bothNames ?? item.name}</Text>
+        );
         return (
           <Touchable
             key={item.id}
@@ -35,14 +38,16 @@ export function SoundBoxes({ itemIds, chosen, onTick }) {
               size={24}
               tone={isChosen ? 'accent' : 'muted'}
             />
-            <Fill>
-              <Text style={styles.name}>{item.bothNames ?? item.name}</Text>
-              {caption && (
+            {caption ? (
+              <Fill>
+                {name}
                 <Text variant="caption" tone="muted">
                   {caption}
                 </Text>
-              )}
-            </Fill>
+              </Fill>
+            ) : (
+              name
+            )}
           </Touchable>
         );
       })}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -24,6 +25,15 @@ function outcomesOf({ attempts, roundsPlanned }) {
   return outcomes;
 }
 
+/** @param {{outcome: ReturnType<typeof outcomesOf>[number]}} props */
+function RoundMark({ outcome }) {
+  const styles = useStyles();
+  return <View style={[styles.mark, styles[outcome]]} />;
+}
+
+/** An answer changes one mark of up to 100. */
+const Mark = memo(RoundMark);
+
 /**
  * A mark for each round: a block if right, and a dash if wrong.
  * @param {object} props
@@ -46,7 +56,7 @@ export function DrillHeader({ session, round, onQuit }) {
         style={styles.marks}
       >
         {outcomesOf(session).map((outcome, place) => (
-          <View key={place} style={[styles.mark, styles[outcome]]} />
+          <Mark key={place} outcome={outcome} />
         ))}
       </Row>
       {round && (

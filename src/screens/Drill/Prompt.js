@@ -8,7 +8,6 @@ import { useIsShort } from '../../components/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { playPrompt } from '../../redux/drill/listening';
-import { spell } from '../../redux/exercises/spelling';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { MutedNote } from '../SoundNotice';
 import { TRACK_LOOKS } from '../tracks';
@@ -22,8 +21,9 @@ const COUNTS = 'zero one two three four five six seven eight'.split(' ');
 /**
  * `['Which four notes?', 'In E♭ major']`
  * @param {Question} question
+ * @param {string} keyName
  */
-function wordsFor(question) {
+function wordsFor(question, keyName) {
   const { choices, parts, key, mode, steps } = question;
   const { track } = getItem(choices[0]);
   const { noun } = TRACK_LOOKS[track];
@@ -32,7 +32,7 @@ function wordsFor(question) {
     TRAITS[track].modes.length > 1
       ? capitalised(mode)
       : `${steps.length} chords`;
-  const setting = key ? `In ${spell(question).title}` : manner;
+  const setting = key ? `In ${keyName}` : manner;
   // A list that is cut between two rows would look complete.
   const count =
     choices.length > MOST_IN_VIEW ? ` · ${choices.length} answers` : '';
@@ -41,16 +41,16 @@ function wordsFor(question) {
 
 /**
  * What is asked, or the way on from a pause.
- * @param {{question: Question}} props
+ * @param {{question: Question, keyName: string}} props `keyName` shows only if the question sets a key.
  */
-export function Prompt({ question }) {
+export function Prompt({ question, keyName }) {
   const dispatch = useAppDispatch();
   const isUnavailable = useAppSelector(state => state.playback.unavailable);
   const isPaused = useAppSelector(state => state.drill.paused);
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();
   const isLargeText = useIsLargeText();
-  const [title, detail] = wordsFor(question);
+  const [title, detail] = wordsFor(question, keyName);
   const isLine = question.parts.length > 1;
   const isCramped = isLine ? isShort || isLargeText : isShort && isLargeText;
   // The slots show what is asked, and Undo needs the room.

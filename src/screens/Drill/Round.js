@@ -1,9 +1,11 @@
+import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { partEntered, partUndone } from '../../redux/drill/drillSlice';
 import { answerRound } from '../../redux/drill/drillThunks';
 import { playChoice } from '../../redux/drill/listening';
+import { spell } from '../../redux/exercises/spelling';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { SoundNotice } from '../SoundNotice';
 import { AnswerGrid } from './AnswerGrid';
@@ -24,6 +26,8 @@ import { ResultCard } from './result/ResultCard';
 export function Round({ question, result, isOpen }) {
   const dispatch = useAppDispatch();
   const isLine = question.parts.length > 1;
+  // While it sounds, so that the result does not wait for it.
+  const spelling = useMemo(() => spell(question), [question]);
   const isBegun = useAppSelector(state =>
     state.drill.slots.answerIds.some(Boolean),
   );
@@ -47,13 +51,13 @@ export function Round({ question, result, isOpen }) {
 
   return (
     <>
-      <Stage key={result?.[0].id} answers={question.choices.length}>
+      <Stage scrollKey={result} answers={question.choices.length}>
         <SoundNotice retry="Tap Replay to try again." />
         {result ? (
-          <ResultCard question={question} result={result} />
+          <ResultCard question={question} spelling={spelling} result={result} />
         ) : (
           <>
-            <Prompt question={question} />
+            <Prompt question={question} keyName={spelling.title} />
             {isLine && <Slots question={question} />}
             {question.key && (
               <ButtonRow minWidth={84}>

@@ -7,6 +7,7 @@ import {
 import { GAP } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
+import { useScrollReset } from '../../components/useScrollReset';
 
 /** More answers may have to scroll anyway, so the stage keeps room for a result. */
 export const MOST_IN_VIEW = 12;
@@ -14,9 +15,10 @@ export const MOST_IN_VIEW = 12;
 /**
  * The space above the answers. Its size does not follow its content, so that
  * the answers stay put.
- * @param {{answers: number, children: import('react').ReactNode}} props
+ * @param {{answers: number, scrollKey?: unknown, children: import('react').ReactNode}} props A new `scrollKey` scrolls back to the top.
  */
-export function Stage({ answers, children }) {
+export function Stage({ answers, scrollKey, children }) {
+  const { ref } = useScrollReset(scrollKey);
   const isLargeText = useIsLargeText();
   const flexBasis =
     (useIsShort() ? 260 : 350) * useWindowDimensions().fontScale;
@@ -29,6 +31,7 @@ export function Stage({ answers, children }) {
       ]}
     >
       <ScrollView
+        ref={ref}
         // So that a keyboard can scroll it.
         tabIndex={0}
         style={StyleSheet.absoluteFill}

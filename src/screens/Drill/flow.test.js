@@ -32,7 +32,8 @@ test('the header keeps the score, with right and wrong in different shapes', asy
   await playRounds({ right: 2, wrong: 1 });
   const marks = screen
     .getByLabelText('Score: 2 of 3')
-    .children.map(mark => StyleSheet.flatten(mark.props.style).height);
+    .children.map(mark => mark.find(node => node.type === 'View'))
+    .map(view => StyleSheet.flatten(view.props.style).height);
   expect(marks).toHaveLength(20);
   expect(marks[1]).toBe(marks[0]);
   expect(new Set(marks.slice(1, 4)).size).toBe(3);

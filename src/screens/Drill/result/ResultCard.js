@@ -39,15 +39,16 @@ function verdictOn(attempts) {
 /**
  * @param {object} props
  * @param {import('../../../redux/exercises/exercises').Question} props.question
+ * @param {import('./explain').Spelling} props.spelling The question's.
  * @param {import('../../../redux/sessions/session').Attempt[]} props.result
  */
-export function ResultCard({ question, result }) {
+export function ResultCard({ question, spelling, result }) {
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
   const answerIds = result.map(attempt => attempt.answerId);
   const wrongIds = wrongGuessIn(question, answerIds);
   const { verdict, tone, icon } = verdictOn(result);
-  const explanation = explain(question, answerIds);
+  const explanation = explain(question, spelling, answerIds);
   const { answer, title, notes, difference, marks } = explanation;
   const Notes = marks ? StepByStep : ResultKeys;
   const inWords = difference !== '' && (

@@ -170,11 +170,11 @@ export function wrongGuessIn({ parts }, answerIds) {
 
 /**
  * @param {Question} question
+ * @param {Spelling} answer The question's own.
  * @param {(string | null)[]} answerIds By part.
  * @returns {Explanation}
  */
-export function explain(question, answerIds) {
-  const answer = spell(question);
+export function explain(question, answer, answerIds) {
   if (question.parts.length > 1) {
     return { answer, ...explainLine(answer, question, answerIds) };
   }

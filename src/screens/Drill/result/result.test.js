@@ -14,6 +14,7 @@ import {
   tap,
 } from '../../../../testing/learner';
 import { exampleOf } from '../../../redux/exercises/exercises';
+import { spell } from '../../../redux/exercises/spelling';
 import { explain } from './explain';
 
 const lastAnnounced = () =>
@@ -76,7 +77,7 @@ test.each([
       { tempoBpm: 100 },
       rootMidi,
     );
-    expect(explain(question, [guessId])).toMatchObject({
+    expect(explain(question, spell(question), [guessId])).toMatchObject({
       title,
       notes,
       difference,
