@@ -3,28 +3,38 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GAP } from './theme';
 
 /**
- * Buttons of equal width, which wrap when large text needs the room.
- * @param {object} props
- * @param {import('react').ReactNode} props.children
- * @param {number} [props.minWidth]
- * @param {number} [props.columns] The most in one line.
- * @param {number} [props.rowGap]
+ * @typedef {object} Layout
+ * @property {number} [minWidth]
+ * @property {number} [columns] The most in one line.
+ * @property {number} [rowGap]
  */
-export function ButtonRow({ children, minWidth = 112, columns, rowGap = GAP }) {
+
+/**
+ * A `ButtonRow`'s styles, for a long list whose buttons can be their own cells.
+ * @param {Layout} layout
+ */
+export function useButtonRow({ minWidth = 112, columns, rowGap = GAP }) {
   const flexBasis = minWidth * useWindowDimensions().fontScale ** 0.7;
   const share = /** @type {const} */ (
     `${columns ? 100 / (columns + 0.5) : 0}%`
   );
+  return {
+    row: [styles.row, { rowGap }],
+    cell: [styles.cell, { flexBasis, minWidth: share }],
+  };
+}
+
+/**
+ * Buttons of equal width, which wrap when large text needs the room.
+ * @param {Layout & {children: import('react').ReactNode}} props
+ */
+export function ButtonRow({ children, ...layout }) {
+  const { row, cell } = useButtonRow(layout);
   return (
-    <View style={[styles.row, { rowGap }]}>
+    <View style={row}>
       {Children.map(
         children,
-        button =>
-          button && (
-            <View style={[styles.cell, { flexBasis, minWidth: share }]}>
-              {button}
-            </View>
-          ),
+        button => button && <View style={cell}>{button}</View>,
       )}
     </View>
   );

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { ButtonRow } from '../../components/ButtonRow';
+import { StyleSheet, View } from 'react-native';
+import { useButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
 import { Fill } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -16,8 +16,13 @@ import { TRACK_LOOKS } from '../tracks';
 export function SoundBoxes({ itemIds, chosen, onTick }) {
   const items = itemIds.map(getItem);
   const isWide = TRACK_LOOKS[items[0].track].length === 'phrase';
+  const { row, cell } = useButtonRow({
+    minWidth: isWide ? 200 : 120,
+    columns: 2,
+    rowGap: 0,
+  });
   return (
-    <ButtonRow minWidth={isWide ? 200 : 120} columns={2} rowGap={0}>
+    <View style={row}>
       {items.map(item => {
         const isChosen = chosen.includes(item.id);
         const caption = item.numerals ? item.abbrev : item.solfege;
@@ -31,7 +36,7 @@ export function SoundBoxes({ itemIds, chosen, onTick }) {
             label={item.spoken}
             aria-checked={isChosen}
             onPress={() => onTick([item.id], !isChosen)}
-            style={styles.sound}
+            style={[cell, styles.sound]}
           >
             <Icon
               name={isChosen ? 'checkbox' : 'square-outline'}
@@ -51,13 +56,12 @@ export function SoundBoxes({ itemIds, chosen, onTick }) {
           </Touchable>
         );
       })}
-    </ButtonRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   sound: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
