@@ -137,7 +137,8 @@ test('a result that was scrolled leaves the next question and result at their to
       return each.scrollTop;
     });
   for (const name of ['Skip', 'Next', 'Skip']) {
-    expect(await scrollToEnd()).toBeGreaterThan(0);
+    await expect(button(page, name)).toBeEnabled();
+    await expect.poll(scrollToEnd).toBeGreaterThan(0);
     await tapUnhurried(page, name);
     await expect(stage).toHaveJSProperty('scrollTop', 0);
   }

@@ -2,7 +2,7 @@
 const FAMILY =
   '-apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,Helvetica,Arial,sans-serif';
 
-/** Those that name a sound or a note: in words, in Custom's list and on a key. */
+/** The weights and sizes that name a note: in a sentence, a list or on a key. */
 const FONTS = [
   '400 16px',
   '600 16px',
