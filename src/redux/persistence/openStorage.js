@@ -56,9 +56,9 @@ export const openStorage =
     }
     dispatch(storageOpened(loaded.repairs));
     dispatch(archiveSessions());
-    // Not sooner, or the stored entitlement would land on top of the store's answer.
-    dispatch(openShop());
     if (loaded.needsSweep) {
       dispatch(sweepOldHistory());
     }
+    // Not sooner, or the stored entitlement would land on top of the store's answer.
+    dispatch(openShop());
   };

@@ -35,12 +35,10 @@ export function createPersistence(storage, getStore) {
   const latest = new Map();
   /** @type {Set<string>} */
   const changedKeys = new Set();
-  /** @type {Promise<unknown> | undefined} */
-  let saved;
 
   function saveChanges() {
     if (persistor && changedKeys.size > 0) {
-      saved = persistor.flush();
+      persistor.flush();
     }
   }
 
@@ -140,8 +138,5 @@ export function createPersistence(storage, getStore) {
           resolve();
         });
       }),
-
-    /** Resolves once the latest state is saved. */
-    flush: () => saved,
   };
 }

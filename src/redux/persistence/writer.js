@@ -85,6 +85,9 @@ export function createWriter(storage, onHealthChange) {
     inTurn,
     untilDone,
 
+    /** Resolves once nothing is left unsaved. */
+    flush: () => saving,
+
     /**
      * @param {string} key
      * @param {string} text
