@@ -71,6 +71,7 @@ export const byId =
       return false;
     }
     for (const id in record) {
+      // As `isId`, less a call for each of some 2,000 keys at launch.
       if (id in prototype || !test(record[id], id)) {
         return false;
       }

@@ -1,3 +1,5 @@
+import { total } from '../progress/accuracy';
+
 /** @typedef {import('../progress/tally').Progress} Progress */
 
 /**
@@ -88,11 +90,7 @@ export function joinProgress(recounted, totals) {
             (tally, side) =>
               tally && { tally, traces: all[side].memory[exercise]?.[itemId] },
           ),
-          ({ tally }) =>
-            Object.values(tally.modes).reduce(
-              (n, each) => n + each.answered,
-              0,
-            ),
+          ({ tally }) => total(Object.values(tally.modes)).answered,
         ),
       ),
   );

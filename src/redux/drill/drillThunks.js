@@ -131,7 +131,7 @@ const dueRound = () => (dispatch, getState) => {
  */
 export const prepareNextRound = () => (dispatch, getState) => {
   const { isMeeting, question } = getState().drill;
-  const next = isMeeting ? null : dispatch(dueRound());
+  const next = dispatch(dueRound());
   if (next) {
     dispatch(nextRoundDrawn(next));
   }

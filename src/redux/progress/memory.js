@@ -1,5 +1,5 @@
 import { dayNumber, isDate } from '../dates';
-import { byId, isCount, isShare, schemaOf } from '../schemas';
+import { byId, isBoolean, isCount, isShare, schemaOf } from '../schemas';
 
 const FIRST_SKILL = 0.4;
 const LEARNING_RATE = 0.2;
@@ -24,7 +24,7 @@ const isTrace = trace =>
   isShare(trace?.skill) &&
   isCount(trace.good) &&
   isDate(trace.day) &&
-  typeof trace.isSecure === 'boolean';
+  isBoolean(trace.isSecure);
 
 /** By exercise, then sound, then direction. */
 export const MemorySchema = schemaOf(byId(byId(byId(isTrace))));
