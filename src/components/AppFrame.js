@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PressGuard, createPressGuard } from './strayPress';
 import { MAX_COLUMN_WIDTH, themedStyles, useIsDark } from './theme';
 
 /**
@@ -8,12 +10,13 @@ import { MAX_COLUMN_WIDTH, themedStyles, useIsDark } from './theme';
  */
 export function AppFrame({ children }) {
   const styles = useStyles();
+  const [guard] = useState(createPressGuard);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
       <SafeAreaView style={styles.safeArea}>
         <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
         <View role="main" style={styles.column}>
-          {children}
+          <PressGuard value={guard}>{children}</PressGuard>
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
  * @param {number} [props.size]
  * @param {() => void} props.onPress
  * @param {boolean} [props.disabled]
+ * @param {boolean} [props.wary] See `Touchable`.
  */
 export function IconButton({ icon, size = 26, ...rest }) {
   return (

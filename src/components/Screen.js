@@ -56,11 +56,16 @@ export function Screen({
   );
 }
 
-/** @param {{title: string, onBack: () => void}} props */
-export function BackHeader({ title, onBack }) {
+/** @param {{title: string, onBack: () => void, wary?: boolean}} props See `Touchable` for `wary`. */
+export function BackHeader({ title, onBack, wary }) {
   return (
     <Row gap={0} style={styles.backHeader}>
-      <IconButton label="Go back" icon="chevron-back" onPress={onBack} />
+      <IconButton
+        label="Go back"
+        icon="chevron-back"
+        wary={wary}
+        onPress={onBack}
+      />
       <Text variant="title" role="heading">
         {title}
       </Text>

@@ -1,6 +1,6 @@
-import { useId } from 'react';
+import { use, useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { isStrayPress } from './strayPress';
+import { PressGuard } from './strayPress';
 import { MIN_TARGET } from './theme';
 import { useKeyboardFocus } from './useKeyboardFocus';
 
@@ -23,13 +23,14 @@ export function Touchable({
   ...rest
 }) {
   const control = useId();
+  const { isStray } = use(PressGuard);
   return (
     <Pressable
       role="button"
       aria-label={label}
       ref={useKeyboardFocus(takesFocus)}
       {...rest}
-      onPress={event => isStrayPress(control, event, wary) || onPress()}
+      onPress={event => isStray(control, event, wary) || onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -6,7 +6,7 @@ import {
   soundStarted,
 } from '../playback/playbackSlice';
 import { newSession, withRound } from '../sessions/session';
-import { entering, undoing } from './slots';
+import { emptySlots, entering } from './slots';
 
 /** @typedef {import('../exercises/exercises').Target} Target */
 /** @typedef {{target: Target, question: import('../exercises/exercises').Question, timbre: import('../playback/timbre').Timbre}} Round */
@@ -41,7 +41,7 @@ const initialState = {
   run: null,
   question: null,
   result: null,
-  slots: { answerIds: [], cursor: null },
+  slots: emptySlots(0),
   next: null,
   isMeeting: false,
   lingers: false,
@@ -54,7 +54,7 @@ const initialState = {
 export const isRunning = drill => drill.run?.session.state === 'active';
 
 /** @param {Drill} drill */
-const awaitsAnswer = drill =>
+export const awaitsAnswer = drill =>
   isRunning(drill) && !drill.isMeeting && !drill.result;
 
 /**
@@ -102,7 +102,7 @@ const atRound = (run, { target, question }) => ({
   ...initialState,
   run: { ...run, asked: [...run.asked, target] },
   question,
-  slots: { answerIds: question.parts.map(() => null), cursor: 0 },
+  slots: emptySlots(question.parts.length),
 });
 
 const drillSlice = createSlice({
@@ -120,7 +120,7 @@ const drillSlice = createSlice({
       }
     },
     partUndone(drill) {
-      drill.slots = undoing(drill.slots);
+      drill.slots = drill.slots.before ?? drill.slots;
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<number>} event */
     slotChosen(drill, event) {

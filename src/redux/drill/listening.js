@@ -1,5 +1,6 @@
 import { soundOf, soundOfChoice } from '../exercises/exercises';
 import { playSound } from '../playback/playbackThunks';
+import { acceptsAnswer, awaitsAnswer } from './drillSlice';
 
 /** The ways to hear a round. */
 
@@ -32,13 +33,17 @@ export const afterKey = ({ key, steps }, { isKeyFresh } = {}) => ({
 
 export const playWithKey = () => play(question => afterKey(question));
 
-/** The question alone, unless it resumes a pause or retries failed sound. */
+/** The question alone, unless its key was cut short, paused or failed to sound. */
 export const playPrompt = () =>
-  play(({ key, steps }, { drill, playback }) => ({
-    tag: QUESTION_TAG,
-    lead: drill.paused || playback.unavailable ? key?.cadence : undefined,
-    steps,
-  }));
+  play(({ key, steps }, { drill, playback }) => {
+    const lacksKey =
+      playback.unavailable || (awaitsAnswer(drill) && !acceptsAnswer(drill));
+    return {
+      tag: QUESTION_TAG,
+      lead: lacksKey ? key?.cadence : undefined,
+      steps,
+    };
+  });
 
 /**
  * The question as it would have been with these answers.

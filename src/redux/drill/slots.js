@@ -3,39 +3,36 @@
  * @typedef {object} Slots
  * @property {(string | null)[]} answerIds
  * @property {number | null} cursor The slot that a tap fills. A full line has none until one is chosen.
+ * @property {Slots | null} before As they stood before the last entry.
  */
 
 /**
- * @param {Slots['answerIds']} answerIds
- * @param {number} from
+ * @param {number} count
  * @returns {Slots}
  */
-function atNextEmpty(answerIds, from) {
-  const ahead = answerIds.indexOf(null, from);
-  const next = ahead < 0 ? answerIds.indexOf(null) : ahead;
-  return { answerIds, cursor: next < 0 ? null : next };
-}
+export const emptySlots = count => ({
+  answerIds: Array(count).fill(null),
+  cursor: 0,
+  before: null,
+});
 
 /**
+ * Fills the chosen slot, and moves on to the next empty one.
  * @param {Slots} slots
  * @param {string} itemId
+ * @returns {Slots}
  */
-export const entering = ({ answerIds, cursor }, itemId) =>
-  atNextEmpty(
-    answerIds.map((id, place) => (place === cursor ? itemId : id)),
-    cursor ?? 0,
+export function entering(slots, itemId) {
+  const { cursor } = slots;
+  if (cursor === null) {
+    return slots;
+  }
+  const answerIds = slots.answerIds.map((id, place) =>
+    place === cursor ? itemId : id,
   );
-
-/**
- * Empties the last slot that is filled.
- * @param {Slots} slots
- */
-export function undoing({ answerIds }) {
-  const last = answerIds.map(Boolean).lastIndexOf(true);
-  return atNextEmpty(
-    answerIds.map((id, place) => (place === last ? null : id)),
-    0,
-  );
+  const ahead = answerIds.indexOf(null, cursor);
+  const next = ahead < 0 ? answerIds.indexOf(null) : ahead;
+  return { answerIds, cursor: next < 0 ? null : next, before: slots };
 }
 
 /** @param {Slots} slots */

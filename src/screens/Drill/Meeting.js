@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { ExampleKeys } from '../ExampleKeys';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { fullNameOf } from '../tracks';
+import { useSoundingStep } from '../useSound';
 import { AnswerGrid } from './AnswerGrid';
 import { Songs } from './Songs';
 import { Stage } from './Stage';
@@ -34,6 +35,22 @@ function SoundCard({ example }) {
 }
 
 /**
+ * Those of some sounds that have reached the speaker, after their key if they have one.
+ * @param {string[]} itemIds
+ */
+function useHeard(itemIds) {
+  const [tags, setTags] = useState(/** @type {string[]} */ ([]));
+  const sounding = useSoundingStep();
+  const tag = sounding && sounding.index >= 0 ? sounding.tag : null;
+  useEffect(() => {
+    if (tag) {
+      setTags(earlier => [...earlier, tag]);
+    }
+  }, [tag]);
+  return itemIds.filter(id => tags.includes(id));
+}
+
+/**
  * Meet the sounds: a lesson's buttons before its first round, each playing its sound.
  * @param {{lesson: import('../../redux/catalogue/lessons').Lesson}} props
  */
@@ -41,8 +58,10 @@ export function Meeting({ lesson }) {
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
   const [mode, setMode] = useState(lesson.modes[0]);
-  const [heard, setHeard] = useState(/** @type {string[]} */ ([]));
-  const chosen = heard.at(-1);
+  const [chosen, setChosen] = useState(
+    /** @type {string | undefined} */ (undefined),
+  );
+  const heard = useHeard(lesson.itemIds);
 
   /**
    * @param {string | undefined} itemId
@@ -57,7 +76,7 @@ export function Meeting({ lesson }) {
           { isKeyFresh: heard.length > 0 },
         ),
       );
-      setHeard([...heard.filter(id => id !== itemId), itemId]);
+      setChosen(itemId);
     }
   }
 

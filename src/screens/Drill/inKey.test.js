@@ -46,6 +46,7 @@ test('a cadence sets the key, and the answers open only when the note itself sta
 test('Replay repeats the question alone, and Hear the key both', async () => {
   await openLesson('lesson-31');
   const whole = speaker.lastPhrases();
+  await hearOutTheKey();
   await tap('Replay');
   expect(speaker.lastSteps()).toEqual(whole.steps);
   expect(button('Degree one')).toBeEnabled();
@@ -152,4 +153,24 @@ test('38 chords can be drilled at once', async () => {
   await tap('Start');
   await playRounds({ right: 20 });
   expect(screen.getByText('20 of 20')).toBeVisible();
+});
+
+test('Replay during a new key’s chords starts the key again', async () => {
+  await openLesson('lesson-31');
+  const { key, steps } = speaker.lastPhrases();
+  await wait(700);
+  await tap('Replay');
+  expect(speaker.lastPhrases()).toMatchObject({ key, steps });
+  expect(button('Degree one')).toBeDisabled();
+});
+
+test('in Meet the sounds, the whole key comes until it has once been heard out', async () => {
+  await openWithPremium(storageReadyFor('lesson-31'));
+  await tap(/^Continue path/);
+  await tap('Degree one');
+  await tap('Degree three');
+  expect(keyHeard()).toHaveLength(4);
+  await hearOutTheKey();
+  await tap('Degree five');
+  expect(keyHeard()).toHaveLength(1);
 });

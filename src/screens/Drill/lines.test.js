@@ -55,6 +55,26 @@ test('a tap fills the next slot in silence, Undo empties the last, and a slot ca
   expect(speaker.sounds).toHaveLength(1);
 });
 
+test('Undo takes back the last entry, even one that changed an earlier slot', async () => {
+  await openLesson('lesson-39');
+  await hearOutTheKey();
+  await enter('one', 'two', 'three', 'four');
+  await tap(/^Note 2:/);
+  await enter('five');
+  await tap('Undo');
+  expect(slots()).toEqual(['one', 'two, chosen', 'three', 'four']);
+  await tap('Undo');
+  expect(slots()).toEqual(['one', 'two', 'three', 'empty, chosen']);
+});
+
+test('a line that is only partly right brings the whole key back', async () => {
+  await openLesson('lesson-39');
+  const [first, ...rest] = heardAnswers();
+  await giveAnswers([otherThan(first), ...rest]);
+  await tap('Next');
+  expect(speaker.lastPhrases().key).toHaveLength(4);
+});
+
 test.each([
   ['lesson-39', '3 of 4 right', 4, 0],
   ['lesson-70', '2 of 3 right', 3, 1],

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { isScreenReaderOn } from '../../components/screenReader';
+import { PressGuard } from '../../components/strayPress';
 import { useAppSelector } from '../../redux/hooks';
 
 const BEAT_MS = 900;
@@ -10,7 +11,11 @@ const BEAT_MS = 900;
  * @param {() => void} onNext
  */
 export function useMoveOn(onNext) {
-  const moveOn = useEffectEvent(onNext);
+  const guard = use(PressGuard);
+  const moveOn = useEffectEvent(() => {
+    guard.noteUnbiddenChange();
+    onNext();
+  });
   const isDue = useAppSelector(
     ({ settings, drill }) =>
       settings.movesOn &&

@@ -53,7 +53,7 @@ export function SummaryScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<BackHeader title="Summary" onBack={navigation.goBack} />}
+      header={<BackHeader title="Summary" wary onBack={navigation.goBack} />}
       footer={
         <View style={styles.footer}>
           {!exitsScroll && exits}
