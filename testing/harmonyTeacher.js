@@ -2,7 +2,7 @@
  * Marks harmony against the rules in docs/music.md. It shares no code with the
  * app: `tonal` says what a numeral means.
  */
-import { Chord, Interval, RomanNumeral } from 'tonal';
+import { Chord, Interval, Note, RomanNumeral } from 'tonal';
 
 const { abs, sign } = Math;
 const mod12 = semitones => ((semitones % 12) + 12) % 12;
@@ -54,6 +54,9 @@ export function meaningOf(numeral) {
     meanings.set(numeral, {
       ...{ interval, type, inversion, tones, root, third, fifth, seventh },
       bass: tones[inversion],
+      notesInC: intervals.map(
+        Note.transposeFrom(Note.transpose('C', interval)),
+      ),
       hasPerfectFifth: intervals.includes('5P'),
       hasMinorSeventh: intervals.includes('7m'),
       // V, the major chords borrowed to lead like it, and any dominant seventh.
@@ -84,7 +87,10 @@ function chordFaults({ pitches, classes, chord }) {
       tone => count(tone) === 0 && !(tone === chord.fifth && tradesFifth),
     ),
     'doubled seventh': count(chord.seventh) > 1,
-    'doubled leading note': chord.isDominant && count(chord.third) > 1,
+    'doubled leading note':
+      count(11) > 1 || (chord.isDominant && count(chord.third) > 1),
+    'doubled diminished fifth':
+      !chord.hasPerfectFifth && count(chord.fifth) > 1,
     'single six-four bass': chord.inversion === 2 && count(chord.bass) < 2,
   });
 }
@@ -99,6 +105,20 @@ function resolvesThird(voice, move, from, to) {
     (upAFourth && voice !== SOPRANO && fallsToFifth) ||
     (to.chord.seventh !== undefined && (move === 0 || move === -1))
   );
+}
+
+const intervalsFound = new Map();
+
+/** Whether a voice moves by an augmented second or wider. */
+function isAugmented(voice, move, from, to) {
+  const names = [from, to].map(
+    ({ chord, classes }) => chord.notesInC[chord.tones.indexOf(classes[voice])],
+  );
+  const [low, high] = move < 0 ? names.reverse() : names;
+  if (!intervalsFound.has(low + high)) {
+    intervalsFound.set(low + high, Interval.distance(low, high));
+  }
+  return abs(move) > 1 && intervalsFound.get(low + high).endsWith('A');
 }
 
 function moveFaults(from, to) {
@@ -129,9 +149,14 @@ function moveFaults(from, to) {
     'wide leap': moves.some(
       (move, voice) => abs(move) > (voice === BASS ? 9 : 5),
     ),
-    'augmented second':
-      singing(8).some(voice => to.classes[voice] === 11) ||
-      singing(11).some(voice => to.classes[voice] === 8),
+    'augmented move': moves.some((move, voice) =>
+      isAugmented(voice, move, from, to),
+    ),
+    'unresolved six-four':
+      from.chord.inversion === 2 &&
+      [from.chord.root, from.chord.third]
+        .flatMap(singing)
+        .some(voice => ![-1, -2].includes(moves[voice])),
     octaves: consecutive(0),
     fifths: isStrict && consecutive(7),
     'hidden octaves': isStrict && leapsInto(0),
@@ -164,6 +189,22 @@ export function fourPartFaults(numerals, chords, tonic) {
     ...sung.flatMap(chordFaults),
     ...sung.slice(1).flatMap((to, i) => moveFaults(sung[i], to)),
   ];
+}
+
+/** The cadence that a line's last two numerals make, if any. */
+export function cadenceOf(numerals) {
+  const [before, last] = numerals.slice(-2).map(meaningOf);
+  const isOn = (chord, ...roots) =>
+    chord.inversion === 0 && roots.includes(chord.root);
+  return broken({
+    perfect: isOn(before, 7) && isOn(last, 0),
+    plagal: isOn(before, 5) && isOn(last, 0),
+    interrupted: isOn(before, 7) && isOn(last, 8, 9),
+    imperfect:
+      ![4, 7].includes(before.root) &&
+      isOn(last, 7) &&
+      last.seventh === undefined,
+  })[0];
 }
 
 /** The rules that `open` breaks as a spreading of `close`. Both are semitones above the bass. */

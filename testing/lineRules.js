@@ -1,12 +1,13 @@
 /** The rules of melodies and chord lines in docs/music.md, written apart from the generators. */
 import items from '../src/redux/catalogue/items.json';
+import { cadenceOf } from './harmonyTeacher';
 
 const { abs, max, min } = Math;
 const mod12 = semitones => ((semitones % 12) + 12) % 12;
 const ITEMS = Object.fromEntries(items.map(item => [item.id, item]));
 
 const MOVES = [0, 1, 2, 3, 4, 5, 7, 8, 9];
-const NO_ENDINGS = ['I64', 'V7', 'V6', 'ii6', 'II', 'III'];
+const NO_ENDINGS = ['II', 'III'];
 
 export const movesOf = places =>
   places.slice(1).map((place, i) => place - places[i]);
@@ -51,5 +52,9 @@ export function chordLinesOf({ itemIds, length, style }, key) {
         .map(id => line.concat(id));
     });
   }
-  return lines.filter(line => !NO_ENDINGS.includes(ITEMS[line.at(-1)].abbrev));
+  const endsWell = numerals =>
+    style === 'classical'
+      ? cadenceOf(numerals)
+      : !NO_ENDINGS.includes(numerals.at(-1));
+  return lines.filter(line => endsWell(line.map(id => ITEMS[id].abbrev)));
 }

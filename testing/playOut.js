@@ -29,7 +29,10 @@ export function playOut(plan, random, options = {}) {
   const [asked, questions] = [[], []];
   let session = newSession(opening);
   for (let round = 0; round < plan.rounds; round++) {
-    const target = pick({ plan, asked, progress, today }, random);
+    const target = pick(
+      { plan, asked, attempts: session.attempts, progress, today },
+      random,
+    );
     const previous = questions.at(-1);
     const question = ask(target, { settings, previous, random, rootMidi });
     const attempts = attemptsFor(question, answer(question), {

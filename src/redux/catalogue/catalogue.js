@@ -27,8 +27,10 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {string} formula Its degrees from the bass up, as in `1 ♭3 5`, or its numerals.
  * @property {number[]} semitones Above its lowest note, or a degree's above the tonic. Chords in a key have none.
  * @property {string} [inversionOf] The chord in root position.
+ * @property {number} [inversion] From 1.
  * @property {string[]} [numerals] A progression's chords, or a chord of a key.
  * @property {Record<Key, string[]>} [forms] A cadence's phrases, as numerals.
+ * @property {boolean} [closes] Whether a cadence ends with do on top.
  * @property {string} [bothNames] A cadence's, as in Perfect (authentic).
  * @property {string} [solfege] A degree's syllable.
  * @property {Record<string, Record<string, number> | undefined>} [next] By style and key, the weights of the numerals that follow a chord.
@@ -92,7 +94,7 @@ export const abbreviate = itemIds =>
     .map(id =>
       traitsOf(id).listedBy === 'name'
         ? getItem(id).name
-        : getItem(id).abbrev.replace(' ', '\u00A0'),
+        : getItem(id).abbrev.replaceAll(' ', '\u00A0'),
     )
     .join('\u00A0· ');
 

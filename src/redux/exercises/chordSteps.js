@@ -1,6 +1,5 @@
 import { stepOf } from '../playback/steps';
-import { seededRandom } from '../random';
-import { voice } from './voicing/voicer';
+import { voice, voiceLike } from './voicing/voicer';
 
 const BEATS_A_CHORD = 2;
 
@@ -15,19 +14,43 @@ export const chordStep = (numeral, pitches, beat) => ({
   label: numeral,
 });
 
+/** @typedef {{numerals: string[], closes?: boolean}} Chords Which the rules allow a way to voice. */
+
 /**
- * Chords in four parts. Without `random` they are voiced the same each time.
- * @param {string[]} numerals Which the rules allow a way to voice.
- * @param {{rootMidi: number, beat: number}} frame
+ * @param {string[]} numerals
+ * @param {number[][] | null} voiced
+ * @param {number} beat
  */
-export function chordSteps(
-  numerals,
-  { rootMidi, beat },
-  random = seededRandom(1),
-) {
-  const chords = voice(numerals, rootMidi, random);
-  if (!chords) {
+function stepsOf(numerals, voiced, beat) {
+  if (!voiced) {
     throw new Error(`${numerals} cannot be voiced`);
   }
-  return chords.map((pitches, i) => chordStep(numerals[i], pitches, beat));
+  return voiced.map((pitches, i) => chordStep(numerals[i], pitches, beat));
+}
+
+/**
+ * Chords in four parts.
+ * @param {Chords} chords
+ * @param {{rootMidi: number, beat: number}} frame
+ * @param {import('../random').Random} random
+ */
+export const chordSteps = (chords, { rootMidi, beat }, random) =>
+  stepsOf(
+    chords.numerals,
+    voice({ ...chords, tonicMidi: rootMidi }, random),
+    beat,
+  );
+
+/**
+ * Other chords in place of a question's, voiced as like them as they can be.
+ * @param {Chords} chords
+ * @param {import('./exercises').Question} question
+ */
+export function chordStepsLike(chords, { rootMidi, beat, steps }) {
+  const model = steps.map(step => step.pitches);
+  return stepsOf(
+    chords.numerals,
+    voiceLike({ ...chords, tonicMidi: rootMidi }, model),
+    beat,
+  );
 }

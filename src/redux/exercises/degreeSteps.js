@@ -1,6 +1,7 @@
 import { getItem } from '../catalogue/catalogue';
 import { pitchClassOf } from '../catalogue/degrees';
-import { HIGHEST_MIDI, stepOf } from '../playback/steps';
+import { stepOf } from '../playback/steps';
+import { cheapestLine } from './lines/search';
 
 /** From the tonic. Each degree is there twice, so that its height tells little. */
 export const DEGREE_RANGE = [-5, 18];
@@ -27,13 +28,23 @@ export const degreeStep = (itemId, midi, seconds) => ({
 });
 
 /**
- * Another degree in place of a step, as near to it as can be played.
- * @param {string} itemId
- * @param {import('../playback/steps').Step} step
- * @param {number} tonicMidi
+ * Other degrees in place of a question's, within its range. A right one stays,
+ * and a wrong one takes the octave that is nearest its neighbours and the true note.
+ * @param {string[]} itemIds
+ * @param {import('./exercises').Question} question
  */
-export function degreeNear(itemId, { pitches: [midi], seconds }, tonicMidi) {
-  const lowest = Math.min(midi - 5, HIGHEST_MIDI - 11) - tonicMidi;
-  const [place] = placesOf(itemId, [lowest, lowest + 11]);
-  return degreeStep(itemId, tonicMidi + place, seconds);
+export function degreesLike(itemIds, question) {
+  const { steps, parts, rootMidi, range = DEGREE_RANGE } = question;
+  const asked = steps.map(step => step.pitches[0] - rootMidi);
+  const places = cheapestLine({
+    length: steps.length,
+    /** @param {number | undefined} _last */
+    optionsAfter: (_last, i) =>
+      itemIds[i] === parts[i].itemId ? [asked[i]] : placesOf(itemIds[i], range),
+    costOf: (place, last = place, i) =>
+      (place - last) ** 2 + Math.abs(place - asked[i]),
+  });
+  return (places ?? []).map((place, i) =>
+    degreeStep(itemIds[i], rootMidi + place, steps[i].seconds),
+  );
 }

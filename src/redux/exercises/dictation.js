@@ -1,10 +1,11 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
+import { seededRandom } from '../random';
 import { chordSteps } from './chordSteps';
-import { degreeNear, degreeStep } from './degreeSteps';
+import { degreeStep, degreesLike } from './degreeSteps';
 import { numeralNear } from './inKey';
 import { TONICS, frameInKey } from './key';
 import { chordLineRules } from './lines/chordLine';
-import { melodyRules } from './lines/melody';
+import { USUAL_RANGE, melodyRules } from './lines/melody';
 import { drawLine, findLine } from './lines/search';
 import { canVoice } from './voicing/voicer';
 
@@ -21,7 +22,7 @@ import { canVoice } from './voicing/voicer';
  * @property {(value: Value) => string} idOf
  * @property {(line: Value[], tonicMidi: number) => boolean} canSound
  * @property {(line: Value[], frame: {rootMidi: number, beat: number}, random: import('../random').Random) => Step[]} stepsOf
- * @property {(itemId: string, step: Step, question: Question) => Step} instead
+ * @property {(answerIds: string[], question: Question) => Step[]} instead Only the parts that differ change, so that they stand out.
  */
 
 const USUAL_LENGTH = 4;
@@ -40,7 +41,7 @@ const melody = {
         i === line.length - 1 ? 2 * beat : beat,
       ),
     ),
-  instead: (itemId, step, { rootMidi }) => degreeNear(itemId, step, rootMidi),
+  instead: degreesLike,
 };
 
 /** @param {string[]} itemIds */
@@ -52,9 +53,16 @@ const chordLine = {
   given: 1,
   idOf: id => id,
   canSound: (line, tonicMidi) => canVoice(numeralsOf(line), tonicMidi),
-  stepsOf: (line, frame, random) => chordSteps(numeralsOf(line), frame, random),
-  instead: (itemId, step, question) =>
-    numeralNear(itemId, question, step.pitches),
+  stepsOf: (line, frame, random) =>
+    chordSteps({ numerals: numeralsOf(line) }, frame, random),
+  instead: (answerIds, question) => [
+    question.steps[0],
+    ...question.parts.map(({ itemId, step }, part) =>
+      answerIds[part] === itemId
+        ? question.steps[step]
+        : numeralNear(answerIds[part], question, question.steps[step].pitches),
+    ),
+  ],
 };
 
 /** @type {(itemId: string) => LineForm<any>} */
@@ -107,6 +115,40 @@ export function unplayableIn(pool) {
   return pool.itemIds.filter(id => byKey.some(playable => !playable.has(id)));
 }
 
+const LINES_SAMPLED = 48;
+
+/**
+ * The share of parts that a learner would get right without listening, by giving
+ * each place its commonest answer. It is the highest among the pool's keys.
+ * @param {Pool} pool With no unplayable sound.
+ */
+export function guessableShareOf(pool) {
+  const random = seededRandom(1);
+  const { given, idOf } = formOf(pool.itemIds[0]);
+  const shares = (pool.keys ?? ['major']).map(key => {
+    const rules = pool.itemIds.map(id => rulesFor(pool, id, key, []));
+    /** @type {Record<string, number>[]} */
+    const countsByPart = [];
+    for (let i = 0; i < LINES_SAMPLED; i++) {
+      const line = drawLine(rules[i % rules.length], random) ?? [];
+      line
+        .slice(given)
+        .map(idOf)
+        .forEach((id, part) => {
+          const counts = (countsByPart[part] ??= {});
+          counts[id] = (counts[id] ?? 0) + 1;
+        });
+    }
+    const right = countsByPart.map(counts =>
+      Math.max(...Object.values(counts)),
+    );
+    return (
+      right.reduce((sum, each) => sum + each) / right.length / LINES_SAMPLED
+    );
+  });
+  return Math.max(...shares);
+}
+
 /**
  * Take down a melody or a line of chords, part by part.
  * @type {import('./exercises').Exercise}
@@ -123,6 +165,7 @@ export const dictation = {
     }
     return {
       ...frame,
+      range: pool.range ?? USUAL_RANGE,
       steps: stepsOf(line, frame, context.random),
       parts: line
         .map((value, step) => ({ itemId: idOf(value), step }))
@@ -130,18 +173,6 @@ export const dictation = {
     };
   },
 
-  /** Only the parts that differ are changed, so that they stand out. */
-  soundOf(question, answerIds) {
-    const steps = [...question.steps];
-    question.parts.forEach(({ itemId, step }, part) => {
-      if (answerIds[part] !== itemId) {
-        steps[step] = formOf(itemId).instead(
-          answerIds[part],
-          steps[step],
-          question,
-        );
-      }
-    });
-    return steps;
-  },
+  soundOf: (question, answerIds) =>
+    formOf(answerIds[0]).instead(answerIds, question),
 };

@@ -30,6 +30,7 @@ import { name } from './name';
  * @property {number} beat In seconds.
  * @property {boolean} [isOpen] Whether its chords are spread out.
  * @property {import('./key').KeySetting} [key]
+ * @property {number[]} [range] From the tonic, where its degrees and a guess's may lie.
  * @property {Step[]} steps
  * @property {Part[]} parts
  * @property {string[]} choices For every part.
@@ -67,6 +68,7 @@ export const soundOf = (question, answerIds) =>
  * @typedef {object} Example
  * @property {string} itemId
  * @property {Mode} mode
+ * @property {number} [rootMidi] Its lowest note or its tonic, if not middle C.
  * @property {Pick<import('../catalogue/catalogue').Pool, 'keys' | 'voicing'>} [pool]
  */
 
@@ -76,10 +78,11 @@ export const soundOf = (question, answerIds) =>
  * @param {Context['settings']} settings
  */
 export function exampleOf(
-  { itemId, mode, pool },
+  example,
   settings,
-  rootMidi = MIDDLE_C,
+  rootMidi = example.rootMidi ?? MIDDLE_C,
 ) {
+  const { itemId, mode, pool } = example;
   const hasKey = !traitsOf(itemId).exercises.includes('name');
   const target = {
     itemId,

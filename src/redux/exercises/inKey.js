@@ -1,13 +1,13 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
 import { drawOne } from '../random';
-import { chordStep, chordSteps } from './chordSteps';
-import { DEGREE_RANGE, degreeNear, degreeStep, placesOf } from './degreeSteps';
+import { chordStep, chordSteps, chordStepsLike } from './chordSteps';
+import { DEGREE_RANGE, degreeStep, degreesLike, placesOf } from './degreeSteps';
 import { frameInKey } from './key';
 import { voiceNear } from './voicing/voicer';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {import('../playback/steps').Step} Step */
-/** @typedef {ReturnType<typeof frameInKey>} Frame */
+/** @typedef {ReturnType<typeof frameInKey> & {range: number[]}} Frame */
 
 const BEATS_A_NOTE = 2;
 
@@ -15,10 +15,13 @@ const BEATS_A_NOTE = 2;
  * @param {string} itemId
  * @param {Pick<Question, 'key'>} frame
  */
-const phrasesOf = (itemId, { key }) =>
-  (getItem(itemId).forms?.[key?.quality ?? 'major'] ?? []).map(form =>
-    form.split(' '),
-  );
+function phrasesOf(itemId, { key }) {
+  const { forms, closes } = getItem(itemId);
+  return (forms?.[key?.quality ?? 'major'] ?? []).map(form => ({
+    numerals: form.split(' '),
+    closes,
+  }));
+}
 
 /**
  * @param {string} itemId
@@ -39,15 +42,11 @@ export function numeralNear(itemId, { rootMidi, beat }, near) {
  */
 const FORMS = {
   degree: {
-    asked(itemId, { rootMidi, beat }, context) {
-      // An example lies in the octave above its tonic.
-      const range = context.rootMidi ? [0, 11] : DEGREE_RANGE;
-      const place = drawOne(placesOf(itemId, range), context.random);
+    asked(itemId, { rootMidi, beat, range }, { random }) {
+      const place = drawOne(placesOf(itemId, range), random);
       return [degreeStep(itemId, rootMidi + place, BEATS_A_NOTE * beat)];
     },
-    instead: (itemId, { steps, rootMidi }) => [
-      degreeNear(itemId, steps[0], rootMidi),
-    ],
+    instead: (itemId, question) => degreesLike([itemId], question),
   },
   numeral: {
     asked: (itemId, frame) => [
@@ -61,14 +60,14 @@ const FORMS = {
     asked: (itemId, frame, { random }) =>
       chordSteps(drawOne(phrasesOf(itemId, frame), random), frame, random),
     instead(itemId, question) {
-      /** @param {string[]} phrase */
-      const shared = phrase =>
-        phrase.filter((numeral, i) => numeral === question.steps[i].label)
+      /** @param {{numerals: string[]}} phrase */
+      const shared = ({ numerals }) =>
+        numerals.filter((numeral, i) => numeral === question.steps[i].label)
           .length;
       const [closest] = phrasesOf(itemId, question).sort(
         (a, b) => shared(b) - shared(a),
       );
-      return chordSteps(closest, question);
+      return chordStepsLike(closest, question);
     },
   },
 };
@@ -81,7 +80,9 @@ export const inKey = {
   ask(target, context) {
     const { itemId } = target;
     const { form } = traitsOf(itemId);
-    const frame = frameInKey(target, context);
+    // An example lies in the octave above its tonic.
+    const range = context.rootMidi ? [0, 11] : DEGREE_RANGE;
+    const frame = { ...frameInKey(target, context), range };
     const { key } = frame;
     return {
       ...frame,

@@ -1,11 +1,11 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
-import { stepOf } from '../playback/steps';
-import { drawOne, seededRandom } from '../random';
+import { pitchesOf, stepOf } from '../playback/steps';
+import { drawOne } from '../random';
 import { ROOT_RANGES } from '../settings/settingsSlice';
-import { chordSteps } from './chordSteps';
+import { chordSteps, chordStepsLike } from './chordSteps';
 import { drawTonic } from './key';
 import { rootsFor } from './roots';
-import { openVoicingsOf } from './voicing/openChords';
+import { nearestVoicing, openVoicingsOf } from './voicing/openChords';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {Pick<Question, 'mode' | 'rootMidi' | 'beat' | 'isOpen'>} Frame */
@@ -24,19 +24,11 @@ function voicingsOf(itemId, isOpen) {
 }
 
 /**
- * @param {string} itemId
+ * @param {number[]} voicing
  * @param {Frame} frame
- * @param {import('../random').Random} random
  */
-function stepsOf(itemId, frame, random) {
-  const { mode, rootMidi, beat, isOpen } = frame;
-  const { numerals } = getItem(itemId);
-  if (numerals) {
-    return chordSteps(numerals, frame, random);
-  }
-  const pitches = drawOne(voicingsOf(itemId, isOpen), random).map(
-    step => rootMidi + step,
-  );
+function stepsOf(voicing, { mode, rootMidi, beat }) {
+  const pitches = voicing.map(step => rootMidi + step);
   if (mode === 'harmonic') {
     return [stepOf(pitches, HARMONIC_SECONDS)];
   }
@@ -93,21 +85,32 @@ export const name = {
       beat: 60 / context.settings.tempoBpm,
       isOpen: pool.voicing === 'open',
     };
+    const { numerals } = getItem(itemId);
+    const { random } = context;
     return {
       exercise: 'name',
       ...frame,
-      steps: stepsOf(itemId, frame, context.random),
+      steps: numerals
+        ? chordSteps({ numerals }, frame, random)
+        : stepsOf(drawOne(voicingsOf(itemId, frame.isOpen), random), frame),
       parts: [{ itemId, step: 0 }],
       choices: pool.itemIds,
     };
   },
 
-  soundOf: (question, [answerId]) =>
-    answerId === question.parts[0].itemId
-      ? question.steps
-      : stepsOf(
-          answerId,
-          { ...question, rootMidi: rootOfAnswer(question, answerId) },
-          seededRandom(1),
-        ),
+  soundOf(question, [answerId]) {
+    const { parts, steps, rootMidi, isOpen } = question;
+    const { numerals } = getItem(answerId);
+    if (answerId === parts[0].itemId) {
+      return steps;
+    }
+    if (numerals) {
+      return chordStepsLike({ numerals }, question);
+    }
+    const asked = pitchesOf(steps).map(midi => midi - rootMidi);
+    return stepsOf(nearestVoicing(voicingsOf(answerId, isOpen), asked), {
+      ...question,
+      rootMidi: rootOfAnswer(question, answerId),
+    });
+  },
 };

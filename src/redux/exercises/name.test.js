@@ -80,7 +80,7 @@ test('a falling guess that would pass MIDI 32 moves up an octave', () => {
   expect(pitchesOf(soundOf(question, ['int-octave']))).toEqual([53, 41]);
 });
 
-test.each(['chord', 'scale', 'progression'])(
+test.each(['chord', 'scale'])(
   'a guessed %s keeps the root and the direction',
   track => {
     const [itemId, guessId] = idsOfTrack(track).slice(-2);

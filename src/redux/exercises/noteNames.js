@@ -27,6 +27,13 @@ export const nameOf = fifths =>
   transpose('C', [fifths, 0]).replace(/#/g, '♯').replace(/b/g, '♭');
 
 /**
+ * The same key by its next name, if a note would take a triple sharp or flat.
+ * @param {number} fifths
+ */
+export const withoutTriple = fifths =>
+  nameOf(fifths).length > 3 ? fifths - 12 * Math.sign(fifths) : fifths;
+
+/**
  * Which of some notes a pitch is.
  * @param {number} midi
  * @param {number[]} notes

@@ -2,7 +2,7 @@ import { getItem, traitsOf } from '../catalogue/catalogue';
 import { fifthsOf, semitonesOf } from '../catalogue/degrees';
 import { readNumeral } from '../catalogue/numerals';
 import { soundOf } from './exercises';
-import { nameOf, noteAt, plainestRoot } from './noteNames';
+import { nameOf, noteAt, plainestRoot, withoutTriple } from './noteNames';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {import('../playback/steps').Step} Step */
@@ -60,17 +60,7 @@ const TITLES = {
 };
 
 /**
- * A root, renamed if some steps from it would take a double sharp or flat.
- * @type {(root: number, steps: number[]) => number}
- */
-const withoutDoubles = (root, steps) =>
-  steps.some(step => nameOf(root + step).length > 2)
-    ? plainestRoot(7 * root, steps)
-    : root;
-
-/**
- * An answer shares one note with the question, and keeps that note's name
- * unless that takes a double sharp or flat.
+ * An answer shares one note with the question, and keeps that note's name.
  * @param {Question} question
  * @param {string[]} answerIds
  * @returns {Spelling}
@@ -87,9 +77,8 @@ function spellFromRoot(question, [answerId]) {
     ) + fifthsOf(asked[shared]);
 
   const steps = answered.map(fifthsOf);
-  const kept = anchor - steps[shared];
-  const root = withoutDoubles(kept, steps);
-  const notes = steps.map(step => root + step);
+  const root = anchor - steps[shared];
+  const notes = steps.map(step => withoutTriple(root + step));
   return {
     title: TITLES[titledBy](answerId, root, notes[0]),
     from: nameOf(anchor),
@@ -114,6 +103,15 @@ function readLabel(label, tonic) {
   );
   return { notes, symbol: symbolOf(notes[0], suffix, notes[inversion]) };
 }
+
+/**
+ * A root, renamed if some steps from it would take a double sharp or flat.
+ * @type {(root: number, steps: number[]) => number}
+ */
+const withoutDoubles = (root, steps) =>
+  steps.some(step => nameOf(root + step).length > 2)
+    ? plainestRoot(7 * root, steps)
+    : root;
 
 const SCALE_IDS = { major: 'scale-major', minor: 'scale-natural-minor' };
 

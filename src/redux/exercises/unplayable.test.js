@@ -141,10 +141,10 @@ test.each([
     ['num-5-7'],
   ],
   [
-    'a line that cannot be voiced from three tonics',
-    ['num-2m', 'num-3m', 'num-4', 'num-5'],
+    'a line that ends on no cadence',
+    ['num-1', 'num-6m', 'num-1-inv1'],
     { length: 5, style: 'classical' },
-    ['num-5'],
+    ['num-1', 'num-6m', 'num-1-inv1'],
   ],
 ])('%s is refused, and asking ends at once', (_, itemIds, options, refused) => {
   const pool = { itemIds, ...options };

@@ -1,6 +1,7 @@
 import { abbreviate } from '../catalogue/catalogue';
-import { unplayableIn } from '../exercises/dictation';
-import { basicSounds, offeredSounds, optionsOf } from './options';
+import { guessableShareOf, unplayableIn } from '../exercises/dictation';
+import { PASS_ACCURACY } from '../progress/tally';
+import { basicSounds, offeredSounds, optionsOf, twinsIn } from './options';
 import { gapsIn, poolOf } from './selection';
 
 /** The form's rules that search for a line, which is too slow for every preset. */
@@ -13,11 +14,17 @@ export const lineNameOf = ({ style, length }) =>
 
 /** @param {Selection} selection */
 function lineProblem(selection) {
-  const stuck = selection.length ? unplayableIn(poolOf(selection)) : [];
-  if (stuck.length === 0) {
+  if (!selection.length) {
     return null;
   }
+  const pool = poolOf(selection);
+  const stuck = unplayableIn(pool);
   const line = lineNameOf(selection);
+  if (stuck.length === 0) {
+    return guessableShareOf(pool) < PASS_ACCURACY
+      ? null
+      : `These sounds keep making the same ${line}, which needs no listening. Pick more.`;
+  }
   return stuck.length === selection.itemIds.length
     ? `These sounds cannot make a ${line}. Pick more.`
     : `No ${line} can reach ${abbreviate(stuck)} from these sounds. Untick ${stuck.length === 1 ? 'it' : 'them'}, or pick more.`;
@@ -33,24 +40,36 @@ export function problemsOf(selection) {
 }
 
 /**
- * Changes one option. A new key or style brings its own basic sounds, unless
- * the learner picked others that still play.
+ * Changes one option. A new key or style takes back the sounds that it last
+ * held. Failing that, the learner's picks go over to it if they play there, and
+ * otherwise it brings its basic sounds.
  * @param {Selection} selection
  * @param {import('./options').OptionName} name
  * @param {string | number} value
+ * @param {Selection[]} [earlier] What the form has held, the latest first.
  * @returns {Selection}
  */
-export function withOption(selection, name, value) {
+export function withOption(selection, name, value, earlier = []) {
   const { track, itemIds, modes, rounds } = selection;
   const options = optionsOf({ ...selection, [name]: value });
   const next = { track, ...options, itemIds, modes, rounds };
-  if (next.key === selection.key && next.style === selection.style) {
-    return next;
+  const held = [selection, ...earlier].find(
+    each =>
+      each.track === track &&
+      each.key === next.key &&
+      each.style === next.style,
+  );
+  if (held) {
+    return { ...next, itemIds: held.itemIds };
   }
-  const offered = offeredSounds(next);
-  const keepsSounds =
+  const twins =
+    next.key === selection.key ? itemIds : twinsIn(next.key, itemIds);
+  const carried = {
+    ...next,
+    itemIds: offeredSounds(next).filter(id => twins.includes(id)),
+  };
+  const carriesOver =
     String(itemIds) !== String(basicSounds(selection)) &&
-    itemIds.every(id => offered.includes(id)) &&
-    !problemsOf(next).itemIds;
-  return keepsSounds ? next : { ...next, itemIds: basicSounds(next) };
+    !problemsOf(carried).itemIds;
+  return carriesOver ? carried : { ...next, itemIds: basicSounds(next) };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { playOut } from '../../../testing/playOut';
+import { playOut, rightAnswers } from '../../../testing/playOut';
 import { SETTINGS, selectionsOf } from '../../../testing/selections';
 import { ITEMS } from '../catalogue/catalogue';
 import { TRACKS } from '../catalogue/tracks';
@@ -90,8 +90,52 @@ test.each(['degree', 'numeral'])(
 test('a refusal names the one chord that no line can reach', () => {
   const setting = { track: 'numeral', style: 'classical' };
   expect(
-    problemsOf(holding(setting, ['num-1', 'num-4', 'num-1-inv2'])).itemIds,
+    problemsOf(holding(setting, ['num-1', 'num-4', 'num-6m', 'num-1-inv2']))
+      .itemIds,
   ).toMatch(
     /^No line of 4 can reach I64 from these sounds. Untick it, or pick more.$/,
   );
 });
+
+test.each([
+  ['pop', 'major', ['num-1', 'num-5']],
+  ['pop', 'major', ['num-1', 'num-4']],
+  ['classical', 'major', ['num-1', 'num-5']],
+  ['pop', 'minor', ['num-1m', 'num-b7']],
+])(
+  '%s %s lines of %j alone are refused, since they need no listening',
+  (style, key, itemIds) => {
+    const selection = holding({ track: 'numeral', style, key }, itemIds);
+    expect(problemsOf(selection).itemIds).toMatch(/needs no listening/);
+  },
+);
+
+test('of the chords that Custom accepts, no one line gets 90% of the parts', () => {
+  fc.assert(
+    fc.property(selectionsOf('numeral').filter(isAccepted), selection => {
+      const plan = customPlan({ ...selection, rounds: 60 });
+      const lines = playOut(plan, seededRandom(2)).questions.map(rightAnswers);
+      const shareOf = guess =>
+        lines.flatMap(line => line.filter((id, part) => id === guess[part]))
+          .length / lines.flat().length;
+      expect(Math.max(...lines.map(shareOf))).toBeLessThan(0.9);
+    }),
+    { numRuns: 60 },
+  );
+});
+
+test.each([
+  ['major', '1 2 3 4 5 6', 'minor', '1 2 b3 4 5 b6'],
+  ['minor', '1 b3 5 b7', 'major', '1 3 5 7'],
+  ['major', '1 3 5', 'both', '1 b3 3 5'],
+  ['major', '1 b3 3', 'minor', '1 b3 3'],
+])(
+  'in %s, the degrees %s go over to %s as %s',
+  (key, picked, nextKey, expected) => {
+    const idsOf = degrees => degrees.split(' ').map(each => `deg-${each}`);
+    const selection = holding({ track: 'degree', key }, idsOf(picked));
+    expect(withOption(selection, 'key', nextKey).itemIds).toEqual(
+      idsOf(expected),
+    );
+  },
+);

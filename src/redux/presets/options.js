@@ -108,3 +108,33 @@ export function basicSounds(selection) {
       : basics[key].split(' ').includes(getItem(id).abbrev),
   );
 }
+
+/** The sounds that take each other's place between a major key and a minor one. */
+const TWINS = [
+  { major: 'deg-3', minor: 'deg-b3' },
+  { major: 'deg-6', minor: 'deg-b6' },
+  { major: 'deg-7', minor: 'deg-b7' },
+  { major: 'num-1', minor: 'num-1m' },
+  { major: 'num-3m', minor: 'num-b3' },
+  { major: 'num-4', minor: 'num-4m' },
+  { major: 'num-6m', minor: 'num-b6' },
+];
+
+/**
+ * What some sounds become in another key. Twins that were both picked both stay.
+ * @param {Options['key']} key
+ * @param {string[]} itemIds
+ */
+export const twinsIn = (key, itemIds) =>
+  itemIds.flatMap(id => {
+    const twins = TWINS.find(
+      ({ major, minor }) => id === major || id === minor,
+    );
+    if (!twins || !key) {
+      return id;
+    }
+    const both = [twins.major, twins.minor];
+    return key === 'both' || both.every(each => itemIds.includes(each))
+      ? both
+      : twins[key];
+  });

@@ -36,6 +36,9 @@ export function CustomScreen({ navigation, route }) {
   const [track, setTrack] = useState(route.params?.track ?? 'interval');
   const [showsSets, setShowsSets] = useState(false);
   const [loads, setLoads] = useState(0);
+  const [earlier, setEarlier] = useState(
+    /** @type {import('../../redux/presets/selection').Selection[]} */ ([]),
+  );
   const remembered = useAppSelector(state => state.presets.lastUsed[track]);
   const selection = useMemo(
     () => (remembered && knownPartOf(remembered)) ?? firstSelection(track),
@@ -63,12 +66,14 @@ export function CustomScreen({ navigation, route }) {
     dispatch(selectionChanged(saved));
     open(saved.track);
     setLoads(loads + 1);
+    setEarlier([]);
   }
 
-  // A long list scrolls, so what is wrong with its sounds stays beside Start.
+  // The form scrolls, so what is wrong with it stays beside Start.
   const footer = (
     <View style={styles.stack}>
       <Problem>{problems.itemIds}</Problem>
+      <Problem>{problems.modes}</Problem>
       <ButtonRow>
         <SavePreset selection={selection} disabled={isRefused} />
         <Button
@@ -86,9 +91,12 @@ export function CustomScreen({ navigation, route }) {
     <>
       <OptionFields
         selection={selection}
-        onChange={(name, value) =>
-          dispatch(selectionChanged(withOption(selection, name, value)))
-        }
+        onChange={(name, value) => {
+          dispatch(
+            selectionChanged(withOption(selection, name, value, earlier)),
+          );
+          setEarlier([selection, ...earlier]);
+        }}
       />
       <SoundPicker
         // Afresh, it unfolds the groups that hold the chosen sounds.
@@ -112,7 +120,6 @@ export function CustomScreen({ navigation, route }) {
               />
             ))}
           </ButtonRow>
-          <Problem>{problems.modes}</Problem>
         </View>
       )}
       <Card>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import { createFakeStorage } from '../../../testing/fakeStorage';
 import {
@@ -108,12 +109,7 @@ test('a new key or style keeps picked chords that still play, and otherwise brin
   await choose('Classical');
   expect(ticked()).toEqual(['One', 'Four', 'Five']);
   await choose('Minor');
-  expect(ticked().sort()).toEqual([
-    'Five',
-    'Flat six',
-    'Minor four',
-    'Minor one',
-  ]);
+  expect(ticked().sort()).toEqual(['Five', 'Minor four', 'Minor one']);
   expect(button('Start')).toBeEnabled();
 });
 
@@ -164,4 +160,55 @@ test('a preset with no option, or an unknown one, loads with the default and is 
     expect(screen.getByRole('radio', { name: 'Close' })).toBeChecked();
   }
   expect(storage.read('presets').list).toEqual(list);
+});
+
+test('a change of style and back keeps the picks', async () => {
+  await openWith('Chords in a key');
+  const picks = ['One', 'Four', 'Five', 'Flat seven'];
+  await pick(...picks);
+  await choose('Classical');
+  expect(ticked()).toEqual(picks.slice(0, 3));
+  await choose('Pop');
+  expect(ticked()).toEqual(picks);
+});
+
+test('a saved preset that needs no listening stays listed, and opens with the reason', async () => {
+  const preset = {
+    id: 'a',
+    name: 'Tonic and dominant',
+    track: 'numeral',
+    itemIds: ['num-1', 'num-5'],
+    modes: ['harmonic'],
+    rounds: 20,
+  };
+  await openWithPremium(
+    createFakeStorage({
+      presets: JSON.stringify({
+        version: 3,
+        generation: 0,
+        list: [preset],
+        lastUsed: {},
+      }),
+    }),
+  );
+  await tap('Custom');
+  await tap(/^Load Tonic and dominant/);
+  expect(ticked()).toEqual(['One', 'Five']);
+  expect(screen.getByText(/which needs no listening/)).toBeVisible();
+  expect(button('Start')).toBeDisabled();
+});
+
+test('the prompt counts a progression’s chords only if that tells no answer', async () => {
+  await openWith('Progressions');
+  await tap('All sounds');
+  await tap('Start');
+  expect(screen.getByText(/^Chords in turn/)).toBeVisible();
+});
+
+test('a missing direction is said beside Start, outside what scrolls', async () => {
+  await openWith();
+  await tick('Ascending');
+  const scroller = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  expect(screen.getByText('Pick at least 1 direction')).toBeVisible();
+  expect(within(scroller).queryByText('Pick at least 1 direction')).toBeNull();
 });

@@ -28,10 +28,12 @@ function wordsFor(question, keyName) {
   const { track } = getItem(choices[0]);
   const { noun } = TRACK_LOOKS[track];
   const asked = parts.length > 1 ? `${COUNTS[parts.length]} ${noun}s` : noun;
-  const manner =
-    TRAITS[track].modes.length > 1
-      ? capitalised(mode)
-      : `${steps.length} chords`;
+  // A count that only some answers have would tell them apart.
+  const isCountShared = choices.every(
+    id => getItem(id).numerals?.length === steps.length,
+  );
+  const chords = isCountShared ? `${steps.length} chords` : 'Chords in turn';
+  const manner = TRAITS[track].modes.length > 1 ? capitalised(mode) : chords;
   const setting = key ? `In ${keyName}` : manner;
   // A list that is cut between two rows would look complete.
   const count =

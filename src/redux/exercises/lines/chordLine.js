@@ -6,7 +6,22 @@ import { getItem } from '../../catalogue/catalogue';
  */
 
 const TONIC_IDS = { major: 'num-1', minor: 'num-1m' };
-const NO_ENDINGS = ['I64', 'V7', 'V6', 'ii6', 'II', 'III'];
+const NO_ENDINGS = ['II', 'III'];
+
+/** The chords that a classical line may end on, each with those that make a cadence with it. */
+const CADENCES = /** @type {Record<string, string[] | undefined>} */ ({
+  I: ['V', 'V7', 'IV'],
+  i: ['V', 'V7', 'iv'],
+  V: ['I', 'I6', 'I64', 'ii', 'ii6', 'IV', 'vi', 'i', 'iv', '♭VI'],
+  vi: ['V', 'V7'],
+  '♭VI': ['V', 'V7'],
+});
+
+/** @type {Record<'pop' | 'classical', (before: string, last: string) => boolean>} */
+const ENDS_WELL = {
+  pop: (_before, last) => !NO_ENDINGS.includes(last),
+  classical: (before, last) => Boolean(CADENCES[last]?.includes(before)),
+};
 
 /** @typedef {import('./search').Option<string>} Option */
 
@@ -30,7 +45,6 @@ export function chordLineRules(
   const table = `${style}-${key}`;
   // A target of another style or key is in no line, and nothing need be weighed.
   const chords = getItem(targetId).next?.[table] ? itemIds.map(getItem) : [];
-  const endings = chords.filter(({ abbrev }) => !NO_ENDINGS.includes(abbrev));
   /** @type {Map<string, Option[]>} */
   const known = new Map();
 
@@ -42,9 +56,12 @@ export function chordLineRules(
    * @returns {Option[]}
    */
   function weigh(lastId, left, hasTarget) {
-    const weights = getItem(lastId).next?.[table] ?? {};
-    const followers = (left === 1 ? endings : chords).filter(
-      ({ abbrev }) => abbrev in weights,
+    const last = getItem(lastId);
+    const weights = last.next?.[table] ?? {};
+    const followers = chords.filter(
+      ({ abbrev }) =>
+        abbrev in weights &&
+        (left > 1 || ENDS_WELL[style](last.abbrev, abbrev)),
     );
     const total = sumOf(followers.map(({ abbrev }) => weights[abbrev]));
     return followers

@@ -5,7 +5,7 @@ import { placesOf } from '../degreeSteps';
 
 /** By semitones, from a repeated note to a major sixth. */
 const MOVE_WEIGHTS = [5, 16, 16, 6, 4, 3, 0, 1, 0.3, 0.3];
-const USUAL_RANGE = [-5, 12];
+export const USUAL_RANGE = [-5, 12];
 const WIDEST_SPAN = 12;
 const LEAP = 5;
 

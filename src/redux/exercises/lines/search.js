@@ -85,3 +85,32 @@ export function findLine(rules, isWanted) {
   }
   return searchLine({ ...rules, optionsAfter }, () => 0);
 }
+
+/**
+ * The line that costs least, of those that `optionsAfter` allows (Viterbi's method).
+ * @template Value
+ * @param {object} rules
+ * @param {number} rules.length
+ * @param {(last: Value | undefined, place: number) => Value[]} rules.optionsAfter
+ * @param {(value: Value, last: Value | undefined, place: number) => number} rules.costOf
+ * @returns {Value[] | null}
+ */
+export function cheapestLine({ length, optionsAfter, costOf }) {
+  /** @type {{line: Value[], cost: number}[]} */
+  let best = [{ line: [], cost: 0 }];
+  for (let place = 0; place < length; place++) {
+    /** @type {Map<Value, typeof best[number]>} */
+    const endingOn = new Map();
+    for (const { line, cost: soFar } of best) {
+      const last = line.at(-1);
+      for (const value of optionsAfter(last, place)) {
+        const cost = soFar + costOf(value, last, place);
+        if (cost < (endingOn.get(value)?.cost ?? Infinity)) {
+          endingOn.set(value, { line: [...line, value], cost });
+        }
+      }
+    }
+    best = [...endingOn.values()];
+  }
+  return best.sort((a, b) => a.cost - b.cost).at(0)?.line ?? null;
+}

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { pitchClassOf, semitonesOf } from '../../catalogue/degrees';
+import { fifthsOf, pitchClassOf, semitonesOf } from '../../catalogue/degrees';
 import { readNumeral } from '../../catalogue/numerals';
 import { mudOf } from './lowLimits';
 
@@ -24,21 +24,28 @@ const DOMINANT_ROOTS = ['5', '2', '3'];
  * @property {number} fifth
  * @property {number} [seventh]
  * @property {number[]} tones
+ * @property {Record<number, number>} spelling Each tone's steps from the tonic along the line of fifths.
+ * @property {boolean} isCadential A six-four on the tonic, which leans on the dominant.
  * @property {boolean} isDominant
  * @property {number[][]} shapes Every way to give it to four voices, bass first.
  */
 
 /**
  * A chord is complete, but a seventh may trade its perfect fifth for a second
- * root. A dominant's third is never doubled, and a second inversion doubles its bass.
+ * root. No leading note or diminished fifth is doubled, and a second inversion doubles its bass.
  * @param {number[]} shape
  * @param {Omit<Chord, 'shapes'>} chord
  */
-function isWellDoubled(shape, { root, third, fifth, seventh, isDominant }) {
+function isWellDoubled(shape, chord) {
+  const { tonic, root, third, fifth, seventh, isDominant } = chord;
   /** @param {number} tone */
   const count = tone => shape.filter(pitch => pitch % 12 === tone).length;
+  const hasPerfectFifth = pitchClassOf(fifth - root) === 7;
+  if (count(pitchClassOf(tonic - 1)) > 1) {
+    return false;
+  }
   if (seventh !== undefined) {
-    const mayTrade = pitchClassOf(fifth - root) === 7 && count(root) === 2;
+    const mayTrade = hasPerfectFifth && count(root) === 2;
     return (
       count(third) === 1 &&
       count(seventh) === 1 &&
@@ -49,6 +56,7 @@ function isWellDoubled(shape, { root, third, fifth, seventh, isDominant }) {
   return (
     [root, third, fifth].every(count) &&
     !(isDominant && count(third) > 1) &&
+    (hasPerfectFifth || count(fifth) === 1) &&
     (shape[0] % 12 !== fifth || count(fifth) === 2)
   );
 }
@@ -87,7 +95,21 @@ export const chordIn = weakMapMemoize((numeral, tonic) => {
   const [root, third, fifth, seventh] = tones;
   const isDominant =
     suffix === '7' || (suffix === '' && DOMINANT_ROOTS.includes(degree));
-  const chord = { tonic, root, third, fifth, seventh, tones, isDominant };
+  const spelling = Object.fromEntries(
+    degrees.map((each, i) => [tones[i], fifthsOf(degree) + fifthsOf(each)]),
+  );
+  const isCadential = degree === '1' && inversion === 2;
+  const chord = {
+    tonic,
+    root,
+    third,
+    fifth,
+    seventh,
+    tones,
+    spelling,
+    isDominant,
+    isCadential,
+  };
   const shapes = stacksOn(tones[inversion], tones).filter(
     shape => isWellDoubled(shape, chord) && mudOf(shape) <= 0,
   );

@@ -1,5 +1,6 @@
 import { Note } from 'tonal';
 import {
+  cadenceOf,
   fourPartFaults,
   openChordFaults,
 } from '../../../../testing/harmonyTeacher';
@@ -17,6 +18,7 @@ test.each([
   ['V7 Imaj7', 'G2 G3 F4 B4, C3 G3 E4 B4'],
   ['♭II7 Imaj7', 'Db3 Ab3 B3 F4, C3 G3 B3 E4'],
   ['I64 V', 'G3 G4 C5 E5, G3 G4 B4 D5'],
+  ['IV V6', 'F3 A3 C4 F4, B2 G3 D4 G4'],
 ])('the teacher passes %s as %s', (numerals, chords) => {
   expect(faultsInC(numerals, chords)).toEqual([]);
 });
@@ -36,7 +38,12 @@ test.each([
   ['single six-four bass', 'I64', 'G3 C4 E4 C5'],
   ['wide leap', 'I I', 'C3 C4 E4 G4, C3 G4 C5 E5'],
   ['wide leap', 'I I', 'C3 E4 G4 C5, C4 E4 G4 C5'],
-  ['augmented second', 'iv V', 'F3 C4 Ab4 F5, G3 G4 B4 D5'],
+  ['augmented move', 'iv V', 'F3 C4 Ab4 F5, G3 G4 B4 D5'],
+  ['augmented move', 'IV V6', 'F3 F4 A4 C5, B3 D4 G4 D5'],
+  ['augmented move', 'III IV', 'E3 E4 G#4 B4, F3 C4 F4 A4'],
+  ['unresolved six-four', 'I64 V', 'G3 E4 G4 C5, G3 D4 B4 D5'],
+  ['doubled diminished fifth', 'ii°6', 'F3 Ab3 D4 Ab4'],
+  ['doubled leading note', 'iii', 'E3 B3 G4 B4'],
   ['octaves', 'IV V', 'F3 F4 A4 C5, G3 G4 B4 D5'],
   ['octaves', 'I V', 'C3 G3 C4 E4, G2 B3 G4 D5'],
   ['fifths', 'IV V', 'F3 C4 F4 A4, G3 D4 G4 B4'],
@@ -64,4 +71,17 @@ test.each([
 ])('the teacher finds %j in %j spread as %j', (faults, close, open) => {
   const found = openChordFaults(close, open);
   expect(found.slice(0, 1)).toEqual(faults);
+});
+
+test.each([
+  ['ii6 V7 I', 'perfect'],
+  ['i iv i', 'plagal'],
+  ['I I64 V', 'imperfect'],
+  ['iv V ♭VI', 'interrupted'],
+  ['I V6 I', undefined],
+  ['I V6 V', undefined],
+  ['V I vi', undefined],
+  ['I V I6', undefined],
+])('the teacher hears %s end in the cadence %s', (numerals, cadence) => {
+  expect(cadenceOf(numerals.split(' '))).toBe(cadence);
 });

@@ -35,3 +35,27 @@ export const openVoicingsOf = weakMapMemoize(
       .map(chord => chord.sort((a, b) => a - b))
       .filter(isOpen),
 );
+
+/**
+ * How far some notes lie, in all, from the nearest of some others.
+ * @type {(notes: number[], others: number[]) => number}
+ */
+const strayOf = (notes, others) =>
+  notes.reduce(
+    (sum, note) => sum + Math.min(...others.map(each => Math.abs(each - note))),
+    0,
+  );
+
+/**
+ * Of some voicings, the one that is spaced most like a model.
+ * @param {number[][]} voicings
+ * @param {number[]} model
+ */
+export function nearestVoicing(voicings, model) {
+  /** @param {number[]} voicing */
+  const distanceOf = voicing =>
+    strayOf(voicing, model) + strayOf(model, voicing);
+  return voicings.reduce((best, each) =>
+    distanceOf(each) < distanceOf(best) ? each : best,
+  );
+}

@@ -5,19 +5,24 @@ import { pitchClassOf } from '../../catalogue/degrees';
 /** @typedef {import('./chordShapes').Chord} Chord */
 /** @typedef {{chord: Chord, pitches: number[]}} Voiced */
 
-const SOPRANO = 3;
+export const SOPRANO = 3;
 const WIDEST_MOVES = [9, 5, 5, 5];
 const FIFTH = 7;
 
-/** @type {(from: Voiced, to: Voiced, voice: number) => boolean} */
+/** An interval that rises this many fifths or more is augmented. */
+const AUGMENTED_FIFTHS = 6;
+
+/**
+ * No wide move, and no augmented one but a chromatic semitone.
+ * @type {(from: Voiced, to: Voiced, voice: number) => boolean}
+ */
 function movesSmoothly(from, to, voice) {
   const [a, b] = [from.pitches[voice], to.pitches[voice]];
   const distance = Math.abs(b - a);
-  const isFlatSixToSeven =
-    voice > 0 &&
-    distance === 3 &&
-    pitchClassOf(Math.min(a, b) - from.chord.tonic) === 8;
-  return distance <= WIDEST_MOVES[voice] && !isFlatSixToSeven;
+  const fifths = to.chord.spelling[b % 12] - from.chord.spelling[a % 12];
+  const isAugmented =
+    distance > 1 && Math.sign(b - a) * fifths >= AUGMENTED_FIFTHS;
+  return distance <= WIDEST_MOVES[voice] && !isAugmented;
 }
 
 /**
@@ -86,13 +91,23 @@ function resolvesSeventh({ chord, pitches }, to, voice) {
   );
 }
 
+/**
+ * The sixth and the fourth over a cadential six-four's bass each fall by step.
+ * @type {(from: Voiced, to: Voiced, voice: number) => boolean}
+ */
+function resolvesSixFour({ chord, pitches }, to, voice) {
+  const isLeaning = chord.isCadential && pitches[voice] % 12 !== chord.fifth;
+  return !isLeaning || [1, 2].includes(pitches[voice] - to.pitches[voice]);
+}
+
+const RESOLUTIONS = [resolvesThird, resolvesSeventh, resolvesSixFour];
+
 /** @type {(from: Voiced, to: Voiced) => boolean} */
 export function leadsWell(from, to) {
   for (let voice = 0; voice <= SOPRANO; voice++) {
     if (
       !movesSmoothly(from, to, voice) ||
-      (voice > 0 &&
-        !(resolvesThird(from, to, voice) && resolvesSeventh(from, to, voice)))
+      (voice > 0 && !RESOLUTIONS.every(resolves => resolves(from, to, voice)))
     ) {
       return false;
     }

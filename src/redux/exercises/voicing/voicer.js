@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { searchLine } from '../lines/search';
+import { cheapestLine, searchLine } from '../lines/search';
 import { chordIn } from './chordShapes';
-import { leadsWell, motionOf } from './voiceLeading';
+import { SOPRANO, leadsWell, motionOf } from './voiceLeading';
 
 /** @typedef {import('./chordShapes').Chord} Chord */
 /** @typedef {import('../lines/search').Option<number[]>} Option */
@@ -20,29 +20,47 @@ const followersOf = weakMapMemoize((chord, next, pitches) => {
 });
 
 /**
+ * Chords to voice. A phrase that closes ends with do on top.
+ * @typedef {{numerals: string[], tonicMidi: number, closes?: boolean}} Phrase
+ */
+
+/**
+ * The shapes that each chord of a phrase may take, after the one before.
+ * @param {Phrase} phrase
+ * @returns {(last: number[] | undefined, place: number) => Option[]}
+ */
+function shapesIn({ numerals, tonicMidi, closes }) {
+  const tonic = tonicMidi % 12;
+  const chords = numerals.map(numeral => chordIn(numeral, tonic));
+  return (last, place) => {
+    const options = last
+      ? followersOf(chords[place - 1], chords[place], last)
+      : openingsOf(chords[0]);
+    return closes && place === chords.length - 1
+      ? options.filter(({ value }) => value[SOPRANO] % 12 === tonic)
+      : options;
+  };
+}
+
+/**
  * Gives chords to four voices, afresh each time, or null if the rules allow no
  * way. The first is drawn evenly, and the others by e^(−motion / 3).
- * @param {string[]} numerals
- * @param {number} tonicMidi
+ * @param {Phrase} phrase
  * @param {import('../../random').Random} random
  * @returns {number[][] | null}
  */
-export function voice(numerals, tonicMidi, random) {
-  const chords = numerals.map(numeral => chordIn(numeral, tonicMidi % 12));
+export function voice(phrase, random) {
+  const shapesAfter = shapesIn(phrase);
   /** The shapes of each chord that were found to lead nowhere, so that none is searched twice. */
-  const tried = chords.map(() => new Set());
+  const tried = phrase.numerals.map(() => new Set());
   return searchLine(
     {
-      length: chords.length,
+      length: phrase.numerals.length,
       /** @param {number[][]} line */
       optionsAfter(line) {
-        const place = line.length;
-        if (place === 0) {
-          return openingsOf(chords[0]);
-        }
-        const last = line[place - 1];
-        tried[place - 1].add(last);
-        return followersOf(chords[place - 1], chords[place], last).filter(
+        const [last, place] = [line.at(-1), line.length];
+        tried[place - 1]?.add(last);
+        return shapesAfter(last, place).filter(
           option => !tried[place].has(option.value),
         );
       },
@@ -51,9 +69,31 @@ export function voice(numerals, tonicMidi, random) {
   );
 }
 
+/** More than any motion, so that a chord which can stay just as it was does. */
+const COST_OF_A_CHANGE = 100;
+
+/**
+ * The voicing within the rules that is nearest to some other chords.
+ * @param {Phrase} phrase
+ * @param {number[][]} model
+ */
+export function voiceLike(phrase, model) {
+  const shapesAfter = shapesIn(phrase);
+  return cheapestLine({
+    length: phrase.numerals.length,
+    /** @param {number[] | undefined} last */
+    optionsAfter: (last, place) =>
+      shapesAfter(last, place).map(option => option.value),
+    costOf(shape, _last, place) {
+      const motion = motionOf(model[Math.min(place, model.length - 1)], shape);
+      return motion && COST_OF_A_CHANGE + motion;
+    },
+  });
+}
+
 /** @type {(numerals: string[], tonicMidi: number) => boolean} */
 export const canVoice = (numerals, tonicMidi) =>
-  voice(numerals, tonicMidi, () => 0.5) !== null;
+  voice({ numerals, tonicMidi }, () => 0.5) !== null;
 
 /**
  * One chord, placed as near as it can be to another.

@@ -15,12 +15,12 @@ const { fromCharCode } = String;
 const itemsOf = track => idsOfTrack(track).map(getItem);
 
 /** The different voicings among some draws, which take the tonics in turn. */
-function drawVoicings(numerals, draws) {
+function drawVoicings(numerals, draws, closes) {
   const random = seededRandom(5);
   const found = new Map();
   for (let draw = 0; draw < draws; draw++) {
     const tonic = TONICS[draw % TONICS.length];
-    const chords = voice(numerals, tonic, random);
+    const chords = voice({ numerals, tonicMidi: tonic, closes }, random);
     const key = chords.reduce(
       (text, pitches) => text + fromCharCode.apply(null, pitches),
       `${tonic}`,
@@ -50,9 +50,9 @@ test.each(itemsOf('progression'))(
 
 test.each(itemsOf('cadence'))(
   'every form of the $name has no fault from any tonic, and 16 voicings or more',
-  ({ forms }) => {
+  ({ forms, closes }) => {
     for (const form of [...forms.major, ...forms.minor]) {
-      const voicings = drawVoicings(form.split(' '), 360);
+      const voicings = drawVoicings(form.split(' '), 360, closes);
       expect(faultsIn(form.split(' '), voicings).slice(0, 3)).toEqual([]);
       expect(new Set(voicings.map(shapeOf)).size).toBeGreaterThanOrEqual(16);
     }
@@ -62,7 +62,7 @@ test.each(itemsOf('cadence'))(
 test('smooth moves are drawn more often than wide ones', () => {
   const random = seededRandom(5);
   const held = Array.from({ length: 500 }, () =>
-    voice(['I', 'vi'], 60, random),
+    voice({ numerals: ['I', 'vi'], tonicMidi: 60 }, random),
   ).filter(([from, to]) => from.filter((at, i) => at === to[i]).length >= 2);
   expect(held.length).toBeGreaterThan(250);
 });
