@@ -30,20 +30,25 @@ import { attemptsFor, openingOf } from './record';
  * @typedef {import('../store').Thunk<Result>} Thunk
  */
 
+/** @typedef {import('./drillSlice').Run} Run */
+
 /** A key outlasts 15 to 20 s in another (Farbood, 2016), so it surely outlasts this much silence. */
 const KEY_LASTS_MS = 15_000;
 
 /**
- * @param {Pick<import('./drillSlice').Run, 'plan' | 'asked'>} run
+ * @param {Pick<Run, 'plan' | 'asked'> & Partial<Run>} run
  * @param {import('../exercises/exercises').Question} [previous]
  * @returns {Thunk<import('./drillSlice').Round>}
  */
 const drawRound =
-  ({ plan, asked }, previous) =>
+  ({ plan, asked, session }, previous) =>
   (dispatch, getState, { random }) => {
     const { practice, today, settings } = getState();
     const { progress } = practice;
-    const target = pick({ plan, asked, progress, today }, random);
+    const target = pick(
+      { plan, asked, attempts: session?.attempts, progress, today },
+      random,
+    );
     const question = ask(target, { settings, previous, random });
     return { target, question, timbre: dispatch(drawTimbre()) };
   };

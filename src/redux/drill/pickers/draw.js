@@ -63,22 +63,30 @@ export function roundsToPay(debts, last) {
 }
 
 /**
+ * What is left of the debts that a session began with.
+ * @param {Debt[]} debts
+ * @param {Target[]} asked
+ */
+export const stillOwed = (debts, asked) => asked.reduce(afterAsking, debts);
+
+/**
  * Draws by weight, afresh each round, since a shuffled bag can be counted.
- * Debts fall due at random over the session, and all by its end.
+ * Debts fall due at random, and all within the rounds left.
  * @param {object} options
  * @param {Target[]} options.targets
  * @param {(target: Target) => number} [options.weightOf]
- * @param {Debt[]} [options.debts] As they stood at the start.
+ * @param {Debt[]} [options.owed]
+ * @param {number} [options.roundsLeft] If not all the session's.
  * @param {import('./pickers').Situation} situation
  * @param {import('../../random').Random} random
  */
-export function drawTarget(
-  { targets, weightOf = () => 1, debts = [] },
-  { plan, asked },
-  random,
-) {
-  const owed = asked.reduce(afterAsking, debts);
-  const roundsLeft = plan.rounds - asked.length;
+export function drawTarget(options, { plan, asked }, random) {
+  const {
+    targets,
+    weightOf = () => 1,
+    owed = [],
+    roundsLeft = plan.rounds - asked.length,
+  } = options;
   const isAtEase = owed.length === 0 || 2 * owed.length < roundsLeft;
   /** @param {Target} target */
   const isOpen = target =>

@@ -42,26 +42,47 @@ export const setPlan = ({ sections }) => ({
 });
 
 /**
- * The pool whose turn it is, of several that play in order.
- * @param {Plan['pools']} pools
+ * The pool whose turn it is, of several that play in order, with its first
+ * round and the one after its last.
+ * @param {Plan} plan
  * @param {number} round
- * @returns {Plan['pools'][number]}
  */
-const poolAt = ([pool, ...later], round) =>
-  later.length === 0 || round < (pool.rounds ?? 0)
-    ? pool
-    : poolAt(later, round - (pool.rounds ?? 0));
+function sectionAt({ pools, rounds }, round) {
+  let from = 0;
+  for (const pool of pools.slice(0, -1)) {
+    const to = from + (pool.rounds ?? 0);
+    if (round < to) {
+      return { pool, from, to };
+    }
+    from = to;
+  }
+  return { pool: pools[pools.length - 1], from, to: rounds };
+}
 
 /**
  * Every sound and direction as often as any other, unless some are favoured.
+ * Each sound comes at least once if there are more rounds than sounds: with just
+ * as many, the last would be known. A line holds several, so it can catch up.
  * @type {import('./pickers').Picker}
  */
 export function pickEvenly(situation, random) {
-  const { plan, asked } = situation;
+  const { plan, asked, attempts = [] } = situation;
+  const { pool, from, to } = sectionAt(plan, asked.length);
+  const heard = [
+    ...asked.slice(from),
+    ...attempts.filter(({ round }) => round >= from),
+  ].map(({ itemId }) => itemId);
+  const asksAll =
+    !plan.favoured && (pool.length || to - from > pool.itemIds.length);
+  const unheard = asksAll ? pool.itemIds.filter(id => !heard.includes(id)) : [];
+  const roundsLeft = to - asked.length;
+  const isBehind = unheard.length > roundsLeft;
   return drawTarget(
     {
-      targets: targetsOf(poolAt(plan.pools, asked.length)),
+      targets: targetsOf(pool, isBehind ? unheard : pool.itemIds),
       weightOf: ({ itemId }) => (plan.favoured?.includes(itemId) ? FAVOUR : 1),
+      owed: isBehind ? [] : unheard.map(id => targetsOf(pool, [id])),
+      roundsLeft,
     },
     situation,
     random,

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { selectionsOf } from '../../../../testing/selections';
+import { LESSONS } from '../../catalogue/lessons';
 import { SETS } from '../../catalogue/sets';
 import { TRACKS } from '../../catalogue/tracks';
 import { problemsOf } from '../../presets/form';
 import { seededRandom } from '../../random';
-import { customPlan, setPlan } from './even';
+import { customPlan, lessonPlan, setPlan } from './even';
 import { pick } from './pickers';
 
 const selections = fc
@@ -19,7 +20,7 @@ function draw(itemIds, modes, rounds = 3000, seed = 1) {
   const plan = customPlan({ itemIds, modes, rounds });
   const [asked, random] = [[], seededRandom(seed)];
   while (asked.length < rounds) {
-    asked.push(pick({ plan, asked: asked.slice(-1) }, random));
+    asked.push(pick({ plan, asked }, random));
   }
   return asked;
 }
@@ -91,3 +92,25 @@ test.each(SETS)(
     );
   },
 );
+
+test.each(LESSONS)('every try at $id asks each of its sounds', lesson => {
+  const random = seededRandom(3);
+  for (let tries = 0; tries < 12; tries++) {
+    const { attempts } = playOut(lessonPlan(lesson), random).session;
+    const asked = attempts.map(({ itemId }) => itemId);
+    expect(lesson.itemIds.filter(id => !asked.includes(id))).toEqual([]);
+  }
+});
+
+test('so does each section of a set that has more rounds than sounds', () => {
+  const random = seededRandom(3);
+  for (const set of SETS) {
+    const { attempts } = playOut(setPlan(set), random).session;
+    const left = set.sections
+      .filter(({ rounds, itemIds }) => rounds > itemIds.length)
+      .flatMap(pool =>
+        pool.itemIds.filter(id => !attempts.some(each => each.itemId === id)),
+      );
+    expect(left).toEqual([]);
+  }
+});

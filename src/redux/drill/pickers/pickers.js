@@ -23,6 +23,7 @@ import { pickWeak } from './weak';
  * @typedef {object} Situation
  * @property {Plan} plan
  * @property {Target[]} asked The rounds so far.
+ * @property {import('../../sessions/session').Attempt[]} [attempts] Their parts.
  * @property {import('../../progress/tally').Progress} progress With those rounds counted.
  * @property {string} today
  */

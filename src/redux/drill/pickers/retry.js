@@ -1,4 +1,10 @@
-import { drawTarget, isSameTarget, roundsToPay, targetsOf } from './draw';
+import {
+  drawTarget,
+  isSameTarget,
+  roundsToPay,
+  stillOwed,
+  targetsOf,
+} from './draw';
 
 /** @typedef {import('../../catalogue/catalogue').Pool} Pool */
 /** @typedef {import('../../sessions/session').Attempt} Attempt */
@@ -73,5 +79,6 @@ export function retryPlan({ session, asked }) {
 export function pickRetry(situation, random) {
   const { pools, missed = [] } = situation.plan;
   const targets = pools.flatMap(pool => targetsOf(pool));
-  return drawTarget({ targets, debts: debtsFor(missed) }, situation, random);
+  const owed = stillOwed(debtsFor(missed), situation.asked);
+  return drawTarget({ targets, owed }, situation, random);
 }

@@ -1,12 +1,13 @@
 import { idsOfTrack } from '../../catalogue/catalogue';
-import { lessonHolding } from '../../catalogue/lessons';
+import { LESSONS, lessonHolding } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
+import { unplayableIn } from '../../exercises/dictation';
 import {
   confusionsOf,
   missRateOf,
   recentAccuracyOf,
 } from '../../progress/weakSpots';
-import { drawTarget, targetsOf } from './draw';
+import { drawTarget, stillOwed, targetsOf } from './draw';
 
 /** @typedef {import('../../progress/practised').Practised} Practised */
 /** @typedef {import('../../catalogue/catalogue').Pool} Pool */
@@ -14,7 +15,7 @@ import { drawTarget, targetsOf } from './draw';
 
 /**
  * A sound to drill, as often as the record of `weakId` asks: its own, or that
- * of the lone sound whose partner it is.
+ * of the sound whose partner it is.
  * @typedef {{pool: Pool, itemId: string, weakId: string}} Spot
  */
 
@@ -25,37 +26,57 @@ const FEWEST_ASKS = 2;
 const BYSTANDER_WEIGHT = 0.04;
 
 /**
- * Among some sounds, what one is most often taken for, or else its neighbour.
+ * What a sound is most often taken for, if anything.
  * @param {Practised} sound
+ */
+const mistakeFor = sound => confusionsOf([sound]).at(0)?.answerId;
+
+/**
+ * @param {string} itemId
  * @param {string[]} itemIds
  */
-function partnerOf(sound, itemIds) {
-  const place = itemIds.indexOf(sound.itemId);
-  return (
-    confusionsOf([sound]).find(({ answerId }) => itemIds.includes(answerId))
-      ?.answerId ??
-    itemIds[place + 1] ??
-    itemIds[place - 1]
-  );
+function neighbourOf(itemId, itemIds) {
+  const place = itemIds.indexOf(itemId);
+  return itemIds[place + 1] ?? itemIds[place - 1];
 }
 
 /**
- * Custom can ask what no lesson does, such as a melody with a ♭2. That takes
- * the buttons of a lesson that asks the sound alone.
+ * A lesson's buttons and key for a sound, with a button for what it is taken for.
+ * Custom can ask what no lesson does, such as a melody with a ♭2, and then a
+ * lesson is given the buttons that it lacks.
  * @param {Practised} sound
  * @param {Lesson[]} preferred
+ * @returns {Lesson | undefined}
  */
-function lessonFor({ itemId, exercise }, preferred) {
+function lessonFor(sound, preferred) {
+  const { itemId, exercise, track } = sound;
+  const pair = [itemId, mistakeFor(sound) ?? itemId];
+  const lessons = [...preferred, ...LESSONS].filter(
+    lesson =>
+      lesson.exercise === exercise &&
+      lesson.itemIds.some(id => pair.includes(id)),
+  );
+  /** @param {Lesson} lesson */
+  const widened = lesson => ({
+    ...lesson,
+    exercise,
+    itemIds: idsOfTrack(track).filter(
+      id => pair.includes(id) || lesson.itemIds.includes(id),
+    ),
+  });
   const alone = lessonHolding({ itemId });
   return (
-    lessonHolding({ itemId, exercise }, preferred) ??
-    (alone && { ...alone, exercise })
+    lessons.find(lesson => pair.every(id => lesson.itemIds.includes(id))) ??
+    lessons.map(widened).find(pool => unplayableIn(pool).length === 0) ??
+    lessonHolding(sound, preferred) ??
+    (alone && widened(alone))
   );
 }
 
 /**
- * The spots of some sounds that share their buttons. One that is alone gets a
- * partner, or its rounds would have one answer.
+ * The spots of some sounds that share their buttons. Each has for a partner what
+ * it is most often taken for. One that would still be alone gets its neighbour,
+ * or its rounds would have one answer.
  * @param {Practised[]} sounds
  * @param {Lesson} [lesson] Whose buttons and key they take.
  * @returns {Spot[]}
@@ -64,8 +85,14 @@ function spotsOf(sounds, lesson) {
   const [first] = sounds;
   const all = lesson?.itemIds ?? idsOfTrack(first.track);
   const weakIds = new Map(sounds.map(({ itemId }) => [itemId, itemId]));
-  if (sounds.length === 1) {
-    weakIds.set(partnerOf(first, all), first.itemId);
+  for (const sound of sounds) {
+    const partnerId = all.find(id => id === mistakeFor(sound));
+    if (partnerId && !weakIds.has(partnerId)) {
+      weakIds.set(partnerId, sound.itemId);
+    }
+  }
+  if (weakIds.size === 1) {
+    weakIds.set(neighbourOf(first.itemId, all), first.itemId);
   }
   const pool = lesson ?? {
     exercise: first.exercise,
@@ -111,7 +138,7 @@ export function weakPlan(ranked, cleared = []) {
 
 /**
  * Every sound at least twice, the weaker more often, and mostly in their weak
- * directions. A partner is drawn just as its lone sound is, so that naming the
+ * directions. A partner is drawn just as its sound is, so that naming the
  * weak one is no better than a guess.
  *
  *     weight = (1.1 − accuracy) × the direction's share of (0.05 + misses)²
@@ -139,6 +166,7 @@ export function pickWeak(situation, random) {
   const debts = spots.flatMap(({ pool, itemId }) =>
     Array(FEWEST_ASKS).fill(targetsOf(pool, [itemId])),
   );
+  const owed = stillOwed(debts, situation.asked);
   const targets = pools.flatMap(pool => targetsOf(pool));
-  return drawTarget({ targets, weightOf, debts }, situation, random);
+  return drawTarget({ targets, weightOf, owed }, situation, random);
 }

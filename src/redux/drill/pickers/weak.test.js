@@ -77,7 +77,7 @@ test('in a key too each comes at least twice, under the buttons and key of a les
         }
         const inKey = asked.filter(({ pool }) => pool.exercise !== 'name');
         for (const pool of new Set(inKey.map(target => target.pool))) {
-          expect(pool.itemIds).toBe(findLesson(pool.id).itemIds);
+          expect(pool.itemIds).toEqual(findLesson(pool.id).itemIds);
           expect(pool.keys).toBe(findLesson(pool.id).keys);
         }
         expect(repeatsIn(asked)).toEqual([]);
@@ -126,6 +126,30 @@ test('a partner is the commonest confusion, or else the neighbour', () => {
     ['scale-dorian', 'scale-mixolydian'],
   ]);
 });
+
+test.each([
+  ['name', 'int-min6', 'int-maj6', ['int-p4', 'int-p5']],
+  ['inKey', 'deg-3', 'deg-b3', ['deg-1', 'deg-5']],
+  ['dictation', 'deg-3', 'deg-b3', ['deg-1', 'deg-5']],
+  ['dictation', 'deg-b2', 'deg-s4', ['deg-1', 'deg-5']],
+  ['dictation', 'num-3m', 'num-3', ['num-1', 'num-5']],
+  ['dictation', 'num-5', 'num-5-7', ['num-1', 'num-4']],
+])(
+  'in %s, %s is asked beside %s, which it is taken for and which comes too',
+  (exercise, itemId, takenFor, others) => {
+    const runs = [
+      { exercise, itemId, right: 4, wrong: 6, takenFor },
+      ...others.map(id => ({ exercise, itemId: id, right: 4, wrong: 1 })),
+    ];
+    const asked = drill(runs, seededRandom(1));
+    const beside = asked.filter(({ pool }) =>
+      [itemId, takenFor].every(id => pool.itemIds.includes(id)),
+    );
+    expect(beside.map(each => each.itemId)).toEqual(
+      expect.arrayContaining([itemId, takenFor]),
+    );
+  },
+);
 
 describe('over 300 drills', () => {
   const runs = [
