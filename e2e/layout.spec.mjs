@@ -2,7 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { passedLessons } from '../testing/passedLessons.mjs';
 import { hiddenControls, showSystemBars } from './bars.mjs';
-import { button, takeInTheScreen, tapUnhurried, test } from './learner.mjs';
+import {
+  button,
+  openReadyFor,
+  startLesson,
+  takeInTheScreen,
+  tapUnhurried,
+  test,
+} from './learner.mjs';
 import { seedLifetime, seedStorage } from './storage.mjs';
 import { ROUTES, tour } from './tour.mjs';
 
@@ -194,4 +201,33 @@ test('Meet the sounds keeps every button where the rounds have it, at every heig
     expect((await controlBoxes(page)).slice(-10, -3)).toEqual(met);
     expect(await hiddenControls(page, BARS)).toEqual([]);
   }
+});
+
+test('answers are one width, with their words clear of the edges, and a key’s name can be read', async ({
+  page,
+  baseURL,
+}) => {
+  const boxOf = name => button(page, name).boundingBox();
+  await openReadyFor(page, baseURL, 'lesson-33');
+  await startLesson(page);
+  const [first, last] = [
+    await boxOf('Degree one'),
+    await boxOf('Degree seven'),
+  ];
+  expect(last.width).toBeCloseTo(first.width, 0);
+
+  await openReadyFor(page, baseURL, 'lesson-61');
+  await startLesson(page);
+  const answer = await boxOf('Interrupted cadence');
+  const words = await page.getByText('Interrupted (deceptive)').boundingBox();
+  expect(words.x - answer.x).toBeGreaterThanOrEqual(8);
+
+  await page.reload();
+  for (const name of ['Learn', /^Intervals, 24/, 'Minor third']) {
+    await tapUnhurried(page, name);
+  }
+  await expect(page.getByText('E♭', { exact: true })).toHaveCSS(
+    'font-size',
+    '12px',
+  );
 });

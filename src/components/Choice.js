@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { ButtonRow } from './ButtonRow';
+import { EvenGrid } from './EvenGrid';
 import { Option } from './Option';
 import { Text } from './Text';
 import { capitalised } from './format';
 import { GAP } from './theme';
+import { useIsLargeText } from './useIsLargeText';
 
 /**
  * A row of radio buttons.
@@ -24,10 +25,11 @@ export function Choice({
   format = capitalised,
   onSettle,
 }) {
+  const columns = useIsLargeText() ? 2 : 3;
   return (
     <View role="radiogroup" aria-label={title} style={styles.group}>
       <Text variant="label">{title}</Text>
-      <ButtonRow minWidth={76}>
+      <EvenGrid columns={columns} gap={GAP}>
         {options.map(option => (
           <Option
             key={option}
@@ -40,7 +42,7 @@ export function Choice({
             }}
           />
         ))}
-      </ButtonRow>
+      </EvenGrid>
     </View>
   );
 }

@@ -94,7 +94,7 @@ export function Keyboard({
                   allowFontScaling={false}
                   style={[
                     styles.name,
-                    isBlack(midi) && styles.narrowName,
+                    isBlack(midi) && [styles.tag, styles[mark]],
                     mark === 'resting' && styles.darkName,
                     mark === 'lacked' && styles.lackedName,
                   ]}
@@ -142,12 +142,20 @@ const useStyles = themedStyles(colors => ({
   name: {
     width: 28,
     color: colors.onFill,
-    fontSize: 11,
-    lineHeight: 13,
+    fontSize: 12,
+    lineHeight: 14,
     fontWeight: '700',
     textAlign: 'center',
   },
-  narrowName: { fontSize: 9, letterSpacing: -0.6 },
+  // A black key is narrower than its name, which so gets a ground of its own.
+  tag: {
+    width: 25,
+    marginBottom: -4,
+    borderWidth: 1,
+    borderColor: colors.blackKey,
+    borderRadius: 5,
+    overflow: 'hidden',
+  },
   darkName: { color: colors.blackKey },
   lackedName: { textDecorationLine: 'underline' },
   dot: {

@@ -42,6 +42,7 @@ export function Option({ role, title, checked, locked, compact, onPress }) {
 
 const useStyles = themedStyles(colors => ({
   option: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,13 +1,15 @@
 /**
- * Halves round up, and only all or nothing shows as 100% or 0%.
- * `percent(23 / 40)` → `'58%'`, `percent(199 / 200)` → `'99%'`
+ * Halves round up, but never to a whole ten, where the marks for a pass and a
+ * star lie. Only nothing shows as 0%.
+ * `percent(23 / 40)` → `'58%'`, `percent(43 / 48)` → `'89%'`
  * @param {number} fraction
  */
 export function percent(fraction) {
   // 23 / 40 × 100 comes out just under 57.5.
-  const whole = Math.round(Number((fraction * 100).toFixed(9)));
-  const isPartial = fraction > 0 && fraction < 1;
-  return `${isPartial ? Math.min(99, Math.max(1, whole)) : whole}%`;
+  const exact = Number((fraction * 100).toFixed(9));
+  const whole = Math.round(exact);
+  const shown = whole % 10 === 0 && whole > exact ? whole - 1 : whole;
+  return `${fraction > 0 ? Math.max(1, shown) : 0}%`;
 }
 
 /**

@@ -1,11 +1,12 @@
 import { percent } from './format';
 
-test('every score up to 400 answers rounds as whole numbers do, and is 0% or 100% only if it is', () => {
+test('every score up to 400 answers rounds as whole numbers do, but never up to a whole ten or down to 0%', () => {
   const wrong = [];
   for (let all = 1; all <= 400; all++) {
     for (let right = 0; right <= all; right++) {
       const rounded = Math.floor((200 * right + all) / (2 * all));
-      const [least, most] = [right > 0 ? 1 : 0, right < all ? 99 : 100];
+      const least = right > 0 ? 1 : 0;
+      const most = 10 * Math.floor((10 * right) / all) + 9;
       const expected = `${Math.min(most, Math.max(least, rounded))}%`;
       if (percent(right / all) !== expected) {
         wrong.push(`${right} of ${all}`);
@@ -13,5 +14,9 @@ test('every score up to 400 answers rounds as whole numbers do, and is 0% or 100
     }
   }
   expect(wrong).toEqual([]);
-  expect([percent(23 / 40), percent(199 / 200)]).toEqual(['58%', '99%']);
+  expect([23 / 40, 43 / 48, 199 / 200].map(percent)).toEqual([
+    '58%',
+    '89%',
+    '99%',
+  ]);
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
-import { percent } from '../components/format';
+import { percent, plural } from '../components/format';
+import { selectPractised } from '../redux/progress/progressSelectors';
 import { RECENT_RESULTS } from '../redux/progress/tally';
 import {
   MIN_ATTEMPTS,
@@ -8,12 +9,16 @@ import {
   STRONG_ACCURACY,
   isWeak,
 } from '../redux/progress/weakSpots';
+import { useShownSelector } from './useShownSelector';
 
 /**
- * What a list of the weakest sounds is counted from, or why it is empty.
+ * What a list of the weakest sounds is counted from and leaves out, or why it is empty.
  * @param {{weakest: {accuracy: number}[]}} props
  */
 export function WeakestNote({ weakest }) {
+  const untold = useShownSelector(selectPractised).filter(
+    ({ recent }) => recent.length < MIN_ATTEMPTS,
+  ).length;
   if (weakest.length === 0) {
     return (
       <View style={styles.words}>
@@ -27,8 +32,10 @@ export function WeakestNote({ weakest }) {
   return (
     <Text variant="caption" tone="muted">
       {weakest.some(isWeak)
-        ? `Over each sound’s last ${RECENT_RESULTS} answers`
-        : `None is weak: all are at ${percent(STRONG_ACCURACY)} or better over their last ${RECENT_RESULTS} answers.`}
+        ? `Over each sound’s last ${RECENT_RESULTS} answers.`
+        : `None of these is weak: all are at ${percent(STRONG_ACCURACY)} or better over their last ${RECENT_RESULTS} answers.`}
+      {untold > 0 &&
+        ` Left out, with fewer than ${MIN_ATTEMPTS} answers so far: ${plural(untold, 'sound')}.`}
     </Text>
   );
 }

@@ -1,5 +1,6 @@
 import { ITEMS } from './catalogue';
 import { fold, symbolOf, wordsOf } from './searchTerms';
+import { songsOf } from './tunes';
 
 /** @typedef {ReturnType<typeof wordsOf>} Words */
 
@@ -8,9 +9,9 @@ const meaningOf = words => words.map(word => word.meant).join(' ');
 
 /** @param {import('./catalogue').Item} item */
 function entryFor(item) {
-  const { name, abbrev, aliases, track, hooks } = item;
+  const { name, abbrev, aliases, track } = item;
   const names = [name, abbrev, ...aliases];
-  const songs = hooks.map(({ title, alias = '', by }) =>
+  const songs = songsOf(item).map(({ title, alias = '', by }) =>
     [title, alias, by].join(' '),
   );
   const symbols = [abbrev, ...aliases].map(symbolOf);
@@ -21,7 +22,9 @@ function entryFor(item) {
     symbols,
     anyCase: symbols.map(each => each.toLowerCase()),
     name: fold(name),
-    meanings: names.map(each => meaningOf(wordsOf(each))),
+    meanings: (track === 'degree' ? [name, ...aliases] : names).map(each =>
+      meaningOf(wordsOf(each)),
+    ),
     names: names.map(each => wordsOf(`${each} ${track}`)),
     everything: wordsOf([name, track, ...songs].join(' ')),
     title: fold(`${name} ${abbrev}`),
@@ -69,14 +72,11 @@ const holds = (words, terms) =>
   );
 
 /**
- * The sounds with a name, symbol or song that matches, the closest first.
+ * The ways that an entry can match a text, the closest first.
  * @param {string} query
  */
-export function searchItems(query) {
+function matchesFor(query) {
   const symbol = symbolOf(query);
-  if (symbol === '') {
-    return ITEMS;
-  }
   const phrase = fold(query);
   const terms = wordsOf(query);
   const meaning = meaningOf(terms);
@@ -108,7 +108,27 @@ export function searchItems(query) {
   const isSymbol =
     SYMBOL.test(anyCase) &&
     prepareSearch().some(entry => exact.some(matches => matches(entry)));
-  const closestFirst = [...exact, ...(isSymbol ? [longer] : loose)];
+  return { exact, loose: isSymbol ? [longer] : loose };
+}
+
+/** The name after a root, as in F# minor or B flat major. */
+const AFTER_ROOT = /^[a-g](?:[#b]|[ -]sharp|[ -]flat)?[ -](.+)/i;
+
+/**
+ * The sounds with a name, symbol or song that matches, the closest first.
+ * @param {string} query
+ */
+export function searchItems(query) {
+  if (symbolOf(query) === '') {
+    return ITEMS;
+  }
+  const readings = [query, AFTER_ROOT.exec(symbolOf(query))?.[1]].flatMap(
+    text => (text ? matchesFor(text) : []),
+  );
+  const closestFirst = [
+    ...readings.flatMap(({ exact }) => exact),
+    ...readings.reverse().flatMap(({ loose }) => loose),
+  ];
   return prepareSearch()
     .map(entry => ({
       item: entry.item,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { ITEMS } from './catalogue';
 import { searchItems } from './search';
+import { TUNES } from './tunes';
 
 const first = query => searchItems(query)[0]?.name;
 
@@ -180,4 +181,38 @@ test('stray spaces and the form of accents change nothing', () => {
     }),
   );
   expect(searchItems('   ')).toEqual(ITEMS);
+});
+
+test.each(TUNES)(
+  '$title and its composer find its interval',
+  ({ itemId, title, by }) => {
+    for (const query of [title, by]) {
+      expect(searchItems(query).map(item => item.id)).toContain(itemId);
+    }
+  },
+);
+
+test.each([
+  ['G major', 'Major triad'],
+  ['G major scale', 'Major scale'],
+  ['G major chord', 'Major triad'],
+  ['A minor pentatonic', 'Minor pentatonic'],
+  ['F# minor', 'Minor triad'],
+  ['f♯ minor scale', 'Natural minor'],
+  ['B flat major 7', 'Major seventh'],
+  ['E-flat Dorian', 'Dorian'],
+  ['Bb dom7', 'Dominant seventh'],
+  ['a perfect fifth', 'Perfect fifth'],
+  ['Minuet in G', 'Perfect fifth'],
+  ['thirds', 'Minor third'],
+  ['major 3rds', 'Major third'],
+  ['triads', 'Major triad'],
+  ['octaves', 'Octave'],
+  ['cadences', 'Three-chord cadence'],
+  ['cadential 6/4', 'One, second inversion'],
+  ['V64', 'One, second inversion'],
+  ['PAC', 'Perfect cadence'],
+  ['hc', 'Imperfect cadence'],
+])('%s first finds %s', (query, name) => {
+  expect(first(query)).toBe(name);
 });

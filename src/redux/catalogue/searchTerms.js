@@ -33,11 +33,6 @@ const SYNONYMS = new Map(
     'inversion inv',
     'flat b',
     'sharp #',
-    'chord chords',
-    'scale scales',
-    'mode modes',
-    'interval intervals',
-    'progression progressions',
   ].flatMap(line => {
     const [word, ...others] = line.split(' ');
     return others.map(other => [other, word]);
@@ -71,6 +66,9 @@ export const fold = text =>
       .replace(/[-,.!:]/g, ' '),
   );
 
+/** As in thirds, but not bass or sus. */
+const PLURAL = /^(.{2,}[^su])s$/;
+
 /**
  * The words of a text, each as written and as what it means.
  * `wordsOf('Dom7')` → `[{typed: 'dom', meant: 'dominant'}, {typed: '7', meant: '7'}]`
@@ -78,7 +76,10 @@ export const fold = text =>
  */
 export const wordsOf = text =>
   fold(text)
-    .replace(/(\d)(st|nd|rd|th?|[snr])\b/g, '$1')
+    .replace(/(\d)((st|nd|rd|th)s?|[snrt])\b/g, '$1')
     .split(/[ ()]|(\d+|#)/)
     .filter(Boolean)
-    .map(typed => ({ typed, meant: SYNONYMS.get(typed) ?? typed }));
+    .map(typed => {
+      const singular = typed.replace(PLURAL, '$1');
+      return { typed, meant: SYNONYMS.get(singular) ?? singular };
+    });

@@ -19,3 +19,14 @@ export const TUNES = tuneData;
 
 /** @param {string} itemId */
 export const tunesOf = itemId => TUNES.filter(tune => tune.itemId === itemId);
+
+/**
+ * A sound's songs, and those of its tunes that are other ones.
+ * @param {import('./catalogue').Item} item
+ * @returns {{title: string, by: string, alias?: string}[]}
+ */
+export const songsOf = ({ id, hooks }) =>
+  [...hooks, ...tunesOf(id)].filter(
+    (song, place, all) =>
+      all.findIndex(each => each.title === song.title) === place,
+  );

@@ -6,7 +6,7 @@ import wordData from './words.json';
  * @typedef {object} Word
  * @property {string} title
  * @property {string[]} text Its paragraphs.
- * @property {{title: string, itemId: string, mode: import('./tracks').Mode}[]} examples
+ * @property {{title: string, itemId: string, mode: import('./tracks').Mode, rootMidi?: number}[]} examples
  */
 
 export const WORDS = /** @type {Word[]} */ (wordData);

@@ -40,8 +40,11 @@ export const selectCleared = createSelector(
 /** @param {RootState} state */
 export const selectMemory = state => state.practice.progress.memory;
 
+/** @param {RootState} state */
+export const selectProgress = state => state.practice.progress;
+
 export const selectSecure = createSelector(
-  [selectCleared, selectMemory],
+  [selectCleared, selectProgress],
   secureByTrack,
 );
 

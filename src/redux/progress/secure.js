@@ -2,20 +2,35 @@ import { idsOfTrack } from '../catalogue/catalogue';
 import { TRACKS } from '../catalogue/tracks';
 import { cellsOf } from './cells';
 import { traceOf } from './memory';
+import { isWeak, recentAccuracyOf } from './weakSpots';
+
+/** @typedef {Pick<import('./tally').Progress, 'memory' | 'tallies'>} Evidence */
+
+/**
+ * Secure in the memory, and not of a sound that its last answers show as weak.
+ * @param {Evidence} evidence
+ * @param {import('./memory').Cell} cell
+ */
+export function isSecure({ memory, tallies }, cell) {
+  const tally = tallies[cell.exercise]?.[cell.itemId];
+  return (
+    traceOf(memory, cell).isSecure &&
+    tally !== undefined &&
+    !isWeak({ accuracy: recentAccuracyOf(tally) })
+  );
+}
 
 /**
  * For each track, how many sounds are open, and how many of those are secure in
  * all their open cells.
  * @param {import('../catalogue/lessons').Lesson[]} cleared
- * @param {import('./memory').Memory} memory
+ * @param {Evidence} evidence
  */
-export function secureByTrack(cleared, memory) {
+export function secureByTrack(cleared, evidence) {
   const cells = cellsOf(cleared);
   const opened = new Set(cells.map(cell => cell.itemId));
   const insecure = new Set(
-    cells
-      .filter(cell => !traceOf(memory, cell).isSecure)
-      .map(cell => cell.itemId),
+    cells.filter(cell => !isSecure(evidence, cell)).map(cell => cell.itemId),
   );
   return Object.fromEntries(
     TRACKS.map(track => {

@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import {
-  heardItem,
   openApp,
   playRounds,
   startLesson,
@@ -15,8 +14,12 @@ import {
   nameOf,
 } from '../../../testing/monkey';
 import { onPath } from '../../../testing/path';
+import { ITEMS } from '../../redux/catalogue/catalogue';
 
 const STEPS = 2000;
+const PREMIUM_ANSWERS = new Set(
+  ITEMS.filter(item => item.premium).map(item => item.spoken),
+);
 
 /** From Home to a Summary that random taps would hardly earn: a pass, or a second fail. */
 async function earnASummary(isPass) {
@@ -50,7 +53,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
     if (
       view.place === 'Drill' &&
       speaker.sounds.at(-1) !== before &&
-      heardItem()?.premium
+      view.controls.some(control => PREMIUM_ANSWERS.has(nameOf(control)))
     ) {
       premiumDrills.push(startedFree ? 'free' : 'paid');
     }

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, useColors } from '../../components/theme';
 import { useIsShort } from '../../components/useIsShort';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { TRACK_LOOKS } from '../tracks';
 
 /** @typedef {import('../../components/theme').Tone} Tone */
@@ -64,8 +65,22 @@ const HEADLINES = {
   phrase: { tall: 'label', short: 'captionBold' },
 };
 
-/** A longer one, such as “dim 1st”, leaves no room for a mark beside it. */
+/** A longer one, such as “7sus4”, leaves no room for a mark beside it. */
 const LONGEST_SYMBOL = 4;
+
+const INVERSIONS = ['1st inv', '2nd inv', '3rd inv'];
+
+/** @param {import('../../redux/catalogue/catalogue').Item} item */
+function wordsOn(item) {
+  const { track, inversionOf, inversion = 0 } = item;
+  const { headline, caption } = TRACK_LOOKS[track];
+  return inversionOf
+    ? {
+        headline: INVERSIONS[inversion - 1],
+        caption: getItem(inversionOf).name,
+      }
+    : { headline: item[headline] ?? '', caption: caption && item[caption] };
+}
 
 /**
  * @param {object} props
@@ -81,9 +96,10 @@ function AnswerButton({ item, isBare, state, takesFocus, wary, onPress }) {
   const isShort = useIsShort();
   const look = LOOKS[state];
   const { spoken } = item;
-  const { headline, caption, length: usual } = TRACK_LOOKS[item.track];
+  const { headline, caption } = wordsOn(item);
+  const usual = TRACK_LOOKS[item.track].length;
   const length =
-    usual === 'symbol' && item.abbrev.length > LONGEST_SYMBOL ? 'words' : usual;
+    usual === 'symbol' && headline.length > LONGEST_SYMBOL ? 'words' : usual;
   return (
     <Touchable
       label={look.spoken ? `${spoken}, ${look.spoken}` : spoken}
@@ -96,13 +112,16 @@ function AnswerButton({ item, isBare, state, takesFocus, wary, onPress }) {
         { backgroundColor: colors[look.fill], borderColor: colors[look.edge] },
       ]}
     >
-      <Row gap={4} style={styles.headline}>
+      <Row
+        gap={4}
+        style={[styles.headline, length === 'words' && styles.words]}
+      >
         <Text
           variant={HEADLINES[length][isShort ? 'short' : 'tall']}
           tone={look.headline}
           centered
         >
-          {item[headline]}
+          {headline}
         </Text>
         {look.icon && length === 'symbol' && (
           <Icon name={look.icon} size={18} tone={look.name} />
@@ -113,9 +132,12 @@ function AnswerButton({ item, isBare, state, takesFocus, wary, onPress }) {
           variant="caption"
           tone={look.name}
           centered
-          style={isShort && styles.smallName}
+          style={[
+            isShort && styles.smallName,
+            length === 'words' && styles.longName,
+          ]}
         >
-          {item[caption]}
+          {caption}
         </Text>
       )}
       {look.icon && length !== 'symbol' && (
@@ -137,7 +159,7 @@ export const Answer = memo(AnswerButton);
 
 const styles = StyleSheet.create({
   answer: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,
@@ -146,6 +168,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   headline: { maxWidth: '100%' },
+  words: { paddingHorizontal: 8 },
+  longName: { paddingHorizontal: 4 },
   smallName: { fontSize: 12 },
   badge: { position: 'absolute', top: -6, right: -5, borderRadius: 12 },
 });

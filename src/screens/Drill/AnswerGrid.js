@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { EvenGrid } from '../../components/EvenGrid';
 import { GAP, useColors } from '../../components/theme';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShort } from '../../components/useIsShort';
@@ -58,13 +59,8 @@ export function AnswerGrid({
   const isBare = items.length > captionsUpTo || Boolean(isLine && isLargeText);
   const columns =
     isBare && !isLargeText ? BARE_COLUMNS : columnsFor(items, isLargeText);
-  const rows = Array.from(
-    { length: Math.ceil(items.length / columns) },
-    (_, row) => items.slice(row * columns, (row + 1) * columns),
-  );
-  const maxHeight = isLargeText
-    ? undefined
-    : rows.length * (tallestRow(rows.length) + gap);
+  const rows = Math.ceil(items.length / columns);
+  const maxHeight = isLargeText ? undefined : rows * (tallestRow(rows) + gap);
 
   return (
     <ScrollView
@@ -74,23 +70,21 @@ export function AnswerGrid({
         { maxHeight, borderColor: colors.line },
         items.length > MOST_IN_VIEW && styles.ruled,
       ]}
-      contentContainerStyle={[styles.grid, { gap }]}
+      contentContainerStyle={styles.grid}
     >
-      {rows.map((row, place) => (
-        <View key={place} style={[styles.row, { gap }]}>
-          {row.map(item => (
-            <Answer
-              key={item.id}
-              item={item}
-              isBare={isBare}
-              state={stateOf(item.id)}
-              takesFocus={item === items[0] && takesFocus}
-              wary={wary}
-              onPress={onPress}
-            />
-          ))}
-        </View>
-      ))}
+      <EvenGrid columns={columns} gap={gap} fills>
+        {items.map(item => (
+          <Answer
+            key={item.id}
+            item={item}
+            isBare={isBare}
+            state={stateOf(item.id)}
+            takesFocus={item === items[0] && takesFocus}
+            wary={wary}
+            onPress={onPress}
+          />
+        ))}
+      </EvenGrid>
     </ScrollView>
   );
 }
@@ -100,5 +94,4 @@ const styles = StyleSheet.create({
   // Sets answers that scroll apart from a result that does too.
   ruled: { marginTop: 0, borderTopWidth: 1 },
   grid: { flexGrow: 1, paddingTop: BLEED, paddingHorizontal: BLEED },
-  row: { flexGrow: 1, flexDirection: 'row' },
 });

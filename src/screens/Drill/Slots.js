@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { EvenGrid } from '../../components/EvenGrid';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { capitalised } from '../../components/format';
@@ -8,7 +9,7 @@ import { getItem } from '../../redux/catalogue/catalogue';
 import { slotChosen } from '../../redux/drill/drillSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { TRACK_LOOKS } from '../tracks';
-import { basisFor } from './stepRows';
+import { columnsFor } from './stepRows';
 
 /**
  * A slot for each part of a line, after any chord that is given.
@@ -21,17 +22,16 @@ export function Slots({ question }) {
   const { answerIds, cursor } = useAppSelector(state => state.drill.slots);
   const { steps, parts, choices } = question;
   const noun = capitalised(TRACK_LOOKS[getItem(choices[0]).track].noun);
-  const size = { flexBasis: basisFor(steps.length) };
 
   return (
-    <View style={styles.row}>
+    <EvenGrid columns={columnsFor(steps.length)} gap={6}>
       {steps.slice(0, parts[0].step).map(({ label }, step) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${noun} ${step + 1} is given: the tonic`}
-          style={[styles.slot, size]}
+          style={styles.slot}
         >
           <Text variant="label" tone="muted">
             {label}
@@ -47,12 +47,7 @@ export function Slots({ question }) {
             key={step}
             label={`${noun} ${step + 1}: ${item?.spoken ?? 'empty'}${isNext ? ', chosen' : ''}`}
             onPress={() => dispatch(slotChosen(part))}
-            style={[
-              styles.slot,
-              size,
-              item && styles.filled,
-              isNext && styles.next,
-            ]}
+            style={[styles.slot, item && styles.filled, isNext && styles.next]}
           >
             <Text variant="label" tone={isNext ? 'ink' : 'accent'}>
               {item?.abbrev ?? (isNext ? '?' : ' ')}
@@ -65,12 +60,11 @@ export function Slots({ question }) {
           </Touchable>
         );
       })}
-    </View>
+    </EvenGrid>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   slot: {
     flexGrow: 1,
     alignItems: 'center',

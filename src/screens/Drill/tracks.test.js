@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
 import {
   answerWrong,
+  button,
   finishLesson,
   heardItem,
   heardName,
   openWithPremium,
+  startLesson,
   storageReadyFor,
   tap,
 } from '../../../testing/learner';
@@ -41,3 +43,11 @@ test.each([
     expect(speaker.lastSteps()).toEqual(prompt);
   },
 );
+
+test('an inversion’s button says which, over the name of its chord', async () => {
+  await openWithPremium(storageReadyFor('lesson-52'));
+  await startLesson();
+  expect(button('Dominant seventh, first inversion')).toHaveTextContent(
+    '1st invDominant seventh',
+  );
+});

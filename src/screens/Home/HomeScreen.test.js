@@ -26,7 +26,7 @@ const status = () =>
 test('check 1: a first launch is silent, with no streak and the first lesson next', async () => {
   await openApp();
   expect(status()).toEqual(['Streak: 0 days', 'Today: 0 of 20']);
-  expect(screen.getByText('10 rounds a day start a streak')).toBeVisible();
+  expect(screen.getByText('10 answers a day start a streak')).toBeVisible();
   expect(button(/^Continue path/)).toHaveTextContent(/Four easy distances/);
   expect(button('Intervals, 24 sounds')).toBeVisible();
   for (const track of [
@@ -52,7 +52,7 @@ test('check 7: ten rounds yesterday and ten today make a streak of 2', async () 
 
   await practise(9);
   expect(status()).toEqual(['Streak: 1 day', 'Today: 9 of 20']);
-  expect(screen.getByText('1 more round to keep your streak')).toBeVisible();
+  expect(screen.getByText('1 more answer to keep your streak')).toBeVisible();
   await practise(1);
   expect(status()).toEqual(['Streak: 2 days', 'Today: 10 of 20']);
 });

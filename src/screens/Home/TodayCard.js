@@ -22,8 +22,8 @@ function encouragement(answered, goal, streak) {
   if (answered < STREAK_ROUNDS) {
     const aim = streak > 0 ? 'keep your streak' : 'start a streak';
     return answered === 0
-      ? `${STREAK_ROUNDS} rounds a day ${aim}`
-      : `${plural(STREAK_ROUNDS - answered, 'more round')} to ${aim}`;
+      ? `${STREAK_ROUNDS} answers a day ${aim}`
+      : `${plural(STREAK_ROUNDS - answered, 'more answer')} to ${aim}`;
   }
   return answered < goal
     ? 'Your streak is safe today'

@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { groupsOf } from '../../redux/catalogue/groups';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { accuracyOf } from '../../redux/progress/accuracy';
-import { traceOf } from '../../redux/progress/memory';
+import { isSecure as isCellSecure } from '../../redux/progress/secure';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
 import { namesOf } from '../soundNames';
 import { SecureMark } from './SecureMark';
@@ -42,9 +42,9 @@ const inkOn = band =>
  * Sounds of one track in one exercise, by family, against its directions.
  * @param {object} props
  * @param {import('../../redux/progress/practised').Practised[]} props.sounds At least one.
- * @param {import('../../redux/progress/memory').Memory} props.memory
+ * @param {import('../../redux/progress/secure').Evidence} props.evidence
  */
-export function AccuracyGrid({ sounds, memory }) {
+export function AccuracyGrid({ sounds, evidence }) {
   const styles = useStyles();
   const [{ track }] = sounds;
   const modes = TRAITS[track].modes;
@@ -65,8 +65,10 @@ export function AccuracyGrid({ sounds, memory }) {
     const cells = modes.map(mode => {
       const accuracy = accuracyOf(sound.modes[mode]);
       const figure = accuracy === undefined ? null : percent(accuracy);
-      const { isSecure } = traceOf(memory, { exercise, itemId, mode });
-      return { mode, figure, band: bandOf(accuracy), isSecure };
+      const isSecure = isCellSecure(evidence, { exercise, itemId, mode });
+      // Its early misses stay in the figure, but no longer make it weak.
+      const band = isSecure ? 'solid' : bandOf(accuracy);
+      return { mode, figure, band, isSecure };
     });
     const inWords = cells.map(
       ({ mode, figure, isSecure }) =>

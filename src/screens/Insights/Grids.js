@@ -11,9 +11,9 @@ const MOST_UNFOLDED = 24;
  * A grid for each track and exercise that has been practised.
  * @param {object} props
  * @param {import('../../redux/progress/practised').Practised[]} props.practised
- * @param {import('../../redux/progress/memory').Memory} props.memory
+ * @param {import('../../redux/progress/secure').Evidence} props.evidence
  */
-export function Grids({ practised, memory }) {
+export function Grids({ practised, evidence }) {
   return TRACKS.flatMap(track =>
     TRAITS[track].exercises.map(exercise => {
       const sounds = practised.filter(
@@ -30,7 +30,7 @@ export function Grids({ practised, memory }) {
             icon={icon}
             startsOpen={practised.length <= MOST_UNFOLDED}
           >
-            <AccuracyGrid sounds={sounds} memory={memory} />
+            <AccuracyGrid sounds={sounds} evidence={evidence} />
           </Fold>
         )
       );

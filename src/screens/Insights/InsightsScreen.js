@@ -3,7 +3,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { BackHeader, Screen } from '../../components/Screen';
 import { weakPlan } from '../../redux/drill/pickers/weak';
 import {
-  selectMemory,
+  selectProgress,
   selectCleared,
   selectPractised,
   selectWeakest,
@@ -21,7 +21,7 @@ import { WeakSpots } from './WeakSpots';
 export function InsightsScreen({ navigation }) {
   const practised = useShownSelector(selectPractised);
   const weakest = useShownSelector(selectWeakest);
-  const memory = useShownSelector(selectMemory);
+  const progress = useShownSelector(selectProgress);
   const cleared = useShownSelector(selectCleared);
   const start = useStartSession();
   const header = <BackHeader title="Insights" onBack={navigation.goBack} />;
@@ -62,7 +62,7 @@ export function InsightsScreen({ navigation }) {
       <WeakSpots ranked={weakest} />
       <Confusions practised={practised} />
       {practised.length > 0 && <SecureNote />}
-      <Grids practised={practised} memory={memory} />
+      <Grids practised={practised} evidence={progress} />
     </Screen>
   );
 }

@@ -124,7 +124,7 @@ test('two figures for one sound each say what they count', async () => {
     { itemId: 'int-octave', right: 5 },
   ]);
   expect(screen.getByText('Perfect fourth 90%')).toBeVisible();
-  expect(screen.getByText('Over each sound’s last 50 answers')).toBeVisible();
+  expect(screen.getByText('Over each sound’s last 50 answers.')).toBeVisible();
   expect(screen.getByLabelText(/^Perfect fourth: ascending 45%/)).toBeVisible();
   expect(screen.getByText('Over all answers')).toBeVisible();
 });
@@ -142,13 +142,13 @@ test('a sound at 90% is not painted as weak, and when none is weak a line says s
   );
   expect(weak).toHaveStyle({ color: AMBER });
   expect(strong).toHaveStyle({ color: GREEN });
-  expect(screen.queryByText(/^None is weak/)).toBeNull();
+  expect(screen.queryByText(/^None of these is weak/)).toBeNull();
 
   kill();
   await openInsights(runs(0));
-  expect(screen.getByText(/^None is weak/)).toBeVisible();
+  expect(screen.getByText(/^None of these is weak/)).toBeVisible();
   await tap(/back/);
-  expect(screen.getByText(/^None is weak/)).toBeVisible();
+  expect(screen.getByText(/^None of these is weak/)).toBeVisible();
 });
 
 test('"Show all confusions" shows them all', async () => {

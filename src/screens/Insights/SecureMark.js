@@ -14,7 +14,7 @@ export function SecureNote() {
       <SecureMark />
       <Text variant="caption" tone="muted">
         Secure: a long run of right answers, over {SECURE_DAYS} days or more. A
-        few misses close together undo it.
+        few misses close together undo it, and no weak sound is secure.
       </Text>
     </Row>
   );

@@ -45,3 +45,38 @@ test('Insights marks each secure cell, and says what that means', async () => {
     screen.getByText(/^Secure: a long run of right answers/),
   ).toBeVisible();
 });
+
+test('a sound that is painted weak is not secure', async () => {
+  const slipped = { itemId: 'int-p5', mode: 'ascending', wrong: 2 };
+  await openWithPremium(storageAfter([...RUNS, slipped], ['lesson-01']));
+  await tap('Progress');
+  expect(screen.getByLabelText('Perfect fifth, 82% right')).toBeVisible();
+  expect(screen.getByText('2 of 4 secure')).toBeVisible();
+  await tap('Insights');
+  expect(
+    screen.getByLabelText(/^Perfect fifth: ascending 82%, /),
+  ).toBeVisible();
+});
+
+test('a secure cell is not painted weak for its early misses', async () => {
+  const early = { itemId: 'int-p5', date: '2026-12-01', wrong: 90 };
+  const since = { itemId: 'int-p5', right: 50 };
+  await openWithPremium(storageAfter([early, ...RUNS, since]));
+  await tap('Progress');
+  await tap('Insights');
+  const fillOf = label => screen.getByLabelText(label).children[1].props.style;
+  expect(fillOf(/^Perfect fifth: ascending 39% and secure/)).toEqual(
+    fillOf(/^Major third: ascending 100% and secure/),
+  );
+});
+
+test('the weakest lists say that sounds with few answers are left out', async () => {
+  const missed = { itemId: 'chord-min', mode: 'harmonic', wrong: 4 };
+  await openWithPremium(storageAfter([...RUNS, missed]));
+  const note =
+    /^None of these is weak.* fewer than 5 answers so far: 2 sounds.$/;
+  await tap('Progress');
+  expect(screen.getByText(note)).toBeVisible();
+  await tap('Insights');
+  expect(screen.getByText(note)).toBeVisible();
+});

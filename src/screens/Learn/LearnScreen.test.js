@@ -242,3 +242,20 @@ test('search finds a word too', async () => {
   await tap('Inversion');
   expect(screen.getByText(/^To invert is/)).toBeVisible();
 });
+
+test('the Inversion page turns one chord over', async () => {
+  await openApp();
+  await tap('Learn');
+  await tap('What the words mean');
+  await tap('Inversion');
+  const heard = [];
+  for (const name of ['Root position', 'First inversion', 'Second inversion']) {
+    await tap(`Play ${name}`);
+    heard.push(speaker.lastHeard().pitches);
+  }
+  expect(heard).toEqual([
+    [60, 64, 67],
+    [64, 67, 72],
+    [67, 72, 76],
+  ]);
+});

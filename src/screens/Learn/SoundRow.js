@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { themedStyles } from '../../components/theme';
+import { songsOf } from '../../redux/catalogue/tunes';
 import { namesOf } from '../soundNames';
 import { TRACK_LOOKS, fullNameOf } from '../tracks';
 
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
- * @param {boolean} [props.isFound] Among other tracks, it names its own.
+ * @param {boolean} [props.isFound] Among other tracks, it names its own, and every song that it may be found by.
  * @param {(itemId: string) => void} props.onOpen
  */
 function Row({ item, isFound, onOpen }) {
@@ -16,7 +17,7 @@ function Row({ item, isFound, onOpen }) {
   const { id, track, name, abbrev, hooks } = item;
   const caption = [
     ...(isFound ? [TRACK_LOOKS[track].title] : []),
-    ...hooks.map(hook => hook.title),
+    ...(isFound ? songsOf(item) : hooks).map(song => song.title),
   ].join(' · ');
   return (
     <Touchable

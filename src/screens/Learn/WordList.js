@@ -1,12 +1,15 @@
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { EvenGrid } from '../../components/EvenGrid';
+import { GAP } from '../../components/theme';
+import { useIsLargeText } from '../../components/useIsLargeText';
 
 /** @typedef {import('../../redux/catalogue/words').Word} Word */
 
 /** @param {{words: Word[], isFound?: boolean, onOpen: (word: Word) => void}} props */
 export function WordList({ words, isFound, onOpen }) {
+  const columns = useIsLargeText() ? 1 : 2;
   return (
-    <ButtonRow minWidth={96} columns={3}>
+    <EvenGrid columns={columns} gap={GAP}>
       {words.map(word => (
         <Button
           key={word.title}
@@ -15,6 +18,6 @@ export function WordList({ words, isFound, onOpen }) {
           onPress={() => onOpen(word)}
         />
       ))}
-    </ButtonRow>
+    </EvenGrid>
   );
 }

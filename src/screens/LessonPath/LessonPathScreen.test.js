@@ -106,7 +106,11 @@ describe('Skip ahead', () => {
     await openApp();
     await tap('Lesson path');
     await tap(await onPath('Sixths, locked'));
-    expect(screen.getByText(/^Score 80% to pass it now/)).toBeVisible();
+    expect(
+      screen.getByText(
+        /^Score 80% to pass it now.* A lower score unlocks nothing/,
+      ),
+    ).toBeVisible();
     await startLesson('Skip ahead');
     await playRounds({ right, wrong: 20 - right });
   }

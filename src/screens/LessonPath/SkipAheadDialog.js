@@ -17,7 +17,7 @@ export function SkipAheadDialog({ lesson, needsPremium, onSkip, onDismiss }) {
     <Dialog title={lesson.title} onDismiss={onDismiss}>
       <Text tone="muted">
         Score {percent(PASS_ACCURACY)} to pass it now and skip the lessons
-        before it. A lower score changes nothing.
+        before it. A lower score unlocks nothing, and counts as practice.
       </Text>
       {needsPremium && (
         <Text variant="captionBold" tone="accent">

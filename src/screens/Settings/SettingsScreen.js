@@ -64,6 +64,10 @@ export function SettingsScreen({ navigation }) {
           onChange={range => change({ range })}
           onSettle={sample}
         />
+        <Text variant="caption" tone="muted">
+          For intervals, chords and scales. Progressions and all that is in a
+          key keep to the middle.
+        </Text>
       </Card>
       <Card>
         <StepSlider
@@ -88,11 +92,12 @@ export function SettingsScreen({ navigation }) {
           title="Daily goal"
           {...LIMITS.dailyGoal}
           value={settings.dailyGoal}
-          format={rounds => plural(rounds, 'round')}
+          format={answers => plural(answers, 'answer')}
           onChange={dailyGoal => change({ dailyGoal })}
         />
         <Text variant="caption" tone="muted">
-          Whatever your goal, {STREAK_ROUNDS} rounds a day keep your streak.
+          Whatever your goal, {STREAK_ROUNDS} answers a day keep your streak.
+          Each note or chord that you take down is one.
         </Text>
         <Toggle
           title="Move on when right"

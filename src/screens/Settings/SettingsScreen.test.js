@@ -34,12 +34,12 @@ async function slide(name, value) {
   await wait(20);
 }
 
-test('the defaults are piano, mid, 100 BPM, 80% and 20 rounds', async () => {
+test('the defaults are piano, mid, 100 BPM, 80% and 20 answers', async () => {
   await openSettings();
   expect(screen.getAllByRole('radio', { checked: true })).toEqual(
     ['Piano', 'Mid'].map(name => screen.getByRole('radio', { name })),
   );
-  for (const value of ['100 BPM', '80%', '20 rounds']) {
+  for (const value of ['100 BPM', '80%', '20 answers']) {
     expect(screen.getByText(value)).toBeVisible();
   }
 });
@@ -100,7 +100,7 @@ test('a screen reader hears each slider in words, and steps it', async () => {
   for (const [name, actionName, before, after] of [
     ['Tempo', 'increment', '100 BPM', '105 BPM'],
     ['Volume', 'decrement', '80%', '75%'],
-    ['Daily goal', 'increment', '20 rounds', '25 rounds'],
+    ['Daily goal', 'increment', '20 answers', '25 answers'],
   ]) {
     // By the props themselves: a native view reads no `aria-value*`.
     const slider = () => screen.getByRole('adjustable', { name }).props;
@@ -208,4 +208,14 @@ describe('reset', () => {
     expect(screen.getByLabelText('Today: 3 of 20')).toBeVisible();
     expect(storage.values).toEqual(before);
   });
+});
+
+test('Pitch range says what it does not move', async () => {
+  await openApp();
+  await tap('Settings');
+  expect(
+    screen.getByText(
+      /Progressions and all that is in a key keep to the middle/,
+    ),
+  ).toBeVisible();
 });

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { EvenGrid } from '../../../components/EvenGrid';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { useIsShort } from '../../../components/useIsShort';
 import { QUESTION_TAG, playStep } from '../../../redux/drill/listening';
 import { notesIn } from '../../../redux/exercises/spelling';
 import { useAppDispatch } from '../../../redux/hooks';
 import { NamedKeys } from '../../NamedKeys';
 import { useSoundingStep } from '../../useSound';
-import { basisFor } from '../stepRows';
+import { columnsFor } from '../stepRows';
 import { StepChip } from './StepChip';
 
 /**
@@ -18,6 +19,7 @@ export function StepByStep({ explanation }) {
   const { answer, title, marks = [] } = explanation;
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
+  const columns = useIsLargeText() ? 2 : columnsFor(marks.length);
   const sounding = useSoundingStep();
   const [tapped, setTapped] = useState(
     Math.max(
@@ -34,14 +36,13 @@ export function StepByStep({ explanation }) {
         {title}. Tap a {answer.steps[0].notes.length > 1 ? 'chord' : 'note'} to
         hear it.
       </Text>
-      <View style={styles.chips}>
+      <EvenGrid columns={columns} gap={6}>
         {answer.steps.map((step, place) => (
           <StepChip
             key={place}
             step={step}
             place={place}
             mark={marks[place]}
-            basis={basisFor(marks.length)}
             isShown={place === shown}
             onPress={() => {
               dispatch(playStep(place));
@@ -49,7 +50,7 @@ export function StepByStep({ explanation }) {
             }}
           />
         ))}
-      </View>
+      </EvenGrid>
       {!isShort && (
         <NamedKeys
           notes={sounding ? [] : answer.steps[shown].notes}
@@ -61,7 +62,3 @@ export function StepByStep({ explanation }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});

@@ -2,7 +2,6 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { aloud } from '../../../components/format';
 import { themedStyles } from '../../../components/theme';
-import { useIsLargeText } from '../../../components/useIsLargeText';
 
 const OUTCOMES = {
   plain: { sign: '', spoken: '' },
@@ -15,19 +14,16 @@ const OUTCOMES = {
  * @param {import('../../../redux/exercises/spelling').Spelling['steps'][number]} props.step
  * @param {number} props.place From 0.
  * @param {import('./explain').Mark} props.mark
- * @param {import('react-native').DimensionValue} props.basis
  * @param {boolean} props.isShown
  * @param {() => void} props.onPress
  */
-export function StepChip({ step, place, mark, basis, isShown, onPress }) {
+export function StepChip({ step, place, mark, isShown, onPress }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
   const { label = '', symbol } = step;
   const { outcome, said } = mark;
   const mistake = said && `you said ${said}`;
   const { sign, spoken } = OUTCOMES[outcome];
   const tone = sign ? 'onFill' : 'ink';
-  const flexBasis = isLargeText ? '45%' : basis;
   return (
     <Touchable
       label={aloud(
@@ -36,12 +32,7 @@ export function StepChip({ step, place, mark, basis, isShown, onPress }) {
           .join(', '),
       )}
       onPress={onPress}
-      style={[
-        styles.chip,
-        { flexBasis },
-        styles[outcome],
-        isShown && styles.shown,
-      ]}
+      style={[styles.chip, styles[outcome], isShown && styles.shown]}
     >
       <Text
         variant={label.length > 4 ? 'captionBold' : 'label'}
