@@ -212,7 +212,7 @@ describe('a double tap acts once', () => {
       await wait(450);
       fireEvent.press(button('Home'), { timeStamp: 9450, nativeEvent });
       await wait(50);
-      expect(screen.getByText('20 of 20')).toBeVisible();
+      expect(screen.getByText('Lesson passed')).toBeVisible();
       expect(button('Home')).toBeVisible();
     },
   );

@@ -62,7 +62,7 @@ test('Move on when right plays a lesson through to its summary', async () => {
     await answerRight();
     await wait(1600);
   }
-  expect(screen.getByText('20 of 20')).toBeVisible();
+  expect(screen.getByText('Lesson passed')).toBeVisible();
 });
 
 test('Next during the beat moves on once', async () => {
@@ -133,7 +133,7 @@ test.each(['Next lesson', 'Home', 'Go back'])(
     await answerRight();
     await wait(1100);
     await tap(name);
-    expect(screen.getByText('20 of 20')).toBeVisible();
+    expect(screen.getByText('Lesson passed')).toBeVisible();
   },
 );
 
@@ -146,7 +146,7 @@ test('a slow double tap on the X after the last round leaves the Summary', async
   await wait(450);
   fireEvent.press(button('Go back'), touch(9450));
   await wait(50);
-  expect(screen.getByText('20 of 20')).toBeVisible();
+  expect(screen.getByText('Lesson passed')).toBeVisible();
 });
 
 test('a double tap on the right answer does not stop it', async () => {

@@ -47,8 +47,9 @@ test('Insights marks each secure cell, and says what that means', async () => {
 });
 
 test('a sound that is painted weak is not secure', async () => {
-  const slipped = { itemId: 'int-p5', mode: 'ascending', wrong: 2 };
-  await openWithPremium(storageAfter([...RUNS, slipped], ['lesson-01']));
+  const early = { itemId: 'int-p5', date: '2026-12-01', wrong: 3 };
+  const since = { itemId: 'int-p5', right: 5 };
+  await openWithPremium(storageAfter([early, ...RUNS, since], ['lesson-01']));
   await tap('Progress');
   expect(screen.getByLabelText('Perfect fifth, 82% right')).toBeVisible();
   expect(screen.getByText('2 of 4 secure')).toBeVisible();
