@@ -1,5 +1,4 @@
 import { Suspense, use } from 'react';
-import { findAccidentals } from '../components/findAccidentals.web';
 import { NotLoaded } from '../screens/Crash/NotLoaded';
 
 /** @typedef {typeof import('./laterScreens').LATER_SCREENS} Screens */
@@ -12,10 +11,7 @@ let loaded;
 /** Fetches every other screen in one go, after which the app needs no network. */
 export const loadScreens = () =>
   (loading ??= import('./laterScreens').then(
-    ({ LATER_SCREENS }) => {
-      setTimeout(findAccidentals, 0);
-      return (loaded = LATER_SCREENS);
-    },
+    ({ LATER_SCREENS }) => (loaded = LATER_SCREENS),
     () => null,
   ));
 

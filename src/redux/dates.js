@@ -76,7 +76,7 @@ export const timestamp = epochMs => new Date(epochMs).toISOString();
 /**
  * Counts dates in UTC, where every day is 24 hours long.
  * `dayNumber('1970-01-02')` → `1`
- * @param {string} date Or a month, for its 1st.
+ * @param {string} date
  */
 export const dayNumber = date => Date.parse(date) / DAY_MS;
 

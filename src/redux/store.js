@@ -3,16 +3,12 @@ import {
   createListenerMiddleware,
   isAnyOf,
 } from '@reduxjs/toolkit';
-import { setAutoFreeze } from 'immer';
 import { roundAnswered, sessionAbandoned } from './events';
 import { archiveSessions } from './persistence/archive';
 import { createPersistence } from './persistence/persistence';
 import { createPlayer } from './playback/player';
 import { sequenceTaken } from './progress/practiceSlice';
 import { createRootReducer } from './rootReducer';
-
-// Freezing catches a change made in place, but in a release it would walk years of history at the first answer.
-setAutoFreeze(__DEV__);
 
 /**
  * All that the app takes from the device.

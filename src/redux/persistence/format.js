@@ -39,10 +39,8 @@ export function plain(state) {
 }
 
 /** @param {object} value */
-export const versioned = value => ({ version: FORMAT_VERSION, ...value });
-
-/** @param {object} value */
-export const encode = value => JSON.stringify(versioned(value));
+export const encode = value =>
+  JSON.stringify({ version: FORMAT_VERSION, ...value });
 
 /**
  * Whether a text starts as this release's do.

@@ -74,13 +74,11 @@ export function archivesAmong(keys) {
   return keys
     .filter(key => /^(archive|restored)\//.test(key) && !unmerged.has(key))
     .map(key => {
-      // Splitting ten years of keys would drop a frame.
-      const first = key.indexOf('/') + 1;
-      const second = key.indexOf('/', first) + 1;
+      const [kind, generation, sequence] = key.split('/');
       return {
         key,
-        generation: Number(key.slice(first, second - 1)),
-        sequence: key.startsWith('archive') ? Number(key.slice(second)) : 0,
+        generation: Number(generation),
+        sequence: kind === 'archive' ? Number(sequence) : 0,
       };
     })
     .filter(({ generation, sequence }) => isCount(generation) && sequence >= 0)

@@ -1,13 +1,6 @@
 import { shallowEqual } from 'react-redux';
-import {
-  FLUSH,
-  PERSIST,
-  REHYDRATE,
-  persistReducer,
-  persistStore,
-} from 'redux-persist';
-import { plain, versioned } from './format';
-import { jsonTextOf } from './jsonText';
+import { FLUSH, persistReducer, persistStore } from 'redux-persist';
+import { encode, plain } from './format';
 import { writeHealthChanged } from './storageSlice';
 import { createWriter } from './writer';
 
@@ -30,14 +23,14 @@ export function createPersistence(storage, getStore) {
 
   /**
    * By key, the value last read or handed to the writer.
-   * @type {Map<string, Partial<import('./jsonText').JsonText>>}
+   * @type {Map<string, object>}
    */
   const latest = new Map();
-  /** @type {Set<string>} */
-  const changedKeys = new Set();
+  let hasChanged = false;
 
   function saveChanges() {
-    if (persistor && changedKeys.size > 0) {
+    if (persistor && hasChanged) {
+      hasChanged = false;
       persistor.flush();
     }
   }
@@ -48,20 +41,19 @@ export function createPersistence(storage, getStore) {
      * @param {object} state
      */
     setItem(key, state) {
-      const [value, before] = [versioned(plain(state)), latest.get(key)];
+      const value = plain(state);
       // redux-persist saves again whatever it is filled with.
-      if (shallowEqual(value, before?.value)) {
+      if (shallowEqual(value, latest.get(key))) {
         return Promise.resolve();
       }
-      const json = jsonTextOf(value, before);
-      latest.set(key, json);
-      return writer.save(key, json.text);
+      latest.set(key, value);
+      return writer.save(key, encode(value));
     },
   };
 
   // Or a cleared database would get only the values that change from now on.
   storage.onReopened(() =>
-    latest.forEach(({ value }, key) => writer.save(key, JSON.stringify(value))),
+    latest.forEach((value, key) => writer.save(key, encode(value))),
   );
 
   return {
@@ -86,25 +78,16 @@ export function createPersistence(storage, getStore) {
           timeout: 0,
           getStoredState: async () => loaded[key],
         },
-        (_state, /** @type {any} */ { next }) => next,
+        reducer,
       );
-      // redux-persist copies the state at every action, so it hears only those that concern it.
       return (state, action) => {
+        const next = persisted(state, action);
         if (action.type === FLUSH) {
-          if (changedKeys.delete(key)) {
-            persisted(state, action);
-          }
+          // Its copy of an unchanged state would redraw the screens.
           return state;
         }
-        const next = reducer(state, action);
-        const isFilling =
-          action.type === PERSIST ||
-          (action.type === REHYDRATE && action.key === key);
-        if (next === state && !isFilling) {
-          return state;
-        }
-        changedKeys.add(key);
-        return persisted(state, { ...action, next });
+        hasChanged ||= next !== state;
+        return next;
       };
     },
 
@@ -130,7 +113,7 @@ export function createPersistence(storage, getStore) {
         loaded = values;
         Object.keys(values)
           .filter(key => !unsaved.includes(key))
-          .forEach(key => latest.set(key, { value: versioned(values[key]) }));
+          .forEach(key => latest.set(key, values[key]));
         // Saves once when all the values are in, not as each arrives.
         const filling = persistStore(getStore(), null, () => {
           persistor = filling;

@@ -1,7 +1,7 @@
-import { idsOfTrack } from '../catalogue/catalogue';
-import { TRACKS, TRAITS } from '../catalogue/tracks';
-import { countOn } from './calendar';
+import { TRACKS } from '../catalogue/tracks';
 import { addDays } from '../dates';
+import { countOn } from './calendar';
+import { practisedIn } from './practised';
 
 /** @typedef {import('./calendar').Count} Count */
 
@@ -32,21 +32,15 @@ export const recentDays = (calendar, today) =>
   });
 
 /**
- * Every track's accuracy over all its answers. It is on Home, so it copies no tally.
+ * Every track's accuracy over all its answers.
  * @param {import('./tally').Tallies} tallies
  */
-export const accuracyByTrack = tallies =>
-  TRACKS.map(track => {
-    const count = { answered: 0, correct: 0 };
-    for (const exercise of TRAITS[track].exercises) {
-      const sounds = tallies[exercise] ?? {};
-      for (const itemId of idsOfTrack(track)) {
-        const modes = sounds[itemId]?.modes;
-        for (const mode in modes) {
-          count.answered += modes[mode].answered;
-          count.correct += modes[mode].correct;
-        }
-      }
-    }
-    return { track, accuracy: accuracyOf(count) };
+export function accuracyByTrack(tallies) {
+  const practised = practisedIn(tallies);
+  return TRACKS.map(track => {
+    const counts = practised
+      .filter(sound => sound.track === track)
+      .flatMap(sound => Object.values(sound.modes));
+    return { track, accuracy: accuracyOf(total(counts)) };
   });
+}

@@ -16,18 +16,10 @@ import { TRAITS } from '../catalogue/tracks';
  * @param {import('./tally').Tallies} tallies
  * @returns {Practised[]}
  */
-export function practisedIn(tallies) {
-  /** @type {Practised[]} */
-  const practised = [];
-  for (const { id: itemId, track } of ITEMS) {
-    for (const exercise of TRAITS[track].exercises) {
+export const practisedIn = tallies =>
+  ITEMS.flatMap(({ id: itemId, track }) =>
+    TRAITS[track].exercises.flatMap(exercise => {
       const tally = tallies[exercise]?.[itemId];
-      if (tally) {
-        // By name, since a spread is slow on Hermes and this runs at each answer.
-        const { recent, modes, confusions } = tally;
-        practised.push({ recent, modes, confusions, exercise, itemId, track });
-      }
-    }
-  }
-  return practised;
-}
+      return tally ? { ...tally, exercise, itemId, track } : [];
+    }),
+  );

@@ -11,21 +11,15 @@ export const STREAK_ROUNDS = 10;
  */
 export function streaksOf(calendar, today) {
   const todayNumber = dayNumber(today);
-  let run = 0;
-  let longest = 0;
-  let lastDay = -Infinity;
+  let [run, longest, lastDay] = [0, 0, -Infinity];
   for (const month of Object.keys(calendar).sort()) {
     const { answered } = calendar[month];
-    const first = dayNumber(month);
+    const first = dayNumber(`${month}-01`);
     const days = Math.min(answered.length, todayNumber - first + 1);
     for (let i = 0; i < days; i++) {
-      const from = i;
-      while (i < days && answered[i] >= STREAK_ROUNDS) {
-        i++;
-      }
-      if (i > from) {
-        run = i - from + (first + from === lastDay + 1 ? run : 0);
-        lastDay = first + i - 1;
+      if (answered[i] >= STREAK_ROUNDS) {
+        run = first + i === lastDay + 1 ? run + 1 : 1;
+        lastDay = first + i;
         longest = Math.max(longest, run);
       }
     }
