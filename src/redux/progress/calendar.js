@@ -1,53 +1,32 @@
-import { daysInMonth, isMonth } from '../dates';
-import { byId, schemaOf } from '../schemas';
-
-/* eslint no-bitwise: ["error", {allow: [">>>"]}] */
+import * as v from 'valibot';
+import { MonthSchema, daysInMonth } from '../dates';
+import { CountSchema, recordOf } from '../schemas';
 
 const MONTH_DAYS = 31;
 
-/** @param {unknown} counts */
-const isMonthLong = counts =>
-  Array.isArray(counts) && counts.length === MONTH_DAYS;
+const DailyCountsSchema = v.pipe(v.array(CountSchema), v.length(MONTH_DAYS));
 
-/**
- * With no call for each day, which would double the time that ten years take to check on Hermes.
- * @param {any} totals
- * @param {string} month
- * @returns {totals is {answered: number[], correct: number[]}}
- */
-function isPossible(totals, month) {
-  const { answered, correct } = totals ?? {};
-  if (!isMonth(month) || !isMonthLong(answered) || !isMonthLong(correct)) {
-    return false;
-  }
-  for (let i = 0; i < MONTH_DAYS; i++) {
-    const count = answered[i];
-    const right = correct[i];
-    if (
-      typeof count !== 'number' ||
-      typeof right !== 'number' ||
-      count >>> 0 !== count ||
-      right >>> 0 !== right ||
-      right > count
-    ) {
-      return false;
-    }
-  }
-  for (let i = daysInMonth(month); i < MONTH_DAYS; i++) {
-    if (answered[i] > 0) {
-      return false;
-    }
-  }
-  return true;
+/** @param {[string, {answered: number[], correct: number[]}]} entry */
+function isPossible([month, { answered, correct }]) {
+  const days = daysInMonth(month);
+  return answered.every(
+    (count, day) => correct[day] <= count && (day < days || count === 0),
+  );
 }
 
 /**
  * Day totals by YYYY-MM, the 1st at index 0. An answer then copies one month,
  * and not a table of every day.
  */
-export const CalendarSchema = schemaOf(byId(isPossible));
+export const CalendarSchema = v.pipe(
+  recordOf(
+    MonthSchema,
+    v.object({ answered: DailyCountsSchema, correct: DailyCountsSchema }),
+  ),
+  v.check(calendar => Object.entries(calendar).every(isPossible)),
+);
 
-/** @typedef {import('valibot').InferOutput<typeof CalendarSchema>} Calendar */
+/** @typedef {v.InferOutput<typeof CalendarSchema>} Calendar */
 /** @typedef {{answered: number, correct: number}} Count */
 
 /** @param {string} date */

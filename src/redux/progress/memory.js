@@ -1,5 +1,6 @@
-import { dayNumber, isDate } from '../dates';
-import { byId, isBoolean, isCount, isShare, schemaOf } from '../schemas';
+import * as v from 'valibot';
+import { DateSchema, dayNumber } from '../dates';
+import { CountSchema, ShareSchema, byId } from '../schemas';
 
 const FIRST_SKILL = 0.4;
 const LEARNING_RATE = 0.2;
@@ -8,28 +9,20 @@ const SECURE_FROM_SKILL = 0.9;
 const SECURE_DOWN_TO_SKILL = 0.6;
 export const SECURE_DAYS = 3;
 
-/**
- * @typedef {object} Trace
- * @property {number} skill A running average of the results.
- * @property {number} good The days that began with a right answer, halved by each miss.
- * @property {string} day When it was last answered.
- * @property {boolean} isSecure
- */
-
-/**
- * @param {any} trace
- * @returns {trace is Trace}
- */
-const isTrace = trace =>
-  isShare(trace?.skill) &&
-  isCount(trace.good) &&
-  isDate(trace.day) &&
-  isBoolean(trace.isSecure);
+const TraceSchema = v.object({
+  /** A running average of the results. */
+  skill: ShareSchema,
+  /** The days that began with a right answer, halved by each miss. */
+  good: CountSchema,
+  /** When it was last answered. */
+  day: DateSchema,
+  isSecure: v.boolean(),
+});
 
 /** By exercise, then sound, then direction. */
-export const MemorySchema = schemaOf(byId(byId(byId(isTrace))));
+export const MemorySchema = byId(byId(byId(TraceSchema)));
 
-/** @typedef {import('valibot').InferOutput<typeof MemorySchema>} Memory */
+/** @typedef {v.InferOutput<typeof MemorySchema>} Memory */
 
 /**
  * One sound in one exercise and direction.

@@ -1,78 +1,43 @@
 import * as v from 'valibot';
-import { byId, isCount, isShare, schemaOf } from '../schemas';
+import { TimeSchema } from '../dates';
+import { CountSchema, ShareSchema, byId } from '../schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
-import { isTime } from '../dates';
 import { MemorySchema, remember } from './memory';
 
 export const PASS_ACCURACY = 0.8;
 export const RECENT_RESULTS = 50;
 
-const NOT_A_RESULT = /[^01]/;
+const ScoreSchema = v.pipe(
+  v.object({ answered: CountSchema, correct: CountSchema }),
+  v.check(({ answered, correct }) => correct <= answered),
+);
 
-/**
- * @param {any} score
- * @returns {score is {answered: number, correct: number}}
- */
-const isScore = score =>
-  isCount(score?.answered) &&
-  isCount(score.correct) &&
-  score.correct <= score.answered;
+const TallySchema = v.object({
+  /** The latest results, oldest first: 1 for right, 0 for wrong. */
+  recent: v.pipe(v.string(), v.regex(/^[01]*$/), v.maxLength(RECENT_RESULTS)),
+  modes: byId(ScoreSchema),
+  /** How often each other sound was named in its place. */
+  confusions: byId(CountSchema),
+});
 
-/**
- * @param {unknown} text
- * @returns {text is string}
- */
-const isResults = text =>
-  typeof text === 'string' &&
-  text.length <= RECENT_RESULTS &&
-  !NOT_A_RESULT.test(text);
-
-const isScores = byId(isScore);
-const isCounts = byId(isCount);
-
-/**
- * @typedef {object} Tally
- * @property {string} recent The latest results, oldest first: 1 for right, 0 for wrong.
- * @property {Record<string, import('./calendar').Count>} modes
- * @property {Record<string, number>} confusions How often each other sound was named in its place.
- */
-
-/**
- * @param {any} tally
- * @returns {tally is Tally}
- */
-const isTally = tally =>
-  isResults(tally?.recent) &&
-  isScores(tally.modes) &&
-  isCounts(tally.confusions);
-
-/**
- * @typedef {object} LessonResult
- * @property {number} bestAccuracy
- * @property {string | null} passedAt
- * @property {number} [failsInARow] Formats 1 and 2 had none.
- * @property {string} updatedAt
- */
-
-/**
- * @param {any} result
- * @returns {result is LessonResult}
- */
-const isLessonResult = result =>
-  isShare(result?.bestAccuracy) &&
-  (result.passedAt === null || isTime(result.passedAt)) &&
-  (result.failsInARow === undefined || isCount(result.failsInARow)) &&
-  isTime(result.updatedAt);
+const LessonResultSchema = v.object({
+  bestAccuracy: ShareSchema,
+  passedAt: v.nullable(TimeSchema),
+  /** Formats 1 and 2 had none. */
+  failsInARow: v.optional(CountSchema, 0),
+  updatedAt: TimeSchema,
+});
 
 export const ProgressSchema = v.object({
-  lessons: schemaOf(byId(isLessonResult)),
+  lessons: byId(LessonResultSchema),
   calendar: CalendarSchema,
   /** By exercise, then by sound. */
-  tallies: schemaOf(byId(byId(isTally))),
+  tallies: byId(byId(TallySchema)),
   memory: MemorySchema,
 });
 
+/** @typedef {v.InferOutput<typeof TallySchema>} Tally */
 /** @typedef {v.InferOutput<typeof ProgressSchema>} Progress */
 /** @typedef {Progress['tallies']} Tallies */
 

@@ -1,44 +1,25 @@
 import * as v from 'valibot';
 import { TimeSchema, isDate, isTime } from '../dates';
-import {
-  CountSchema,
-  IdSchema,
-  hasFields,
-  isBoolean,
-  schemaOf,
-  isCount,
-  isId,
-} from '../schemas';
-
-/** @param {unknown} value */
-const isText = value => typeof value === 'string';
-
-/**
- * @param {unknown} value
- * @returns {value is string | null}
- */
-const isIdOrSkip = value => value === null || isId(value);
+import { CountSchema, IdSchema, isCount, isId, quickObject } from '../schemas';
 
 /** The answer to one part of a round. */
-const AttemptSchema = schemaOf(
-  hasFields({
-    id: isText,
-    sessionId: isText,
-    exercise: isId,
-    /** From 0. The parts of one round share it. */
-    round: isCount,
-    itemId: isId,
-    mode: isId,
-    rootMidi: isCount,
-    /** null is a skip. */
-    answerId: isIdOrSkip,
-    correct: isBoolean,
-    responseMs: isCount,
-    at: isTime,
-    /** The local date at the moment of the answer. */
-    date: isDate,
-  }),
-);
+const AttemptSchema = quickObject({
+  id: id => typeof id === 'string',
+  sessionId: id => typeof id === 'string',
+  exercise: isId,
+  /** From 0. The parts of one round share it. */
+  round: isCount,
+  itemId: isId,
+  mode: isId,
+  rootMidi: isCount,
+  /** null is a skip. */
+  answerId: id => id === null || isId(id),
+  correct: value => typeof value === 'boolean',
+  responseMs: isCount,
+  at: isTime,
+  /** The local date at the moment of the answer. */
+  date: isDate,
+});
 
 export const SessionSchema = v.object({
   id: v.string(),

@@ -11,6 +11,7 @@ import {
 } from '../../../testing/learner';
 import version1 from '../../redux/persistence/fixtures/version-1.json';
 import version2 from '../../redux/persistence/fixtures/version-2.json';
+import version3 from '../../redux/persistence/fixtures/version-3.json';
 
 /** A stored text with the field at a dotted path replaced. */
 function edited(text, path, value) {
@@ -65,6 +66,22 @@ describe('numbers and dates', () => {
     expect(screen.getByText(/rebuilt from your past sessions/)).toBeVisible();
     expect(screen.getByLabelText('Today: 0 of 30')).toBeVisible();
     expect(screen.getByLabelText('Streak: 2 days')).toBeVisible();
+    expect(setAside(storage)).toEqual([practice]);
+  });
+
+  test.each([
+    ['memory.name.int-min2.ascending.day', '2027-02-30'],
+    ['memory.name.int-min2.ascending.day', 'yesterday'],
+    ['memory.name.int-min2.ascending.skill', 1.5],
+    ['memory.name.int-min2.ascending.good', -1],
+    ['memory.name.int-min2.ascending.isSecure', 1],
+    ['lessons.lesson-01.failsInARow', 0.5],
+    ['lessons', []],
+    ['calendar', []],
+  ])('so is progress whose %s is %j', async (path, value) => {
+    const practice = edited(version3.practice, `progress.${path}`, value);
+    const storage = await openApp(createFakeStorage({ ...version3, practice }));
+    expect(screen.getByText(/rebuilt from your past sessions/)).toBeVisible();
     expect(setAside(storage)).toEqual([practice]);
   });
 
