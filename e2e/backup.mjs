@@ -24,7 +24,10 @@ export async function tourBackup(page, visit) {
     await page.getByText(text).waitFor();
     await visit(text);
   }
-  await visitOnceShown('Backup saved', 'Save a backup');
+  await visitOnceShown(
+    'Look for the backup in your downloads',
+    'Save a backup',
+  );
   await pickBackup(page, 'A shopping list');
   await visitOnceShown('Nothing was restored');
   await pickBackup(page, FROZEN);

@@ -1,6 +1,6 @@
-import { pickFile } from '../src/redux/backup/files';
+import { needRoom, pickFile } from '../src/redux/backup/files';
 import { mergeBackup } from '../src/redux/backup/mergeBackup';
-import { MAX_FILE_BYTES } from '../src/redux/backup/readBackup';
+import { MAX_FILE_BYTES, inspectBackup } from '../src/redux/backup/readBackup';
 import { saveBackup } from '../src/redux/backup/saveBackup';
 import { LESSONS } from '../src/redux/catalogue/lessons';
 import { timestamp } from '../src/redux/dates';
@@ -29,6 +29,16 @@ export async function openPhone(values) {
   await dispatch(openStorage());
   await settle();
 
+  async function merge(picked, onProgress = unshown) {
+    disk.picked = picked;
+    const file = await pickFile(MAX_FILE_BYTES);
+    return inspectBackup(file, unshown)
+      .then(contents =>
+        dispatch(mergeBackup({ file, contents }, onProgress, needRoom)),
+      )
+      .finally(file.close);
+  }
+
   return {
     storage,
     dispatch,
@@ -56,12 +66,9 @@ export async function openPhone(values) {
       await dispatch(saveBackup(onProgress));
       return disk.saved.pop().text;
     },
-    async restore(contents, onProgress = unshown) {
-      disk.picked = contents;
-      const file = await pickFile(MAX_FILE_BYTES);
-      const added = await dispatch(mergeBackup(file, onProgress)).finally(
-        file.close,
-      );
+    merge,
+    async restore(contents, onProgress) {
+      const added = await merge(contents, onProgress);
       await settle();
       return added;
     },
@@ -84,3 +91,11 @@ export const edited = (text, edit) =>
     .flatMap(line => edit(JSON.parse(line)) ?? JSON.parse(line))
     .map(line => JSON.stringify(line))
     .join('\n');
+
+/** Stored values whose totals are lost, and so are recounted at launch. */
+export const withoutPractice = ({ practice: _lost, ...values }) => values;
+
+export const withoutArchives = values =>
+  Object.fromEntries(
+    Object.entries(values).filter(([key]) => !key.startsWith('archive')),
+  );

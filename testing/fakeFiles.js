@@ -7,16 +7,19 @@ import { Platform } from 'react-native';
  */
 
 const CACHE = '/app data/cache';
+const INBOX = '/app data/tmp/Inbox';
 const isAndroid = () => Platform.OS === 'android';
 
 /** The phone's files, and what its owner does in the system's pickers. */
 export const disk = {
   reset() {
     Object.assign(disk, {
-      /** Chunks of bytes, by path. */
+      /** The app's cache and temporary files: chunks of bytes, by path. */
       cache: new Map(),
       /** `{name, text}` for each file that was saved out of the app. */
       saved: [],
+      /** The text of a file that the owner saves over. */
+      savedOver: '',
       /** The text or bytes that the owner picks next. With null they cancel. */
       picked: null,
       /** Some providers do not say how large a file is. */
@@ -24,6 +27,8 @@ export const disk = {
       cancelsSaving: false,
       copyError: null,
       saveError: null,
+      /** On Android, whether asking about a saved file fails. */
+      hidesMetadata: false,
       freeBytes: 1e9,
       bytesRead: 0,
       hasCrashed: false,
@@ -51,28 +56,57 @@ function bytesAt(path) {
 
 let copies = 0;
 
+const uriOf = path => `file://${encodeURI(path)}`;
+const pathOf = uri => decodeURI(uri.replace('file://', ''));
+const pickedBytes = ({ picked } = disk) =>
+  Buffer.isBuffer(picked) ? picked : Buffer.from(picked);
+
+function copyOnAndroid(path) {
+  const bytes = pickedBytes();
+  if (bytes.length === 0) {
+    throw new Error('No data was copied to the destination file');
+  }
+  disk.cache.set(path, [bytes.subarray(0, disk.freeBytes)]);
+  if (bytes.length > disk.freeBytes) {
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  }
+}
+
+function moveOnIos(path, uri) {
+  disk.cache.set(path, [bytesAt(pathOf(uri))]);
+  disk.cache.delete(pathOf(uri));
+}
+
 export const picker = {
   async pick(options) {
     if (disk.picked === null || options?.type) {
       throw cancelled();
     }
     const size = disk.listsSizes ? Buffer.byteLength(disk.picked) : null;
-    return [{ uri: 'content://picked', name: 'picked', size }];
+    if (isAndroid()) {
+      return [{ uri: 'content://picked', name: 'picked', size }];
+    }
+    // iOS has copied it by now, whatever its size.
+    const path = `${INBOX}/picked ${copies++}`;
+    disk.cache.set(path, [pickedBytes()]);
+    return [{ uri: uriOf(path), name: 'picked', size }];
   },
   async keepLocalCopy({ files: [{ uri, fileName }] }) {
-    const { picked } = disk;
-    const bytes = Buffer.isBuffer(picked) ? picked : Buffer.from(picked);
-    const copyError =
-      isAndroid() && bytes.length === 0
-        ? 'No data was copied to the destination file'
-        : disk.copyError;
-    if (copyError) {
-      return [{ status: 'error', sourceUri: uri, copyError }];
+    if (isAndroid() && disk.freeBytes === 0) {
+      // It makes its folder outside any catch.
+      disk.hasCrashed = true;
+      await new Promise(() => {});
     }
     const path = `${CACHE}/copy-${copies++}/${fileName}`;
-    disk.cache.set(path, [bytes]);
-    const localUri = `file://${encodeURI(path)}`;
-    return [{ status: 'success', sourceUri: uri, localUri }];
+    try {
+      if (disk.copyError) {
+        throw new Error(disk.copyError);
+      }
+      (isAndroid() ? copyOnAndroid : moveOnIos)(path, uri);
+    } catch ({ message }) {
+      return [{ status: 'error', sourceUri: uri, copyError: message }];
+    }
+    return [{ status: 'success', sourceUri: uri, localUri: uriOf(path) }];
   },
   async saveDocuments({ sourceUris: [uri], fileName, mimeType }) {
     if (/ /.test(uri) || (isAndroid() && !mimeType)) {
@@ -84,12 +118,19 @@ export const picker = {
     if (disk.saveError && !isAndroid()) {
       throw new Error(disk.saveError);
     }
-    const path = decodeURI(uri.replace('file://', ''));
+    const path = pathOf(uri);
     const name = isAndroid() ? fileName : path.split('/').at(-1);
     if (!disk.saveError) {
-      disk.saved.push({ name, text: bytesAt(path).toString() });
+      const text = bytesAt(path).toString();
+      // Android opens the file with mode "w", which need not truncate it.
+      const tail = isAndroid() ? disk.savedOver.slice(text.length) : '';
+      disk.saved.push({ name, text: text + tail });
     }
-    return [{ uri: 'content://saved', name, error: disk.saveError }];
+    const error =
+      isAndroid() && disk.hidesMetadata
+        ? 'Could not read file metadata because cursor was null.'
+        : disk.saveError;
+    return [{ uri: 'content://saved', name, error }];
   },
 };
 

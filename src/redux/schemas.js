@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+const LONGEST_ID = 200;
+
 /**
  * @param {any} value
  * @returns {value is number}
@@ -24,7 +26,10 @@ export const ShareSchema = within({ min: 0, max: 1 });
  * @param {unknown} id
  * @returns {id is string}
  */
-export const isId = id => typeof id === 'string' && !(id in Object.prototype);
+export const isId = id =>
+  typeof id === 'string' &&
+  id.length <= LONGEST_ID &&
+  !(id in Object.prototype);
 
 /** @type {v.GenericSchema<string>} */
 export const IdSchema = v.custom(isId);

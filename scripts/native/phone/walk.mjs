@@ -1,5 +1,6 @@
 /** What the learner does. `open(phone)` launches the app there, and gives a learner at Home. */
 import assert from 'node:assert/strict';
+import { Buffer } from 'node:buffer';
 import { expectEqual } from '../expect.mjs';
 
 const ROUNDS = 20;
@@ -91,6 +92,11 @@ async function findPremiumAndCharts(learner) {
 
 async function saveBackup(learner) {
   const { cache, documents } = learner.app.phone;
+  // Over a longer file, whose tail Android keeps.
+  documents.set(
+    'ear-training-backup-2027-01-05.txt',
+    Buffer.alloc(100_000, 'old\n'),
+  );
   await learner.tap('Settings', 'Save a backup');
   learner.sees('Backup saved');
   expectEqual('Documents saved', documents.size, 1);

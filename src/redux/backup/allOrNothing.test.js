@@ -1,6 +1,6 @@
 import { openPhone, sessionOf } from '../../../testing/barePhone';
 import { disk } from '../../../testing/fakeFiles';
-import { failing } from '../../../testing/fakeStorage';
+import { delayedBy, failing } from '../../../testing/fakeStorage';
 import { FROZEN } from '../../../testing/frozenBackup';
 import { history } from '../../../testing/history';
 import { presetSaved } from '../presets/presetsSlice';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 async function foundIn(values) {
   const phone = await openPhone(values);
   expect(phone.getState().storage.repairs).toBeNull();
-  return (await phone.save()).split('\n').sort().join('\n');
+  return (await phone.save()).split('\n').slice(1).sort().join('\n');
 }
 
 describe.each([
@@ -106,6 +106,59 @@ test.each([0, 0.3, 0.7])(
     ).toEqual([]);
   },
 );
+
+test('a session that becomes unreadable during a restore stops it', async () => {
+  const phone = await openPhone();
+  const before = { ...phone.storage.values };
+  const damage = at(0.65, () => {
+    phone.storage.values[phone.storage.keys('restored/')[0]] = '{';
+  });
+  await expect(phone.restore(file, damage)).rejects.toMatchObject({
+    reason: 'changed',
+  });
+  expect(phone.storage.values).toEqual(before);
+});
+
+test('of two merges at once, one wins with all its sessions, wherever they meet', async () => {
+  const alone = await openPhone();
+  await alone.restore(FROZEN);
+  const expected = await foundIn(alone.storage.values);
+  const outcomes = new Set();
+  for (let headStart = 0; headStart < 150; headStart += 5) {
+    const phone = await openPhone();
+    phone.storage.before = delayedBy(10);
+    const outcomeOf = merge =>
+      merge.then(
+        () => 'won',
+        () => 'lost',
+      );
+    const first = outcomeOf(phone.merge(FROZEN));
+    await jest.advanceTimersByTimeAsync(headStart);
+    const both = Promise.all([first, outcomeOf(phone.merge(FROZEN))]);
+    await jest.advanceTimersByTimeAsync(1000);
+    outcomes.add((await both).join());
+    expect(await foundIn(phone.storage.values)).toBe(expected);
+  }
+  expect([...outcomes]).toEqual(
+    expect.arrayContaining(['lost,won', 'won,won']),
+  );
+});
+
+test('a restore that lacks the room writes nothing, and needs none for what is already here', async () => {
+  const phone = await openPhone();
+  disk.freeBytes = 1_300_000;
+  await expect(phone.restore(file)).rejects.toMatchObject({
+    reason: 'noSpace',
+  });
+  expect(phone.storage.calls.map(([method]) => method)).not.toContain(
+    'setMany',
+  );
+
+  disk.freeBytes = 2_000_000;
+  await phone.restore(file);
+  disk.freeBytes = 1_300_000;
+  expect(await phone.restore(file)).toMatchObject({ sessions: 0 });
+});
 
 test('a reset during a save leaves no file with half a history', async () => {
   const phone = await openPhone(history(1500));

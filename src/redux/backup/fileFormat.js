@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { TimeSchema, timestamp } from '../dates';
 import { PresetSchema } from '../presets/presetsSlice';
 import { ProgressSchema } from '../progress/tally';
-import { CountSchema } from '../schemas';
+import { IdSchema, isId } from '../schemas';
 import { SessionSchema } from '../sessions/session';
 import { SettingsSchema } from '../settings/settingsSlice';
 
@@ -11,6 +11,7 @@ import { SettingsSchema } from '../settings/settingsSlice';
 export const FILE_FORMAT = 'ear-training-backup';
 export const FILE_VERSION = 1;
 const MOST_PRESETS = 200;
+const MOST_ANSWERS = 5000;
 
 /** @typedef {import('../sessions/session').Session} Session */
 
@@ -23,11 +24,13 @@ export const TitleSchema = v.object({
 export const StateSchema = v.object({
   /** Null if they name what this release lacks, which must not cost the history. */
   settings: v.fallback(v.nullable(SettingsSchema), null),
-  presets: v.pipe(v.array(PresetSchema), v.maxLength(MOST_PRESETS)),
+  presets: v.pipe(
+    v.array(PresetSchema),
+    v.maxLength(MOST_PRESETS),
+    v.everyItem(({ id }) => isId(id)),
+  ),
   progress: ProgressSchema,
 });
-
-export const EndSchema = v.object({ end: CountSchema });
 
 /** @typedef {v.InferOutput<typeof StateSchema>} SavedState */
 
@@ -85,15 +88,22 @@ export function sessionLine({ attempts, ...session }) {
 
 const TRUTHS = [false, true];
 
+/** Checked first, since each answer gets two copies of the id. */
+const BoundsSchema = v.object({
+  id: IdSchema,
+  answers: v.pipe(v.array(v.unknown()), v.maxLength(MOST_ANSWERS)),
+});
+
 /**
  * @param {any} line Parsed.
  * @returns {Session}
  * @throws If it is not a finished session.
  */
 export function sessionOf({ words, answers, ...session }) {
+  v.assert(BoundsSchema, { id: session.id, answers });
   const start = Date.parse(session.startedAt);
   const attempts = answers.map(
-    (/** @type {any[]} */ row, /** @type {number} */ index) => ({
+    (/** @type {any} */ row, /** @type {number} */ index) => ({
       id: `${session.id}/${index}`,
       sessionId: session.id,
       exercise: words[row[0]],

@@ -4,6 +4,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { BackupProblem } from './problem';
 
@@ -16,6 +17,12 @@ import { BackupProblem } from './problem';
 
 /** @typedef {(text: string) => Promise<void>} Append */
 
+/**
+ * What is known of a file that was handed over. Android may be unable to check
+ * it, and a page is never told what became of a download.
+ * @typedef {'saved' | 'unconfirmed' | 'downloading'} Delivery
+ */
+
 const SPARE_BYTES = 1_000_000;
 
 /**
@@ -27,6 +34,9 @@ function rethrow(error) {
   throw isCancelled ? new BackupProblem('cancelled') : error;
 }
 
+/** @param {string} uri */
+const pathOf = uri => decodeURIComponent(uri.replace('file://', ''));
+
 /**
  * The system clears the cache of whatever this leaves.
  * @param {string} path
@@ -34,10 +44,11 @@ function rethrow(error) {
 const discard = path => FileSystem.unlink(path).catch(() => {});
 
 /**
- * A full disk crashes iOS's append.
+ * Refuses to go on without room for that much. A full disk crashes iOS's append
+ * and Android's copy.
  * @param {number} bytes
  */
-async function needRoom(bytes) {
+export async function needRoom(bytes) {
   if ((await FileSystem.df()).internal_free < bytes + SPARE_BYTES) {
     throw new BackupProblem('noSpace');
   }
@@ -48,6 +59,7 @@ async function needRoom(bytes) {
  * @template Result
  * @param {string} fileName
  * @param {(append: Append) => Promise<Result>} write
+ * @returns {Promise<Result & {delivery: Delivery}>}
  */
 export async function saveFile(fileName, write) {
   // iOS offers the name of the source.
@@ -65,25 +77,27 @@ export async function saveFile(fileName, write) {
       mimeType: 'text/plain',
       copy: true,
     }).catch(rethrow);
-    if (error) {
+    // Android asks about the file after writing it, whether or not that went well.
+    if (error && !error.startsWith('Could not read file metadata')) {
       throw new Error(error);
     }
-    return result;
+    return { ...result, delivery: error ? 'unconfirmed' : 'saved' };
   } finally {
     await discard(path);
   }
 }
 
 /**
- * Has the learner choose a file of any type, since a backup may be renamed.
- * @param {number} maxBytes A larger file is not copied.
- * @returns {Promise<PickedFile>}
+ * Brings a picked file into a folder of its own in the cache, and gives its path.
+ * @param {{uri: string, size: number | null}} picked
+ * @param {number} maxBytes
  */
-export async function pickFile(maxBytes) {
-  const [{ uri, size: listedSize }] = await pick().catch(rethrow);
-  if ((listedSize ?? 0) > maxBytes) {
+async function copyToCache({ uri, size }, maxBytes) {
+  if ((size ?? 0) > maxBytes) {
     throw new BackupProblem('tooLarge');
   }
+  // iOS only moves it.
+  await needRoom(Platform.OS === 'ios' ? 0 : (size ?? 0));
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'backup' }],
     destination: 'cachesDirectory',
@@ -93,7 +107,23 @@ export async function pickFile(maxBytes) {
     const isEmpty = copy.copyError.startsWith('No data was copied');
     throw new BackupProblem(isEmpty ? 'empty' : 'unopened');
   }
-  const path = decodeURIComponent(copy.localUri.replace('file://', ''));
+  return pathOf(copy.localUri);
+}
+
+/**
+ * Has the learner choose a file of any type, since a backup may be renamed.
+ * @param {number} maxBytes A larger file is not kept.
+ * @returns {Promise<PickedFile>}
+ */
+export async function pickFile(maxBytes) {
+  const [picked] = await pick().catch(rethrow);
+  const path = await copyToCache(picked, maxBytes).catch(async error => {
+    // iOS hands over a copy. On Android it is the learner's own file.
+    if (Platform.OS === 'ios') {
+      await discard(pathOf(picked.uri));
+    }
+    throw error;
+  });
   return {
     size: (await FileSystem.stat(path)).size,
     // As text, iOS would reject any chunk that is not whole UTF-8.

@@ -1,7 +1,32 @@
+import { restoredKey } from '../persistence/keys';
+import { createStorage } from '../persistence/storage.web';
 import { BackupProblem } from './problem';
 
 /** How long the browser has to start its download. */
 const DOWNLOAD_MS = 60_000;
+const SPARE_BYTES = 1_000_000;
+/** As an unfinished restore's, so that it is swept up after a kill. */
+const FILLER_KEY = restoredKey(0, 'filler', 0);
+
+const storage = createStorage();
+
+/**
+ * Tries the room with a Blob, the one kind of value whose room Chromium gives
+ * back at once. Its `navigator.storage.estimate()` always has gigabytes free.
+ * @type {typeof import('./files').needRoom}
+ */
+export async function needRoom(bytes) {
+  const filler = new Blob([new Uint8Array(bytes + SPARE_BYTES)]);
+  try {
+    await storage.setItem(FILLER_KEY, /** @type {any} */ (filler));
+  } catch (error) {
+    // Any other failure says nothing of the room: a private window may store no Blob.
+    if (/** @type {DOMException} */ (error)?.name === 'QuotaExceededError') {
+      throw new BackupProblem('noSpace');
+    }
+  }
+  await storage.removeMany([FILLER_KEY]);
+}
 
 /** @type {typeof import('./files').saveFile} */
 export async function saveFile(fileName, write) {
@@ -16,7 +41,7 @@ export async function saveFile(fileName, write) {
   link.download = fileName;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MS);
-  return result;
+  return { ...result, delivery: 'downloading' };
 }
 
 /** @type {typeof import('./files').pickFile} */

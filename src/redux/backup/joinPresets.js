@@ -1,3 +1,5 @@
+import { TRACKS } from '../catalogue/tracks';
+import { optionsOf } from '../presets/options';
 import { playable } from '../presets/presetsSlice';
 import { MAX_NAME_LENGTH, MAX_PRESETS } from '../presets/savePreset';
 import { caseless, tidy } from '../typedText';
@@ -30,17 +32,45 @@ function freeName(wanted, list) {
 }
 
 /**
- * Adds a backup's presets to the device's, by id, while there is room.
+ * A text that two presets share if they play the same.
+ * @param {List[number]} preset
+ */
+function signatureOf({ id: _id, name: _name, itemIds, modes, ...choices }) {
+  const track = TRACKS.find(each => each === choices.track);
+  // An older release stored no options, which then have their defaults.
+  const all = { ...(track && optionsOf({ track })), ...choices };
+  return JSON.stringify(
+    [itemIds, modes, Object.entries(all)].map(list => [...list].sort()),
+  );
+}
+
+/**
+ * Whether a list has this preset: by its id, or as one that plays the same
+ * under the name that it would get.
+ * @param {List} list
+ * @param {List[number]} preset
+ */
+function has(list, preset) {
+  const signature = signatureOf(preset);
+  const others = list.filter(each => signatureOf(each) !== signature);
+  const name = caseless(freeName(preset.name, others));
+  return list.some(
+    each => each.id === preset.id || caseless(each.name) === name,
+  );
+}
+
+/**
+ * Adds the backup's presets that the device lacks, while there is room.
  * @param {List} own
  * @param {List} saved
  */
 export function joinPresets(own, saved) {
-  const list = [...own];
+  let list = own;
   let shown = playable(own).length;
   /** @type {string[]} */
   const leftOut = [];
   for (const preset of saved) {
-    if (list.some(({ id }) => id === preset.id)) {
+    if (has(list, preset)) {
       continue;
     }
     // One that this release cannot play takes no place among those shown.
@@ -48,7 +78,7 @@ export function joinPresets(own, saved) {
     if (places > 0 && shown >= MAX_PRESETS) {
       leftOut.push(freeName(preset.name, []));
     } else {
-      list.push({ ...preset, name: freeName(preset.name, list) });
+      list = [...list, { ...preset, name: freeName(preset.name, list) }];
       shown += places;
     }
   }

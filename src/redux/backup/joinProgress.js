@@ -2,23 +2,25 @@ import { total } from '../progress/accuracy';
 
 /** @typedef {import('../progress/tally').Progress} Progress */
 
+/** @typedef {Progress['lessons'][string]} LessonResult */
+
 /**
- * The heaviest of some values. The first wins a tie, and the rest are weighed
- * in an order that does not depend on which device they came from.
+ * What a merge knows besides the totals.
+ * @typedef {object} Known
+ * @property {Set<string | null>} ends When each session that can be read ended.
+ * @property {number} now
+ */
+
+/**
+ * The heaviest of some values. The first wins a tie.
  * @template Value
  * @param {(Value | undefined)[]} values At least one is defined.
  * @param {(value: Value) => number} weigh
  */
-function heaviest([first, ...rest], weigh) {
-  const rivals = rest
+const heaviest = (values, weigh) =>
+  values
     .filter(value => value !== undefined)
-    .filter(value => !first || weigh(value) > weigh(first))
-    .map(value => ({ value, text: JSON.stringify(value) }))
-    .sort(
-      (a, b) => weigh(b.value) - weigh(a.value) || (a.text < b.text ? -1 : 1),
-    );
-  return /** @type {Value} */ (rivals[0]?.value ?? first);
-}
+    .reduce((most, value) => (weigh(value) > weigh(most) ? value : most));
 
 /**
  * One record with the keys of them all.
@@ -40,15 +42,33 @@ function byKey(records, join) {
   );
 }
 
-/** @param {(Progress['lessons'][string] | undefined)[]} results */
-function joinLesson(results) {
-  const known = results.filter(result => result !== undefined);
-  const passes = known.flatMap(({ passedAt }) => passedAt ?? []);
-  const { failsInARow, updatedAt } = heaviest(results, result =>
-    Date.parse(result.updatedAt),
-  );
+/**
+ * Whichever result knows of a lesson's last try. Dates decide only for a try
+ * whose session is lost, and one in the future is the oldest.
+ * @param {(LessonResult | undefined)[]} results The device's, the file's and the recount's.
+ * @param {Known} known
+ */
+function lastTried([own, saved, recounted], { ends, now }) {
+  if (!own || !saved) {
+    return /** @type {LessonResult} */ (own ?? saved ?? recounted);
+  }
+  const lost = [own, saved].filter(({ updatedAt }) => !ends.has(updatedAt));
+  return heaviest([recounted ?? own, ...lost], ({ updatedAt }) => {
+    const time = Date.parse(updatedAt);
+    return time > now ? -Infinity : time;
+  });
+}
+
+/**
+ * @param {(LessonResult | undefined)[]} results
+ * @param {Known} known
+ */
+function joinLesson(results, known) {
+  const tried = results.filter(result => result !== undefined);
+  const passes = tried.flatMap(({ passedAt }) => passedAt ?? []);
+  const { failsInARow, updatedAt } = lastTried(results, known);
   return {
-    bestAccuracy: Math.max(...known.map(({ bestAccuracy }) => bestAccuracy)),
+    bestAccuracy: Math.max(...tried.map(({ bestAccuracy }) => bestAccuracy)),
     passedAt: passes.sort()[0] ?? null,
     failsInARow,
     updatedAt,
@@ -72,14 +92,15 @@ function joinMonth(months) {
 }
 
 /**
- * The recount, raised wherever a device's own totals hold more. They do when
- * archives were lost, and a merge must not take a pass or a streak away.
- * @param {Progress} recounted
- * @param {Progress[]} totals
+ * Takes each part from whichever side holds the most answers, so that lost
+ * archives cost no pass or streak. The device wins a tie, and then the file:
+ * they counted those answers in the order that they were really given.
+ * @param {{own: Progress, saved: Progress, recounted: Progress}} sides
+ * @param {Known} known
  * @returns {Progress}
  */
-export function joinProgress(recounted, totals) {
-  const all = [recounted, ...totals];
+export function joinProgress({ own, saved, recounted }, known) {
+  const all = [own, saved, recounted];
   // A sound's tally and its memory come from the same side.
   const sounds = byKey(
     all.map(({ tallies }) => tallies),
@@ -110,7 +131,7 @@ export function joinProgress(recounted, totals) {
   return {
     lessons: byKey(
       all.map(({ lessons }) => lessons),
-      joinLesson,
+      results => joinLesson(results, known),
     ),
     calendar: byKey(
       all.map(({ calendar }) => calendar),

@@ -1,5 +1,3 @@
-import { BackupProblem } from './problem';
-
 /** About 25 sessions, which are checked between two frames. */
 const CHUNK_BYTES = 32_768;
 const LONGEST_LINE = 1_000_000;
@@ -22,12 +20,9 @@ async function chunkAt(file, start) {
 /** @param {PickedFile} file */
 export const headOf = file => chunkAt(file, 0);
 
-/** @param {PickedFile} file */
-export const tailOf = file =>
-  chunkAt(file, Math.max(0, file.size - CHUNK_BYTES));
-
 /**
- * Hands over the lines that are not blank, a chunk's worth at a time.
+ * Hands over the lines that are not blank, a chunk's worth at a time. One that
+ * never ends comes in pieces.
  * @param {PickedFile} file
  * @param {(fraction: number) => void} onProgress It throws to stop.
  * @param {(lines: string[]) => void | Promise<void>} visit
@@ -38,11 +33,9 @@ export async function readLines(file, onProgress, visit) {
     onProgress(start / file.size);
     const lines = (await chunkAt(file, start)).replace(/\r/g, '\n').split('\n');
     lines[0] = unfinished + lines[0];
-    if (lines[0].length > LONGEST_LINE) {
-      throw new BackupProblem('damaged');
-    }
     const isLast = start + CHUNK_BYTES >= file.size;
-    unfinished = isLast ? '' : (lines.pop() ?? '');
+    const isEndless = lines.length === 1 && lines[0].length > LONGEST_LINE;
+    unfinished = isLast || isEndless ? '' : (lines.pop() ?? '');
     await visit(lines.filter(line => line.trim() !== ''));
   }
 }

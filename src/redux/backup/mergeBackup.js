@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { backupMerged } from '../events';
 import { encode, plain } from '../persistence/format';
@@ -5,24 +6,16 @@ import {
   PRACTICE_KEY,
   PRESETS_KEY,
   SETTINGS_KEY,
-  inBatches,
   mergedKey,
   restoredKey,
-  unmergedAmong,
 } from '../persistence/keys';
-import {
-  createIndex,
-  placesOf,
-  readSessions,
-  stageOf,
-} from '../persistence/pastSessions';
-import { replay } from '../persistence/rebuild';
+import { indexSessions, placesOf, stageOf } from '../persistence/pastSessions';
+import { countSessions } from '../persistence/rebuild';
+import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
+import { bytesFor, fileSessions, storable, sweepUnmerged } from './filing';
 import { joinPresets } from './joinPresets';
 import { joinProgress } from './joinProgress';
 import { BackupProblem } from './problem';
-import { readBackup } from './readBackup';
-
-const LONGEST_VALUE = 500_000;
 
 /** @typedef {import('../persistence/pastSessions').OnProgress} OnProgress */
 /** @typedef {{sessions: number, presets: number, leftOut: string[], tookSettings: boolean}} Added */
@@ -34,53 +27,50 @@ export function selectIsUnpractised({ practice }) {
 }
 
 /**
- * No real history comes near the limit, so only an altered file passes it.
- * @param {object} value
+ * Whether a backup's settings replace the device's.
+ * @param {import('../store').RootState} state
+ * @param {import('./fileFormat').SavedState['settings']} saved
  */
-function storable(value) {
-  const text = encode(value);
-  if (text.length > LONGEST_VALUE) {
-    throw new BackupProblem('damaged');
-  }
-  return text;
+export function selectTakesSettings(state, saved) {
+  const own = plain(state.settings);
+  const isUntouched = shallowEqual(own, DEFAULT_SETTINGS);
+  return (
+    saved !== null &&
+    !shallowEqual(own, saved) &&
+    (isUntouched || selectIsUnpractised(state))
+  );
 }
-
-/**
- * Deletes what a restore filed and never merged.
- * @param {(key: string) => boolean} isWanted
- * @returns {import('../store').Thunk<Promise<void>>}
- */
-const sweepUnmerged =
-  isWanted =>
-  (_dispatch, _getState, { storage, persistence }) =>
-    persistence.inTurn(async () => {
-      const keys = unmergedAmong(await storage.getAllKeys()).filter(isWanted);
-      for (const batch of inBatches(keys)) {
-        await storage.removeMany(batch);
-      }
-    });
 
 /**
  * The moment of the merge: one transaction, which makes the filed sessions count.
  * @param {import('../progress/practiceSlice').Practice} before As the recount began.
  * @param {import('./fileFormat').SavedState} saved With the joined progress.
- * @param {Record<string, string>} marker
+ * @param {{restore: string, keys: string[]}} filed
  * @returns {import('../store').Thunk<Promise<Omit<Added, 'sessions'>>>}
  */
 const commit =
-  (before, { progress, ...saved }, marker) =>
+  (before, { progress, ...saved }, { restore, keys }) =>
   async (dispatch, getState, { storage }) => {
+    // A merge that began meanwhile has deleted what this one filed.
+    const stored = new Set(await storage.getAllKeys());
     const state = getState();
     const { generation } = before;
-    if (state.practice.progress !== before.progress) {
+    if (
+      state.practice.progress !== before.progress ||
+      !keys.every(key => stored.has(key))
+    ) {
       throw new BackupProblem('changed');
     }
     const { list, leftOut } = joinPresets(state.presets.list, saved.presets);
-    const settings = selectIsUnpractised(state) ? saved.settings : null;
+    const presets = list.length - state.presets.list.length;
+    const tookSettings = selectTakesSettings(state, saved.settings);
+    const settings = tookSettings ? saved.settings : null;
     await storage.setMany({
-      ...marker,
       [PRACTICE_KEY]: storable({ ...plain(state.practice), progress }),
-      [PRESETS_KEY]: storable({ ...plain(state.presets), list }),
+      ...(keys.length > 0 && { [mergedKey(generation, restore)]: encode({}) }),
+      ...(presets > 0 && {
+        [PRESETS_KEY]: storable({ ...plain(state.presets), list }),
+      }),
       ...(settings && { [SETTINGS_KEY]: storable(settings) }),
     });
     // A reset goes ahead of a write that hangs.
@@ -88,73 +78,66 @@ const commit =
       throw new BackupProblem('changed');
     }
     dispatch(backupMerged({ progress, presets: list, settings }));
-    return {
-      presets: list.length - state.presets.list.length,
-      leftOut,
-      tookSettings: settings !== null,
-    };
+    return { presets, leftOut, tookSettings };
   };
 
 /**
  * Files the sessions that this device lacks where nothing reads them, recounts
  * with them, and commits. Whatever stops it sooner leaves the old history.
- * @param {import('./files').PickedFile} file
+ * @param {import('./readBackup').Offer} offer
  * @param {OnProgress} onProgress It throws to stop.
+ * @param {typeof import('./files').needRoom} needRoom
  * @returns {import('../store').Thunk<Promise<Added>>}
  */
 export const mergeBackup =
-  (file, onProgress) =>
-  async (dispatch, getState, { storage, persistence }) => {
+  ({ file, contents }, onProgress, needRoom) =>
+  async (dispatch, getState, { storage, persistence, clock }) => {
     if (getState().storage.isWriteFailing) {
       throw new BackupProblem('unmerged');
     }
     const { practice } = getState();
-    const { generation } = practice;
     const restore = uuid();
     await dispatch(sweepUnmerged(() => true));
     try {
-      const index = createIndex();
-      const own = placesOf(practice, await storage.getAllKeys());
-      await readSessions(storage, own, stageOf(onProgress, 0, 0.2), batch =>
-        batch.forEach(({ session, place }) => index.add(session, place)),
+      const { index } = await indexSessions(
+        storage,
+        placesOf(practice, await storage.getAllKeys()),
+        stageOf(onProgress, 0, 0.2),
       );
       const held = index.totals().sessions;
 
-      let filed = 0;
-      const filing = stageOf(onProgress, 0.2, 0.65);
-      const saved = await readBackup(file, filing, async sessions => {
-        /** @type {Record<string, string>} */
-        const texts = {};
-        const filedBefore = filed;
-        for (const session of sessions) {
-          const key = restoredKey(generation, restore, filed);
-          if (index.add(session, key)) {
-            texts[key] = storable({ session });
-            filed++;
-          }
-        }
-        if (filed > filedBefore) {
-          await persistence.inTurn(() => storage.setMany(texts));
-        }
-      });
+      const lacking = contents.entries.filter(index.lacks);
+      if (lacking.length > 0) {
+        await needRoom(bytesFor(lacking));
+      }
+      const { saved, keys } = await dispatch(
+        fileSessions(
+          file,
+          index,
+          number => restoredKey(practice.generation, restore, number),
+          stageOf(onProgress, 0.2, 0.65),
+        ),
+      );
 
-      const recount = await replay(
+      const now = clock.now();
+      // With no new session, the device's own totals are the count.
+      const { progress: recounted, unreadable } = await countSessions(
         storage,
-        index.places(),
+        keys.length > 0 ? index.places(now) : [],
         stageOf(onProgress, 0.65, 1),
       );
-      if (recount.unreadableSessions > 0) {
+      if (unreadable > 0) {
         throw new BackupProblem('changed');
       }
-      const progress = joinProgress(recount.progress, [
-        practice.progress,
-        saved.progress,
-      ]);
-      const marker =
-        filed > 0 ? { [mergedKey(generation, restore)]: encode({}) } : {};
+      const progress = joinProgress(
+        { own: practice.progress, saved: saved.progress, recounted },
+        { ends: new Set(index.entries().map(({ endedAt }) => endedAt)), now },
+      );
       const added = await persistence.inTurn(() => {
         onProgress(1);
-        return dispatch(commit(practice, { ...saved, progress }, marker));
+        return dispatch(
+          commit(practice, { ...saved, progress }, { restore, keys }),
+        );
       });
       return { ...added, sessions: index.totals().sessions - held };
     } catch (error) {

@@ -1,6 +1,6 @@
 /**
- * @typedef {'empty' | 'cut' | 'foreign' | 'newer' | 'tooLarge' | 'damaged' | 'unopened'
- *   | 'noSpace' | 'unsaved' | 'unmerged' | 'changed' | 'cancelled'} Reason
+ * @typedef {'empty' | 'cut' | 'foreign' | 'newer' | 'tooLarge' | 'damaged' | 'twoBackups'
+ *   | 'unopened' | 'noSpace' | 'unsaved' | 'unmerged' | 'changed' | 'cancelled'} Reason
  */
 
 /** Why a save or a restore stopped, with nothing changed. */

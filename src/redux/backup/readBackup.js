@@ -1,26 +1,26 @@
 import * as v from 'valibot';
-import { createIndex } from '../persistence/pastSessions';
+import { createIndex } from '../persistence/sessionIndex';
 import {
-  EndSchema,
   FILE_FORMAT,
   FILE_VERSION,
   StateSchema,
   TitleSchema,
   sessionOf,
 } from './fileFormat';
-import { headOf, readLines, tailOf } from './lines';
+import { headOf, readLines } from './lines';
 import { BackupProblem } from './problem';
 
 export const MAX_FILE_BYTES = 100_000_000;
 
 const SIGNATURE = `"format":"${FILE_FORMAT}"`;
+const TITLE = RegExp(`"format"\\s*:\\s*"${FILE_FORMAT}"`);
 const TITLE_LENGTH = 200;
 
 /** @typedef {import('./files').PickedFile} PickedFile */
 /** @typedef {import('../persistence/pastSessions').OnProgress} OnProgress */
 
 /**
- * What is wrong with a file, as far as its size and its two ends tell.
+ * What is wrong with a file, as far as its size and its start tell.
  * @param {PickedFile} file
  * @returns {Promise<import('./problem').Reason | undefined>}
  */
@@ -35,10 +35,8 @@ async function plainFaultOf(file) {
   if (!head.includes(SIGNATURE)) {
     return `{${SIGNATURE}`.startsWith(head) ? 'cut' : 'foreign';
   }
-  if (Number(/"version":(\d+)/.exec(head)?.[1]) > FILE_VERSION) {
-    return 'newer';
-  }
-  return /"end"\s*:[^}]*\}/.test(await tailOf(file)) ? undefined : 'cut';
+  const version = Number(/"version":(\d+)/.exec(head)?.[1]);
+  return version > FILE_VERSION ? 'newer' : undefined;
 }
 
 /**
@@ -47,6 +45,15 @@ async function plainFaultOf(file) {
  */
 const fromUtf8 = bytes =>
   /[^\0-\x7F]/.test(bytes) ? decodeURIComponent(escape(bytes)) : bytes;
+
+/** @param {string} text */
+function parsed(text) {
+  try {
+    return JSON.parse(fromUtf8(text));
+  } catch {
+    return undefined;
+  }
+}
 
 /**
  * Checks every line, and hands over the sessions a few at a time.
@@ -64,35 +71,51 @@ export async function readBackup(file, onProgress, visit) {
   let title;
   /** @type {import('./fileFormat').SavedState | undefined} */
   let state;
-  /** @type {number | undefined} */
-  let end;
   let sessionLines = 0;
+  let hasEnded = false;
+  let isBroken = false;
+
+  /** @param {any} line Parsed. */
+  function sessionsInLine(line) {
+    if (!title) {
+      title = v.parse(TitleSchema, line);
+    } else if (!state) {
+      state = v.parse(StateSchema, line, { abortEarly: true });
+    } else if ('end' in line) {
+      v.assert(v.literal(sessionLines), line.end);
+      hasEnded = true;
+    } else {
+      sessionLines++;
+      return [sessionOf(line)];
+    }
+    return [];
+  }
 
   /** @param {string} text */
   function sessionsIn(text) {
-    try {
-      const line = JSON.parse(fromUtf8(text));
-      if (end !== undefined) {
-        throw new Error('A line follows the last');
-      } else if (!title) {
-        title = v.parse(TitleSchema, line);
-      } else if (!state) {
-        state = v.parse(StateSchema, line, { abortEarly: true });
-      } else if ('end' in line) {
-        end = v.parse(EndSchema, line).end;
-      } else {
-        sessionLines++;
-        return [sessionOf(line)];
-      }
+    if (title && TITLE.test(text)) {
+      throw new BackupProblem('twoBackups');
+    }
+    // Android does not shorten a file that is saved over, so its old tail may follow.
+    if (hasEnded) {
       return [];
+    }
+    if (isBroken) {
+      throw new BackupProblem('damaged');
+    }
+    const line = parsed(text);
+    // If it is the last, the file was cut there.
+    isBroken = line === undefined;
+    try {
+      return isBroken ? [] : sessionsInLine(line);
     } catch {
       throw new BackupProblem('damaged');
     }
   }
 
   await readLines(file, onProgress, lines => visit(lines.flatMap(sessionsIn)));
-  if (!title || !state || end !== sessionLines) {
-    throw new BackupProblem('damaged');
+  if (!title || !state || !hasEnded) {
+    throw new BackupProblem('cut');
   }
   return { savedAt: title.savedAt, ...state };
 }
@@ -113,8 +136,10 @@ export async function inspectBackup(file, onProgress) {
     savedAt,
     ...index.totals(),
     presets: presets.length,
-    hasSettings: settings !== null,
+    settings,
+    entries: index.entries(),
   };
 }
 
 /** @typedef {Awaited<ReturnType<typeof inspectBackup>>} Contents */
+/** @typedef {{file: PickedFile, contents: Contents}} Offer A file that has been checked. */

@@ -2,10 +2,12 @@ import { localDate } from '../dates';
 import { saveFile } from './files';
 import { writeBackup } from './writeBackup';
 
+/** @typedef {import('./writeBackup').Written & {delivery: import('./files').Delivery}} Saved */
+
 /**
  * Writes a backup, and has the learner choose where it goes.
  * @param {import('../persistence/pastSessions').OnProgress} onProgress It throws to stop.
- * @returns {import('../store').Thunk<Promise<import('./writeBackup').Written>>}
+ * @returns {import('../store').Thunk<Promise<Saved>>}
  */
 export const saveBackup =
   onProgress =>

@@ -1,9 +1,6 @@
 import { timestamp } from '../dates';
-import {
-  createIndex,
-  placesOf,
-  readSessions,
-} from '../persistence/pastSessions';
+import { placesOf, readSessions } from '../persistence/pastSessions';
+import { createIndex } from '../persistence/sessionIndex';
 import { plain } from '../persistence/format';
 import { endLine, openingLines, sessionLine } from './fileFormat';
 import { BackupProblem } from './problem';

@@ -42,6 +42,9 @@ export const damagedKey = (generation, key, epochMs) =>
 export const restoredKey = (generation, restore, number) =>
   `restored/${generation}/${restore}/${number}`;
 
+/** @param {string} key */
+export const isRestoredKey = key => key.startsWith('restored/');
+
 /**
  * @param {number} generation
  * @param {string} restore
@@ -57,7 +60,7 @@ export function unmergedAmong(keys) {
   const merged = new Set(keys.filter(key => key.startsWith('merged/')));
   return keys.filter(
     key =>
-      key.startsWith('restored/') &&
+      isRestoredKey(key) &&
       !merged.has(`merged${key.slice(key.indexOf('/'), key.lastIndexOf('/'))}`),
   );
 }

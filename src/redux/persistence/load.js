@@ -18,8 +18,9 @@ import { rebuildPractice, withMemory } from './rebuild';
  * storage cannot be read or holds a newer format.
  * @param {import('./storage').Storage} storage
  * @param {(fraction: number) => void} onRebuildProgress
+ * @param {number} now
  */
-export async function load(storage, onRebuildProgress) {
+export async function load(storage, onRebuildProgress, now) {
   const texts = await storage.getMany(LAUNCH_KEYS);
   /** @type {string[]} */
   const unreadable = [];
@@ -69,6 +70,7 @@ export async function load(storage, onRebuildProgress) {
     archives: (await listArchives()).filter(
       archive => archive.generation === generation,
     ),
+    now,
     onProgress: onRebuildProgress,
   });
   /** @param {import('../progress/practiceSlice').StoredPractice} kept */

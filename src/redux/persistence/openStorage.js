@@ -29,8 +29,10 @@ export const openStorage =
     try {
       await claimStorage();
       dispatch(storageClaimed());
-      loaded = await load(storage, fraction =>
-        dispatch(rebuildAdvanced(Math.floor(100 * fraction) / 100)),
+      loaded = await load(
+        storage,
+        fraction => dispatch(rebuildAdvanced(Math.floor(100 * fraction) / 100)),
+        clock.now(),
       );
     } catch (error) {
       const isNewer = error instanceof NewerFormatError;

@@ -1,5 +1,6 @@
 import { decode } from './format';
 import { archivesAmong, inBatches } from './keys';
+import { createIndex } from './sessionIndex';
 
 /** As many as are counted between two frames. */
 const BATCH_SESSIONS = 25;
@@ -57,18 +58,11 @@ export const stageOf = (onProgress, from, to) => fraction =>
 export async function readSessions(storage, places, onProgress, visit) {
   let unreadable = 0;
   const batches = inBatches(places, BATCH_SESSIONS);
-  /** @param {Place[]} batch */
-  const fetchTexts = batch =>
-    storage.getMany(batch.filter(place => typeof place === 'string'));
-  /** @type {ReturnType<typeof fetchTexts> | undefined} */
-  let ahead;
   for (const [done, batch] of batches.entries()) {
     onProgress(done / batches.length);
-    const texts = await (ahead ?? fetchTexts(batch));
-    // Storage reads the next batch while this one is counted.
-    ahead = batches[done + 1] && fetchTexts(batches[done + 1]);
-    // Its failure is met above, unless the work has stopped by then.
-    ahead?.catch(() => {});
+    const texts = await storage.getMany(
+      batch.filter(place => typeof place === 'string'),
+    );
     const found = batch.flatMap(place => {
       const session =
         typeof place === 'string'
@@ -82,43 +76,16 @@ export async function readSessions(storage, places, onProgress, visit) {
   return unreadable;
 }
 
-/** @typedef {{id: string, start: number, answers: number, place: Place}} Entry */
-
 /**
- * @param {Entry} a
- * @param {Entry} b
+ * Reads sessions to learn which is where.
+ * @param {import('./storage').Storage} storage
+ * @param {Place[]} places
+ * @param {OnProgress} onProgress
  */
-export const byStart = (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1);
-
-/**
- * Where each session is, by id. Of two copies it keeps the fuller, since one
- * may have been made mid-drill.
- */
-export function createIndex() {
-  /** @type {Map<string, Entry>} */
-  const entries = new Map();
-
-  return {
-    /**
-     * @param {Session} session
-     * @param {Place} place
-     * @returns {Entry | undefined} None, if it holds nothing new.
-     */
-    add({ id, startedAt, attempts }, place) {
-      const known = entries.get(id);
-      const answers = attempts.length;
-      if (known && known.answers >= answers) {
-        return undefined;
-      }
-      const entry = { id, start: Date.parse(startedAt), answers, place };
-      entries.set(id, entry);
-      return entry;
-    },
-    /** By `startedAt`, then id. */
-    places: () => [...entries.values()].sort(byStart).map(({ place }) => place),
-    totals: () => ({
-      sessions: entries.size,
-      answers: [...entries.values()].reduce((n, each) => n + each.answers, 0),
-    }),
-  };
+export async function indexSessions(storage, places, onProgress) {
+  const index = createIndex();
+  const unreadable = await readSessions(storage, places, onProgress, batch =>
+    batch.forEach(({ session, place }) => index.add(session, place)),
+  );
+  return { index, unreadable };
 }

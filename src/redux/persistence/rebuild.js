@@ -2,12 +2,11 @@ import { NO_SESSIONS } from '../sessions/unarchived';
 import { noProgress, tallySession } from '../progress/tally';
 import { sequenceAfter } from './keys';
 import {
-  createIndex,
+  indexSessions,
   notArchived,
   readSessions,
   stageOf,
 } from './pastSessions';
-import { createRunningCount } from './runningCount';
 
 /** @typedef {import('../progress/practiceSlice').Practice} Practice */
 /** @typedef {import('./pastSessions').OnProgress} OnProgress */
@@ -17,54 +16,45 @@ import { createRunningCount } from './runningCount';
  * @typedef {object} Source
  * @property {import('./storage').Storage} storage
  * @property {import('./keys').Archive[]} archives Of one generation, in the order written.
+ * @property {number} now
  * @property {OnProgress} onProgress Called before each batch.
  */
 
 /**
- * The progress that some sessions add up to, each counted once, by `startedAt`
- * and then id. If they are far from that order, it reads them a second time. It only reads.
+ * The progress that some sessions add up to, in the order given.
  * @param {import('./storage').Storage} storage
  * @param {import('./pastSessions').Place[]} places
  * @param {OnProgress} onProgress
  */
-export async function replay(storage, places, onProgress) {
-  const index = createIndex();
-  const running = createRunningCount();
-  let shown = 0;
-  /** The second reading gets half of what is left of the bar when disorder shows. */
-  let disorderAt = 0;
-  const unreadableSessions = await readSessions(
-    storage,
-    places,
-    done => {
-      disorderAt = running.isSpoilt() ? disorderAt : done;
-      onProgress((shown = (done + disorderAt) / 2));
-    },
-    batch =>
-      running.add(
-        batch.flatMap(({ session, place }) => {
-          const entry = index.add(session, place);
-          return entry ? { entry, session } : [];
-        }),
-      ),
+export async function countSessions(storage, places, onProgress) {
+  const progress = noProgress();
+  const unreadable = await readSessions(storage, places, onProgress, batch =>
+    batch.forEach(({ session }) => tallySession(progress, session)),
   );
-  const counted = running.finish();
-  const progress = counted ?? noProgress();
-  if (!counted) {
-    const rest = stageOf(onProgress, shown, 1);
-    await readSessions(storage, index.places(), rest, batch =>
-      batch.forEach(({ session }) => tallySession(progress, session)),
-    );
-  }
-  return { progress, unreadableSessions };
+  return { progress, unreadable };
 }
 
 /**
+ * Reads the sessions once to put them in order, and again to count them.
  * @param {Source} source
  * @param {import('../sessions/session').Session[]} [later] Those with no archive yet.
  */
-const replayArchives = ({ storage, archives, onProgress }, later = []) =>
-  replay(storage, [...archives.map(({ key }) => key), ...later], onProgress);
+async function replayArchives(
+  { storage, archives, now, onProgress },
+  later = [],
+) {
+  const { index, unreadable } = await indexSessions(
+    storage,
+    [...archives.map(({ key }) => key), ...later],
+    stageOf(onProgress, 0, 0.5),
+  );
+  const { progress } = await countSessions(
+    storage,
+    index.places(now),
+    stageOf(onProgress, 0.5, 1),
+  );
+  return { progress, unreadableSessions: unreadable };
+}
 
 /**
  * Recounts a lost practice from the archived sessions.

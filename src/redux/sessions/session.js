@@ -22,7 +22,7 @@ const AttemptSchema = quickObject({
 });
 
 export const SessionSchema = v.object({
-  id: v.string(),
+  id: IdSchema,
   kind: IdSchema,
   lessonId: v.nullable(IdSchema),
   track: IdSchema,

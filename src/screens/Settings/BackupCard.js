@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Heading } from '../../components/Heading';
 import { Text } from '../../components/Text';
-import { pickFile } from '../../redux/backup/files';
+import { needRoom, pickFile } from '../../redux/backup/files';
 import { mergeBackup } from '../../redux/backup/mergeBackup';
 import { MAX_FILE_BYTES, inspectBackup } from '../../redux/backup/readBackup';
 import { useAppDispatch } from '../../redux/hooks';
@@ -14,11 +14,7 @@ import { SaveButton } from './SaveButton';
 
 const NOT_RESTORED = 'Nothing was restored';
 
-/**
- * @typedef {object} Offer
- * @property {import('../../redux/backup/files').PickedFile} file
- * @property {import('../../redux/backup/readBackup').Contents} contents
- */
+/** @typedef {import('../../redux/backup/readBackup').Offer} Offer */
 
 /** @param {{job: import('./useBackupJob').BackupJob}} props */
 export function BackupCard({ job }) {
@@ -37,6 +33,8 @@ export function BackupCard({ job }) {
       failed: NOT_RESTORED,
       otherwise: 'unopened',
       async work(onProgress) {
+        // iOS never tries again to show a question that it failed to.
+        setOffer(null);
         const file = await pickFile(MAX_FILE_BYTES);
         try {
           const contents = await inspectBackup(file, onProgress);
@@ -50,14 +48,16 @@ export function BackupCard({ job }) {
     });
 
   /** @param {Offer} accepted */
-  const merge = ({ file }) =>
+  const merge = accepted =>
     job.run({
       doing: 'Merging',
       failed: NOT_RESTORED,
       otherwise: 'unmerged',
       async work(onProgress) {
         try {
-          const added = await dispatch(mergeBackup(file, onProgress));
+          const added = await dispatch(
+            mergeBackup(accepted, onProgress, needRoom),
+          );
           return { title: 'Backup restored', detail: describeAdded(added) };
         } finally {
           setOffer(null);

@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
-import { selectIsUnpractised } from '../../redux/backup/mergeBackup';
+import { selectTakesSettings } from '../../redux/backup/mergeBackup';
 import { useAppSelector } from '../../redux/hooks';
 import { longDate } from '../dateWords';
 import { holdings } from './backupWords';
@@ -16,7 +16,9 @@ import { JobStatus } from './JobStatus';
  * @param {() => void} props.onCancel
  */
 export function RestoreDialog({ contents, job, onMerge, onCancel }) {
-  const isUnpractised = useAppSelector(selectIsUnpractised);
+  const takesSettings = useAppSelector(state =>
+    selectTakesSettings(state, contents.settings),
+  );
   return (
     <Dialog title="Restore this backup?" onDismiss={onCancel}>
       <Text>
@@ -24,7 +26,7 @@ export function RestoreDialog({ contents, job, onMerge, onCancel }) {
       </Text>
       <Text tone="muted">
         Merging adds what this device lacks. Nothing is lost or counted twice.{' '}
-        {isUnpractised && contents.hasSettings
+        {takesSettings
           ? 'Its settings come too.'
           : 'Your settings stay as they are.'}
       </Text>

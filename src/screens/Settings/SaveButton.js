@@ -11,10 +11,8 @@ export function SaveButton({ job, title, disabled }) {
       doing: 'Saving your backup',
       failed: 'No backup was saved',
       otherwise: 'unsaved',
-      work: async onProgress => ({
-        title: 'Backup saved',
-        detail: describeSaved(await dispatch(saveBackup(onProgress))),
-      }),
+      work: async onProgress =>
+        describeSaved(await dispatch(saveBackup(onProgress))),
     });
   return (
     <Button title={title} disabled={disabled || job.isBusy} onPress={save} />

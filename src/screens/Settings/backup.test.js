@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Buffer } from 'buffer';
+import { Platform } from 'react-native';
 import {
   pickBackup,
   restoreBackup,
@@ -86,7 +87,7 @@ test('Reset offers a backup first, which then restores, and only once', async ()
   expectShown('Progress reset');
 
   await restoreBackup(file);
-  expectShown('Added 13 sessions, 3 presets and your settings.');
+  expectShown('Added 13 sessions and 3 presets.');
   expect(screen.queryByText('Progress reset')).toBeNull();
   await pickBackup(file);
   expectShown(/Your settings stay as they are/);
@@ -109,7 +110,8 @@ test('a file that cannot be restored gets its cause at once, and nothing changes
   for (const [contents, cause, phone] of [
     ['', /is empty/],
     ['\uFEFF\r\n', /is empty/],
-    [FROZEN.repeat(100).replace(/\{"end".*/g, ''), /cut short/],
+    [FROZEN.slice(0, -20), /cut short/],
+    [FROZEN.repeat(100), /holds two backups/],
     ['{"name":"shopping"}', /not an Ear Training backup/],
     [Buffer.from([0x50, 0x4b, 3, 4, 0xff, 0xd8]), /not an Ear Training backup/],
     [FROZEN.replace('"version":1', '"version":2'), /newer version/],
@@ -156,10 +158,67 @@ test('a full disk, a refused place and full storage are each named', async () =>
     0,
   ]);
 
+  disk.freeBytes = 1e9;
   storage.before = failing(method => method === 'setMany');
   await restoreBackup(FROZEN);
   expectShown('Nothing was restored');
   expectShown(/^Storage could not be written/);
+});
+
+test('a backup saved over a longer one restores', async () => {
+  await openSettings(version3);
+  disk.savedOver = await saveBackup();
+  kill();
+  await openApp();
+  await practise(3);
+  await tap('Settings');
+  const file = await saveBackup();
+
+  kill();
+  await openSettings();
+  await restoreBackup(file);
+  expectShown('Added 1 session.');
+});
+
+test('a save that Android cannot confirm is called neither saved nor failed', async () => {
+  await openSettings(version3);
+  disk.hidesMetadata = true;
+  await tap('Save a backup');
+  expectShown(
+    Platform.select({
+      android: 'The save could not be confirmed',
+      ios: 'Backup saved',
+    }),
+  );
+});
+
+test.each([0, 5000])(
+  'picking a backup with %i bytes free says so, and leaves no copy',
+  async freeBytes => {
+    await openSettings();
+    disk.freeBytes = freeBytes;
+    await pickBackup(FROZEN);
+    expect([disk.hasCrashed, disk.cache.size]).toEqual([false, 0]);
+    expectShown(/out of space/);
+  },
+);
+
+test('a new pick drops a question that iOS failed to show, so that the next one opens afresh', async () => {
+  await openSettings();
+  await pickBackup(FROZEN);
+  await pickBackup(null);
+  expect(screen.queryByText('Restore this backup?')).toBeNull();
+  expect(disk.cache.size).toBe(0);
+});
+
+test('one round on a new phone does not keep the settings out', async () => {
+  await openApp();
+  await practise(1);
+  await tap('Settings');
+  await pickBackup(FROZEN);
+  expectShown(/Its settings come too/);
+  await tap('Merge');
+  expectShown('Added 13 sessions, 3 presets and your settings.');
 });
 
 test('a long history moves under a bar, and a merge can be cancelled or left', async () => {

@@ -1,5 +1,7 @@
 import { listed, plural } from '../../components/format';
 
+/** @typedef {import('./useBackupJob').Outcome} Outcome */
+
 /** @type {Record<Exclude<import('../../redux/backup/problem').Reason, 'cancelled'>, string>} */
 export const CAUSES = {
   empty: 'This file is empty. If it is still downloading, wait and try again.',
@@ -11,6 +13,8 @@ export const CAUSES = {
   tooLarge: 'This file is over 100 MB, which is too large to be a backup.',
   damaged:
     'This backup is damaged or has been edited. Use another copy, or save a new one.',
+  twoBackups:
+    'This file holds two backups, one after the other. Restore each from a file of its own, or save a new one.',
   unopened:
     'The file could not be opened. Download it to this device, check that there is free space, and try again.',
   noSpace: 'This device is out of space. Free some and try again.',
@@ -36,15 +40,39 @@ export const holdings = ({ sessions, answers, presets = 0 }) =>
     ...(presets > 0 ? [counted(presets, 'preset')] : []),
   ]);
 
-/** @param {import('../../redux/backup/writeBackup').Written} saved */
-export const describeSaved = ({ unreadable, ...contents }) =>
-  [
-    `It holds ${holdings(contents)}. Keep a copy away from this device.`,
+/** @type {Record<import('../../redux/backup/files').Delivery, Omit<Outcome, 'detail'> & {advice: string}>} */
+const DELIVERIES = {
+  saved: {
+    title: 'Backup saved',
+    advice: 'Keep a copy away from this device.',
+  },
+  downloading: {
+    title: 'Look for the backup in your downloads',
+    advice:
+      'Your browser does not say whether it kept the file, so find it before you rely on it.',
+    isProblem: true,
+  },
+  unconfirmed: {
+    title: 'The save could not be confirmed',
+    advice:
+      'Check that the file is there and not empty, or save it in another place.',
+    isProblem: true,
+  },
+};
+
+/**
+ * @param {import('../../redux/backup/saveBackup').Saved} saved
+ * @returns {Outcome}
+ */
+export function describeSaved({ delivery, unreadable, ...contents }) {
+  const { advice, ...heading } = DELIVERIES[delivery];
+  const detail = [
+    `It holds ${holdings(contents)}. ${advice}`,
     unreadable > 0 &&
       `${counted(unreadable, 'session')} could not be read, so only the totals have them.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ];
+  return { ...heading, detail: detail.filter(Boolean).join(' ') };
+}
 
 /** @param {import('../../redux/backup/mergeBackup').Added} added */
 export function describeAdded({ sessions, presets, leftOut, tookSettings }) {

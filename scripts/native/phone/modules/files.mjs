@@ -9,7 +9,10 @@ import { basename } from 'node:path/posix';
 
 /** With a space, which a URI must encode and a path must not. */
 const CACHE_DIR = '/app data/cache';
+const INBOX_DIR = '/app data/tmp/Inbox';
 const DISK_BYTES = 2 ** 34;
+
+const fileUriOf = path => `file://${encodeURI(path)}`;
 
 function pathOf(uri) {
   assert.match(uri, /^file:\/\/\S+$/);
@@ -68,7 +71,11 @@ export const documentPicker = {
     let exported;
 
     function write(sourceUri, name) {
-      documents.set(name, bytesAt(cache, pathOf(sourceUri)));
+      const bytes = bytesAt(cache, pathOf(sourceUri));
+      // Android does not truncate a file that is saved over.
+      const old = platform === 'android' && documents.get(name);
+      const tail = old ? [old.subarray(bytes.length)] : [];
+      documents.set(name, Buffer.concat([bytes, ...tail]));
       return [{ uri: uriOf(name), name, error: null }];
     }
 
@@ -91,20 +98,43 @@ export const documentPicker = {
       },
     };
 
+    /** Android names the learner's own file, and copies it. iOS names a copy, and moves that. */
+    const picking = {
+      android: {
+        offer: uriOf,
+        take: uri => bytesAt(documents, nameOf(uri)),
+      },
+      ios: {
+        offer(name) {
+          cache.set(`${INBOX_DIR}/${name}`, documents.get(name));
+          return fileUriOf(`${INBOX_DIR}/${name}`);
+        },
+        take(uri) {
+          const bytes = bytesAt(cache, pathOf(uri));
+          cache.delete(pathOf(uri));
+          return bytes;
+        },
+      },
+    };
+    const { offer, take } = picking[platform];
+
     return {
       ...saving[platform],
       // The learner picks the newest document.
       pick: () =>
         showSheet(() => {
           const [name, { length }] = [...documents].at(-1);
-          return [{ uri: uriOf(name), name, size: length, type: 'text/plain' }];
+          return [{ uri: offer(name), name, size: length, type: 'text/plain' }];
         }),
       keepLocalCopy: timers.deferred(({ files }) =>
         files.map(({ uri, fileName }) => {
           const path = `${CACHE_DIR}/${randomUUID()}/${fileName}`;
-          cache.set(path, bytesAt(documents, nameOf(uri)));
-          const localUri = `file://${encodeURI(path)}`;
-          return { status: 'success', sourceUri: uri, localUri };
+          cache.set(path, take(uri));
+          return {
+            status: 'success',
+            sourceUri: uri,
+            localUri: fileUriOf(path),
+          };
         }),
       ),
     };
