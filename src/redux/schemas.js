@@ -54,8 +54,8 @@ export const recordOf = (key, value) =>
 export const byId = value => recordOf(IdSchema, value);
 
 /**
- * An object whose fields each pass their test. It takes half the time of
- * `v.object`, which is seconds over the answers in a backup.
+ * An object whose fields each pass their test. Unlike `v.object` it copies
+ * nothing, which keeps a backup's answers within its time limits.
  * @template Fields
  * @param {{[Name in keyof Fields]: (value: unknown) => value is Fields[Name]}} tests
  * @returns {v.GenericSchema<Fields>}

@@ -177,19 +177,18 @@ test('a backup saved over a longer one restores', async () => {
   kill();
   await openSettings();
   await restoreBackup(file);
-  expectShown('Added 1 session.');
+  expect(screen.getByText('Added 1 session.')).toBeVisible();
 });
 
 test('a save that Android cannot confirm is called neither saved nor failed', async () => {
   await openSettings(version3);
   disk.hidesMetadata = true;
   await tap('Save a backup');
-  expectShown(
-    Platform.select({
-      android: 'The save could not be confirmed',
-      ios: 'Backup saved',
-    }),
-  );
+  const title = Platform.select({
+    android: 'The save could not be confirmed',
+    ios: 'Backup saved',
+  });
+  expect(screen.getByText(title)).toBeVisible();
 });
 
 test.each([0, 5000])(
@@ -218,7 +217,9 @@ test('one round on a new phone does not keep the settings out', async () => {
   await pickBackup(FROZEN);
   expectShown(/Its settings come too/);
   await tap('Merge');
-  expectShown('Added 13 sessions, 3 presets and your settings.');
+  expect(
+    screen.getByText('Added 13 sessions, 3 presets and your settings.'),
+  ).toBeVisible();
 });
 
 test('a long history moves under a bar, and a merge can be cancelled or left', async () => {

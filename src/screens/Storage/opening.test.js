@@ -130,10 +130,13 @@ test('after the first, a launch makes one read, and it is of no archive', async 
   const storage = await openApp(saved());
   // The drill that was left open is then filed, under a key seen to be free.
   expect(version1['archive/1/5']).toBeUndefined();
+  const archives = [1, 2, 3, 4].map(sequence => `archive/1/${sequence}`);
   expect(readsOf(storage)).toEqual([
     ['getMany', KEYS],
     ['getAllKeys', undefined],
-    ['getMany', [1, 2, 3, 4].map(sequence => `archive/1/${sequence}`)],
+    // To order them, and to count them.
+    ['getMany', archives],
+    ['getMany', archives],
     ['getMany', ['archive/1/5']],
   ]);
   expect(readsOf(await killAndReopen(storage))).toEqual([['getMany', KEYS]]);

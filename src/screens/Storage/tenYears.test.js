@@ -44,8 +44,8 @@ test('ten years are rebuilt under a moving bar to the same totals, past a damage
   });
   storage.before = delayedBy(10);
   await openWithPremium(storage);
-  // Archives are read 25 at a time.
-  const rebuildMs = (10 * storage.keys('archive').length) / 25;
+  // Archives are read twice, 25 at a time.
+  const rebuildMs = (2 * 10 * storage.keys('archive').length) / 25;
   const shown = [];
   for (let look = 0; look < 4; look++) {
     shown.push(screen.getByRole('progressbar').props['aria-valuenow']);
