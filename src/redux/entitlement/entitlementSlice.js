@@ -38,7 +38,7 @@ export const EntitlementSchema = v.object({
 
 /**
  * What the store says is held. `checkedAt` marks a full answer from a store
- * that could be reached, and only that can take anything away.
+ * that could be reached, well after any empty one. Only that can take anything away.
  * @typedef {object} Report
  * @property {import('./billing').Holding[]} held
  * @property {string} [checkedAt]

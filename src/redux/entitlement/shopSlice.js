@@ -12,6 +12,7 @@ import { purchaseDeferred } from './entitlementSlice';
  * @property {boolean} isConfirming Whether the learner is being told that a purchase went through.
  * @property {number} refreshes How many have started. Each overtakes those before it.
  * @property {number} deliveries How many purchases have arrived, paid or pending. These overtake a refresh too.
+ * @property {string | null} agedAnswer The `lastCheckedAt` of an empty answer, once it is old enough for a second to count.
  */
 
 /** @type {Shop} */
@@ -23,6 +24,7 @@ const initialState = {
   isConfirming: false,
   refreshes: 0,
   deliveries: 0,
+  agedAnswer: null,
 };
 
 /**
@@ -52,6 +54,10 @@ const shopSlice = createSlice({
     /** @param {Event<Pick<Shop, 'offers' | 'outage'>>} event */
     offersLoaded(shop, event) {
       Object.assign(shop, event.payload);
+    },
+    /** @param {Event<Shop['agedAnswer']>} event */
+    answerAged(shop, event) {
+      shop.agedAnswer = event.payload;
     },
     /** @param {Event<import('./products').Plan>} event */
     purchaseStarted(shop, event) {
@@ -87,6 +93,7 @@ const shopSlice = createSlice({
 export const {
   refreshStarted,
   offersLoaded,
+  answerAged,
   purchaseStarted,
   purchaseDelivered,
   purchasesGranted,

@@ -8,6 +8,7 @@ import {
   timeObserved,
 } from './entitlementSlice';
 import {
+  answerAged,
   offersLoaded,
   purchaseDelivered,
   purchaseStarted,
@@ -56,20 +57,35 @@ const accept =
 
 /**
  * Gets the second answer that a real lapse or refund needs, unless one has come since.
- * @param {string} checkedAt When the first came.
+ * A timer keeps the two apart, since the clock may be changed between them.
  * @returns {Thunk}
  */
-const askAgainSoon = checkedAt => (dispatch, getState) => {
+const askAgainIfInDoubt = () => (dispatch, getState) => {
+  const first = getState().entitlement;
+  if (!isInDoubt(first)) {
+    return;
+  }
   setTimeout(() => {
     const { entitlement, shop } = getState();
-    if (isInDoubt(entitlement) && entitlement.lastCheckedAt === checkedAt) {
+    if (
+      isInDoubt(entitlement) &&
+      entitlement.lastCheckedAt === first.lastCheckedAt
+    ) {
+      dispatch(answerAged(first.lastCheckedAt));
       // On iOS the question would queue behind a purchase.
       dispatch(
-        shop.purchase === 'buying' ? askAgainSoon(checkedAt) : refreshShop(),
+        shop.purchase === 'buying' ? askAgainIfInDoubt() : refreshShop(),
       );
     }
   }, ASK_AGAIN_MS);
 };
+
+/**
+ * Whether an empty answer now would only repeat the last, and prove nothing.
+ * @param {import('../store').RootState} state
+ */
+const isTooSoon = ({ entitlement, shop }) =>
+  isInDoubt(entitlement) && shop.agedAnswer !== entitlement.lastCheckedAt;
 
 /**
  * Asks the store for its prices and for what the learner owns.
@@ -81,6 +97,7 @@ export const refreshShop =
     dispatch(timeObserved(clock.now()));
     dispatch(refreshStarted());
     const { refreshes, deliveries } = getState().shop;
+    const wasTooSoon = isTooSoon(getState());
     const { offers, outage } = await billing.offers().then(
       list => ({ offers: list, outage: /** @type {const} */ ('unavailable') }),
       error => ({ offers: [], outage: outageOf(error) }),
@@ -100,14 +117,14 @@ export const refreshShop =
     const isFull = isReachable && isLatest() && !isOvertaken;
     const now = clock.now();
     const { held, pending } = receipts;
-    dispatch(accept(receipts, isFull ? timestamp(now) : undefined));
+    const counts = isFull && !wasTooSoon;
+    dispatch(accept(receipts, counts ? timestamp(now) : undefined));
     const isComplete = isFull && billing.listsPending;
     if (!isOvertaken) {
       dispatch(pendingListed({ pending, isComplete, now }));
     }
-    const { entitlement } = getState();
-    if (isFull && isInDoubt(entitlement)) {
-      dispatch(askAgainSoon(timestamp(now)));
+    if (counts) {
+      dispatch(askAgainIfInDoubt());
     }
 
     if (held.length > 0) {
@@ -116,7 +133,7 @@ export const refreshShop =
     if (!isReachable) {
       return outage;
     }
-    return pending.length + entitlement.pending.length > 0
+    return pending.length + getState().entitlement.pending.length > 0
       ? 'pending'
       : 'nothing';
   };
@@ -155,6 +172,8 @@ export const openShop =
         }
       },
     );
+    // The last launch may have ended a moment after its empty answer.
+    dispatch(askAgainIfInDoubt());
     dispatch(refreshShop());
   };
 

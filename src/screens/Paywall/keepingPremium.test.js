@@ -101,6 +101,44 @@ describe('a paying learner keeps Premium', () => {
     expect(hasPremium()).toBe(true);
   });
 
+  describe.each([
+    ['another return to the app', leaveAndReturn],
+    ['a restart', storage => killAndReopen(storage)],
+    ...[-1, 1].map(days => [
+      `a return with the clock moved by ${days} day`,
+      () => {
+        jest.setSystemTime(Date.now() + days * 86_400_000);
+        return leaveAndReturn();
+      },
+    ]),
+    [
+      'Restore and the Paywall',
+      async () => {
+        await tap('Settings');
+        await tap('Restore purchases');
+        if (screen.queryByText('See plans')) {
+          await tap('See plans');
+          await tap(/back$/);
+        }
+        await tap(/back$/);
+      },
+    ],
+  ])('when %s gets a second empty reply at once', (_how, askAgain) => {
+    test.each(['weekly', 'lifetime'])(
+      'for %s, until a third comes 10 s on',
+      async plan => {
+        const storage = await openOwning(plan);
+        appShop.refund();
+        await leaveAndReturn();
+        await askAgain(storage);
+        await wait(9500);
+        expect(hasPremium()).toBe(true);
+        await wait(600);
+        expect(hasPremium()).toBe(false);
+      },
+    );
+  });
+
   test('on one empty reply for Lifetime just after the subscription lapsed', async () => {
     await openApp(undefined, shopOwning('weekly', 'lifetime'));
     appShop.lapse();
@@ -176,6 +214,7 @@ test.each(PLANS)(
     await leaveAndReturn();
     expect(hasPremium()).toBe(true);
     await killAndReopen(storage);
+    await wait(10_000);
     expect(hasPremium()).toBe(false);
   },
 );
