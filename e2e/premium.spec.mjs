@@ -53,6 +53,23 @@ test('in the android shapes, a pending purchase outlasts a reload and goes when 
   await expect(page.getByText('Awaiting approval')).toBeHidden();
 });
 
+test('Lifetime beside a pending Yearly comes with a warning, and the approval is confirmed as yearly', async ({
+  page,
+}) => {
+  await page.goto('./');
+  for (const name of ['Scales, Premium', /^Yearly/, 'Leave pending']) {
+    await tapUnhurried(page, name);
+  }
+  await expect(page.getByText(/does not withdraw your order/)).toBeInViewport();
+  for (const name of [/^Lifetime/, 'Approve', 'Dismiss']) {
+    await tapUnhurried(page, name);
+  }
+  await page.evaluate(() => window.testStore.approvePending());
+  await expect(page.getByText(/^Thank you/)).toHaveText(
+    /the yearly Premium plan.*cancel the yearly subscription/,
+  );
+});
+
 const LIFETIME =
   '{"plan":"lifetime","state":"purchased","boughtAt":0,"isFinished":true}';
 
@@ -106,9 +123,12 @@ test('with no connection the Paywall says so at once, and a lapse locks again', 
   await expect(page.getByText('Store unavailable, try later')).toBeVisible({
     timeout: 2000,
   });
+  await tapUnhurried(page, 'Restore purchases');
+  await expect(page.getByText('Store unavailable, try later')).toHaveCount(2);
   await context.setOffline(false);
+  await tapUnhurried(page, 'Try again');
+  await expect(page.getByText('Store unavailable, try later')).toHaveCount(0);
   for (const name of [
-    'Try again',
     /^Weekly/,
     'Approve',
     'Settings',

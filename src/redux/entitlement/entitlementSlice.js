@@ -60,6 +60,23 @@ export const NO_ENTITLEMENT = {
 export const hasLifetime = ({ plan, active }) => active && plan === 'lifetime';
 
 /**
+ * Whether a plan that was granted still runs. Only the better of two subscriptions is kept, so either stands for both.
+ * @param {Entitlement} entitlement
+ * @param {import('./products').Plan} plan
+ */
+export const stillRuns = (entitlement, plan) =>
+  plan === 'lifetime'
+    ? hasLifetime(entitlement)
+    : entitlement.subscription !== null;
+
+/**
+ * From the shortest to the longest.
+ * @param {Pending[]} pending
+ */
+export const plansOf = pending =>
+  PLANS.filter(plan => pending.some(each => each.plan === plan));
+
+/**
  * Whether the store's last answer lacked something that is still granted.
  * @param {Entitlement} entitlement
  */

@@ -3,17 +3,23 @@ import { outageOf } from './outage';
 import {
   isInDoubt,
   pendingListed,
+  plansOf,
   purchaseDeferred,
   purchasesReported,
+  stillRuns,
   timeObserved,
 } from './entitlementSlice';
 import {
   answerAged,
+  confirmedPlansEnded,
+  errandStarted,
   offersLoaded,
+  ownedPlanMissed,
   purchaseDelivered,
   purchaseStarted,
   purchaseStopped,
   purchasesGranted,
+  refreshAnswered,
   refreshStarted,
 } from './shopSlice';
 
@@ -37,16 +43,20 @@ const accept =
   async (dispatch, getState, { billing, persistence }) => {
     // Renewals and restored plans arrive the same way, and are no news.
     const { shop, entitlement } = getState();
-    const awaited = [
-      shop.requested,
-      ...entitlement.pending.map(({ plan }) => plan),
-    ];
+    const awaited = [shop.requested, ...plansOf(entitlement.pending)];
     const bought = held
       .map(({ plan }) => plan)
       .filter(plan => awaited.includes(plan));
     dispatch(purchasesReported({ held, checkedAt }));
     if (bought.length > 0) {
-      dispatch(purchasesGranted(bought));
+      const subscriptionBefore = entitlement.subscription;
+      dispatch(purchasesGranted({ bought, subscriptionBefore }));
+    }
+    const ended = shop.confirming.filter(
+      plan => !stillRuns(getState().entitlement, plan),
+    );
+    if (ended.length > 0) {
+      dispatch(confirmedPlansEnded(ended));
     }
     if (unfinished.length > 0) {
       await persistence.flush();
@@ -123,6 +133,9 @@ export const refreshShop =
     if (!isOvertaken) {
       dispatch(pendingListed({ pending, isComplete, now }));
     }
+    if (isFull) {
+      dispatch(refreshAnswered());
+    }
     if (counts) {
       dispatch(askAgainIfInDoubt());
     }
@@ -137,6 +150,29 @@ export const refreshShop =
       ? 'pending'
       : 'nothing';
   };
+
+/**
+ * A refresh that the learner asked for.
+ * @returns {Thunk}
+ */
+export const askShop = () => dispatch => {
+  dispatch(errandStarted());
+  dispatch(refreshShop());
+};
+
+/**
+ * Asks the store what became of the plan that was tapped last.
+ * @returns {Thunk<Promise<boolean>>} Whether it is granted or awaits approval.
+ */
+const findRequested = () => async (dispatch, getState) => {
+  const plan = getState().shop.requested;
+  await dispatch(refreshShop());
+  const { shop, entitlement } = getState();
+  return (
+    shop.requested === null ||
+    entitlement.pending.some(each => each.plan === plan)
+  );
+};
 
 /**
  * Starts hearing the store, which also delivers what was approved while the app was closed.
@@ -160,15 +196,15 @@ export const openShop =
         }
         dispatch(accept(receipts));
       },
-      setback => {
+      async setback => {
         const { requested } = getState().shop;
         if (setback === 'pending' && requested) {
           defer(requested);
           return;
         }
         dispatch(purchaseStopped(setback === 'failed' ? 'failed' : 'idle'));
-        if (setback === 'owned') {
-          dispatch(refreshShop());
+        if (setback === 'owned' && !(await dispatch(findRequested()))) {
+          dispatch(ownedPlanMissed(requested));
         }
       },
     );
@@ -200,29 +236,30 @@ export const buy =
     }
     // The store's sheet has closed with no word, as for a purchase it has reported before.
     if (isBuying()) {
-      await dispatch(refreshShop());
-      const { active, plan } = getState().entitlement;
-      dispatch(
-        purchaseStopped(active && plan === offer.plan ? 'idle' : 'failed'),
-      );
+      const isFound = await dispatch(findRequested());
+      dispatch(purchaseStopped(isFound ? 'idle' : 'failed'));
     }
   };
 
 /** @returns {Thunk<Promise<Finding>>} */
 export const restorePurchases =
   () =>
-  (dispatch, _getState, { billing }) =>
-    billing.sync().then(() => dispatch(refreshShop()), outageOf);
+  (dispatch, _getState, { billing }) => {
+    dispatch(errandStarted());
+    return billing.sync().then(() => dispatch(refreshShop()), outageOf);
+  };
 
-/** @returns {Thunk<Promise<boolean>>} false if the store's page did not open. */
+/** @returns {Thunk<Promise<'opened' | 'unavailable'>>} What became of the store's page. */
 export const manageSubscription =
   () =>
-  (dispatch, _getState, { billing }) =>
-    billing.manageSubscription().then(
+  (dispatch, _getState, { billing }) => {
+    dispatch(errandStarted());
+    return billing.manageSubscription().then(
       () => {
         // On iOS the page is a sheet, so no return to the foreground follows.
         dispatch(refreshShop());
-        return true;
+        return 'opened';
       },
-      () => false,
+      () => 'unavailable',
     );
+  };

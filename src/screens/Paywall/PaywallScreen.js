@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { BackHeader, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { paywallClosed } from '../../redux/entitlement/shopSlice';
-import { refreshShop } from '../../redux/entitlement/shopThunks';
+import { askShop } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { Benefits } from './Benefits';
 import { Plans } from './Plans';
@@ -14,15 +14,18 @@ import { PendingNotice } from './ShopNotices';
 import { RENEWAL_TERMS } from './policies';
 
 /**
- * Goes back once the learner holds a plan that they did not come with.
+ * Goes back once the learner holds a plan that they did not come with, or that has lapsed since.
  * @param {() => void} goBack
  */
 function useReturnWhenBought(goBack) {
   const plan = useAppSelector(
     ({ entitlement }) => entitlement.active && entitlement.plan,
   );
-  const [planOnArrival] = useState(plan);
-  const shouldReturn = useIsFocused() && plan && plan !== planOnArrival;
+  const [oldPlan, setOldPlan] = useState(plan);
+  if (oldPlan && !plan) {
+    setOldPlan(false);
+  }
+  const shouldReturn = useIsFocused() && plan && plan !== oldPlan;
   useEffect(() => {
     if (shouldReturn) {
       goBack();
@@ -35,7 +38,7 @@ export function PaywallScreen({ navigation }) {
   const dispatch = useAppDispatch();
   useReturnWhenBought(navigation.goBack);
   useEffect(() => {
-    dispatch(refreshShop());
+    dispatch(askShop());
     return () => {
       dispatch(paywallClosed());
     };

@@ -238,6 +238,31 @@ test('buying what is already owned unlocks it', async () => {
   expect(button('Scales, 24 sounds')).toBeVisible();
 });
 
+test('a plan that the store calls owned, and does not list, gets a word', async () => {
+  const shop = shopOwning('yearly');
+  shop.script.listsPurchases = false;
+  await openApp(undefined, shop);
+  await tap('Scales, Premium');
+  await tap(/^Yearly/);
+  expect(screen.getByText(/you already have this plan/)).toBeVisible();
+  shop.script.listsPurchases = true;
+  await tap('Restore purchases');
+  expect(button('Scales, 24 sounds')).toBeVisible();
+});
+
+test.each(['Weekly', 'Yearly'])(
+  'buying %s returns from a Paywall on which Yearly lapsed',
+  async plan => {
+    await openApp(undefined, shopOwning('yearly'));
+    appShop.lapse();
+    await tap('Settings');
+    await tap('See plans');
+    await wait(10_000);
+    await tap(new RegExp(`^${plan}`));
+    expect(screen.getByText(`Premium, ${plan.toLowerCase()}`)).toBeVisible();
+  },
+);
+
 test('Restore answers with restored, nothing found or store unavailable', async () => {
   const shop = shopOwning('yearly');
   shop.script.listsPurchases = false;

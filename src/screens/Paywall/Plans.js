@@ -8,9 +8,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { capitalised } from '../../components/format';
 import { GAP, RADIUS, themedStyles, useColors } from '../../components/theme';
-import { buy, refreshShop } from '../../redux/entitlement/shopThunks';
+import { askShop, buy } from '../../redux/entitlement/shopThunks';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { PURCHASES_BLOCKED, SlowShopNotice } from './ShopNotices';
+import { warningsBeforeBuying } from './overlapWords';
 
 const WORDS = {
   weekly: { period: 'a week', terms: 'Renews every week' },
@@ -27,17 +28,26 @@ const OUTAGES = /** @type {const} */ ({
   },
 });
 
+const FAILURES = {
+  failed: {
+    title: 'The purchase did not go through',
+    detail: 'Try again. If the store did charge you, tap Restore purchases.',
+  },
+  unlisted: {
+    title: 'The store says that you already have this plan',
+    detail:
+      'It has not confirmed it, though. Tap Restore purchases, or check the plan’s payment in the store’s own app.',
+  },
+};
+
 export function Plans() {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { accent } = useColors();
   const { offers, outage, purchase } = useAppSelector(state => state.shop);
-  const subscription = useAppSelector(state => state.entitlement.subscription);
-  const failure = purchase === 'failed' && (
-    <Notice
-      title="The purchase did not go through"
-      detail="Try again. If the store did charge you, tap Restore purchases."
-    />
+  const entitlement = useAppSelector(state => state.entitlement);
+  const failure = (purchase === 'failed' || purchase === 'unlisted') && (
+    <Notice {...FAILURES[purchase]} />
   );
   const isBuying = purchase === 'buying';
 
@@ -54,25 +64,24 @@ export function Plans() {
       <>
         {failure}
         <Notice {...OUTAGES[outage]} />
-        <Button title="Try again" onPress={() => dispatch(refreshShop())} />
+        <Button title="Try again" onPress={() => dispatch(askShop())} />
       </>
     );
   }
 
   // Android would run a second subscription beside the first, and charge for both.
   const buyable = offers.filter(
-    ({ plan }) => !subscription || plan === 'lifetime',
+    ({ plan }) => !entitlement.subscription || plan === 'lifetime',
   );
   return (
     <View style={styles.plans}>
       {failure}
       {isBuying && <SlowShopNotice />}
-      {subscription && (
-        <Text tone="muted">
-          You have the {subscription} plan. Buying Lifetime does not cancel it:
-          do that under Manage subscription, in Settings.
+      {warningsBeforeBuying(entitlement).map(warning => (
+        <Text key={warning} tone="muted">
+          {warning}
         </Text>
-      )}
+      ))}
       {buyable.map(offer => {
         const title = capitalised(offer.plan);
         const { period, terms } = WORDS[offer.plan];

@@ -4,6 +4,7 @@ import { GAP, GUTTER } from '../../components/theme';
 import { isRunning } from '../../redux/drill/drillSlice';
 import { confirmationDismissed } from '../../redux/entitlement/shopSlice';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { adviceAfterBuying, namesOf } from './overlapWords';
 
 /**
  * Shown above whichever screen is open, since an approval can come at any
@@ -11,19 +12,23 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
  */
 export function PurchaseConfirmation() {
   const dispatch = useAppDispatch();
-  const plan = useAppSelector(
+  const detail = useAppSelector(
     ({ shop, entitlement, drill }) =>
-      shop.isConfirming &&
-      entitlement.active &&
+      shop.confirming.length > 0 &&
       !isRunning(drill) &&
-      entitlement.plan,
+      [
+        `Thank you. You have the ${namesOf(shop.confirming, 'Premium plan')}.`,
+        adviceAfterBuying(shop, entitlement),
+      ]
+        .filter(Boolean)
+        .join(' '),
   );
   return (
-    plan && (
+    detail && (
       <ScrollView style={styles.area} contentContainerStyle={styles.notice}>
         <Notice
           title="Purchase complete"
-          detail={`Thank you. You have the ${plan} Premium plan.`}
+          detail={detail}
           icon="checkmark-circle"
           tone="right"
           onDismiss={() => dispatch(confirmationDismissed())}

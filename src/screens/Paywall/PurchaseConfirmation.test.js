@@ -60,6 +60,21 @@ test('an approval with the app closed is confirmed at launch', async () => {
   expect(isConfirmed()).toBe(true);
 });
 
+test('a refund ends the confirmation, though another plan remains', async () => {
+  await openApp(undefined, shopOwning('weekly'));
+  await tap('Settings');
+  await tap('See plans');
+  await tap(/^Lifetime/);
+  expect(isConfirmed()).toBe(true);
+  const { getAvailablePurchases } = appShop.iap;
+  appShop.iap.getAvailablePurchases = async () =>
+    (await getAvailablePurchases()).slice(0, 1);
+  await leaveAndReturn();
+  await wait(10_000);
+  expect(screen.getByText('Premium, weekly')).toBeVisible();
+  expect(isConfirmed()).toBe(false);
+});
+
 test('a plan that was bought long ago is not confirmed', async () => {
   await openApp(undefined, shopOwning('yearly'));
   expect(isConfirmed()).toBe(false);

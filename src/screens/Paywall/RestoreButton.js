@@ -1,10 +1,8 @@
-import { useState } from 'react';
-import { useStore } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { restorePurchases } from '../../redux/entitlement/shopThunks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { PURCHASES_BLOCKED, SlowShopNotice } from './ShopNotices';
+import { useErrand } from './useErrand';
 
 const FINDINGS = /** @type {const} */ ({
   restored: {
@@ -31,46 +29,16 @@ const FINDINGS = /** @type {const} */ ({
   },
 });
 
-/**
- * What a finding speaks of. Once this changes, the finding is out of date.
- * @param {import('../../redux/store').RootState} state
- */
-const selectStanding = ({
-  entitlement: { active, plan, subscription, pending },
-}) => [active, plan, subscription, pending.length].join();
-
 export function RestoreButton() {
-  const dispatch = useAppDispatch();
-  const { getState } = /** @type {import('../../redux/store').Store} */ (
-    useStore()
-  );
-  const standing = useAppSelector(selectStanding);
-  const [isWorking, setIsWorking] = useState(false);
-  const [result, setResult] = useState(
-    /** @type {{finding: keyof typeof FINDINGS, standing: string} | null} */ (
-      null
-    ),
-  );
-  if (result && result.standing !== standing) {
-    setResult(null);
-  }
-
-  async function restore() {
-    setResult(null);
-    setIsWorking(true);
-    const finding = await dispatch(restorePurchases());
-    setResult({ finding, standing: selectStanding(getState()) });
-    setIsWorking(false);
-  }
-
+  const { start, isWorking, outcome } = useErrand(restorePurchases);
   return (
     <>
-      {result && <Notice {...FINDINGS[result.finding]} />}
+      {outcome && <Notice {...FINDINGS[outcome]} />}
       {isWorking && <SlowShopNotice />}
       <Button
         title={isWorking ? 'Restoring…' : 'Restore purchases'}
         disabled={isWorking}
-        onPress={restore}
+        onPress={start}
       />
     </>
   );

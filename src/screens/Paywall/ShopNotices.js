@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { TIMEOUT_MS } from '../../redux/entitlement/billing';
-import { PLANS } from '../../redux/entitlement/products';
+import { hasLifetime, plansOf } from '../../redux/entitlement/entitlementSlice';
 import { useAppSelector } from '../../redux/hooks';
+import { namesOf } from './overlapWords';
 
 export const PURCHASES_BLOCKED = /** @type {const} */ ({
   title: 'Purchases are turned off on this device',
@@ -12,19 +13,22 @@ export const PURCHASES_BLOCKED = /** @type {const} */ ({
 });
 
 export function PendingNotice() {
-  const pending = useAppSelector(state => state.entitlement.pending);
-  const plans = PLANS.filter(plan => pending.some(each => each.plan === plan));
+  const entitlement = useAppSelector(state => state.entitlement);
+  const plans = plansOf(entitlement.pending);
   if (plans.length === 0) {
     return null;
   }
-  const last = plans.pop();
+  const opening =
+    plans.length === 1
+      ? 'opens by itself once the payment is approved'
+      : 'open by themselves once their payments are approved';
   return (
     <Notice
       title="Awaiting approval"
       detail={
-        plans.length === 0
-          ? `Your ${last} plan opens by itself once the payment is approved.`
-          : `Your ${plans.join(', ')} and ${last} plans open by themselves once their payments are approved.`
+        hasLifetime(entitlement)
+          ? `You no longer need the ${namesOf(plans)} that you ordered. If a payment is approved, cancel the subscription here.`
+          : `Your ${namesOf(plans)} ${opening}.`
       }
       icon="hourglass"
     />

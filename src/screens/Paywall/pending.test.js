@@ -126,6 +126,65 @@ describe('a pending purchase', () => {
   });
 });
 
+describe('buying beside a pending purchase', () => {
+  const confirmation = () => screen.getByText(/^Thank you/);
+
+  async function buyNow(plan) {
+    appShop.script.choose = () => 'approve';
+    await tap(new RegExp(`^${plan}`));
+    await tap('Dismiss');
+  }
+
+  test.each(['Weekly', 'Yearly', 'Lifetime'])(
+    'of %s comes with a warning, for as long as it is awaited',
+    async plan => {
+      const warning = new RegExp(
+        `does not withdraw your order for the ${plan} plan. You may be charged`,
+        'i',
+      );
+      await leavePending(plan);
+      expect(screen.getByText(warning)).toBeVisible();
+      jest.setSystemTime(Date.now() + 48 * HOUR_MS);
+      await wait(60_000);
+      expect(screen.queryByText(warning)).toBeNull();
+    },
+  );
+
+  test('leaves a Lifetime owner told that it is not needed', async () => {
+    await leavePending('Yearly');
+    await buyNow('Lifetime');
+    expect(
+      screen.getByText(/You no longer need the yearly plan/),
+    ).toBeVisible();
+  });
+
+  test.each([
+    ['Yearly', 'Lifetime', /cancel the yearly subscription/],
+    ['Lifetime', 'Weekly', /cancel the weekly subscription/],
+    ['Weekly', 'Yearly', /do not pay for both/],
+    ['Yearly', 'Weekly', /do not pay for both/],
+  ])(
+    'confirms the approval of %s by its own name after %s, and says what to cancel',
+    async (awaited, bought, advice) => {
+      await leavePending(awaited);
+      await buyNow(bought);
+      await approve();
+      expect(confirmation()).toHaveTextContent(
+        new RegExp(`You have the ${awaited} Premium plan\\.`, 'i'),
+      );
+      expect(confirmation()).toHaveTextContent(advice);
+    },
+  );
+
+  test('names both when they are approved together', async () => {
+    await leavePending('Yearly', 'Lifetime');
+    await approve();
+    expect(confirmation()).toHaveTextContent(
+      /yearly and lifetime Premium plans/,
+    );
+  });
+});
+
 describe('two pending purchases', () => {
   test('are both named, and settle one at a time', async () => {
     await leavePending('Yearly', 'Lifetime');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { network } from '../../../testing/fakeNetwork';
 import {
   appShop,
   button,
@@ -41,6 +42,97 @@ describe('a Restore result goes when the plan changes', () => {
     await tap(/^Yearly/);
     expect(screen.queryByText('Purchases restored')).toBeNull();
   });
+});
+
+describe('an old message goes', () => {
+  const UNAVAILABLE = 'Store unavailable, try later';
+  const FAILED = 'The purchase did not go through';
+  const UNOPENED = /The store did not open/;
+
+  async function failToBuy() {
+    appShop.script.choose = () => 'fail';
+    await tap(/^Lifetime/);
+    expect(screen.getByText(FAILED)).toBeVisible();
+  }
+
+  test.each([
+    ['Try again', () => tap('Try again')],
+    ['a return to the app', leaveAndReturn],
+  ])('from under the prices, when %s finds them', async (_how, askAgain) => {
+    await openSettings();
+    network.set('none');
+    await tap('See plans');
+    await tap('Restore purchases');
+    expect(screen.getAllByText(UNAVAILABLE)).toHaveLength(2);
+    network.set('wifi');
+    await askAgain();
+    expect(button(/^Yearly/)).toBeVisible();
+    expect(screen.queryByText(UNAVAILABLE)).toBeNull();
+  });
+
+  describe.each([
+    ['Restore purchases', UNAVAILABLE],
+    ['Manage subscription', UNOPENED],
+  ])('from %s in Settings', (errand, message) => {
+    test.each([
+      ['a return to the app', leaveAndReturn],
+      ['the Paywall', () => tap('See plans').then(() => tap(/back$/))],
+    ])('once %s has reached the store, and not before', async (_how, ask) => {
+      await openSettings('weekly');
+      appShop.script.failing = ['getAvailablePurchases'];
+      await tap(errand);
+      await leaveAndReturn();
+      expect(screen.getByText(message)).toBeVisible();
+      appShop.script.failing = [];
+      await ask();
+      expect(screen.queryByText(message)).toBeNull();
+    });
+  });
+
+  test('when the next errand has its own: a failed purchase, then Restore, then a purchase', async () => {
+    await openSettings();
+    await tap('See plans');
+    await failToBuy();
+    await tap('Restore purchases');
+    expect(screen.getByText('No purchases found')).toBeVisible();
+    expect(screen.queryByText(FAILED)).toBeNull();
+    await failToBuy();
+    expect(screen.queryByText('No purchases found')).toBeNull();
+  });
+
+  test('from a failed purchase on Try again, but not on the return from the store’s sheet', async () => {
+    await openSettings();
+    await tap('See plans');
+    await failToBuy();
+    network.set('none');
+    await leaveAndReturn();
+    expect(screen.getByText(FAILED)).toBeVisible();
+    network.set('wifi');
+    await tap('Try again');
+    expect(screen.queryByText(FAILED)).toBeNull();
+  });
+
+  if (Platform.OS === 'android') {
+    test.each([[[]], [['getAvailablePurchases']]])(
+      'from a purchase that sent no word and is found pending, with %j failing at first',
+      async failing => {
+        await openSettings();
+        await tap('See plans');
+        const choose = () => 'pending';
+        Object.assign(appShop.script, {
+          choose,
+          failing,
+          sendsPurchases: false,
+        });
+        await tap(/^Yearly/);
+        expect(screen.queryAllByText(FAILED)).toHaveLength(failing.length);
+        appShop.script.failing = [];
+        await leaveAndReturn();
+        expect(screen.getByText('Awaiting approval')).toBeVisible();
+        expect(screen.queryByText(FAILED)).toBeNull();
+      },
+    );
+  }
 });
 
 describe('a store that hangs', () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
@@ -8,11 +7,12 @@ import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { hasLifetime } from '../../redux/entitlement/entitlementSlice';
 import { manageSubscription } from '../../redux/entitlement/shopThunks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/hooks';
 import { longDate } from '../dateWords';
 import { RestoreButton } from '../Paywall/RestoreButton';
 import { PendingNotice } from '../Paywall/ShopNotices';
 import { FREE_LESSONS, allOf } from '../Paywall/premiumCounts';
+import { useErrand } from '../Paywall/useErrand';
 
 /** @param {import('../../redux/entitlement/entitlementSlice').Entitlement} entitlement */
 function describe({ plan, active, subscription, expiresAt }) {
@@ -33,13 +33,9 @@ function describe({ plan, active, subscription, expiresAt }) {
 
 /** @param {{onSeePlans: () => void}} props */
 export function PlanCard({ onSeePlans }) {
-  const dispatch = useAppDispatch();
   const entitlement = useAppSelector(state => state.entitlement);
-  const [hasFailed, setHasFailed] = useState(false);
+  const managing = useErrand(manageSubscription);
   const { plan, active, subscription } = entitlement;
-
-  const manage = async () =>
-    setHasFailed(!(await dispatch(manageSubscription())));
 
   return (
     <Card>
@@ -60,9 +56,11 @@ export function PlanCard({ onSeePlans }) {
       {!hasLifetime(entitlement) && (
         <Button title="See plans" filled={!active} onPress={onSeePlans} />
       )}
-      {subscription && <Button title="Manage subscription" onPress={manage} />}
+      {subscription && (
+        <Button title="Manage subscription" onPress={managing.start} />
+      )}
       <Problem>
-        {hasFailed &&
+        {managing.outcome === 'unavailable' &&
           'The store did not open. Your subscriptions are also in the store’s own app.'}
       </Problem>
       <RestoreButton />
