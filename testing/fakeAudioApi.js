@@ -8,6 +8,8 @@ export { speaker };
  * its own, and interruptions are reported only while they are observed. A
  * context that stops sends no event and swallows `start` in silence. Its clock
  * stands still, so what was left in its graph plays on when it is resumed.
+ * A source is held until it ends or its context closes. It ends no sooner than
+ * its start, and only while it has a buffer and a path to the output.
  */
 
 const now = () => performance.now() / 1000;
@@ -40,7 +42,19 @@ class Source {
     this.context = context;
   }
 
+  set onEnded(listener) {
+    this.listener = listener;
+    speaker.heardSources[listener ? 'add' : 'delete'](this);
+  }
+
   set buffer(buffer) {
+    this.hasBuffer = buffer !== null;
+    if (buffer === null) {
+      return;
+    }
+    if (this.samples) {
+      throw new Error('The buffer can only be set once');
+    }
     // The library copies a clip when it is first played.
     buffer.played ??= buffer.getChannelData(0).slice();
     this.samples = buffer.played;
@@ -48,6 +62,7 @@ class Source {
 
   /** The fader is the gain that feeds the output, and `level` any gain before it. */
   connect(gain) {
+    this.target = gain;
     this.fader = gain.feeds ?? gain;
     this.level = gain.feeds ? gain.gain.value : 1;
   }
@@ -82,16 +97,21 @@ class Source {
   }
 
   followClock() {
-    const { currentTime, isDriven, unfinished } = this.context;
+    const { currentTime, isDriven } = this.context;
+    const secondsLeft = Math.max(this.startsAt, this.endsAt) - currentTime;
     clearTimeout(this.timer);
     if (isDriven) {
       this.timer = setTimeout(
-        () => {
-          unfinished.delete(this);
-          this.onEnded?.({});
-        },
-        Math.max(0, 1000 * (this.endsAt - currentTime)),
+        () => this.#end(),
+        Math.max(0, 1000 * secondsLeft),
       );
+    }
+  }
+
+  #end() {
+    if (this.hasBuffer && this.target.reachesOutput) {
+      this.context.unfinished.delete(this);
+      this.listener?.({});
     }
   }
 }
@@ -163,6 +183,7 @@ export class AudioContext {
   async close() {
     this.isClosed = true;
     this.halt();
+    this.unfinished.clear();
   }
 
   createBuffer(_channels, length) {
@@ -185,12 +206,24 @@ export class AudioContext {
       context: this,
       gain: new Gain(),
       sources: [],
+      get reachesOutput() {
+        return this.isConnected || Boolean(this.feeds?.reachesOutput);
+      },
+      /** Whether it reaches the output through no gain of zero. */
+      get isHeard() {
+        const { feeds } = this;
+        return this.isConnected || (feeds?.gain.value > 0 && feeds.isHeard);
+      },
       connect(target) {
-        this.isConnected = target === this.context.destination;
-        this.feeds = this.isConnected ? null : target;
+        if (target === this.context.destination) {
+          this.isConnected = true;
+        } else {
+          this.feeds = target;
+        }
       },
       disconnect() {
         this.isConnected = false;
+        this.feeds = null;
       },
     };
   }

@@ -25,6 +25,8 @@ export const speaker = {
       /** 'render' for each note made and 'start' for each one scheduled, in order. */
       events: [],
       contexts: [],
+      /** The sources whose `onEnded` is set, which the library keeps from being collected. */
+      heardSources: new Set(),
       listeners: [],
       hasFocus: false,
       sessionOptions: null,
@@ -78,8 +80,8 @@ export const speaker = {
   /** How many sounds are playing or still due. */
   sounding: () =>
     speaker.sounds.filter(
-      ({ context, isConnected, sources }) =>
-        isConnected &&
+      ({ context, isHeard, sources }) =>
+        isHeard &&
         context.isDriven &&
         sources.some(source => source.endsAt > context.currentTime),
     ).length,

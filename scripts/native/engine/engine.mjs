@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { bundleApp } from './appCode.mjs';
 import { compileEngine, hasCompiler } from './compile.mjs';
 import { startEngine } from './engineProcess.mjs';
+import { CUTS, expectNoLeak } from './leaks.mjs';
 import { measure } from './measure.mjs';
 import { createPhone } from './phone.mjs';
 import { SCENES } from './scenes.mjs';
@@ -42,19 +43,31 @@ export async function checkEngine(scratch) {
   const loadApp = await bundleApp();
   const { TIMBRES } = loadApp({}, {});
 
-  async function play(scene, timbre) {
+  async function onNewPhone(name, timbre, check) {
     const engine = startEngine(program, scratch);
     try {
-      const phone = createPhone(engine, loadApp, timbre);
+      return await check(createPhone(engine, loadApp, timbre), engine);
+    } catch (error) {
+      throw new Error(`${name}, ${timbre}: ${error.message}`);
+    } finally {
+      engine.kill();
+    }
+  }
+
+  const play = (scene, timbre) =>
+    onNewPhone(scene.name, timbre, async (phone, engine) => {
       await scene.act(phone);
       const sound = await phone.hearOut();
       const figures = measure(await engine.finish(), sound, scene);
       expectWithinBounds(figures);
       return figures;
-    } catch (error) {
-      engine.kill();
-      throw new Error(`${scene.name}, ${timbre}: ${error.message}`);
-    }
+    });
+
+  let notesFreed = 0;
+  for (const [name, cut] of Object.entries(CUTS)) {
+    notesFreed += await onNewPhone(`cut short by ${name}`, TIMBRES[0], phone =>
+      expectNoLeak(phone, cut),
+    );
   }
 
   const results = [];
@@ -66,5 +79,5 @@ export async function checkEngine(scratch) {
   const worst = FIGURES.map(figure =>
     show(figure, Math.max(...results.map(figures => figures[figure]))),
   );
-  return `${SCENES.length} scenes on ${TIMBRES.length} instruments, at worst ${worst.join(', ')}`;
+  return `${SCENES.length} scenes on ${TIMBRES.length} instruments, at worst ${worst.join(', ')}; all ${notesFreed} notes freed after sounds were cut short`;
 }

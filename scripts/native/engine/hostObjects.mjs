@@ -6,6 +6,8 @@ export function createHostObjects(engine) {
   let lastId = 0;
   const contexts = new Map();
   const listeners = new Map();
+  /** The sources whose `onEnded` the library holds, and with it all that the listener can reach. */
+  const heardSources = new Set();
   /** The promises of `resume`, `suspend` and `close`, oldest first. */
   const unsettled = [];
 
@@ -44,17 +46,21 @@ export function createHostObjects(engine) {
     detune: param('detune', id, 0),
     playbackRate: param('playbackRate', id, 1),
     setBuffer: clip =>
-      engine.call(
-        'setBuffer',
-        id,
-        clip.sampleRate,
-        engine.share(clip.getChannelData(0)),
-      ),
+      clip === null
+        ? engine.call('clearBuffer', id)
+        : engine.call(
+            'setBuffer',
+            id,
+            clip.sampleRate,
+            engine.share(clip.getChannelData(0)),
+          ),
     start: (when, offset, duration = -1) =>
       engine.call('start', id, when, offset, duration),
     stop: when => engine.call('stop', id, when),
     set onEnded(listenerId) {
       engine.call('onEnded', id, listenerId);
+      // '0' stands for no listener.
+      heardSources[listenerId === '0' ? 'delete' : 'add'](id);
     },
   });
 
@@ -101,6 +107,8 @@ export function createHostObjects(engine) {
 
     /** The rate that the speaker runs at, once a context has opened it. */
     sampleRate: () => [...contexts.values()].at(-1)?.sampleRate,
+
+    countListeners: () => heardSources.size,
 
     /** Takes in the engine's replies. Clocks come first, as a listener may read them. */
     receive(replies) {

@@ -56,6 +56,17 @@ export function createPhone(engine, loadApp, timbre) {
       host.emitSystemEvent('interruption', { type: 'began' });
     },
 
+    /** What the engine holds once JavaScript has let go of all that it can. */
+    async countAlive() {
+      engine.call('collectGarbage', 0);
+      await wait(0.01);
+      engine.call('countAlive', 0);
+      const replies = await engine.playBlock();
+      const [, ...counts] = replies.find(([kind]) => kind === 'alive');
+      const [notes, clips, sources] = counts.map(Number);
+      return { notes, clips, sources, listeners: host.countListeners() };
+    },
+
     /** Lets the latest sound run to its end, and describes it. */
     async hearOut() {
       await wait(LONGEST_SOUND_SECONDS, () => latest.hasEnded);

@@ -26,6 +26,8 @@ export function createSound(output, volume) {
   const gains = new Map([[1, fader]]);
   /** @type {ReturnType<typeof sourceFor>[]} */
   const sources = [];
+  /** @type {import('react-native-audio-api').GainNode | undefined} */
+  let silencer;
 
   /** @param {Cue} cue */
   function sourceFor({ getClip, gain }) {
@@ -57,10 +59,7 @@ export function createSound(output, volume) {
 
       const ends = cues.map(endOf);
       const last = sources[ends.lastIndexOf(Math.max(...ends))];
-      last.onEnded = () => {
-        last.onEnded = null;
-        onSilent();
-      };
+      last.onEnded = onSilent;
     },
 
     fadeOut() {
@@ -70,6 +69,23 @@ export function createSound(output, volume) {
       sources.forEach(source => source.stop(from + FADE_SECONDS));
     },
 
-    disconnect: () => gains.forEach(node => node.disconnect()),
+    /** A phone frees a source only once it has run to its end, so this one runs on unheard. */
+    mute() {
+      if (!silencer) {
+        silencer = gainInto(0, output.destination);
+        fader.disconnect();
+        fader.connect(silencer);
+      }
+    },
+
+    /** For a sound that has ended, or whose output is closing. Each source holds a copy of its samples. */
+    disconnect() {
+      gains.forEach(node => node.disconnect());
+      silencer?.disconnect();
+      for (const source of sources) {
+        source.buffer = null;
+        source.onEnded = null;
+      }
+    },
   };
 }

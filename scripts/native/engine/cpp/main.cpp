@@ -9,6 +9,7 @@
 #include <audioapi/ios/core/IOSAudioPlayer.h>
 #include <audioapi/types/NodeOptions.h>
 
+#include <algorithm>
 #include <filesystem>
 #include <fstream>
 #include <iomanip>
@@ -26,6 +27,8 @@ namespace {
 std::map<int, std::shared_ptr<AudioContext>> contexts;
 std::map<int, std::shared_ptr<AudioNode>> nodes;
 std::map<int, std::shared_ptr<AudioParam>> params;
+/// Each source, and the copy of its samples, to see which the engine frees.
+std::vector<std::weak_ptr<void>> sourcesMade, clipsMade;
 std::ofstream recording;
 
 template <typename T>
@@ -70,9 +73,24 @@ void setBuffer(int id) {
   auto clip = std::make_shared<AudioBuffer>(bytes / sizeof(float), 1, sampleRate);
   std::ifstream(file, std::ios::binary)
       .read(reinterpret_cast<char *>(clip->getChannel(0)->begin()), bytes);
+  clipsMade.push_back(clip);
   auto block = std::make_shared<DSPAudioBuffer>(
       RENDER_QUANTUM_SIZE, 1, nodes.at(id)->getContextSampleRate());
   changeSource(id, [=](auto &source) { source.setBuffer(clip, block); });
+}
+
+/// Lets go of every node but the outputs, as once JavaScript's garbage is collected.
+void collectGarbage(int) {
+  params.clear();
+  std::erase_if(nodes, [](const auto &entry) { return !contexts.contains(entry.first); });
+}
+
+void countAlive(int) {
+  const auto alive = [](const auto &made) {
+    return std::ranges::count_if(made, [](const auto &each) { return !each.expired(); });
+  };
+  std::cout << "alive " << clipsMade.size() << ' ' << alive(clipsMade) << ' ' << alive(sourcesMade)
+            << '\n';
 }
 
 /// Plays one block, then tells the state and the clock of every context.
@@ -102,6 +120,7 @@ const std::map<std::string, void (*)(int)> CALLS = {
     {"createBufferSource", [](int id) {
        const AudioBufferSourceOptions options{BaseAudioBufferSourceOptions{}};
        nodes[id] = contexts.at(next<int>())->createBufferSource(options);
+       sourcesMade.push_back(nodes[id]);
      }},
     {"connect", [](int id) { nodes.at(id)->connect(nodes.at(next<int>())); }},
     {"disconnect", [](int id) { nodes.at(id)->disconnect(); }},
@@ -128,6 +147,9 @@ const std::map<std::string, void (*)(int)> CALLS = {
      }},
 
     {"setBuffer", setBuffer},
+    {"clearBuffer", [](int id) {
+       changeSource(id, [](auto &source) { source.setBuffer(nullptr, nullptr); });
+     }},
     {"start", [](int id) {
        const auto time = next<double>();
        const auto offset = next<double>();
@@ -143,6 +165,8 @@ const std::map<std::string, void (*)(int)> CALLS = {
 
     // The system's doings, not the app's.
     {"playBlock", playBlock},
+    {"collectGarbage", collectGarbage},
+    {"countAlive", countAlive},
     {"stopSpeaker", [](int) { IOSAudioPlayer::newest->stop(); }},
 };
 
