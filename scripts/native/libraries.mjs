@@ -4,6 +4,7 @@ import { expectCode, expectEqual } from './expect.mjs';
 import {
   INFO_PLIST,
   MAIN_ACTIVITY,
+  androidApplication,
   captures,
   nativeLibraries,
   read,
@@ -31,6 +32,9 @@ const PODFILE_LINES = [
 
 const IOS_MINIMUM =
   /(?:\bios\b|ios_version|ios_min_version|ios\.deployment_target)\s*(?:=>|=|:)\s*['"]([\d.]+)/g;
+const UNPINNED_POD = /\.dependency\s+['"]([^'"]+)['"]\s*$/gm;
+/** Pods that come from node_modules. */
+const OWN_POD = /^(React|RCT|RN)/i;
 const ANDROID_MINIMUM = /MinSdk(?:Version)?['",=\s]+(\d+)/gi;
 
 function expectAtLeast(what, actual, needed) {
@@ -47,6 +51,11 @@ function checkAndroid(libraries) {
     expectEqual(name, values, [value]);
   }
   expectCode(MAIN_ACTIVITY, 'fragmentFactory = RNScreensFragmentFactory()');
+  expectEqual(
+    'supportsRtl, with which React Native may mirror the piano',
+    androidApplication()['android:supportsRtl'],
+    'false',
+  );
 
   const gradle = readCode('android/build.gradle');
   const catalog = read('node_modules/react-native/gradle/libs.versions.toml');
@@ -110,9 +119,16 @@ function checkIos(libraries) {
     expectAtLeast("React Native's iOS", target, minimum);
   }
   for (const { name, folder } of libraries) {
-    const podspec = readdirSync(folder).find(file => file.endsWith('.podspec'));
-    for (const needed of captures(read(`${folder}/${podspec}`), IOS_MINIMUM)) {
+    const file = readdirSync(folder).find(each => each.endsWith('.podspec'));
+    const podspec = readCode(`${folder}/${file}`);
+    for (const needed of captures(podspec, IOS_MINIMUM)) {
       expectAtLeast(`${name}'s iOS`, minimum, needed);
+    }
+    for (const pod of captures(podspec, UNPINNED_POD)) {
+      assert.ok(
+        OWN_POD.test(pod) || read('docs/phones.md').includes(pod),
+        `${name} fetches any version of the pod ${pod}, and docs/phones.md does not say so`,
+      );
     }
   }
   return minimum;

@@ -6,6 +6,12 @@ import { Text } from './Text';
 import { GUTTER, themedStyles } from './theme';
 
 /**
+ * Left out, iOS turns a dialog to portrait. Info.plist still keeps phones upright.
+ * @type {import('react-native').ModalProps['supportedOrientations']}
+ */
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
+/**
  * The app's one dialog: `Alert` does nothing in a browser and takes no text on Android.
  * @param {{title: string, onDismiss: () => void, children: import('react').ReactNode}} props
  */
@@ -17,6 +23,7 @@ export function Dialog({ title, onDismiss, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onDismiss}
     >

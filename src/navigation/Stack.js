@@ -33,8 +33,16 @@ const LATER_ROUTES = [
   'Insights',
 ];
 
-/** From iOS 26 a swipe anywhere goes back, and the drill would hear of it too late to ask. */
-const DRILL_OPTIONS = { gestureEnabled: false };
+/**
+ * From iOS 26 a swipe anywhere goes back. It may take a slider's drag, and the
+ * drill would hear of it too late to ask.
+ * @type {Partial<Record<import('./routes').LaterRoute, import('@react-navigation/native-stack').NativeStackNavigationOptions>>}
+ */
+const SWIPES = {
+  Drill: { gestureEnabled: false },
+  Custom: { fullScreenGestureEnabled: false },
+  Settings: { fullScreenGestureEnabled: false },
+};
 
 export function Stack() {
   const dispatch = useAppDispatch();
@@ -65,7 +73,7 @@ export function Stack() {
             key={route}
             name={route}
             getComponent={() => screenFor(route)}
-            options={route === 'Drill' ? DRILL_OPTIONS : undefined}
+            options={SWIPES[route]}
           />
         ))}
       </Navigator>
