@@ -71,7 +71,7 @@ export function createSound(output, volume) {
 
     /** A phone frees a source only once it has run to its end, so this one runs on unheard. */
     mute() {
-      if (!silencer) {
+      if (!silencer && output.state !== 'closed') {
         silencer = gainInto(0, output.destination);
         fader.disconnect();
         fader.connect(silencer);
