@@ -41,3 +41,11 @@ export function storageAfter(runs, passedLessonIds = []) {
     practice: encode({ generation: 0, sessions: NO_SESSIONS, progress }),
   });
 }
+
+/** As 0.3.1 counted it, which kept no confusion's direction. */
+export const asOf031 = progress =>
+  JSON.parse(
+    JSON.stringify(progress, (key, value) =>
+      key === 'confusedIn' ? undefined : value,
+    ),
+  );

@@ -52,8 +52,11 @@ function lastTried([own, saved, recounted], { ends, now }) {
   if (!own || !saved) {
     return /** @type {LessonResult} */ (own ?? saved ?? recounted);
   }
-  const lost = [own, saved].filter(({ updatedAt }) => !ends.has(updatedAt));
-  return heaviest([recounted ?? own, ...lost], ({ updatedAt }) => {
+  const lost = [own, saved]
+    .filter(({ updatedAt }) => !ends.has(updatedAt))
+    // Of two that end on the same try, the longer run knows of more.
+    .sort((a, b) => b.failsInARow - a.failsInARow);
+  return heaviest([...lost, recounted ?? own], ({ updatedAt }) => {
     const time = Date.parse(updatedAt);
     return time > now ? -Infinity : time;
   });

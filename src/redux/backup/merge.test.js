@@ -8,6 +8,7 @@ import {
 } from '../../../testing/barePhone';
 import { FROZEN } from '../../../testing/frozenBackup';
 import { history } from '../../../testing/history';
+import { asOf031 } from '../../../testing/practised';
 import { getItem } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import version3 from '../persistence/fixtures/version-3.json';
@@ -163,7 +164,7 @@ test('the frozen backup restores all that its phone held', async () => {
     old.storage.read('presets').list,
   );
   const recounted = await openPhone(withoutPractice(fresh.storage.values));
-  expect(recounted.progress()).toEqual(old.progress());
+  expect(asOf031(recounted.progress())).toEqual(old.progress());
 });
 
 test('a session saved mid-drill gives way to its finished self, whichever comes first', async () => {
@@ -207,7 +208,7 @@ test('a backup mends a damaged archive', async () => {
   const phone = await openPhone({ ...old.storage.values, [key]: '{' });
   expect(await phone.restore(FROZEN)).toMatchObject({ sessions: 1 });
   const recounted = await openPhone(withoutPractice(phone.storage.values));
-  expect(recounted.progress()).toEqual(old.progress());
+  expect(asOf031(recounted.progress())).toEqual(old.progress());
 });
 
 test.each([

@@ -31,7 +31,7 @@ export function lessonOutcome(before, session) {
     /** The best that this score beat. A first try beats none. */
     beaten: accuracy > oldBest ? oldBest : null,
     correctToPass: Math.ceil(PASS_ACCURACY * answered),
-    failsInARow: after[lesson.id].failsInARow ?? 0,
+    failsInARow: after[lesson.id].failsInARow,
     /** The lessons ahead that it opened, and not those that it skipped. */
     unlocked: opened.filter(step => !step.isCleared).map(step => step.lesson),
     completedPath:

@@ -1,4 +1,5 @@
 import { LESSONS } from '../catalogue/lessons';
+import { localDate } from '../dates';
 import { clearedIds } from './cleared';
 import { PASS_ACCURACY } from './tally';
 
@@ -16,19 +17,22 @@ const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
 /**
  * Every lesson with its state. A failed try at a locked one leaves no mark.
  * @param {import('./cleared').LessonResults} results
+ * @param {string} [today] A lesson played after it, by a wrong clock, is not the latest.
  * @returns {PathStep[]}
  */
-export function lessonPath(results) {
+export function lessonPath(results, today) {
   const cleared = clearedIds(results);
   return LESSONS.map(lesson => {
     const isOpen = lesson.follows === null || cleared.has(lesson.follows);
     const result = isOpen ? results[lesson.id] : undefined;
+    const isFuture =
+      today && result && localDate(Date.parse(result.updatedAt)) > today;
     return {
       lesson,
       state: result?.passedAt ? 'passed' : isOpen ? 'available' : 'locked',
       isCleared: cleared.has(lesson.id),
       bestAccuracy: result?.bestAccuracy,
-      playedAt: result?.updatedAt,
+      playedAt: isFuture ? undefined : result?.updatedAt,
     };
   });
 }

@@ -163,3 +163,16 @@ test('the stars are 80, 90 and 100%', () => {
     0, 1, 1, 2, 2, 3,
   ]);
 });
+
+test('a lesson dated in the future does not hold Continue path to its unit', () => {
+  const results = resultsOf(
+    ['lesson-03', 'lesson-14', 'lesson-04'].map(id => ({
+      lesson: findLesson(id),
+      right: 20,
+    })),
+  );
+  results['lesson-14'].updatedAt = '2030-01-01T12:00:00.000Z';
+  expect(nextLesson(lessonPath(results, '2027-01-05'), () => false).id).toBe(
+    'lesson-05',
+  );
+});

@@ -30,7 +30,10 @@ export const selectPractised = createSelector([selectTallies], practisedIn);
 /** @param {RootState} state */
 const selectLessonResults = state => state.practice.progress.lessons;
 
-export const selectPath = createSelector([selectLessonResults], lessonPath);
+export const selectPath = createSelector(
+  [selectLessonResults, selectToday],
+  lessonPath,
+);
 
 export const selectCleared = createSelector(
   [selectLessonResults],

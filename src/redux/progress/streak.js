@@ -1,7 +1,7 @@
 import { dayNumber } from '../dates';
 
-/** Rounds on one date that make it count toward the streak. */
-export const STREAK_ROUNDS = 10;
+/** Answers on one date that make it count toward the streak. */
+export const STREAK_ANSWERS = 10;
 
 /**
  * Runs of consecutive qualifying days: the one that ends today or yesterday,
@@ -17,7 +17,7 @@ export function streaksOf(calendar, today) {
     const first = dayNumber(`${month}-01`);
     const days = Math.min(answered.length, todayNumber - first + 1);
     for (let i = 0; i < days; i++) {
-      if (answered[i] >= STREAK_ROUNDS) {
+      if (answered[i] >= STREAK_ANSWERS) {
         run = first + i === lastDay + 1 ? run + 1 : 1;
         lastDay = first + i;
         longest = Math.max(longest, run);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { TimeSchema } from '../dates';
-import { CountSchema, ShareSchema, byId } from '../schemas';
+import { CountSchema, IdSchema, ShareSchema, byId } from '../schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
 import { MemorySchema, remember } from './memory';
@@ -19,6 +19,8 @@ const TallySchema = v.object({
   modes: byId(ScoreSchema),
   /** How often each other sound was named in its place. */
   confusions: byId(CountSchema),
+  /** The direction in which each of those last was. Before 0.3.2 none was kept. */
+  confusedIn: v.optional(byId(IdSchema)),
 });
 
 const LessonResultSchema = v.object({
@@ -67,6 +69,7 @@ export function tallyAttempt(progress, attempt) {
   score.correct += Number(correct);
   if (!correct && answerId !== null) {
     item.confusions[answerId] = (item.confusions[answerId] ?? 0) + 1;
+    (item.confusedIn ??= {})[answerId] = mode;
   }
 }
 

@@ -55,6 +55,9 @@ test('the tallies equal a plain recount', () => {
           .join(''),
         modes: countBy(ofA, 'mode'),
         confusions: takenForB ? { b: takenForB } : {},
+        confusedIn: takenForB
+          ? { b: ofA.findLast(({ answerId }) => answerId === 'b').mode }
+          : undefined,
       });
     }),
   );

@@ -58,10 +58,17 @@ export const missRateOf = ({ modes }, mode) =>
   1 - (accuracyOf(modes[mode]) ?? 1);
 
 /**
- * The direction in which a sound is missed most.
+ * The direction in which a sound was last taken for another or, if that was not
+ * kept, the one in which it is missed most.
  * @param {Practised} sound
+ * @param {string} answerId
  */
-export const weakestMode = sound =>
-  TRAITS[sound.track].modes.reduce((weakest, mode) =>
-    missRateOf(sound, mode) > missRateOf(sound, weakest) ? mode : weakest,
+export function modeOfConfusion(sound, answerId) {
+  const { modes } = TRAITS[sound.track];
+  return (
+    modes.find(mode => mode === sound.confusedIn?.[answerId]) ??
+    modes.reduce((weakest, mode) =>
+      missRateOf(sound, mode) > missRateOf(sound, weakest) ? mode : weakest,
+    )
   );
+}

@@ -9,7 +9,7 @@ import {
   selectAnsweredToday,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
-import { STREAK_ROUNDS } from '../../redux/progress/streak';
+import { STREAK_ANSWERS } from '../../redux/progress/streak';
 import { useShownSelector } from '../useShownSelector';
 
 /**
@@ -19,11 +19,11 @@ import { useShownSelector } from '../useShownSelector';
  * @param {number} streak
  */
 function encouragement(answered, goal, streak) {
-  if (answered < STREAK_ROUNDS) {
+  if (answered < STREAK_ANSWERS) {
     const aim = streak > 0 ? 'keep your streak' : 'start a streak';
     return answered === 0
-      ? `${STREAK_ROUNDS} answers a day ${aim}`
-      : `${plural(STREAK_ROUNDS - answered, 'more answer')} to ${aim}`;
+      ? `${STREAK_ANSWERS} answers a day ${aim}`
+      : `${plural(STREAK_ANSWERS - answered, 'more answer')} to ${aim}`;
   }
   return answered < goal
     ? 'Your streak is safe today'

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { plural } from '../../components/format';
 import { useAppDispatch } from '../../redux/hooks';
 import { playComparison } from '../../redux/examples/examples';
-import { confusionsOf, weakestMode } from '../../redux/progress/weakSpots';
+import { confusionsOf, modeOfConfusion } from '../../redux/progress/weakSpots';
 import { MutedNote, SoundNotice } from '../SoundNotice';
 import { keyOf, namesOf } from '../soundNames';
 import { useShownSelector } from '../useShownSelector';
@@ -49,7 +49,7 @@ export function Confusions({ practised }) {
             key={key}
             label={`${sound.spoken}, taken for ${answer.spoken} ${plural(times, 'time')}. Play both`}
             onPress={() => {
-              const mode = weakestMode(asked);
+              const mode = modeOfConfusion(asked, answerId);
               dispatch(playComparison({ itemId, mode }, answerId));
               setTapped(key);
             }}

@@ -159,3 +159,17 @@ test('"Show all confusions" shows them all', async () => {
   await tap('Show all confusions');
   expect(screen.getAllByRole('button', { name: /Play both/ })).toHaveLength(6);
 });
+
+test('a confusion plays in a direction where that pair was confused', async () => {
+  const itemId = 'int-min6';
+  await openWithPremium(
+    storageAfter([
+      { itemId, mode: 'descending', right: 8, wrong: 2, takenFor: 'int-maj6' },
+      { itemId, mode: 'harmonic', wrong: 9, takenFor: 'int-maj3' },
+    ]),
+  );
+  await tap('Progress');
+  await tap('Insights');
+  await tap(/^Minor sixth, taken for Major sixth/);
+  expect(speaker.lastHeard().mode).toBe('descending');
+});

@@ -10,7 +10,7 @@ import { Toggle } from '../../components/Toggle';
 import { percent, plural } from '../../components/format';
 import { selectIsUnpractised } from '../../redux/backup/mergeBackup';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { STREAK_ROUNDS } from '../../redux/progress/streak';
+import { STREAK_ANSWERS } from '../../redux/progress/streak';
 import {
   LIMITS,
   RANGES,
@@ -96,7 +96,7 @@ export function SettingsScreen({ navigation }) {
           onChange={dailyGoal => change({ dailyGoal })}
         />
         <Text variant="caption" tone="muted">
-          Whatever your goal, {STREAK_ROUNDS} answers a day keep your streak.
+          Whatever your goal, {STREAK_ANSWERS} answers a day keep your streak.
           Each note or chord that you take down is one.
         </Text>
         <Toggle

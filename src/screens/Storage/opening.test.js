@@ -15,6 +15,7 @@ import {
   tap,
   wait,
 } from '../../../testing/learner';
+import { asOf031 } from '../../../testing/practised';
 import version1 from '../../redux/persistence/fixtures/version-1.json';
 import version2 from '../../redux/persistence/fixtures/version-2.json';
 import version3 from '../../redux/persistence/fixtures/version-3.json';
@@ -278,7 +279,7 @@ describe('damage', () => {
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
-    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
+    expect(asOf031(rebuilt.read('practice'))).toEqual(whole.read('practice'));
     await practise(1);
     expect(rebuilt.keys('archive')).toHaveLength(6);
   });
@@ -329,7 +330,7 @@ describe('damage', () => {
     const rebuilt = await killAndReopen({
       values: { ...whole.values, practice: '{' },
     });
-    expect(rebuilt.read('practice')).toEqual(whole.read('practice'));
+    expect(asOf031(rebuilt.read('practice'))).toEqual(whole.read('practice'));
   });
 
   test.each([

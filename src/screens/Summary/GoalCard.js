@@ -9,7 +9,7 @@ import {
   selectAnsweredToday,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
-import { STREAK_ROUNDS } from '../../redux/progress/streak';
+import { STREAK_ANSWERS } from '../../redux/progress/streak';
 
 /** @param {{session: import('../../redux/sessions/session').Session}} props */
 export function GoalCard({ session }) {
@@ -19,7 +19,7 @@ export function GoalCard({ session }) {
   const today = useAppSelector(state => state.today);
   const added = session.attempts.filter(({ date }) => date === today).length;
   const isMet = answered >= goal;
-  const toGo = STREAK_ROUNDS - answered;
+  const toGo = STREAK_ANSWERS - answered;
   return (
     <Card accessible style={styles.card}>
       <Moment isEarned={isMet && answered - added < goal} beat={6}>
