@@ -2,9 +2,12 @@
 
 /** The folders of `redux/`, lowest first. Each may import only those before it, so there is no cycle. */
 const REDUX_FOLDERS = [
+  'base',
+  'music',
   'catalogue',
   'playback',
   'settings',
+  'sound',
   'exercises',
   'sessions',
   'progress',
@@ -14,10 +17,8 @@ const REDUX_FOLDERS = [
   'examples',
   'persistence',
   'backup',
+  'app',
 ];
-
-/** These join the folders. The other files of `redux/` lie under them all. */
-const REDUX_JOINERS = ['device', 'launch', 'rootReducer', 'store'];
 
 const DEVICE_LIBRARIES = {
   'react-native-iap': 'src/redux/entitlement/iap.js',
@@ -80,16 +81,11 @@ exports.importRules = [
     'react-redux',
   ]),
   // A folder that is not listed yet can import none of the others.
-  ...forbid('src/redux/**', [
-    ...ABOVE_REDUX,
-    ...REDUX_FOLDERS,
-    ...REDUX_JOINERS,
-  ]),
-  ...forbid(`src/redux/{${REDUX_JOINERS}}.js`, ABOVE_REDUX),
+  ...forbid('src/redux/**', [...ABOVE_REDUX, ...REDUX_FOLDERS]),
   ...REDUX_FOLDERS.flatMap((folder, place) =>
     forbid(`src/redux/${folder}/`, [
       ...ABOVE_REDUX,
-      ...[...REDUX_FOLDERS.slice(place + 1), ...REDUX_JOINERS].map(outside),
+      ...REDUX_FOLDERS.slice(place + 1).map(outside),
     ]),
   ),
 ];

@@ -3,7 +3,7 @@ import { lessonPlan } from '../src/redux/drill/pickers/even';
 import { encode } from '../src/redux/persistence/format';
 import { PRACTICE_KEY, archiveKey } from '../src/redux/persistence/keys';
 import { noProgress } from '../src/redux/progress/tally';
-import { seededRandom } from '../src/redux/random';
+import { seededRandom } from '../src/redux/base/random';
 import { NO_SESSIONS } from '../src/redux/sessions/unarchived';
 import { knowing, playOut } from './playOut';
 

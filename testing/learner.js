@@ -4,14 +4,14 @@ import { App } from '../src/App';
 import { ITEMS } from '../src/redux/catalogue/catalogue';
 import { createBilling } from '../src/redux/entitlement/billing';
 import { createTestShop } from '../src/redux/entitlement/testShop';
-import { launch } from '../src/redux/launch';
+import { launch } from '../src/redux/app/launch';
 import { createAudio } from '../src/redux/playback/audio';
 import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
 import { identify, identifyInKey } from './identify.mjs';
 import { passedLessons, readyFor } from './passedLessons.mjs';
 import { lastByRole } from './shown';
-import { seededRandom } from '../src/redux/random';
+import { seededRandom } from '../src/redux/base/random';
 
 /** Drives the whole app as a learner does: by what is shown and what is heard. */
 

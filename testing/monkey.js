@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { seededRandom } from '../src/redux/random';
+import { seededRandom } from '../src/redux/base/random';
 import { speaker } from './fakeAudioApi';
 import { disk } from './fakeFiles';
 import { network } from './fakeNetwork';

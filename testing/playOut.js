@@ -1,6 +1,6 @@
 import { pick } from '../src/redux/drill/pickers/pickers';
 import { attemptsFor, openingOf } from '../src/redux/drill/record';
-import { localDate } from '../src/redux/dates';
+import { localDate } from '../src/redux/base/dates';
 import { ask } from '../src/redux/exercises/exercises';
 import {
   noProgress,

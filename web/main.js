@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
-import { createDevice } from '../src/redux/device';
+import { createDevice } from '../src/redux/app/device';
 import { testShop } from '../src/redux/entitlement/iap.web';
-import { launch } from '../src/redux/launch';
+import { launch } from '../src/redux/app/launch';
 import { TestShopSheet } from '../src/screens/Paywall/TestShopSheet';
 
 // For scripting the store from the console, and from the browser tests.

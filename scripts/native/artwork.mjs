@@ -3,7 +3,7 @@ import { ASSETS, RES, readXml } from './project.mjs';
 
 export const ICON = 'web/icon.svg';
 
-/** The background and accent of `src/components/theme.js`. */
+/** The background and accent of `src/components/look/theme.js`. */
 export const LAUNCH_COLORS = {
   light: { background: '#FAF7F2', mark: '#4F3CC9' },
   dark: { background: '#14131A', mark: '#A99BFF' },

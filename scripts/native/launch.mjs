@@ -33,8 +33,8 @@ function iosBackground(scheme) {
 
 function checkColors() {
   for (const [scheme, { background, mark }] of Object.entries(LAUNCH_COLORS)) {
-    expectCode('src/components/theme.js', `background: '${background}'`);
-    expectCode('src/components/theme.js', `accent: '${mark}'`);
+    expectCode('src/components/look/theme.js', `background: '${background}'`);
+    expectCode('src/components/look/theme.js', `accent: '${mark}'`);
     expectEqual(`iOS's ${scheme} ground`, iosBackground(scheme), background);
     const folder = scheme === 'dark' ? 'values-night' : 'values';
     const colors = byName(resources(`${folder}/colors.xml`).color);

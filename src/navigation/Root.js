@@ -1,5 +1,5 @@
-import { AppFrame } from '../components/AppFrame';
-import { useAppSelector } from '../redux/hooks';
+import { AppFrame } from '../components/layout/AppFrame';
+import { useAppSelector } from '../redux/app/hooks';
 import { CrashGuard } from '../screens/Crash/CrashGuard';
 import { PurchaseConfirmation } from '../screens/Paywall/PurchaseConfirmation';
 import { Opening } from '../screens/Storage/Opening';

@@ -4,12 +4,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { useColors } from '../components/theme';
-import { useReducedMotion } from '../components/useReducedMotion';
+import { useColors } from '../components/look/theme';
+import { useReducedMotion } from '../components/feedback/useReducedMotion';
 import { leaveDrill } from '../redux/drill/drillThunks';
-import { useAppDispatch } from '../redux/hooks';
+import { useAppDispatch } from '../redux/app/hooks';
 import { HomeScreen } from '../screens/Home/HomeScreen';
-import { useAfterPaint } from '../screens/useAfterPaint';
+import { useAfterPaint } from '../screens/shared/useAfterPaint';
 import { createStack } from './createStack';
 import { loadScreens, screenFor } from './screenLoader';
 import { useBrowserHistory } from './useBrowserHistory';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { dismissTopDialog } from '../components/openDialogs';
+import { dismissTopDialog } from '../components/layout/openDialogs';
 
 /** @typedef {import('./useBrowserHistory').Navigation} Navigation */
 

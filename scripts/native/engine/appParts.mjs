@@ -6,4 +6,4 @@ export {
   TIMBRES,
   renderNote,
 } from '../../../src/redux/playback/synthesis/renderNote';
-export { seededRandom } from '../../../src/redux/random';
+export { seededRandom } from '../../../src/redux/base/random';

@@ -8,7 +8,7 @@ import { firstSelection } from '../presets/selection';
 import { resetProgress } from '../persistence/reset';
 import version3 from '../persistence/fixtures/version-3.json';
 import { noProgress } from '../progress/tally';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { settingsChanged } from '../settings/settingsSlice';
 
 const isWrite = method => !method.startsWith('get');

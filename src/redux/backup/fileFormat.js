@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { TimeSchema, timestamp } from '../dates';
+import { TimeSchema, timestamp } from '../base/dates';
 import { PresetSchema } from '../presets/presetsSlice';
 import { ProgressSchema } from '../progress/tally';
-import { IdSchema, isId } from '../schemas';
+import { IdSchema, isId } from '../base/schemas';
 import { SessionSchema } from '../sessions/session';
 import { SettingsSchema } from '../settings/settingsSlice';
 

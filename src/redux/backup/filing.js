@@ -34,7 +34,7 @@ export function storable(value) {
 /**
  * Deletes what a restore filed and never merged.
  * @param {(key: string) => boolean} isWanted
- * @returns {import('../store').Thunk<Promise<void>>}
+ * @returns {import('../app/store').Thunk<Promise<void>>}
  */
 export const sweepUnmerged =
   isWanted =>
@@ -52,7 +52,7 @@ export const sweepUnmerged =
  * @param {import('../persistence/sessionIndex').Index} index
  * @param {(number: number) => string} keyOf
  * @param {import('../persistence/pastSessions').OnProgress} onProgress
- * @returns {import('../store').Thunk<Promise<{saved: import('./fileFormat').SavedState, keys: string[]}>>}
+ * @returns {import('../app/store').Thunk<Promise<{saved: import('./fileFormat').SavedState, keys: string[]}>>}
  */
 export const fileSessions =
   (file, index, keyOf, onProgress) =>

@@ -2,7 +2,7 @@ import { TRACKS } from '../catalogue/tracks';
 import { optionsOf } from '../presets/options';
 import { playable } from '../presets/presetsSlice';
 import { MAX_NAME_LENGTH, MAX_PRESETS } from '../presets/savePreset';
-import { caseless, tidy } from '../typedText';
+import { caseless, tidy } from '../base/typedText';
 
 /** @typedef {import('../presets/presetsSlice').Presets['list']} List */
 

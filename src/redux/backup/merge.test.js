@@ -15,7 +15,7 @@ import version3 from '../persistence/fixtures/version-3.json';
 import { presetSaved, selectPresets } from '../presets/presetsSlice';
 import { firstSelection } from '../presets/selection';
 import { noProgress, tallySession } from '../progress/tally';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { settingsChanged } from '../settings/settingsSlice';
 
 const HOUR_MS = 3_600_000;

@@ -1,6 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { v4 as uuid } from 'uuid';
-import { backupMerged } from '../events';
+import { backupMerged } from '../base/events';
 import { encode, plain } from '../persistence/format';
 import {
   PRACTICE_KEY,
@@ -9,7 +9,11 @@ import {
   mergedKey,
   restoredKey,
 } from '../persistence/keys';
-import { indexSessions, placesOf, stageOf } from '../persistence/pastSessions';
+import {
+  indexSessions,
+  sessionPlacesOf,
+  stageOf,
+} from '../persistence/pastSessions';
 import { countSessions } from '../persistence/rebuild';
 import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
 import { bytesFor, fileSessions, storable, sweepUnmerged } from './filing';
@@ -20,7 +24,7 @@ import { BackupProblem } from './problem';
 /** @typedef {import('../persistence/pastSessions').OnProgress} OnProgress */
 /** @typedef {{sessions: number, presets: number, leftOut: string[], tookSettings: boolean}} Added */
 
-/** @param {import('../store').RootState} state */
+/** @param {import('../app/store').RootState} state */
 export function selectIsUnpractised({ practice }) {
   const { calendar, lessons } = practice.progress;
   return Object.keys({ ...calendar, ...lessons }).length === 0;
@@ -28,7 +32,7 @@ export function selectIsUnpractised({ practice }) {
 
 /**
  * Whether a backup's settings replace the device's.
- * @param {import('../store').RootState} state
+ * @param {import('../app/store').RootState} state
  * @param {import('./fileFormat').SavedState['settings']} saved
  */
 export function selectTakesSettings(state, saved) {
@@ -46,7 +50,7 @@ export function selectTakesSettings(state, saved) {
  * @param {import('../progress/practiceSlice').Practice} before As the recount began.
  * @param {import('./fileFormat').SavedState} saved With the joined progress.
  * @param {{restore: string, keys: string[]}} filed
- * @returns {import('../store').Thunk<Promise<Omit<Added, 'sessions'>>>}
+ * @returns {import('../app/store').Thunk<Promise<Omit<Added, 'sessions'>>>}
  */
 const commit =
   (before, { progress, ...saved }, { restore, keys }) =>
@@ -87,7 +91,7 @@ const commit =
  * @param {import('./readBackup').Offer} offer
  * @param {OnProgress} onProgress It throws to stop.
  * @param {typeof import('./files').needRoom} needRoom
- * @returns {import('../store').Thunk<Promise<Added>>}
+ * @returns {import('../app/store').Thunk<Promise<Added>>}
  */
 export const mergeBackup =
   ({ file, contents }, onProgress, needRoom) =>
@@ -101,7 +105,7 @@ export const mergeBackup =
     try {
       const { index } = await indexSessions(
         storage,
-        placesOf(practice, await storage.getAllKeys()),
+        sessionPlacesOf(practice, await storage.getAllKeys()),
         stageOf(onProgress, 0, 0.2),
       );
       const held = index.totals().sessions;

@@ -1,4 +1,4 @@
-import { localDate } from '../dates';
+import { localDate } from '../base/dates';
 import { saveFile } from './files';
 import { writeBackup } from './writeBackup';
 
@@ -7,7 +7,7 @@ import { writeBackup } from './writeBackup';
 /**
  * Writes a backup, and has the learner choose where it goes.
  * @param {import('../persistence/pastSessions').OnProgress} onProgress It throws to stop.
- * @returns {import('../store').Thunk<Promise<Saved>>}
+ * @returns {import('../app/store').Thunk<Promise<Saved>>}
  */
 export const saveBackup =
   onProgress =>

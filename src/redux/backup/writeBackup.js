@@ -1,5 +1,5 @@
-import { timestamp } from '../dates';
-import { placesOf, readSessions } from '../persistence/pastSessions';
+import { timestamp } from '../base/dates';
+import { sessionPlacesOf, readSessions } from '../persistence/pastSessions';
 import { createIndex } from '../persistence/sessionIndex';
 import { plain } from '../persistence/format';
 import { endLine, openingLines, sessionLine } from './fileFormat';
@@ -11,13 +11,13 @@ import { BackupProblem } from './problem';
  * Writes the settings, the presets and every session. The entitlement is never read.
  * @param {import('./files').Append} append
  * @param {import('../persistence/pastSessions').OnProgress} onProgress It throws to stop.
- * @returns {import('../store').Thunk<Promise<Written>>}
+ * @returns {import('../app/store').Thunk<Promise<Written>>}
  */
 export const writeBackup =
   (append, onProgress) =>
   async (_dispatch, getState, { storage, clock }) => {
     const { practice, settings, presets } = getState();
-    const places = placesOf(practice, await storage.getAllKeys());
+    const places = sessionPlacesOf(practice, await storage.getAllKeys());
     await append(
       openingLines(timestamp(clock.now()), {
         settings: plain(settings),

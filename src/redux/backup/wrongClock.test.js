@@ -8,7 +8,7 @@ import {
 import { knowing, playOut } from '../../../testing/playOut';
 import { LESSONS } from '../catalogue/lessons';
 import { lessonPlan } from '../drill/pickers/even';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 
 const DAY_MS = 86_400_000;
 const [LESSON] = LESSONS;

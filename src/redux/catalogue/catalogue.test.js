@@ -2,10 +2,10 @@ import { Collection, Interval, Range } from 'tonal';
 import { meaningOf } from '../../../testing/harmonyTeacher';
 import { chordOf, intervalOf, scaleOf } from '../../../testing/tonalNames';
 import { ITEMS, getItem, hookText, idsOfTrack, trackOf } from './catalogue';
-import { semitonesOf } from './degrees';
+import { semitonesOf } from '../music/degrees';
 import lessonData from './lessons.json';
 import { LESSONS } from './lessons';
-import { readNumeral } from './numerals';
+import { readNumeral } from '../music/numerals';
 import { MODES, TRACKS, TRAITS } from './tracks';
 
 const itemsOf = track => idsOfTrack(track).map(getItem);

@@ -7,4 +7,4 @@ import groupData from './groups.json';
  * @param {import('./tracks').Track} track
  * @returns {Group[]}
  */
-export const groupsOf = track => groupData[track];
+export const familiesOf = track => groupData[track];

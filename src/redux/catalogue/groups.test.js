@@ -1,11 +1,11 @@
 import { idsOfTrack } from './catalogue';
-import { groupsOf } from './groups';
+import { familiesOf } from './groups';
 import { TRACKS } from './tracks';
 
 test.each(TRACKS)(
   'every %s is in exactly one group, of twelve at most',
   track => {
-    const groups = groupsOf(track);
+    const groups = familiesOf(track);
     expect(groups.flatMap(group => group.itemIds).sort()).toEqual(
       [...idsOfTrack(track)].sort(),
     );

@@ -1,5 +1,5 @@
 import { ITEMS } from './catalogue';
-import { fold, symbolOf, wordsOf } from './searchTerms';
+import { fold, asTyped, wordsOf } from './searchTerms';
 import { songsOf } from './tunes';
 
 /** @typedef {ReturnType<typeof wordsOf>} Words */
@@ -14,7 +14,7 @@ function entryFor(item) {
   const songs = songsOf(item).map(({ title, alias = '', by }) =>
     [title, alias, by].join(' '),
   );
-  const symbols = [abbrev, ...aliases].map(symbolOf);
+  const symbols = [abbrev, ...aliases].map(asTyped);
   return {
     item,
     // A degree's number is an interval's or a chord's symbol first.
@@ -76,7 +76,7 @@ const holds = (words, terms) =>
  * @param {string} query
  */
 function matchesFor(query) {
-  const symbol = symbolOf(query);
+  const symbol = asTyped(query);
   const phrase = fold(query);
   const terms = wordsOf(query);
   const meaning = meaningOf(terms);
@@ -119,10 +119,10 @@ const AFTER_ROOT = /^[a-g](?:[#b]|[ -]sharp|[ -]flat)?[ -](.+)/i;
  * @param {string} query
  */
 export function searchItems(query) {
-  if (symbolOf(query) === '') {
+  if (asTyped(query) === '') {
     return ITEMS;
   }
-  const readings = [query, AFTER_ROOT.exec(symbolOf(query))?.[1]].flatMap(
+  const readings = [query, AFTER_ROOT.exec(asTyped(query))?.[1]].flatMap(
     text => (text ? matchesFor(text) : []),
   );
   const closestFirst = [

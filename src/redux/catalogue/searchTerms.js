@@ -1,4 +1,4 @@
-import { asSeen, caseless, tidy } from '../typedText';
+import { asSeen, caseless, tidy } from '../base/typedText';
 
 /** Text in the forms that search compares. */
 
@@ -43,7 +43,7 @@ const SYNONYMS = new Map(
  * A symbol as a keyboard has it, with its case: `m7(♭5)` → `m7b5`, `I – V` → `I-V`.
  * @param {string} text
  */
-export const symbolOf = text =>
+export const asTyped = text =>
   // Before `asSeen`, which makes an o of the ordinal sign that stands in for °.
   asSeen(text.replace(/[º˚]/g, '°'))
     .replace(/♭/g, 'b')
@@ -59,7 +59,7 @@ export const symbolOf = text =>
  */
 export const fold = text =>
   tidy(
-    caseless(symbolOf(text))
+    caseless(asTyped(text))
       .normalize('NFD')
       .replace(/[\u0300-\u036F'‘’`]/g, '')
       .replace(/ø/g, 'o')

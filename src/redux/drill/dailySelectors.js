@@ -3,7 +3,7 @@ import { needsPremium } from '../entitlement/access';
 import { selectCleared } from '../progress/progressSelectors';
 import { dailyPlan } from './pickers/daily';
 
-/** @param {import('../rootReducer').RootState} state */
+/** @param {import('../app/rootReducer').RootState} state */
 const selectHasPremium = state => state.entitlement.active;
 
 /** Over the cleared lessons that this learner may play, or null before a first pass. */

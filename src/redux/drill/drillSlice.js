@@ -1,15 +1,15 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
 import {
-  leadEnded,
-  soundFailed,
-  soundStarted,
-} from '../playback/playbackSlice';
+  roundAnswered,
+  sessionAbandoned,
+  sessionStarted,
+} from '../base/events';
+import { leadEnded, soundFailed, soundStarted } from '../sound/soundSlice';
 import { newSession, withRound } from '../sessions/session';
 import { emptySlots, entering } from './slots';
 
 /** @typedef {import('../exercises/exercises').Target} Target */
-/** @typedef {{target: Target, question: import('../exercises/exercises').Question, timbre: import('../playback/timbre').Timbre}} Round */
+/** @typedef {{target: Target, question: import('../exercises/exercises').Question, timbre: import('../sound/timbre').Timbre}} Round */
 
 /**
  * A session, with what was not stored of it.
@@ -137,7 +137,7 @@ const drillSlice = createSlice({
         Object.assign(drill, atRound(run, event.payload));
       }
     },
-    /** @param {import('../playback/playbackSlice').TimedEvent} event */
+    /** @param {import('../sound/soundSlice').TimedEvent} event */
     drillPaused(drill, event) {
       stopListening(drill, event.payload.at);
       drill.paused = awaitsAnswer(drill);

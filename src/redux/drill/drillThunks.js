@@ -1,15 +1,19 @@
-import { timestamp } from '../dates';
+import { timestamp } from '../base/dates';
 import { needsPremium } from '../entitlement/access';
-import { roundAnswered, sessionAbandoned, sessionStarted } from '../events';
+import {
+  roundAnswered,
+  sessionAbandoned,
+  sessionStarted,
+} from '../base/events';
 import { ask } from '../exercises/exercises';
-import { soundEnded } from '../playback/playbackSlice';
+import { soundEnded } from '../sound/soundSlice';
 import {
   playSound,
   releaseSound,
   stopSound,
   warmUpSound,
-} from '../playback/playbackThunks';
-import { drawTimbre, takeUpTimbre } from '../playback/timbre';
+} from '../sound/soundThunks';
+import { drawTimbre, takeUpTimbre } from '../sound/timbre';
 import {
   acceptsAnswer,
   drillPaused,
@@ -27,7 +31,7 @@ import { attemptsFor, openingOf } from './record';
 
 /**
  * @template [Result=void]
- * @typedef {import('../store').Thunk<Result>} Thunk
+ * @typedef {import('../app/store').Thunk<Result>} Thunk
  */
 
 /** @typedef {import('./drillSlice').Run} Run */
@@ -154,14 +158,13 @@ export const prepareNextRound = () => (dispatch, getState) => {
 export const nextRound =
   () =>
   (dispatch, getState, { clock }) => {
-    const { drill, playback } = getState();
+    const { drill, sound } = getState();
     const next = dispatch(dueRound());
     if (next) {
       const isKeyFresh = Boolean(
         next.question.key?.age &&
         drill.result?.every(attempt => attempt.correct) &&
-        (playback.sounding ||
-          clock.now() - playback.silentSince < KEY_LASTS_MS),
+        (sound.sounding || clock.now() - sound.silentSince < KEY_LASTS_MS),
       );
       dispatch(takeUpTimbre(next.timbre));
       // The sound need not wait for the store, which hears that it started only after this tap.

@@ -6,9 +6,9 @@ import { LESSONS } from '../catalogue/lessons';
 import { purchasesReported } from '../entitlement/entitlementSlice';
 import { openStorage } from '../persistence/openStorage';
 import { createAudio } from '../playback/audio';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { settingsChanged } from '../settings/settingsSlice';
-import { createStore } from '../store';
+import { createStore } from '../app/store';
 import {
   answerRound,
   nextRound,

@@ -1,16 +1,16 @@
 import { soundOf, soundOfChoice } from '../exercises/exercises';
-import { playSound } from '../playback/playbackThunks';
+import { playSound } from '../sound/soundThunks';
 import { acceptsAnswer, awaitsAnswer } from './drillSlice';
 
 /** The ways to hear a round. */
 
-/** @typedef {import('../store').Thunk} Thunk */
+/** @typedef {import('../app/store').Thunk} Thunk */
 /** @typedef {import('../exercises/exercises').Question} Question */
 
 export const QUESTION_TAG = 'question';
 
 /**
- * @param {(question: Question, state: import('../store').RootState) => import('../playback/playbackSlice').Sound} soundFor
+ * @param {(question: Question, state: import('../app/store').RootState) => import('../sound/soundSlice').Sound} soundFor
  * @returns {Thunk}
  */
 const play = soundFor => (dispatch, getState) => {
@@ -35,9 +35,9 @@ export const playWithKey = () => play(question => afterKey(question));
 
 /** The question alone, unless its key was cut short, paused or failed to sound. */
 export const playPrompt = () =>
-  play(({ key, steps }, { drill, playback }) => {
+  play(({ key, steps }, { drill, sound }) => {
     const lacksKey =
-      playback.unavailable || (awaitsAnswer(drill) && !acceptsAnswer(drill));
+      sound.unavailable || (awaitsAnswer(drill) && !acceptsAnswer(drill));
     return {
       tag: QUESTION_TAG,
       lead: lacksKey ? key?.cadence : undefined,

@@ -14,7 +14,7 @@ const PAIR_ROUNDS = 10;
  * @param {Member[]} members
  * @param {(member: Member) => unknown} keyOf
  */
-function groupsOf(members, keyOf) {
+function groupedBy(members, keyOf) {
   /** @type {Map<unknown, Member[]>} */
   const groups = new Map();
   for (const member of members) {
@@ -46,16 +46,16 @@ const mistakesIn = parts =>
  * @param {Run} run
  */
 export const missedSounds = run =>
-  groupsOf(partsOf(run), part => part.sound)
+  groupedBy(partsOf(run), part => part.sound)
     .map(parts => ({
       key: parts[0].sound,
       itemId: parts[0].target.itemId,
       asked: parts.length,
       missed: parts.filter(part => !part.correct).length,
       /** @type {Confusion[]} */
-      confusions: groupsOf(mistakesIn(parts), part => part.answerId).map(
+      confusions: groupedBy(mistakesIn(parts), part => part.answerId).map(
         alike => {
-          const [[{ target, answerId }]] = groupsOf(
+          const [[{ target, answerId }]] = groupedBy(
             alike,
             part => part.target.mode,
           );
@@ -74,7 +74,7 @@ export const missedSounds = run =>
  * @returns {import('./pickers/pickers').Plan | null}
  */
 export function pairPlan(run) {
-  const [mistakes] = groupsOf(
+  const [mistakes] = groupedBy(
     mistakesIn(partsOf(run)),
     ({ target, answerId }) =>
       [target.pool.exercise, target.itemId, answerId].sort().join(),

@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { trackOf } from '../catalogue/catalogue';
 import { MODES } from '../catalogue/tracks';
-import { localDate, timestamp } from '../dates';
+import { localDate, timestamp } from '../base/dates';
 
 /** What is stored of a plan and of an answer. */
 

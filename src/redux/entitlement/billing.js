@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
-import { timestamp } from '../dates';
+import { timestamp } from '../base/dates';
 import { PurchasesBlockedError } from './outage';
 import { PLANS, PRODUCTS, planOf } from './products';
 import { shopPlatform } from './shopPlatform';

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { CountSchema } from '../schemas';
-import { TimeSchema } from '../dates';
+import { CountSchema } from '../base/schemas';
+import { TimeSchema } from '../base/dates';
 import { PLANS } from './products';
 
 /** A store has been known to give one empty answer by mistake. */

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { sessionStarted } from '../events';
+import { sessionStarted } from '../base/events';
 import { pendingListed, purchaseDeferred } from './entitlementSlice';
 
 /** @typedef {import('./products').Plan} Plan */

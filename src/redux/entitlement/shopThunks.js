@@ -1,4 +1,4 @@
-import { timestamp } from '../dates';
+import { timestamp } from '../base/dates';
 import { outageOf } from './outage';
 import {
   isInDoubt,
@@ -25,7 +25,7 @@ import {
 
 /**
  * @template [Result=void]
- * @typedef {import('../store').Thunk<Result>} Thunk
+ * @typedef {import('../app/store').Thunk<Result>} Thunk
  */
 
 /** @typedef {'restored' | 'pending' | 'nothing' | import('./outage').Outage} Finding */
@@ -92,7 +92,7 @@ const askAgainIfInDoubt = () => (dispatch, getState) => {
 
 /**
  * Whether an empty answer now would only repeat the last, and prove nothing.
- * @param {import('../store').RootState} state
+ * @param {import('../app/store').RootState} state
  */
 const isTooSoon = ({ entitlement, shop }) =>
   isInDoubt(entitlement) && shop.agedAnswer !== entitlement.lastCheckedAt;

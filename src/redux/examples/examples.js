@@ -1,21 +1,21 @@
 import { isRunning } from '../drill/drillSlice';
 import { exampleOf, soundOf } from '../exercises/exercises';
-import { playSound, releaseSound } from '../playback/playbackThunks';
+import { playSound, releaseSound } from '../sound/soundThunks';
 import { restOf } from '../playback/steps';
-import { drawTimbre, takeUpTimbre } from '../playback/timbre';
+import { drawTimbre, takeUpTimbre } from '../sound/timbre';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { tuneSound } from './tuneSound';
 
 /** Sounds that are no question. Each is tagged with its id, and nothing is recorded. */
 
 /** @typedef {import('../exercises/exercises').Example} Example */
-/** @typedef {import('../store').Thunk} Thunk */
+/** @typedef {import('../app/store').Thunk} Thunk */
 
 const REST_BETWEEN_SECONDS = 0.4;
 
 /**
  * Plays sounds one after another, then hands the speaker back to other apps.
- * @param {import('../playback/playbackSlice').Sound[]} sounds
+ * @param {import('../sound/soundSlice').Sound[]} sounds
  * @returns {Thunk}
  */
 const playInTurn =

@@ -11,7 +11,7 @@ export const tagOfTune = ({ itemId, direction }) =>
  * octaves as can be played. Only the pair lights its keys.
  * @param {import('../catalogue/tunes').Tune} tune
  * @param {number} rootMidi
- * @returns {import('../playback/playbackSlice').Sound}
+ * @returns {import('../sound/soundSlice').Sound}
  */
 export function tuneSound(tune, rootMidi) {
   const { notes, beats, bpm, pair } = tune;

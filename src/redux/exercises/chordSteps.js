@@ -1,5 +1,5 @@
 import { stepOf } from '../playback/steps';
-import { voice, voiceLike } from './voicing/voicer';
+import { voice, voiceLike } from '../music/voicing/voicer';
 
 const BEATS_A_CHORD = 2;
 
@@ -32,7 +32,7 @@ function stepsOf(numerals, voiced, beat) {
  * Chords in four parts.
  * @param {Chords} chords
  * @param {{rootMidi: number, beat: number}} frame
- * @param {import('../random').Random} random
+ * @param {import('../base/random').Random} random
  */
 export const chordSteps = (chords, { rootMidi, beat }, random) =>
   stepsOf(

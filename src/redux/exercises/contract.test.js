@@ -4,7 +4,7 @@ import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
 import { pitchesOf } from '../playback/steps';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { RANGES } from '../settings/settingsSlice';
 import { unplayableIn } from './dictation';
 import { EXERCISES, ask, soundOf } from './exercises';

@@ -1,7 +1,7 @@
 import { rightAnswers } from '../../../testing/playOut';
 import { LESSONS } from '../catalogue/lessons';
 import { mayFollow, targetsOf } from '../drill/pickers/draw';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { ask } from './exercises';
 
 /**

@@ -1,7 +1,7 @@
 import { getItem } from '../catalogue/catalogue';
-import { pitchClassOf } from '../catalogue/degrees';
+import { pitchClassOf } from '../music/degrees';
 import { stepOf } from '../playback/steps';
-import { cheapestLine } from './lines/search';
+import { cheapestLine } from '../music/lines/search';
 
 /** From the tonic. Each degree is there twice, so that its height tells little. */
 export const DEGREE_RANGE = [-5, 18];

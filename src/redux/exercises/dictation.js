@@ -1,13 +1,13 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { chordSteps } from './chordSteps';
 import { degreeStep, degreesLike } from './degreeSteps';
 import { numeralNear } from './inKey';
 import { TONICS, frameInKey } from './key';
 import { chordLineRules } from './lines/chordLine';
 import { USUAL_RANGE, melodyRules } from './lines/melody';
-import { drawLine, findLine } from './lines/search';
-import { canVoice } from './voicing/voicer';
+import { drawLine, findLine } from '../music/lines/search';
+import { canVoice } from '../music/voicing/voicer';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {import('../playback/steps').Step} Step */
@@ -17,11 +17,11 @@ import { canVoice } from './voicing/voicer';
 /**
  * @template Value
  * @typedef {object} LineForm
- * @property {(pool: Pool & {length: number}, key: Key, targetId: string) => import('./lines/search').Rules<Value>} rulesOf
+ * @property {(pool: Pool & {length: number}, key: Key, targetId: string) => import('../music/lines/search').Rules<Value>} rulesOf
  * @property {number} given How many of its first steps are shown, and not scored.
  * @property {(value: Value) => string} idOf
  * @property {(line: Value[], tonicMidi: number) => boolean} canSound
- * @property {(line: Value[], frame: {rootMidi: number, beat: number}, random: import('../random').Random) => Step[]} stepsOf
+ * @property {(line: Value[], frame: {rootMidi: number, beat: number}, random: import('../base/random').Random) => Step[]} stepsOf
  * @property {(answerIds: string[], question: Question) => Step[]} instead Only the parts that differ change, so that they stand out.
  */
 
@@ -75,7 +75,7 @@ const formOf = itemId =>
  * @param {string} itemId
  * @param {Key} key
  * @param {number[]} tonics
- * @returns {import('./lines/search').Rules<any>}
+ * @returns {import('../music/lines/search').Rules<any>}
  */
 function rulesFor(pool, itemId, key, tonics) {
   const { rulesOf, given, idOf, canSound } = formOf(itemId);

@@ -3,8 +3,8 @@ import { chordLinesOf, isMelody, movesOf } from '../../../testing/lineRules';
 import { rightAnswers } from '../../../testing/playOut';
 import { getItem, idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS, findLesson } from '../catalogue/lessons';
-import { pitchClassOf } from '../catalogue/degrees';
-import { seededRandom } from '../random';
+import { pitchClassOf } from '../music/degrees';
+import { seededRandom } from '../base/random';
 import { ask } from './exercises';
 
 const SETTINGS = { range: 'mid', tempoBpm: 120 };

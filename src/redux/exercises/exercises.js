@@ -1,6 +1,6 @@
 import { traitsOf } from '../catalogue/catalogue';
 import { lessonHolding } from '../catalogue/lessons';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { dictation } from './dictation';
 import { inKey } from './inKey';
 import { name } from './name';
@@ -39,7 +39,7 @@ import { name } from './name';
 /**
  * @typedef {object} Context
  * @property {Pick<import('../settings/settingsSlice').Settings, 'range' | 'tempoBpm'>} settings
- * @property {import('../random').Random} random
+ * @property {import('../base/random').Random} random
  * @property {Question} [previous]
  * @property {number} [rootMidi] In place of a drawn one.
  */

@@ -3,7 +3,7 @@ import { rightAnswers } from '../../../testing/playOut';
 import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS, findLesson } from '../catalogue/lessons';
 import { pitchesOf } from '../playback/steps';
-import { drawOne, seededRandom } from '../random';
+import { drawOne, seededRandom } from '../base/random';
 import { ask, exampleOf, soundOf } from './exercises';
 import { notesIn, spell } from './spelling';
 

@@ -1,9 +1,9 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
-import { drawOne } from '../random';
+import { drawOne } from '../base/random';
 import { chordStep, chordSteps, chordStepsLike } from './chordSteps';
 import { DEGREE_RANGE, degreeStep, degreesLike, placesOf } from './degreeSteps';
 import { frameInKey } from './key';
-import { voiceNear } from './voicing/voicer';
+import { voiceNear } from '../music/voicing/voicer';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {import('../playback/steps').Step} Step */

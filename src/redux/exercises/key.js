@@ -1,5 +1,5 @@
 import { restOf, stepOf } from '../playback/steps';
-import { drawOne } from '../random';
+import { drawOne } from '../base/random';
 
 /** @typedef {import('../catalogue/catalogue').Key} Key */
 

@@ -3,7 +3,7 @@ import { fingerprintOf, isMuddy } from '../../../testing/harmonyTeacher';
 import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS, findLesson } from '../catalogue/lessons';
 import { pitchesOf } from '../playback/steps';
-import { drawOne, seededRandom } from '../random';
+import { drawOne, seededRandom } from '../base/random';
 import { RANGES } from '../settings/settingsSlice';
 import { ask, soundOfChoice } from './exercises';
 

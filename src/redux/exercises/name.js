@@ -1,11 +1,11 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
 import { pitchesOf, stepOf } from '../playback/steps';
-import { drawOne } from '../random';
+import { drawOne } from '../base/random';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { chordSteps, chordStepsLike } from './chordSteps';
 import { drawTonic } from './key';
 import { rootsFor } from './roots';
-import { nearestVoicing, openVoicingsOf } from './voicing/openChords';
+import { nearestVoicing, openVoicingsOf } from '../music/voicing/openChords';
 
 /** @typedef {import('./exercises').Question} Question */
 /** @typedef {Pick<Question, 'mode' | 'rootMidi' | 'beat' | 'isOpen'>} Frame */

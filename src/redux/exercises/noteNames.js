@@ -1,5 +1,5 @@
 import { transpose } from '@tonaljs/pitch-distance';
-import { alterationOf, pitchClassOf } from '../catalogue/degrees';
+import { alterationOf, pitchClassOf } from '../music/degrees';
 
 /** A note's name is held as its steps from C along the line of fifths: F is −1, and F♯ is 6. */
 

@@ -2,7 +2,7 @@ import { fingerprintOf, meaningOf } from '../../../testing/harmonyTeacher';
 import { getItem, idsOfTrack } from '../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../catalogue/tracks';
 import { pitchesOf } from '../playback/steps';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { ask, soundOf } from './exercises';
 
 const SETTINGS = { range: 'mid', tempoBpm: 100 };

@@ -1,4 +1,4 @@
-import { mudOf } from './voicing/lowLimits';
+import { mudOf } from '../music/voicing/lowLimits';
 import { HIGHEST_MIDI } from '../playback/steps';
 
 const LOWEST_MIDI = 43;

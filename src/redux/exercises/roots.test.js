@@ -2,7 +2,7 @@ import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
 import { pitchesOf } from '../playback/steps';
-import { drawOne, seededRandom } from '../random';
+import { drawOne, seededRandom } from '../base/random';
 import { RANGES, ROOT_RANGES } from '../settings/settingsSlice';
 import { ask } from './exercises';
 import { rootsFor } from './roots';

@@ -1,6 +1,6 @@
 import { getItem, traitsOf } from '../catalogue/catalogue';
-import { fifthsOf, semitonesOf } from '../catalogue/degrees';
-import { readNumeral } from '../catalogue/numerals';
+import { fifthsOf, semitonesOf } from '../music/degrees';
+import { readNumeral } from '../music/numerals';
 import { soundOf } from './exercises';
 import { nameOf, noteAt, plainestRoot, withoutTriple } from './noteNames';
 

@@ -9,7 +9,7 @@ import {
 import { getItem, idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
-import { drawOne, seededRandom } from '../random';
+import { drawOne, seededRandom } from '../base/random';
 import { ask, exampleOf } from './exercises';
 import { TONICS } from './key';
 import { withOctave } from './noteNames';

@@ -4,11 +4,11 @@ import { chordLinesOf, hasMelodyWith } from '../../../testing/lineRules';
 import { rightAnswers } from '../../../testing/playOut';
 import { getItem, idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { unplayableIn } from './dictation';
 import { ask } from './exercises';
 import { TONICS } from './key';
-import { canVoice } from './voicing/voicer';
+import { canVoice } from '../music/voicing/voicer';
 
 const SETTINGS = { range: 'mid', tempoBpm: 100 };
 /** A generator draws once for each note or chord that it tries. */

@@ -18,7 +18,7 @@ function isArchiveOf(text, sessionId) {
  * Writes a session to its key if that is free. If anything else is there, the
  * session gets a new number, which is saved before it is used.
  * @param {import('../sessions/unarchived').Unarchived} waiting
- * @returns {import('../store').Thunk<Promise<void>>}
+ * @returns {import('../app/store').Thunk<Promise<void>>}
  */
 const archive =
   waiting =>
@@ -46,7 +46,7 @@ const archive =
 /**
  * Moves finished sessions out of the practice value, each to a value of its own.
  * Practice is ahead in the line, so no archive holds an answer it has not counted.
- * @returns {import('../store').Thunk}
+ * @returns {import('../app/store').Thunk}
  */
 export const archiveSessions =
   () =>

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { EntitlementSchema } from '../entitlement/entitlementSlice';
 import { PresetsSchema } from '../presets/presetsSlice';
 import { PracticeSchema } from '../progress/practiceSlice';
-import { CountSchema } from '../schemas';
+import { CountSchema } from '../base/schemas';
 import { SessionSchema } from '../sessions/session';
 import { SettingsSchema } from '../settings/settingsSlice';
 import { MIGRATIONS } from './migrations';

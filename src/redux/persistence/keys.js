@@ -1,4 +1,4 @@
-import { isCount } from '../schemas';
+import { isCount } from '../base/schemas';
 
 /** A native call takes 500 keys at most, and this many keep the screen moving. */
 const BATCH_KEYS = 200;

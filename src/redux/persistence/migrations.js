@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DateSchema } from '../dates';
+import { DateSchema } from '../base/dates';
 import { addToDay } from '../progress/calendar';
 
 /**

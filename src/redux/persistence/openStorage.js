@@ -1,5 +1,5 @@
 import { openShop } from '../entitlement/shopThunks';
-import { sessionAbandoned } from '../events';
+import { sessionAbandoned } from '../base/events';
 import { archiveSessions } from './archive';
 import { claimStorage } from './claim';
 import { NewerFormatError, encode } from './format';
@@ -16,7 +16,7 @@ import {
 
 /**
  * The launch step. If it fails nothing has been written, and it can run again.
- * @returns {import('../store').Thunk<Promise<void>>}
+ * @returns {import('../app/store').Thunk<Promise<void>>}
  */
 export const openStorage =
   () =>

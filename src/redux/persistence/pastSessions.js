@@ -30,7 +30,7 @@ export const notArchived = ({ unarchived, active }) => [
  * @param {string[]} keys
  * @returns {Place[]}
  */
-export const placesOf = ({ generation, sessions }, keys) => [
+export const sessionPlacesOf = ({ generation, sessions }, keys) => [
   ...archivesAmong(keys)
     .filter(archive => archive.generation === generation)
     .map(({ key }) => key),

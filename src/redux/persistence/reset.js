@@ -1,5 +1,5 @@
-import { progressReset } from '../events';
-import { asSeen } from '../typedText';
+import { progressReset } from '../base/events';
+import { asSeen } from '../base/typedText';
 import { encode } from './format';
 import { GENERATION_KEY, inBatches, predates } from './keys';
 import { HUNG_MS } from './writer';
@@ -21,7 +21,7 @@ export function matchResetWord(typed) {
 
 /**
  * Deletes the history of earlier generations.
- * @returns {import('../store').Thunk}
+ * @returns {import('../app/store').Thunk}
  */
 export const sweepOldHistory =
   () =>
@@ -51,7 +51,7 @@ export const sweepOldHistory =
  * Writing the new generation is the moment of reset: before it nothing has
  * changed, and after it a launch would finish the job. A write that hangs
  * cannot be called back, so the reset then goes ahead as not saved yet.
- * @returns {import('../store').Thunk<Promise<boolean>>} false if nothing was reset.
+ * @returns {import('../app/store').Thunk<Promise<boolean>>} false if nothing was reset.
  */
 export const resetProgress =
   () =>

@@ -5,7 +5,7 @@ import { ITEMS } from '../catalogue/catalogue';
 import { TRACKS } from '../catalogue/tracks';
 import { customPlan } from '../drill/pickers/even';
 import { pitchesOf } from '../playback/steps';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { LIMITS, RANGES } from '../settings/settingsSlice';
 import { problemsOf, withOption } from './form';
 import { basicSounds, menuOf, offeredSounds } from './options';

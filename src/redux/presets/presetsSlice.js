@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { backupMerged, progressReset } from '../events';
-import { CountSchema, IdSchema } from '../schemas';
+import { backupMerged, progressReset } from '../base/events';
+import { CountSchema, IdSchema } from '../base/schemas';
 import { SelectionSchema, isComplete, knownPartOf } from './selection';
 
 export const PresetSchema = v.pipe(

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { problemsOf } from './form';
-import { caseless, tidy } from '../typedText';
+import { caseless, tidy } from '../base/typedText';
 import { presetSaved, selectPresets } from './presetsSlice';
 
 export const MAX_PRESETS = 20;
@@ -37,7 +37,7 @@ function nameProblem(name, presets) {
 /**
  * @param {string} typedName
  * @param {import('./selection').Selection} selection
- * @returns {import('../store').Thunk<string | null>} The reason, if it was refused.
+ * @returns {import('../app/store').Thunk<string | null>} The reason, if it was refused.
  */
 export const savePreset = (typedName, selection) => (dispatch, getState) => {
   const name = tidy(typedName);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { traitsOf } from '../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../catalogue/tracks';
-import { CountSchema, IdSchema, within } from '../schemas';
+import { CountSchema, IdSchema, within } from '../base/schemas';
 import { basicSounds, offeredSounds, optionsOf } from './options';
 
 /** @typedef {import('../catalogue/tracks').Track} Track */

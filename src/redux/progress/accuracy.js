@@ -1,5 +1,5 @@
 import { TRACKS } from '../catalogue/tracks';
-import { addDays } from '../dates';
+import { addDays } from '../base/dates';
 import { countOn } from './calendar';
 import { practisedIn } from './practised';
 

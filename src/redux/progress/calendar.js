@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { MonthSchema, daysInMonth } from '../dates';
-import { CountSchema, recordOf } from '../schemas';
+import { MonthSchema, daysInMonth } from '../base/dates';
+import { CountSchema, recordOf } from '../base/schemas';
 
 const MONTH_DAYS = 31;
 

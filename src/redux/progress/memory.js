@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { DateSchema, dayNumber } from '../dates';
-import { CountSchema, ShareSchema, byId } from '../schemas';
+import { DateSchema, dayNumber } from '../base/dates';
+import { CountSchema, ShareSchema, byId } from '../base/schemas';
 
 const FIRST_SKILL = 0.4;
 const LEARNING_RATE = 0.2;

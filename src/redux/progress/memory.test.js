@@ -1,4 +1,4 @@
-import { addDays } from '../dates';
+import { addDays } from '../base/dates';
 import { needOf, remember, traceOf } from './memory';
 
 const CELL = { exercise: 'name', itemId: 'int-p5', mode: 'ascending' };

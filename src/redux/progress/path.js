@@ -1,5 +1,5 @@
 import { LESSONS } from '../catalogue/lessons';
-import { localDate } from '../dates';
+import { localDate } from '../base/dates';
 import { clearedIds } from './cleared';
 import { PASS_ACCURACY } from './tally';
 

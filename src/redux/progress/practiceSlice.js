@@ -5,8 +5,8 @@ import {
   progressReset,
   roundAnswered,
   sessionAbandoned,
-} from '../events';
-import { CountSchema } from '../schemas';
+} from '../base/events';
+import { CountSchema } from '../base/schemas';
 import { newSession, withRound } from '../sessions/session';
 import {
   NO_SESSIONS,

@@ -8,7 +8,7 @@ import { secureByTrack } from './secure';
 import { streaksOf } from './streak';
 import { rankWeakest } from './weakSpots';
 
-/** @typedef {import('../rootReducer').RootState} RootState */
+/** @typedef {import('../app/rootReducer').RootState} RootState */
 
 /** These are asked of the latest state alone. The default makes a WeakMap for each, which is slow on Hermes. */
 const createSelector = createSelectorCreator({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import moment from 'moment';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { ITEMS, getItem, idsOfTrack } from '../catalogue/catalogue';
 import { TRAITS } from '../catalogue/tracks';
 import { accuracyByTrack, recentDays } from './accuracy';

@@ -1,4 +1,4 @@
-import { dayNumber } from '../dates';
+import { dayNumber } from '../base/dates';
 
 /** Answers on one date that make it count toward the streak. */
 export const STREAK_ANSWERS = 10;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { TimeSchema } from '../dates';
-import { CountSchema, IdSchema, ShareSchema, byId } from '../schemas';
+import { TimeSchema } from '../base/dates';
+import { CountSchema, IdSchema, ShareSchema, byId } from '../base/schemas';
 import { scoreOf } from '../sessions/session';
 import { CalendarSchema, addToDay } from './calendar';
 import { MemorySchema, remember } from './memory';

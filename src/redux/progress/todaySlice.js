@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { roundAnswered } from '../events';
+import { roundAnswered } from '../base/events';
 
 /** The local date, kept in the store so that screens follow it past midnight. */
 const todaySlice = createSlice({

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
-import { TimeSchema, isDate, isTime } from '../dates';
-import { CountSchema, IdSchema, isCount, isId, quickObject } from '../schemas';
+import { TimeSchema, isDate, isTime } from '../base/dates';
+import {
+  CountSchema,
+  IdSchema,
+  isCount,
+  isId,
+  quickObject,
+} from '../base/schemas';
 
 /** The answer to one part of a round. */
 const AttemptSchema = quickObject({

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { playOut } from '../../../testing/playOut';
 import { LESSONS } from '../catalogue/lessons';
 import { lessonPlan } from '../drill/pickers/even';
-import { seededRandom } from '../random';
+import { seededRandom } from '../base/random';
 import { SessionSchema } from './session';
 
 const { session } = playOut(lessonPlan(LESSONS[0]), seededRandom(1));

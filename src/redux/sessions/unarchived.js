@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { CountSchema } from '../schemas';
+import { CountSchema } from '../base/schemas';
 import { SessionSchema } from './session';
 
 const UnarchivedSchema = v.object({

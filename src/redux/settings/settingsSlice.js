@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { backupMerged } from '../events';
+import { backupMerged } from '../base/events';
 import { TIMBRES } from '../playback/synthesis/renderNote';
-import { within } from '../schemas';
+import { within } from '../base/schemas';
 
 /** The MIDI notes from which each range draws its roots. */
 export const ROOT_RANGES = {

@@ -1,8 +1,8 @@
 import { ErrorBoundary } from 'react-error-boundary';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/look/Text';
 
 /** @param {import('react-error-boundary').FallbackProps} props */
 function Crashed({ resetErrorBoundary }) {

@@ -1,5 +1,5 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
 
 /** For a browser that lost its network between Home and the other screens. It will not fetch them twice. */
 export const NotLoaded = () => (

@@ -10,7 +10,7 @@ import {
   wait,
 } from '../../../testing/learner';
 import { findTheWayHome, goBack, look, nameOf } from '../../../testing/monkey';
-import { seededRandom } from '../../redux/random';
+import { seededRandom } from '../../redux/base/random';
 
 const IN_LINES = [/^(Note|Chord) \d:/, /^Undo$/, /^Check$/, /^Play \d:/];
 

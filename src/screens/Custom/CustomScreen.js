@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Option } from '../../components/Option';
-import { Problem } from '../../components/Problem';
-import { BackHeader, Screen } from '../../components/Screen';
-import { StepSlider } from '../../components/StepSlider';
-import { capitalised } from '../../components/format';
-import { GAP } from '../../components/theme';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Option } from '../../components/controls/Option';
+import { Problem } from '../../components/feedback/Problem';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { StepSlider } from '../../components/controls/StepSlider';
+import { capitalised } from '../../components/look/format';
+import { GAP } from '../../components/look/theme';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { problemsOf, withOption } from '../../redux/presets/form';
 import {
@@ -20,9 +20,9 @@ import {
 } from '../../redux/presets/selection';
 import { selectionChanged } from '../../redux/presets/presetsSlice';
 import { customPlan } from '../../redux/drill/pickers/even';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useStartSession } from '../useStartSession';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useStartSession } from '../shared/useStartSession';
 import { OptionFields } from './OptionFields';
 import { PresetList } from './PresetList';
 import { SavePreset } from './SavePreset';

@@ -1,9 +1,9 @@
-import { Card } from '../../components/Card';
-import { Choice } from '../../components/Choice';
-import { StepSlider } from '../../components/StepSlider';
-import { capitalised, plural } from '../../components/format';
+import { Card } from '../../components/layout/Card';
+import { Choice } from '../../components/controls/Choice';
+import { StepSlider } from '../../components/controls/StepSlider';
+import { capitalised, plural } from '../../components/look/format';
 import { menuOf } from '../../redux/presets/options';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 
 /** @typedef {import('../../redux/presets/options').OptionName} OptionName */
 

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Fill, Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { plural } from '../../components/format';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/look/Icon';
+import { Fill, Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { plural } from '../../components/look/format';
 import { SETS } from '../../redux/catalogue/sets';
 import { setPlan } from '../../redux/drill/pickers/even';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useStartSession } from '../useStartSession';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useStartSession } from '../shared/useStartSession';
 
 /** The ready-made sets, each of which starts with one tap. */
 export function SetList() {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useButtonRow } from '../../components/ButtonRow';
-import { Icon } from '../../components/Icon';
-import { Fill } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { useButtonRow } from '../../components/layout/ButtonRow';
+import { Icon } from '../../components/look/Icon';
+import { Fill } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 
 /** @typedef {(itemIds: string[], isTicked: boolean) => void} OnTick */
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Link } from '../../components/Link';
-import { Fill, Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { themedStyles } from '../../components/theme';
+import { Icon } from '../../components/look/Icon';
+import { Link } from '../../components/controls/Link';
+import { Fill, Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { themedStyles } from '../../components/look/theme';
 import { SoundBoxes } from './SoundBoxes';
 
 const TITLE_WIDTH = 140;

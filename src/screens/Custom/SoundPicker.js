@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Link } from '../../components/Link';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { groupsOf } from '../../redux/catalogue/groups';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Link } from '../../components/controls/Link';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { familiesOf } from '../../redux/catalogue/groups';
 import { offeredSounds } from '../../redux/presets/options';
 import { SoundBoxes } from './SoundBoxes';
 import { SoundGroup } from './SoundGroup';
@@ -43,7 +43,7 @@ export function SoundPicker({ selection, onChange }) {
       {all.length <= MOST_UNGROUPED ? (
         <SoundBoxes itemIds={all} chosen={chosen} onTick={tick} />
       ) : (
-        groupsOf(track).map((group, place) => (
+        familiesOf(track).map((group, place) => (
           <SoundGroup
             key={group.title}
             {...group}

@@ -1,10 +1,10 @@
 import { View, useWindowDimensions } from 'react-native';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Option } from '../../components/Option';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Option } from '../../components/controls/Option';
 import { idsOfTrack } from '../../redux/catalogue/catalogue';
 import { TRACKS } from '../../redux/catalogue/tracks';
-import { TRACK_LOOKS } from '../tracks';
-import { useNeedsPremium } from '../useNeedsPremium';
+import { TRACK_LOOKS } from '../words/tracks';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
 
 /** @typedef {import('../../redux/catalogue/tracks').Track} Track */
 

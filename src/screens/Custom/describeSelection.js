@@ -1,7 +1,7 @@
-import { plural } from '../../components/format';
+import { plural } from '../../components/look/format';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { lineNameOf } from '../../redux/presets/form';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 
 /**
  * `'4 chords · harmonic · 20 rounds'`, `'7 notes · melody of 4 · minor key · 20 rounds'`

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { RADIUS, useColors } from '../../components/theme';
-import { useIsShort } from '../../components/useIsShort';
+import { Icon } from '../../components/look/Icon';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { RADIUS, useColors } from '../../components/look/theme';
+import { useIsShort } from '../../components/layout/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 
-/** @typedef {import('../../components/theme').Tone} Tone */
+/** @typedef {import('../../components/look/theme').Tone} Tone */
 
 /** @typedef {'open' | 'closed' | 'heard' | 'chosen' | 'right' | 'wrong'} AnswerState */
 
@@ -58,7 +58,7 @@ const LOOKS = {
   },
 };
 
-/** @type {Record<import('../tracks').TrackLook['length'], Record<'tall' | 'short', 'title' | 'label' | 'captionBold'>>} */
+/** @type {Record<import('../words/tracks').TrackLook['length'], Record<'tall' | 'short', 'title' | 'label' | 'captionBold'>>} */
 const HEADLINES = {
   symbol: { tall: 'title', short: 'title' },
   words: { tall: 'label', short: 'label' },

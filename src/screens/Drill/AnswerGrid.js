@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { EvenGrid } from '../../components/EvenGrid';
-import { GAP, useColors } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { useIsShort } from '../../components/useIsShort';
+import { EvenGrid } from '../../components/layout/EvenGrid';
+import { GAP, useColors } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { useIsShort } from '../../components/layout/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 import { Answer } from './Answer';
 import { MOST_IN_VIEW } from './Stage';
 

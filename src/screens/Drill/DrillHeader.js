@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { themedStyles } from '../../components/theme';
+import { IconButton } from '../../components/controls/IconButton';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { themedStyles } from '../../components/look/theme';
 import { scoreOf } from '../../redux/sessions/session';
 
 /** @typedef {import('../../redux/sessions/session').Session} Session */

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { Screen } from '../../components/layout/Screen';
 import { findLesson } from '../../redux/catalogue/lessons';
 import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import {
@@ -8,7 +8,7 @@ import {
   prepareNextRound,
   startRounds,
 } from '../../redux/drill/drillThunks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { DrillHeader } from './DrillHeader';
 import { Meeting } from './Meeting';
 import { QuitDialog } from './QuitDialog';

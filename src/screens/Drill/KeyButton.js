@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { Button } from '../../components/controls/Button';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { playWithKey } from '../../redux/drill/listening';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch } from '../../redux/app/hooks';
 
 /** @param {{sharesRow?: boolean}} props */
 export function KeyButton({ sharesRow }) {

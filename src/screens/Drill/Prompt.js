@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { capitalised } from '../../components/format';
-import { GAP } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { useIsShort } from '../../components/useIsShort';
+import { Button } from '../../components/controls/Button';
+import { Text } from '../../components/look/Text';
+import { capitalised } from '../../components/look/format';
+import { GAP } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { useIsShort } from '../../components/layout/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { playPrompt } from '../../redux/drill/listening';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { MutedNote } from '../SoundNotice';
-import { TRACK_LOOKS } from '../tracks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { MutedNote } from '../shared/SoundNotice';
+import { TRACK_LOOKS } from '../words/tracks';
 import { Speaker } from './Speaker';
 import { MOST_IN_VIEW } from './Stage';
 
@@ -47,7 +47,7 @@ function wordsFor(question, keyName) {
  */
 export function Prompt({ question, keyName }) {
   const dispatch = useAppDispatch();
-  const isUnavailable = useAppSelector(state => state.playback.unavailable);
+  const isUnavailable = useAppSelector(state => state.sound.unavailable);
   const isPaused = useAppSelector(state => state.drill.paused);
   const isMuted = useAppSelector(state => state.settings.volume === 0);
   const isShort = useIsShort();

@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { partEntered, partUndone } from '../../redux/drill/drillSlice';
 import { answerRound } from '../../redux/drill/drillThunks';
 import { playChoice } from '../../redux/drill/listening';
 import { spell } from '../../redux/exercises/spelling';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { SoundNotice } from '../SoundNotice';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { SoundNotice } from '../shared/SoundNotice';
 import { AnswerGrid } from './AnswerGrid';
 import { KeyButton } from './KeyButton';
 import { Prompt } from './Prompt';
 import { Slots } from './Slots';
 import { Stage } from './Stage';
-import { ResultCard } from './result/ResultCard';
+import { ResultCard } from './results/ResultCard';
 
 /**
  * A question and its answers. A tap answers it, or fills a slot of its line.

@@ -1,10 +1,10 @@
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import { answerRound } from '../../redux/drill/drillThunks';
 import { playPrompt } from '../../redux/drill/listening';
 import { isFull } from '../../redux/drill/slots';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 
 /**
  * Replay, Skip and Next, each in its place. A line has Check there until it is scored.

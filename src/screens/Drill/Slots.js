@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { EvenGrid } from '../../components/EvenGrid';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { capitalised } from '../../components/format';
-import { themedStyles } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { EvenGrid } from '../../components/layout/EvenGrid';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { capitalised } from '../../components/look/format';
+import { themedStyles } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { slotChosen } from '../../redux/drill/drillSlice';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { TRACK_LOOKS } from '../tracks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { TRACK_LOOKS } from '../words/tracks';
 import { columnsFor } from './stepRows';
 
 /**

@@ -1,9 +1,9 @@
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/look/Icon';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
 import { hookText, songFor } from '../../redux/catalogue/catalogue';
 import { tunesOf } from '../../redux/catalogue/tunes';
-import { TuneButton } from '../TuneButton';
+import { TuneButton } from '../shared/TuneButton';
 
 /**
  * A sound's tune to play, and its song if that is another.

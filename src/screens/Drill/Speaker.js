@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform, View } from 'react-native';
-import { Disc } from '../../components/Disc';
-import { Touchable } from '../../components/Touchable';
-import { themedStyles } from '../../components/theme';
-import { useReducedMotion } from '../../components/useReducedMotion';
-import { useAppSelector } from '../../redux/hooks';
+import { Disc } from '../../components/look/Disc';
+import { Touchable } from '../../components/controls/Touchable';
+import { themedStyles } from '../../components/look/theme';
+import { useReducedMotion } from '../../components/feedback/useReducedMotion';
+import { useAppSelector } from '../../redux/app/hooks';
 
 /**
  * Its outer ring spreads each time a sound starts.
@@ -12,7 +12,7 @@ import { useAppSelector } from '../../redux/hooks';
  */
 export function Speaker({ size, muted, onPress }) {
   const styles = useStyles();
-  const soundsStarted = useAppSelector(state => state.playback.soundsStarted);
+  const soundsStarted = useAppSelector(state => state.sound.soundsStarted);
   const isStill = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(1));
 

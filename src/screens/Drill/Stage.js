@@ -4,10 +4,10 @@ import {
   View,
   useWindowDimensions,
 } from 'react-native';
-import { GAP } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { useIsShort } from '../../components/useIsShort';
-import { useScrollReset } from '../../components/useScrollReset';
+import { GAP } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { useIsShort } from '../../components/layout/useIsShort';
+import { useScrollReset } from '../../components/layout/useScrollReset';
 
 /** More answers may have to scroll anyway, so the stage keeps room for a result. */
 export const MOST_IN_VIEW = 12;

@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { leaveDrill, pauseDrill } from '../../redux/drill/drillThunks';
 import { playPrompt } from '../../redux/drill/listening';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 
 /**
  * Every way out of a drill: Quit, Android's or the browser's Back, and the last Next.

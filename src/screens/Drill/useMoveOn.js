@@ -1,7 +1,7 @@
 import { use, useEffect, useEffectEvent } from 'react';
-import { isScreenReaderOn } from '../../components/screenReader';
-import { PressGuard } from '../../components/strayPress';
-import { useAppSelector } from '../../redux/hooks';
+import { isScreenReaderOn } from '../../components/feedback/screenReader';
+import { PressGuard } from '../../components/controls/strayPress';
+import { useAppSelector } from '../../redux/app/hooks';
 
 const BEAT_MS = 900;
 

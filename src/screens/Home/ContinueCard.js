@@ -1,7 +1,7 @@
 import { lessonPlan } from '../../redux/drill/pickers/even';
-import { soundsLine } from '../soundsLine';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useStartSession } from '../useStartSession';
+import { soundsLine } from '../words/soundsLine';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useStartSession } from '../shared/useStartSession';
 import { StartCard } from './StartCard';
 
 /** @param {string} words */

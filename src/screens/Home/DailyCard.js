@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { abbreviate, getItem } from '../../redux/catalogue/catalogue';
 import { favouredSounds } from '../../redux/drill/pickers/daily';
 import { selectMemory } from '../../redux/progress/progressSelectors';
-import { namesOf } from '../soundNames';
-import { useShownSelector } from '../useShownSelector';
-import { useStartSession } from '../useStartSession';
+import { namesOf } from '../words/soundNames';
+import { useShownSelector } from '../shared/useShownSelector';
+import { useStartSession } from '../shared/useStartSession';
 import { StartCard } from './StartCard';
 
 const NAMED_SOUNDS = 3;

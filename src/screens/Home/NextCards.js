@@ -1,8 +1,8 @@
 import { selectDailyPlan } from '../../redux/drill/dailySelectors';
 import { nextLesson } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useShownSelector } from '../useShownSelector';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useShownSelector } from '../shared/useShownSelector';
 import { ContinueCard } from './ContinueCard';
 import { DailyCard } from './DailyCard';
 

@@ -1,9 +1,9 @@
-import { Disc } from '../../components/Disc';
-import { Fill } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { GUTTER, RADIUS, themedStyles } from '../../components/theme';
-import { useIsShort } from '../../components/useIsShort';
+import { Disc } from '../../components/look/Disc';
+import { Fill } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { GUTTER, RADIUS, themedStyles } from '../../components/look/theme';
+import { useIsShort } from '../../components/layout/useIsShort';
 
 /**
  * A card that starts a session with one tap.

@@ -1,16 +1,16 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { plural } from '../../components/format';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/look/Icon';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { plural } from '../../components/look/format';
 import {
   selectAnsweredToday,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
 import { STREAK_ANSWERS } from '../../redux/progress/streak';
-import { useShownSelector } from '../useShownSelector';
+import { useShownSelector } from '../shared/useShownSelector';
 
 /**
  * The goal and the streak have different thresholds, so this says where each stands.

@@ -1,18 +1,18 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { percent, plural } from '../../components/format';
-import { useIsShort } from '../../components/useIsShort';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/look/Icon';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { percent, plural } from '../../components/look/format';
+import { useIsShort } from '../../components/layout/useIsShort';
 import { idsOfTrack } from '../../redux/catalogue/catalogue';
 import { TRACKS } from '../../redux/catalogue/tracks';
 import { selectTrackAccuracy } from '../../redux/progress/progressSelectors';
-import { TRACK_LOOKS } from '../tracks';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useShownSelector } from '../useShownSelector';
+import { TRACK_LOOKS } from '../words/tracks';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useShownSelector } from '../shared/useShownSelector';
 
 /** @typedef {import('../../redux/catalogue/tracks').Track} Track */
 /** @typedef {{onOpen: (track: Track) => void, onLocked: () => void}} Ways */

@@ -1,15 +1,15 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
-import { themedStyles } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
-import { groupsOf } from '../../redux/catalogue/groups';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
+import { themedStyles } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { familiesOf } from '../../redux/catalogue/groups';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { accuracyOf } from '../../redux/progress/accuracy';
 import { isSecure as isCellSecure } from '../../redux/progress/secure';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
-import { namesOf } from '../soundNames';
+import { namesOf } from '../words/soundNames';
 import { SecureMark } from './SecureMark';
 
 const COLUMN_TITLES = {
@@ -52,7 +52,7 @@ export function AccuracyGrid({ sounds, evidence }) {
   const isStacked = useIsLargeText();
   const nameStyle = isStacked ? styles.stackedName : styles.name;
   const cellStyle = isStacked ? styles.stackedCell : styles.cell;
-  const families = groupsOf(track)
+  const families = familiesOf(track)
     .map(({ title, itemIds }) => ({
       title,
       members: sounds.filter(sound => itemIds.includes(sound.itemId)),

@@ -1,19 +1,19 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Disc } from '../../components/Disc';
-import { Heading } from '../../components/Heading';
-import { Link } from '../../components/Link';
-import { Fill } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { plural } from '../../components/format';
-import { useAppDispatch } from '../../redux/hooks';
+import { Card } from '../../components/layout/Card';
+import { Disc } from '../../components/look/Disc';
+import { Heading } from '../../components/look/Heading';
+import { Link } from '../../components/controls/Link';
+import { Fill } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { plural } from '../../components/look/format';
+import { useAppDispatch } from '../../redux/app/hooks';
 import { playComparison } from '../../redux/examples/examples';
 import { confusionsOf, modeOfConfusion } from '../../redux/progress/weakSpots';
-import { MutedNote, SoundNotice } from '../SoundNotice';
-import { keyOf, namesOf } from '../soundNames';
-import { useShownSelector } from '../useShownSelector';
+import { MutedNote, SoundNotice } from '../shared/SoundNotice';
+import { listKeyOf, namesOf } from '../words/soundNames';
+import { useShownSelector } from '../shared/useShownSelector';
 
 const SHOWN_AT_FIRST = 4;
 /** There can be hundreds. */
@@ -22,7 +22,7 @@ const SHOWN_NEXT = 20;
 /** @param {{practised: import('../../redux/progress/practised').Practised[]}} props */
 export function Confusions({ practised }) {
   const dispatch = useAppDispatch();
-  const soundingId = useShownSelector(state => state.playback.sounding?.tag);
+  const soundingId = useShownSelector(state => state.sound.sounding?.tag);
   const [tapped, setTapped] = useState('');
   const [count, setCount] = useState(SHOWN_AT_FIRST);
   const confusions = useMemo(() => confusionsOf(practised), [practised]);
@@ -41,7 +41,7 @@ export function Confusions({ practised }) {
       <MutedNote />
       {shown.map(({ sound: asked, answerId, times }) => {
         const { itemId } = asked;
-        const key = `${keyOf(asked)} ${answerId}`;
+        const key = `${listKeyOf(asked)} ${answerId}`;
         const [sound, answer] = [asked, { itemId: answerId }].map(namesOf);
         const heardId = key === tapped ? soundingId : undefined;
         return (

@@ -1,7 +1,7 @@
-import { Fold } from '../../components/Fold';
-import { plural } from '../../components/format';
+import { Fold } from '../../components/controls/Fold';
+import { plural } from '../../components/look/format';
 import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 import { AccuracyGrid } from './AccuracyGrid';
 
 /** With more sounds than this, the grids start folded. */

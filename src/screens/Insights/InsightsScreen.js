@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { BackHeader, Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { BackHeader, Screen } from '../../components/layout/Screen';
 import { weakPlan } from '../../redux/drill/pickers/weak';
 import {
   selectProgress,
@@ -8,10 +8,10 @@ import {
   selectPractised,
   selectWeakest,
 } from '../../redux/progress/progressSelectors';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useStartSession } from '../useStartSession';
-import { useShownSelector } from '../useShownSelector';
-import { useSilenceOnLeaving } from '../useSound';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useStartSession } from '../shared/useStartSession';
+import { useShownSelector } from '../shared/useShownSelector';
+import { useSilenceOnLeaving } from '../shared/useSound';
 import { Confusions } from './Confusions';
 import { Grids } from './Grids';
 import { SecureNote } from './SecureMark';

@@ -1,9 +1,9 @@
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/look/Icon';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
 import { SECURE_DAYS } from '../../redux/progress/memory';
 
-/** @param {{tone?: import('../../components/theme').Tone}} props */
+/** @param {{tone?: import('../../components/look/theme').Tone}} props */
 export const SecureMark = ({ tone }) => (
   <Icon name="shield-checkmark" size={12} tone={tone} />
 );

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
-import { themedStyles } from '../../components/theme';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
+import { themedStyles } from '../../components/look/theme';
 import { WEAK_SOUNDS } from '../../redux/drill/pickers/weak';
 import { isWeak } from '../../redux/progress/weakSpots';
-import { WeakestNote } from '../WeakestNote';
-import { keyOf, namesOf } from '../soundNames';
+import { WeakestNote } from '../shared/WeakestNote';
+import { listKeyOf, namesOf } from '../words/soundNames';
 
 /**
  * The sounds that "Drill weak spots" is built from.
@@ -23,7 +23,7 @@ export function WeakSpots({ ranked }) {
       <View style={styles.chips}>
         {weakest.map(sound => (
           <View
-            key={keyOf(sound)}
+            key={listKeyOf(sound)}
             accessible
             role="group"
             aria-label={`${namesOf(sound).spoken} ${percent(sound.accuracy)}`}

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { Fold } from '../../components/Fold';
-import { Text } from '../../components/Text';
-import { plural } from '../../components/format';
+import { Fold } from '../../components/controls/Fold';
+import { Text } from '../../components/look/Text';
+import { plural } from '../../components/look/format';
 import { getItem, idsOfTrack } from '../../redux/catalogue/catalogue';
-import { groupsOf } from '../../redux/catalogue/groups';
+import { familiesOf } from '../../redux/catalogue/groups';
 import { TRACKS } from '../../redux/catalogue/tracks';
 import { WORDS } from '../../redux/catalogue/words';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 import { SoundRow } from './SoundRow';
 import { WordList } from './WordList';
 
@@ -18,7 +18,7 @@ import { WordList } from './WordList';
 
 /** @param {{track: import('../../redux/catalogue/tracks').Track, onSound: Ways['onSound']}} props */
 function Families({ track, onSound }) {
-  const groups = groupsOf(track);
+  const groups = familiesOf(track);
   return groups.map(({ title, itemIds }) => (
     <View key={title}>
       {groups.length > 1 && (

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { aloud, capitalised } from '../../components/format';
-import { themedStyles } from '../../components/theme';
-import { useSoundingStep } from '../useSound';
+import { Text } from '../../components/look/Text';
+import { aloud, capitalised } from '../../components/look/format';
+import { themedStyles } from '../../components/look/theme';
+import { useSoundingStep } from '../shared/useSound';
 import { formulaOf } from './formulaOf';
 
 /**

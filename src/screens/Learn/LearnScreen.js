@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../../components/Field';
-import { BackHeader, Screen } from '../../components/Screen';
-import { GAP } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { Field } from '../../components/controls/Field';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { GAP } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { prepareSearch } from '../../redux/catalogue/search';
-import { symbolOf } from '../../redux/catalogue/searchTerms';
-import { useAfterPaint } from '../useAfterPaint';
+import { asTyped } from '../../redux/catalogue/searchTerms';
+import { useAfterPaint } from '../shared/useAfterPaint';
 import { Contents } from './Contents';
 import { Matches } from './Matches';
 
@@ -25,7 +25,7 @@ export function LearnScreen({ navigation }) {
   );
   // Kept through a search, so that it comes back at once and as it was left.
   const contents = useMemo(() => <Contents {...ways} />, [ways]);
-  const isSearching = symbolOf(query) !== '';
+  const isSearching = asTyped(query) !== '';
 
   return (
     <Screen

@@ -10,11 +10,11 @@ import {
   type,
   wait,
 } from '../../../testing/learner';
-import { aloud } from '../../components/format';
+import { aloud } from '../../components/look/format';
 import { ITEMS } from '../../redux/catalogue/catalogue';
 import { WORDS } from '../../redux/catalogue/words';
 import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
-import { TRACK_LOOKS } from '../tracks';
+import { TRACK_LOOKS } from '../words/tracks';
 
 const keys = () => screen.getByLabelText(/^Keyboard/).props['aria-label'];
 const rows = () =>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Announced } from '../../components/Announced';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Link } from '../../components/Link';
+import { Announced } from '../../components/feedback/Announced';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Link } from '../../components/controls/Link';
 import { searchItems } from '../../redux/catalogue/search';
 import { searchWords } from '../../redux/catalogue/words';
 import { SoundRow } from './SoundRow';

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { themedStyles } from '../../components/theme';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { themedStyles } from '../../components/look/theme';
 import { songsOf } from '../../redux/catalogue/tunes';
-import { namesOf } from '../soundNames';
-import { TRACK_LOOKS, fullNameOf } from '../tracks';
+import { namesOf } from '../words/soundNames';
+import { TRACK_LOOKS, fullNameOf } from '../words/tracks';
 
 /**
  * @param {object} props

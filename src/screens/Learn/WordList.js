@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { EvenGrid } from '../../components/EvenGrid';
-import { GAP } from '../../components/theme';
-import { useIsLargeText } from '../../components/useIsLargeText';
+import { Button } from '../../components/controls/Button';
+import { EvenGrid } from '../../components/layout/EvenGrid';
+import { GAP } from '../../components/look/theme';
+import { useIsLargeText } from '../../components/layout/useIsLargeText';
 
 /** @typedef {import('../../redux/catalogue/words').Word} Word */
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { BackHeader, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/look/Text';
 import { playExample } from '../../redux/examples/examples';
-import { useAppDispatch } from '../../redux/hooks';
-import { ExampleKeys } from '../ExampleKeys';
-import { MutedNote, SoundNotice } from '../SoundNotice';
-import { namesOf } from '../soundNames';
-import { useSilenceOnLeaving } from '../useSound';
+import { useAppDispatch } from '../../redux/app/hooks';
+import { ExampleKeys } from '../shared/ExampleKeys';
+import { MutedNote, SoundNotice } from '../shared/SoundNotice';
+import { namesOf } from '../words/soundNames';
+import { useSilenceOnLeaving } from '../shared/useSound';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Word'>} props */
 export function WordScreen({ navigation, route }) {

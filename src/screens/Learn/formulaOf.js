@@ -1,4 +1,4 @@
-import { fifthsOf } from '../../redux/catalogue/degrees';
+import { fifthsOf } from '../../redux/music/degrees';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { nameOf } from '../../redux/exercises/noteNames';
 import { notesIn, spell } from '../../redux/exercises/spelling';

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { BackHeader, Screen } from '../../components/Screen';
+import { BackHeader, Screen } from '../../components/layout/Screen';
 import { UNITS } from '../../redux/catalogue/lessons';
 import { lessonPlan } from '../../redux/drill/pickers/even';
 import { countPassed, nextLesson } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useShownSelector } from '../useShownSelector';
-import { useStartSession } from '../useStartSession';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useShownSelector } from '../shared/useShownSelector';
+import { useStartSession } from '../shared/useStartSession';
 import { LessonRow } from './LessonRow';
 import { SkipAheadDialog } from './SkipAheadDialog';
 import { UnitCard } from './UnitCard';

@@ -1,14 +1,14 @@
 import { View, useWindowDimensions } from 'react-native';
-import { Disc } from '../../components/Disc';
-import { Fill } from '../../components/Row';
-import { Stars } from '../../components/Stars';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { percent } from '../../components/format';
-import { RADIUS, themedStyles } from '../../components/theme';
+import { Disc } from '../../components/look/Disc';
+import { Fill } from '../../components/layout/Row';
+import { Stars } from '../../components/feedback/Stars';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { percent } from '../../components/look/format';
+import { RADIUS, themedStyles } from '../../components/look/theme';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { starsFor } from '../../redux/progress/path';
-import { soundsLine } from '../soundsLine';
+import { soundsLine } from '../words/soundsLine';
 
 const DISCS = /** @type {const} */ ({
   passed: { icon: 'checkmark', fill: 'right' },

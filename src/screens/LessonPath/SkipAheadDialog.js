@@ -1,8 +1,8 @@
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Dialog } from '../../components/layout/Dialog';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
 
 /**

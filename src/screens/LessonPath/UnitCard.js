@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Fill, Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/look/Icon';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Fill, Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
 import { UNIT_ICONS } from './unitIcons';
 
 /**

@@ -1,4 +1,4 @@
-/** @type {Record<string, import('../../components/Icon').IconName>} */
+/** @type {Record<string, import('../../components/look/Icon').IconName>} */
 export const UNIT_ICONS = {
   'unit-basics': 'footsteps',
   'unit-intervals': 'swap-vertical',

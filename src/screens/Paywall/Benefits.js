@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { RADIUS, themedStyles } from '../../components/theme';
-import { useIsShort } from '../../components/useIsShort';
+import { Icon } from '../../components/look/Icon';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { RADIUS, themedStyles } from '../../components/look/theme';
+import { useIsShort } from '../../components/layout/useIsShort';
 import { LESSONS } from '../../redux/catalogue/lessons';
-import { allOf } from './premiumCounts';
+import { allOf } from '../shared/premium/premiumCounts';
 
 export function Benefits() {
   const styles = useStyles();

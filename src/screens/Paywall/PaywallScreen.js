@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { BackHeader, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/look/Text';
 import { paywallClosed } from '../../redux/entitlement/shopSlice';
 import { askShop } from '../../redux/entitlement/shopThunks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { Benefits } from './Benefits';
 import { Plans } from './Plans';
-import { PolicyLinks } from './PolicyLinks';
-import { RestoreButton } from './RestoreButton';
+import { PolicyLinks } from '../shared/premium/PolicyLinks';
+import { RestoreButton } from '../shared/premium/RestoreButton';
 import { ShopLabel } from './ShopLabel';
-import { PendingNotice } from './ShopNotices';
+import { PendingNotice } from '../shared/premium/ShopNotices';
 import { RENEWAL_TERMS } from './policies';
 
 /**

@@ -1,17 +1,25 @@
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { Fill, Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { capitalised } from '../../components/format';
-import { GAP, RADIUS, themedStyles, useColors } from '../../components/theme';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/look/Icon';
+import { Notice } from '../../components/feedback/Notice';
+import { Fill, Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { Touchable } from '../../components/controls/Touchable';
+import { capitalised } from '../../components/look/format';
+import {
+  GAP,
+  RADIUS,
+  themedStyles,
+  useColors,
+} from '../../components/look/theme';
 import { askShop, buy } from '../../redux/entitlement/shopThunks';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { PURCHASES_BLOCKED, SlowShopNotice } from './ShopNotices';
-import { warningsBeforeBuying } from './overlapWords';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import {
+  PURCHASES_BLOCKED,
+  SlowShopNotice,
+} from '../shared/premium/ShopNotices';
+import { warningsBeforeBuying } from '../shared/premium/overlapWords';
 
 const WORDS = {
   weekly: { period: 'a week', terms: 'Renews every week' },

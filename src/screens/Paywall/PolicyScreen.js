@@ -1,8 +1,8 @@
 import { Linking, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Heading } from '../../components/Heading';
-import { BackHeader, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Heading } from '../../components/look/Heading';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/look/Text';
 import { POLICIES, POLICY_LINKS } from './policies';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Policy'>} props */

@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Notice } from '../../components/Notice';
-import { GAP, GUTTER } from '../../components/theme';
+import { Notice } from '../../components/feedback/Notice';
+import { GAP, GUTTER } from '../../components/look/theme';
 import { isRunning } from '../../redux/drill/drillSlice';
 import { confirmationDismissed } from '../../redux/entitlement/shopSlice';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { adviceAfterBuying, namesOf } from './overlapWords';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { adviceAfterBuying, planNames } from '../shared/premium/overlapWords';
 
 /**
  * Shown above whichever screen is open, since an approval can come at any
@@ -17,7 +17,7 @@ export function PurchaseConfirmation() {
       shop.confirming.length > 0 &&
       !isRunning(drill) &&
       [
-        `Thank you. You have the ${namesOf(shop.confirming, 'Premium plan')}.`,
+        `Thank you. You have the ${planNames(shop.confirming, 'Premium plan')}.`,
         adviceAfterBuying(shop, entitlement),
       ]
         .filter(Boolean)

@@ -1,4 +1,4 @@
-import { Text } from '../../components/Text';
+import { Text } from '../../components/look/Text';
 
 export const ShopLabel = () => (
   <Text variant="captionBold" tone="warm" centered>

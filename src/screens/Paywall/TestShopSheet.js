@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { Text } from '../../components/Text';
-import { capitalised } from '../../components/format';
+import { Button } from '../../components/controls/Button';
+import { Dialog } from '../../components/layout/Dialog';
+import { Text } from '../../components/look/Text';
+import { capitalised } from '../../components/look/format';
 import { priceOf } from '../../redux/entitlement/testShopShapes';
 
 /** @typedef {{title: string, choices: Record<string, () => void>}} Sheet */

@@ -1,4 +1,8 @@
-import { FREE_LESSONS, PREMIUM_LESSONS, allOf } from './premiumCounts';
+import {
+  FREE_LESSONS,
+  PREMIUM_LESSONS,
+  allOf,
+} from '../shared/premium/premiumCounts';
 
 /**
  * Where the owner publishes the policies. The app shows its own copies offline,

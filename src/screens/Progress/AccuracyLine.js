@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
-import { useColors } from '../../components/theme';
-import { useWidth } from '../../components/useWidth';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
+import { useColors } from '../../components/look/theme';
+import { useWidth } from '../../components/layout/useWidth';
 import { CHART_DAYS } from '../../redux/progress/accuracy';
-import { shortDate } from '../dateWords';
+import { shortDate } from '../words/dates';
 import { selectRecentDays } from '../../redux/progress/progressSelectors';
-import { useShownSelector } from '../useShownSelector';
+import { useShownSelector } from '../shared/useShownSelector';
 
 const PLOT_HEIGHT = 120;
 /** Half a tick's line, so that each tick centres on its rule. */

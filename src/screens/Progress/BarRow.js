@@ -1,7 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
 
 /**
  * A name, its bar and its figure. With large text the bar moves under the name.

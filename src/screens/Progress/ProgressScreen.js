@@ -1,20 +1,20 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { BackHeader, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { plural } from '../../components/format';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/look/Text';
+import { plural } from '../../components/look/format';
 import { LESSONS } from '../../redux/catalogue/lessons';
 import { lessonPlan } from '../../redux/drill/pickers/even';
 import {
   selectHasPractised,
   selectStreaks,
 } from '../../redux/progress/progressSelectors';
-import { useNeedsPremium } from '../useNeedsPremium';
-import { useStartSession } from '../useStartSession';
-import { useShownSelector } from '../useShownSelector';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useStartSession } from '../shared/useStartSession';
+import { useShownSelector } from '../shared/useShownSelector';
 import { AccuracyLine } from './AccuracyLine';
 import { TrackBars } from './TrackBars';
 import { WeakestList } from './WeakestList';

@@ -1,19 +1,19 @@
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
-import { themedStyles, useColors } from '../../components/theme';
-import { useWidth } from '../../components/useWidth';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
+import { themedStyles, useColors } from '../../components/look/theme';
+import { useWidth } from '../../components/layout/useWidth';
 import { SECURE_DAYS } from '../../redux/progress/memory';
 import {
   selectSecure,
   selectTrackAccuracy,
 } from '../../redux/progress/progressSelectors';
-import { TRACK_LOOKS } from '../tracks';
-import { useShownSelector } from '../useShownSelector';
+import { TRACK_LOOKS } from '../words/tracks';
+import { useShownSelector } from '../shared/useShownSelector';
 import { BarRow } from './BarRow';
 
 const THICKNESS = 8;

@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Fill } from '../../components/Row';
-import { Touchable } from '../../components/Touchable';
-import { percent } from '../../components/format';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Icon } from '../../components/look/Icon';
+import { ProgressBar } from '../../components/feedback/ProgressBar';
+import { Fill } from '../../components/layout/Row';
+import { Touchable } from '../../components/controls/Touchable';
+import { percent } from '../../components/look/format';
 import { selectWeakest } from '../../redux/progress/progressSelectors';
 import { isWeak } from '../../redux/progress/weakSpots';
-import { WeakestNote } from '../WeakestNote';
-import { keyOf, namesOf } from '../soundNames';
-import { useShownSelector } from '../useShownSelector';
+import { WeakestNote } from '../shared/WeakestNote';
+import { listKeyOf, namesOf } from '../words/soundNames';
+import { useShownSelector } from '../shared/useShownSelector';
 import { BarRow } from './BarRow';
 
 const SHOWN = 5;
@@ -24,7 +24,7 @@ export function WeakestList({ onOpen }) {
       <WeakestNote weakest={weakest} />
       {weakest.map(sound => (
         <Touchable
-          key={keyOf(sound)}
+          key={listKeyOf(sound)}
           label={`${namesOf(sound).spoken}, ${percent(sound.accuracy)} right`}
           accessibilityHint="Opens it in Learn"
           onPress={() => onOpen(sound.itemId)}

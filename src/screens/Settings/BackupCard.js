@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Text } from '../../components/look/Text';
 import { needRoom, pickFile } from '../../redux/backup/files';
 import { mergeBackup } from '../../redux/backup/mergeBackup';
 import { MAX_FILE_BYTES, inspectBackup } from '../../redux/backup/readBackup';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch } from '../../redux/app/hooks';
 import { describeAdded } from './backupWords';
 import { JobStatus } from './JobStatus';
 import { RestoreDialog } from './RestoreDialog';

@@ -1,6 +1,6 @@
-import { LabelledProgress } from '../../components/LabelledProgress';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
+import { LabelledProgress } from '../../components/feedback/LabelledProgress';
+import { Notice } from '../../components/feedback/Notice';
+import { Text } from '../../components/look/Text';
 
 /**
  * How far a save or a restore has come, and then how it ended.

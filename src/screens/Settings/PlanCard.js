@@ -1,18 +1,18 @@
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Disc } from '../../components/Disc';
-import { Heading } from '../../components/Heading';
-import { Problem } from '../../components/Problem';
-import { Fill, Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Disc } from '../../components/look/Disc';
+import { Heading } from '../../components/look/Heading';
+import { Problem } from '../../components/feedback/Problem';
+import { Fill, Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
 import { hasLifetime } from '../../redux/entitlement/entitlementSlice';
 import { manageSubscription } from '../../redux/entitlement/shopThunks';
-import { useAppSelector } from '../../redux/hooks';
-import { longDate } from '../dateWords';
-import { RestoreButton } from '../Paywall/RestoreButton';
-import { PendingNotice } from '../Paywall/ShopNotices';
-import { FREE_LESSONS, allOf } from '../Paywall/premiumCounts';
-import { useErrand } from '../Paywall/useErrand';
+import { useAppSelector } from '../../redux/app/hooks';
+import { longDate } from '../words/dates';
+import { RestoreButton } from '../shared/premium/RestoreButton';
+import { PendingNotice } from '../shared/premium/ShopNotices';
+import { FREE_LESSONS, allOf } from '../shared/premium/premiumCounts';
+import { useErrand } from '../shared/premium/useErrand';
 
 /** @param {import('../../redux/entitlement/entitlementSlice').Entitlement} entitlement */
 function describe({ plan, active, subscription, expiresAt }) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
-import { Field } from '../../components/Field';
-import { Problem } from '../../components/Problem';
-import { Text } from '../../components/Text';
-import { useAppDispatch } from '../../redux/hooks';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Dialog } from '../../components/layout/Dialog';
+import { Field } from '../../components/controls/Field';
+import { Problem } from '../../components/feedback/Problem';
+import { Text } from '../../components/look/Text';
+import { useAppDispatch } from '../../redux/app/hooks';
 import {
   RESET_WORD,
   matchResetWord,

@@ -1,10 +1,10 @@
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
+import { Dialog } from '../../components/layout/Dialog';
+import { Text } from '../../components/look/Text';
 import { selectTakesSettings } from '../../redux/backup/mergeBackup';
-import { useAppSelector } from '../../redux/hooks';
-import { longDate } from '../dateWords';
+import { useAppSelector } from '../../redux/app/hooks';
+import { longDate } from '../words/dates';
 import { holdings } from './backupWords';
 import { JobStatus } from './JobStatus';
 

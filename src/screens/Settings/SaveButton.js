@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { saveBackup } from '../../redux/backup/saveBackup';
-import { useAppDispatch } from '../../redux/hooks';
+import { useAppDispatch } from '../../redux/app/hooks';
 import { describeSaved } from './backupWords';
 
 /** @param {{job: import('./useBackupJob').BackupJob, title: string, disabled?: boolean}} props */

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Choice } from '../../components/Choice';
-import { Notice } from '../../components/Notice';
-import { BackHeader, Screen } from '../../components/Screen';
-import { StepSlider } from '../../components/StepSlider';
-import { Text } from '../../components/Text';
-import { Toggle } from '../../components/Toggle';
-import { percent, plural } from '../../components/format';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Choice } from '../../components/controls/Choice';
+import { Notice } from '../../components/feedback/Notice';
+import { BackHeader, Screen } from '../../components/layout/Screen';
+import { StepSlider } from '../../components/controls/StepSlider';
+import { Text } from '../../components/look/Text';
+import { Toggle } from '../../components/controls/Toggle';
+import { percent, plural } from '../../components/look/format';
 import { selectIsUnpractised } from '../../redux/backup/mergeBackup';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { STREAK_ANSWERS } from '../../redux/progress/streak';
 import {
   LIMITS,
@@ -18,9 +18,9 @@ import {
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
 import { playSample, playTimbreSample } from '../../redux/examples/examples';
-import { PolicyLinks } from '../Paywall/PolicyLinks';
-import { SoundNotice } from '../SoundNotice';
-import { useSilenceOnLeaving } from '../useSound';
+import { PolicyLinks } from '../shared/premium/PolicyLinks';
+import { SoundNotice } from '../shared/SoundNotice';
+import { useSilenceOnLeaving } from '../shared/useSound';
 import { BackupCard } from './BackupCard';
 import { PlanCard } from './PlanCard';
 import { ResetDialog } from './ResetDialog';

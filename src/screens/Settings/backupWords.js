@@ -1,4 +1,4 @@
-import { listed, plural } from '../../components/format';
+import { listed, plural } from '../../components/look/format';
 
 /** @typedef {import('./useBackupJob').Outcome} Outcome */
 

@@ -5,12 +5,12 @@ import {
   ScrollView,
   StyleSheet,
 } from 'react-native';
-import { Button } from '../../components/Button';
-import { LabelledProgress } from '../../components/LabelledProgress';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { GUTTER, useColors } from '../../components/theme';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { Button } from '../../components/controls/Button';
+import { LabelledProgress } from '../../components/feedback/LabelledProgress';
+import { Notice } from '../../components/feedback/Notice';
+import { Text } from '../../components/look/Text';
+import { GUTTER, useColors } from '../../components/look/theme';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { openStorage } from '../../redux/persistence/openStorage';
 
 const SLOW_MS = 500;

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Notice } from '../../components/Notice';
-import { plural } from '../../components/format';
-import { GAP, GUTTER } from '../../components/theme';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { Notice } from '../../components/feedback/Notice';
+import { plural } from '../../components/look/format';
+import { GAP, GUTTER } from '../../components/look/theme';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import {
   ENTITLEMENT_KEY,
   PRACTICE_KEY,

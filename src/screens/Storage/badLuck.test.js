@@ -18,7 +18,7 @@ import {
   type,
   wait,
 } from '../../../testing/learner';
-import { seededRandom } from '../../redux/random';
+import { seededRandom } from '../../redux/base/random';
 
 /** Buys, passes a lesson, saves a preset, resets and practises on. Gives the state before each write. */
 async function liveALittle(seed, failureRate) {

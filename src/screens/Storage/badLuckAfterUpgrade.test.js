@@ -14,7 +14,7 @@ import {
   wait,
 } from '../../../testing/learner';
 import version2 from '../../redux/persistence/fixtures/version-2.json';
-import { seededRandom } from '../../redux/random';
+import { seededRandom } from '../../redux/base/random';
 
 const MELODY_NOTES = 4;
 

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Moment } from '../../components/Moment';
-import { Fill } from '../../components/Row';
-import { Text } from '../../components/Text';
-import { useAppSelector } from '../../redux/hooks';
+import { Card } from '../../components/layout/Card';
+import { Icon } from '../../components/look/Icon';
+import { Moment } from '../../components/feedback/Moment';
+import { Fill } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
+import { useAppSelector } from '../../redux/app/hooks';
 import {
   selectAnsweredToday,
   selectStreaks,

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Heading } from '../../components/Heading';
-import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
+import { Row } from '../../components/layout/Row';
+import { Text } from '../../components/look/Text';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { playComparison } from '../../redux/examples/examples';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
-import { MutedNote, SoundNotice } from '../SoundNotice';
+import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 
 /** @param {number} times */
 const howOften = times => ['once', 'twice'][times - 1] ?? `${times} times`;
@@ -16,7 +16,7 @@ const howOften = times => ['once', 'twice'][times - 1] ?? `${times} times`;
 /** @param {{missed: ReturnType<typeof import('../../redux/drill/missed').missedSounds>}} props */
 export function MissedList({ missed }) {
   const dispatch = useAppDispatch();
-  const soundingId = useAppSelector(state => state.playback.sounding?.tag);
+  const soundingId = useAppSelector(state => state.sound.sounding?.tag);
   const [tapped, setTapped] = useState('');
   const flexBasis = 120 * useWindowDimensions().fontScale;
 

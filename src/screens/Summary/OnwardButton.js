@@ -1,10 +1,10 @@
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { selectDailyPlan } from '../../redux/drill/dailySelectors';
 import { lessonPlan } from '../../redux/drill/pickers/even';
-import { useAppSelector } from '../../redux/hooks';
+import { useAppSelector } from '../../redux/app/hooks';
 import { nextLesson } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
-import { useNeedsPremium } from '../useNeedsPremium';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
 
 /**
  * The main button after a lesson.

@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { Text } from '../../components/look/Text';
 import { getItem } from '../../redux/catalogue/catalogue';
 
 /** @param {{plan: import('../../redux/drill/pickers/pickers').Plan, onStart: () => void}} props */

@@ -1,5 +1,5 @@
-import { Notice } from '../../components/Notice';
-import { useNeedsPremium } from '../useNeedsPremium';
+import { Notice } from '../../components/feedback/Notice';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
 
 /**
  * What a pass did for the path, if anything.

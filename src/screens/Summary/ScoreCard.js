@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { Disc } from '../../components/Disc';
-import { Moment } from '../../components/Moment';
-import { Stars } from '../../components/Stars';
-import { Text } from '../../components/Text';
-import { percent } from '../../components/format';
-import { useIsShort } from '../../components/useIsShort';
+import { Card } from '../../components/layout/Card';
+import { Disc } from '../../components/look/Disc';
+import { Moment } from '../../components/feedback/Moment';
+import { Stars } from '../../components/feedback/Stars';
+import { Text } from '../../components/look/Text';
+import { percent } from '../../components/look/format';
+import { useIsShort } from '../../components/layout/useIsShort';
 import { scoreOf } from '../../redux/sessions/session';
 
 const VERDICTS = /** @type {const} */ ({

@@ -2,7 +2,7 @@ import { getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../../catalogue/tracks';
 import { cellsOf } from '../../progress/cells';
 import { needOf } from '../../progress/memory';
-import { drawOne } from '../../random';
+import { drawOne } from '../../base/random';
 import { drawTarget, targetsOf } from './draw';
 
 /** @typedef {import('../../catalogue/catalogue').Pool} Pool */

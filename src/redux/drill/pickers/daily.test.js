@@ -3,7 +3,7 @@ import { knowing, playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { LESSONS } from '../../catalogue/lessons';
-import { seededRandom } from '../../random';
+import { seededRandom } from '../../base/random';
 import { dailyPlan, favouredSounds, pickDaily } from './daily';
 import { retryPlan } from './retry';
 

@@ -1,4 +1,4 @@
-import { drawOne, drawWeighted } from '../../random';
+import { drawOne, drawWeighted } from '../../base/random';
 
 /** @typedef {import('../../exercises/exercises').Target} Target */
 
@@ -78,7 +78,7 @@ export const stillOwed = (debts, asked) => asked.reduce(afterAsking, debts);
  * @param {Debt[]} [options.owed]
  * @param {number} [options.roundsLeft] If not all the session's.
  * @param {import('./pickers').Situation} situation
- * @param {import('../../random').Random} random
+ * @param {import('../../base/random').Random} random
  */
 export function drawTarget(options, { plan, asked }, random) {
   const {

@@ -5,7 +5,7 @@ import { LESSONS } from '../../catalogue/lessons';
 import { SETS } from '../../catalogue/sets';
 import { TRACKS } from '../../catalogue/tracks';
 import { problemsOf } from '../../presets/form';
-import { seededRandom } from '../../random';
+import { seededRandom } from '../../base/random';
 import { customPlan, lessonPlan, setPlan } from './even';
 import { pick } from './pickers';
 

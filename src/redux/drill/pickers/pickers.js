@@ -28,7 +28,7 @@ import { pickWeak } from './weak';
  * @property {string} today
  */
 
-/** @typedef {(situation: Situation, random: import('../../random').Random) => Target} Picker */
+/** @typedef {(situation: Situation, random: import('../../base/random').Random) => Target} Picker */
 
 /** @type {Record<Plan['picker'], Picker>} */
 const PICKERS = {

@@ -3,7 +3,7 @@ import { knowing, playOut, repeatsIn } from '../../../../testing/playOut';
 import { idsOfTrack } from '../../catalogue/catalogue';
 import { LESSONS } from '../../catalogue/lessons';
 import { MODES } from '../../catalogue/tracks';
-import { seededRandom } from '../../random';
+import { seededRandom } from '../../base/random';
 import { customPlan, lessonPlan } from './even';
 import { retryPlan } from './retry';
 

@@ -7,7 +7,7 @@ import { unplayableIn } from '../../exercises/dictation';
 import { TRAITS } from '../../catalogue/tracks';
 import { practisedIn } from '../../progress/practised';
 import { rankWeakest } from '../../progress/weakSpots';
-import { seededRandom } from '../../random';
+import { seededRandom } from '../../base/random';
 import { weakPlan } from './weak';
 
 const rankedAfter = runs =>

@@ -23,7 +23,7 @@ const ENDS_WELL = {
   classical: (before, last) => Boolean(CADENCES[last]?.includes(before)),
 };
 
-/** @typedef {import('./search').Option<string>} Option */
+/** @typedef {import('../../music/lines/search').Option<string>} Option */
 
 /** @param {number[]} numbers */
 const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0);
@@ -35,7 +35,7 @@ const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0);
  * @param {import('../../catalogue/catalogue').Pool & {length: number}} pool
  * @param {import('../../catalogue/catalogue').Key} key
  * @param {string} targetId
- * @returns {import('./search').Rules<string>}
+ * @returns {import('../../music/lines/search').Rules<string>}
  */
 export function chordLineRules(
   { itemIds, length, style = 'pop' },

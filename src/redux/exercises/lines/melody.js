@@ -1,4 +1,4 @@
-import { pitchClassOf } from '../../catalogue/degrees';
+import { pitchClassOf } from '../../music/degrees';
 import { placesOf } from '../degreeSteps';
 
 /** The weights come from 219 public-domain tunes of the Open Hymnal Project. */
@@ -75,7 +75,7 @@ function degreeWeight(degree, third, position) {
  * @param {import('../../catalogue/catalogue').Pool & {length: number}} pool
  * @param {import('../../catalogue/catalogue').Key} key
  * @param {string} targetId
- * @returns {import('./search').Rules<Note>}
+ * @returns {import('../../music/lines/search').Rules<Note>}
  */
 export function melodyRules(
   { itemIds, length, range = USUAL_RANGE },

@@ -17,8 +17,8 @@ import {
 import { ITEMS, getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { exampleOf } from '../../exercises/exercises';
 import { TONICS } from '../../exercises/key';
-import { chordIn } from '../../exercises/voicing/chordShapes';
-import { openVoicingsOf } from '../../exercises/voicing/openChords';
+import { chordIn } from '../../music/voicing/chordShapes';
+import { openVoicingsOf } from '../../music/voicing/openChords';
 import { stepOf } from '../steps';
 import { TIMBRES, renderNote } from './renderNote';
 

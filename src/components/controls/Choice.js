@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { EvenGrid } from '../layout/EvenGrid';
+import { Option } from './Option';
+import { Text } from '../look/Text';
+import { capitalised } from '../look/format';
+import { GAP } from '../look/theme';
+import { useIsLargeText } from '../layout/useIsLargeText';
+
+/**
+ * A row of radio buttons.
+ * @template {string} Value
+ * @param {object} props
+ * @param {string} props.title
+ * @param {Value[]} props.options
+ * @param {Value} props.value
+ * @param {(option: Value) => void} props.onChange
+ * @param {(option: Value) => string} [props.format]
+ * @param {() => void} [props.onSettle] Called after each tap, on the chosen option too.
+ */
+export function Choice({
+  title,
+  options,
+  value,
+  onChange,
+  format = capitalised,
+  onSettle,
+}) {
+  const columns = useIsLargeText() ? 2 : 3;
+  return (
+    <View role="radiogroup" aria-label={title} style={styles.group}>
+      <Text variant="label">{title}</Text>
+      <EvenGrid columns={columns} gap={GAP}>
+        {options.map(option => (
+          <Option
+            key={option}
+            role="radio"
+            title={format(option)}
+            checked={option === value}
+            onPress={() => {
+              onChange(option);
+              onSettle?.();
+            }}
+          />
+        ))}
+      </EvenGrid>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: GAP } });

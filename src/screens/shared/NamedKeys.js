@@ -1,0 +1,39 @@
+import { Keyboard, marked } from '../../components/music/Keyboard';
+import { aloud } from '../../components/look/format';
+import { withOctave } from '../../redux/exercises/noteNames';
+import { useSoundingStep } from './useSound';
+
+/** @typedef {import('../../redux/exercises/spelling').Note} Note */
+
+/** @param {Note[]} notes */
+const pitchesOf = notes => notes.map(note => note.midi);
+
+/**
+ * Some notes on a keyboard, by name. Whatever plays lights its keys.
+ * @param {object} props
+ * @param {Note[]} props.notes
+ * @param {import('../../components/music/Keyboard').Mark} props.mark
+ * @param {Record<number, import('../../components/music/Keyboard').Mark>} [props.exceptions]
+ * @param {Note[]} [props.others] To make room for, and to name as they sound.
+ * @param {number} props.height
+ */
+export function NamedKeys({ notes, mark, exceptions, others = [], height }) {
+  const sounding = useSoundingStep()?.pitches ?? [];
+  const known = [...others, ...notes];
+  const byPitch = new Map(known.map(note => [note.midi, note]));
+  const lit = sounding.flatMap(midi => byPitch.get(midi) ?? []);
+  const spoken = (lit.length > 0 ? lit : notes).map(withOctave).join(', ');
+  return (
+    <Keyboard
+      label={`Keyboard: ${aloud(spoken)}`}
+      marks={{
+        ...marked(pitchesOf(notes), mark),
+        ...exceptions,
+        ...marked(sounding, 'sounding'),
+      }}
+      names={Object.fromEntries(known.map(({ midi, name }) => [midi, name]))}
+      range={pitchesOf(known)}
+      height={height}
+    />
+  );
+}
