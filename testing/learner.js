@@ -19,6 +19,9 @@ export const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 let app;
 
+/** For a test that must be told what it cannot hear. */
+export let appStore;
+
 /** The store behind the app that was opened last. */
 export let appShop;
 
@@ -48,7 +51,8 @@ export async function openApp(
     clock: Date,
     random: seededRandom(7),
   };
-  app = <App store={launch(device)} />;
+  appStore = launch(device);
+  app = <App store={appStore} />;
   render(app);
   await wait(50);
   return storage;

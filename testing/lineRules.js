@@ -1,5 +1,6 @@
 /** The rules of melodies and chord lines in docs/music.md, written apart from the generators. */
 import items from '../src/redux/catalogue/items.json';
+import chordMoves from '../src/redux/music/lines/chordMoves.json';
 import { cadenceOf } from './harmonyTeacher';
 
 const { abs, max, min } = Math;
@@ -46,7 +47,7 @@ export function chordLinesOf({ itemIds, length, style }, key) {
   let lines = [[key === 'major' ? 'num-1' : 'num-1m']];
   while (lines[0]?.length < length) {
     lines = lines.flatMap(line => {
-      const next = ITEMS[line.at(-1)].next[`${style}-${key}`] ?? {};
+      const next = chordMoves[style][key][ITEMS[line.at(-1)].abbrev] ?? {};
       return itemIds
         .filter(id => next[ITEMS[id].abbrev] > 0)
         .map(id => line.concat(id));

@@ -1,7 +1,7 @@
 import { pick } from '../src/redux/drill/pickers/pickers';
 import { attemptsFor, openingOf } from '../src/redux/drill/record';
 import { localDate } from '../src/redux/base/dates';
-import { ask } from '../src/redux/exercises/exercises';
+import { ask, mark } from '../src/redux/exercises/exercises';
 import {
   noProgress,
   tallyAttempt,
@@ -35,7 +35,7 @@ export function playOut(plan, random, options = {}) {
     );
     const previous = questions.at(-1);
     const question = ask(target, { settings, previous, random, rootMidi });
-    const attempts = attemptsFor(question, answer(question), {
+    const attempts = attemptsFor(question, mark(question, answer(question)), {
       sessionId: opening.id,
       round,
       responseMs: 1500,

@@ -1,6 +1,7 @@
 /** What the check takes from the app. `appCode.mjs` bundles it. */
 export { ask, exampleOf } from '../../../src/redux/exercises/exercises';
 export { createAudio } from '../../../src/redux/playback/audio';
+export { perform } from '../../../src/redux/playback/steps';
 export { createPlayer } from '../../../src/redux/playback/player';
 export {
   TIMBRES,

@@ -3,18 +3,18 @@
 const settings = { range: 'mid', tempoBpm: 100 };
 
 const example = (app, itemId, mode) =>
-  app.exampleOf({ itemId, mode }, settings).steps;
+  app.perform(app.exampleOf({ itemId, mode }, settings).passage);
 const interval = app => example(app, 'int-p5', 'ascending');
 const chord = app => example(app, 'chord-dom13', 'harmonic');
 
 /** A cadence, its rest, and a melody to take down. */
 function keyAndLine(app) {
   const itemIds = ['deg-1', 'deg-2', 'deg-3', 'deg-5'];
-  const { key, steps } = app.ask(
+  const { lead, passage } = app.ask(
     { pool: { exercise: 'dictation', itemIds }, itemId: 'deg-3' },
     { settings, random: app.seededRandom(1) },
   );
-  return [...key.cadence, ...steps];
+  return [lead.cadence, passage].flatMap(app.perform);
 }
 
 const plays = stepsOf => phone => phone.play(stepsOf(phone.app));

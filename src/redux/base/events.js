@@ -23,6 +23,7 @@ export const sessionStarted = createAction('sessionStarted');
  * @type {Event<{
  *   opening: import('../sessions/session').Opening,
  *   attempts: import('../sessions/session').Attempt[],
+ *   response: unknown,
  * }>}
  */
 export const roundAnswered = createAction('roundAnswered');

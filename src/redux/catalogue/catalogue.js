@@ -3,7 +3,7 @@ import { TRACKS, TRAITS } from './tracks';
 
 /** @typedef {import('./tracks').Mode} Mode */
 /** @typedef {import('./tracks').Track} Track */
-/** @typedef {'major' | 'minor'} Key */
+/** @typedef {import('../music/keys').Quality} Quality */
 
 /**
  * A song to remember a sound by.
@@ -22,6 +22,7 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {Track} track
  * @property {string} name
  * @property {string} abbrev
+ * @property {string} [afterRoot] What follows a root in its title, as in Dm7 or D Dorian.
  * @property {string} spoken What a screen reader calls it.
  * @property {string[]} aliases Its other names and symbols, for search.
  * @property {string} formula Its degrees from the bass up, as in `1 ♭3 5`, or its numerals.
@@ -29,11 +30,10 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {string} [inversionOf] The chord in root position.
  * @property {number} [inversion] From 1.
  * @property {string[]} [numerals] A progression's chords, or a chord of a key.
- * @property {Record<Key, string[]>} [forms] A cadence's phrases, as numerals.
+ * @property {Record<Quality, string[]>} [forms] A cadence's phrases, as numerals.
  * @property {boolean} [closes] Whether a cadence ends with do on top.
  * @property {string} [bothNames] A cadence's, as in Perfect (authentic).
  * @property {string} [solfege] A degree's syllable.
- * @property {Record<string, Record<string, number> | undefined>} [next] By style and key, the weights of the numerals that follow a chord.
  * @property {string} description
  * @property {Hook[]} hooks
  * @property {boolean} premium
@@ -48,11 +48,11 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {Mode[]} modes
  * @property {number} [rounds] Its share of a session of several pools.
  * @property {'open'} [voicing] Of chords.
- * @property {Key[]} [keys]
+ * @property {Quality[]} [keys]
  * @property {number} [keyRounds] How long a key is kept, if not five rounds.
  * @property {number} [length] Of a line, with the tonic chord that starts one.
  * @property {number[]} [range] A melody's lowest and highest note, from the tonic.
- * @property {'pop' | 'classical'} [style] Of a line of chords.
+ * @property {import('../music/lines/chordLine').Style} [style] Of a line of chords.
  */
 
 export const ITEMS = /** @type {Item[]} */ (itemData);
@@ -86,48 +86,7 @@ export const trackOf = itemIds =>
     : 'mixed';
 
 /**
- * `abbreviate(['int-maj3', 'int-p5'])` → `'M3 · P5'`
- * @param {string[]} itemIds
+ * The degrees of an interval, a chord or a scale, from the bass up.
+ * @param {string} id
  */
-export const abbreviate = itemIds =>
-  itemIds
-    .map(id =>
-      traitsOf(id).listedBy === 'name'
-        ? getItem(id).name
-        : getItem(id).abbrev.replaceAll(' ', '\u00A0'),
-    )
-    .join('\u00A0· ');
-
-/** @type {Record<string, string>} */
-const MOTIONS = {
-  ascending: 'rising',
-  descending: 'falling',
-  harmonic: 'at once',
-};
-
-/**
- * Of some songs, the one that runs in a direction. Without one it is the first,
- * and `contrast` says how that differs.
- * @template {{direction?: string}} Song
- * @param {Song[]} songs
- * @param {Mode} mode
- */
-export function songFor(songs, mode) {
-  const song = songs.find(each => each.direction === mode) ?? songs.at(0);
-  const direction = song?.direction ?? mode;
-  const contrast =
-    direction === mode
-      ? ''
-      : ` (${MOTIONS[direction]} there, ${MOTIONS[mode]} here)`;
-  return { song, contrast };
-}
-
-/**
- * The song to remember a sound by, if it has one.
- * @param {Item} item
- * @param {Mode} mode
- */
-export function hookText({ hooks }, mode) {
-  const { song, contrast } = songFor(hooks, mode);
-  return song && `${song.title}, ${song.by}: ${song.where}${contrast}`;
-}
+export const degreesOf = id => getItem(id).formula.split(' ');

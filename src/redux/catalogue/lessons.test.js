@@ -1,4 +1,4 @@
-import { abbreviate } from './catalogue';
+import { getItem } from './catalogue';
 import { LESSONS, findLesson, leadingUpTo, newSoundsOf } from './lessons';
 
 test.each([
@@ -7,8 +7,8 @@ test.each([
   ['lesson-15', 'sus4 · 7'],
   ['lesson-13', ''],
 ])('the new sounds of %s are "%s"', (id, sounds) => {
-  const shown = abbreviate(newSoundsOf(findLesson(id)));
-  expect(shown.replaceAll('\u00A0', ' ')).toBe(sounds);
+  const shown = newSoundsOf(findLesson(id)).map(each => getItem(each).abbrev);
+  expect(shown.join(' · ')).toBe(sounds);
 });
 
 test('no lesson adds over four sounds to those of the lessons above it', () => {

@@ -1,5 +1,6 @@
 import { ITEMS } from './catalogue';
 import { fold, asTyped, wordsOf } from './searchTerms';
+import { TRAITS } from './tracks';
 import { songsOf } from './tunes';
 
 /** @typedef {ReturnType<typeof wordsOf>} Words */
@@ -10,6 +11,7 @@ const meaningOf = words => words.map(word => word.meant).join(' ');
 /** @param {import('./catalogue').Item} item */
 function entryFor(item) {
   const { name, abbrev, aliases, track } = item;
+  const { isNumbered } = TRAITS[track];
   const names = [name, abbrev, ...aliases];
   const songs = songsOf(item).map(({ title, alias = '', by }) =>
     [title, alias, by].join(' '),
@@ -17,12 +19,12 @@ function entryFor(item) {
   const symbols = [abbrev, ...aliases].map(asTyped);
   return {
     item,
-    // A degree's number is an interval's or a chord's symbol first.
-    ownSymbol: track === 'degree' ? '' : symbols[0],
+    ownSymbol: isNumbered ? '' : symbols[0],
+    takesRoot: TRAITS[track].form === 'stack',
     symbols,
     anyCase: symbols.map(each => each.toLowerCase()),
     name: fold(name),
-    meanings: (track === 'degree' ? [name, ...aliases] : names).map(each =>
+    meanings: (isNumbered ? [name, ...aliases] : names).map(each =>
       meaningOf(wordsOf(each)),
     ),
     names: names.map(each => wordsOf(`${each} ${track}`)),
@@ -91,7 +93,7 @@ function matchesFor(query) {
     entry => meaning !== '' && entry.meanings[0] === meaning,
     entry => meaning !== '' && entry.meanings.includes(meaning),
     entry => entry.anyCase.includes(anyCase),
-    entry => entry.item.track === 'chord' && entry.symbols.includes(rootless),
+    entry => entry.takesRoot && entry.symbols.includes(rootless),
   ];
   /** @type {Match[]} */
   const loose = [

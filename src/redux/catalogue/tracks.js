@@ -15,9 +15,8 @@ export const MODES = /** @type {const} */ ([
  * Two notes, notes over a root or chords in turn; or in a key a phrase, one note or one chord.
  * @property {Mode[]} modes Those that it can play in.
  * @property {Mode} usualMode
- * @property {ExerciseName[]} exercises
- * @property {'nothing' | 'symbol' | 'name'} titledBy Over its root, as in D7 or D Dorian.
- * @property {'abbrev' | 'name'} listedBy What reads well in a row of several.
+ * @property {ExerciseName[]} exercises The first gives its examples.
+ * @property {boolean} [isNumbered] Its symbols are bare numbers, which a search takes for other tracks' first.
  */
 
 /** @type {Record<Track, Traits>} */
@@ -27,56 +26,43 @@ export const TRAITS = {
     modes: [...MODES],
     usualMode: 'ascending',
     exercises: ['name'],
-    titledBy: 'nothing',
-    listedBy: 'abbrev',
   },
   chord: {
     form: 'stack',
     modes: [...MODES],
     usualMode: 'harmonic',
     exercises: ['name'],
-    titledBy: 'symbol',
-    listedBy: 'abbrev',
   },
   scale: {
     form: 'stack',
     modes: ['ascending', 'descending'],
     usualMode: 'ascending',
     exercises: ['name'],
-    titledBy: 'name',
-    listedBy: 'abbrev',
   },
   progression: {
     form: 'sequence',
     modes: ['harmonic'],
     usualMode: 'harmonic',
     exercises: ['name'],
-    titledBy: 'nothing',
-    listedBy: 'name',
   },
   cadence: {
     form: 'ending',
     modes: ['harmonic'],
     usualMode: 'harmonic',
     exercises: ['inKey'],
-    titledBy: 'nothing',
-    listedBy: 'abbrev',
   },
   degree: {
     form: 'degree',
+    isNumbered: true,
     modes: ['ascending'],
     usualMode: 'ascending',
     exercises: ['inKey', 'dictation'],
-    titledBy: 'nothing',
-    listedBy: 'abbrev',
   },
   numeral: {
     form: 'numeral',
     modes: ['harmonic'],
     usualMode: 'harmonic',
     exercises: ['dictation'],
-    titledBy: 'nothing',
-    listedBy: 'abbrev',
   },
 };
 

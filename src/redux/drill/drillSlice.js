@@ -8,8 +8,8 @@ import { leadEnded, soundFailed, soundStarted } from '../sound/soundSlice';
 import { newSession, withRound } from '../sessions/session';
 import { emptySlots, entering } from './slots';
 
-/** @typedef {import('../exercises/exercises').Target} Target */
-/** @typedef {{target: Target, question: import('../exercises/exercises').Question, timbre: import('../sound/timbre').Timbre}} Round */
+/** @typedef {import('../exercises/shapes').Target} Target */
+/** @typedef {{target: Target, question: import('../exercises/shapes').Question, timbre: import('../sound/timbre').Timbre}} Round */
 
 /**
  * A session, with what was not stored of it.
@@ -27,11 +27,14 @@ import { emptySlots, entering } from './slots';
  * @property {Run | null} run The running one, or the last.
  * @property {Round['question'] | null} question
  * @property {import('../sessions/session').Attempt[] | null} result The question's parts, once answered.
+ * @property {unknown} response What the input gave for them, or null for a skip.
+ * @property {import('../exercises/shapes').Retry[]} retries Why this round's responses so far could not be marked.
  * @property {import('./slots').Slots} slots A line's answers so far.
  * @property {Round | null} next Drawn while the result shows.
  * @property {boolean} isMeeting Meet the sounds shows, and the first question waits.
  * @property {boolean} lingers The learner has listened again or was interrupted, so the result stays.
  * @property {boolean} paused
+ * @property {boolean} isKeySet The question's lead has been heard out since the last pause.
  * @property {number | null} listeningSince Set while the round is open for an answer.
  * @property {number} listenedMs Time on this round before its last pause.
  */
@@ -41,11 +44,14 @@ const initialState = {
   run: null,
   question: null,
   result: null,
+  response: null,
+  retries: [],
   slots: emptySlots(0),
   next: null,
   isMeeting: false,
   lingers: false,
   paused: false,
+  isKeySet: false,
   listeningSince: null,
   listenedMs: 0,
 };
@@ -54,7 +60,7 @@ const initialState = {
 export const isRunning = drill => drill.run?.session.state === 'active';
 
 /** @param {Drill} drill */
-export const awaitsAnswer = drill =>
+const awaitsAnswer = drill =>
   isRunning(drill) && !drill.isMeeting && !drill.result;
 
 /**
@@ -94,6 +100,18 @@ function stopListening(drill, now) {
 }
 
 /**
+ * The question itself has begun to sound, after any lead.
+ * @param {Drill} drill
+ * @param {number} now
+ */
+function hearQuestion(drill, now) {
+  drill.isKeySet = !drill.isMeeting;
+  if (drill.question?.input.opens === 'withSound') {
+    startListening(drill, now);
+  }
+}
+
+/**
  * @param {Run} run
  * @param {Round} round
  * @returns {Drill}
@@ -126,21 +144,27 @@ const drillSlice = createSlice({
     slotChosen(drill, event) {
       drill.slots.cursor = event.payload;
     },
+    /** @param {import('../sound/soundSlice').TimedEvent} event */
+    promptEnded(drill, event) {
+      startListening(drill, event.payload.at);
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<import('../exercises/shapes').Retry>} event */
+    responseDeclined(drill, event) {
+      drill.retries.push(event.payload);
+    },
     meetingEnded(drill) {
       drill.isMeeting = false;
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<Round>} event */
     roundAdvanced(drill, event) {
       const { run } = original(drill) ?? drill;
-      if (run) {
-        // Immer would search the whole of a returned state for drafts.
-        Object.assign(drill, atRound(run, event.payload));
-      }
+      return run ? atRound(run, event.payload) : drill;
     },
     /** @param {import('../sound/soundSlice').TimedEvent} event */
     drillPaused(drill, event) {
       stopListening(drill, event.payload.at);
       drill.paused = awaitsAnswer(drill);
+      drill.isKeySet &&= !drill.paused;
       drill.lingers = drill.result !== null;
     },
   },
@@ -159,16 +183,20 @@ const drillSlice = createSlice({
       .addCase(soundStarted, (drill, { payload }) => {
         drill.paused = false;
         drill.lingers = drill.result !== null;
-        if (!payload.lead?.length) {
-          startListening(drill, payload.at);
+        if (drill.question?.input.opens === 'afterSound') {
+          stopListening(drill, payload.at);
+        }
+        if (!payload.lead) {
+          hearQuestion(drill, payload.at);
         }
       })
       .addCase(leadEnded, (drill, { payload }) =>
-        startListening(drill, payload.at),
+        hearQuestion(drill, payload.at),
       )
       .addCase(soundFailed, (drill, { payload }) => {
         stopListening(drill, payload.at);
         drill.paused = false;
+        drill.isKeySet = false;
       })
       .addCase(roundAnswered, (drill, { payload }) => {
         const { run } = original(drill) ?? drill;
@@ -178,6 +206,7 @@ const drillSlice = createSlice({
             session: withRound(run.session, payload.attempts),
           };
           drill.result = payload.attempts;
+          drill.response = payload.response;
           drill.listeningSince = null;
         }
       })
@@ -194,6 +223,8 @@ export const {
   partEntered,
   partUndone,
   slotChosen,
+  promptEnded,
+  responseDeclined,
   meetingEnded,
   nextRoundDrawn,
   roundAdvanced,

@@ -5,14 +5,9 @@ import {
   sessionAbandoned,
   sessionStarted,
 } from '../base/events';
-import { ask } from '../exercises/exercises';
+import { ask, mark } from '../exercises/exercises';
 import { soundEnded } from '../sound/soundSlice';
-import {
-  playSound,
-  releaseSound,
-  stopSound,
-  warmUpSound,
-} from '../sound/soundThunks';
+import { releaseSound, stopSound, warmUpSound } from '../sound/soundThunks';
 import { drawTimbre, takeUpTimbre } from '../sound/timbre';
 import {
   acceptsAnswer,
@@ -22,9 +17,10 @@ import {
   listenedMsAt,
   meetingEnded,
   nextRoundDrawn,
+  responseDeclined,
   roundAdvanced,
 } from './drillSlice';
-import { afterKey, playWithKey } from './listening';
+import { playQuestion, playWithKey } from './listening';
 import { opensWithMeeting } from './meeting';
 import { pick } from './pickers/pickers';
 import { attemptsFor, openingOf } from './record';
@@ -41,7 +37,7 @@ const KEY_LASTS_MS = 15_000;
 
 /**
  * @param {Pick<Run, 'plan' | 'asked'> & Partial<Run>} run
- * @param {import('../exercises/exercises').Question} [previous]
+ * @param {import('../exercises/shapes').Question} [previous]
  * @returns {Thunk<import('./drillSlice').Round>}
  */
 const drawRound =
@@ -98,26 +94,31 @@ export const startRounds = () => (dispatch, getState) => {
 };
 
 /**
- * The first answer to a round wins.
- * @param {(string | null)[]} answerIds By part. With none, the round is skipped.
+ * The first response that can be marked wins.
+ * @param {unknown} response What the question's input gave. With null, the round is skipped.
  * @returns {Thunk}
  */
 export const answerRound =
-  answerIds =>
+  response =>
   (dispatch, getState, { clock }) => {
     const { drill } = getState();
     const { run, question } = drill;
     if (!run || !question || !acceptsAnswer(drill)) {
       return;
     }
+    const marks = mark(question, response, drill.retries);
+    if (!Array.isArray(marks)) {
+      dispatch(responseDeclined(marks));
+      return;
+    }
     const now = clock.now();
-    const attempts = attemptsFor(question, answerIds, {
+    const attempts = attemptsFor(question, marks, {
       sessionId: run.opening.id,
       round: run.asked.length - 1,
       responseMs: listenedMsAt(drill, now),
       now,
     });
-    dispatch(roundAnswered({ opening: run.opening, attempts }));
+    dispatch(roundAnswered({ opening: run.opening, attempts, response }));
     // A screen reader is about to speak the result.
     dispatch(stopSound());
   };
@@ -146,8 +147,10 @@ export const prepareNextRound = () => (dispatch, getState) => {
   }
   const coming = isMeeting ? question : next?.question;
   if (coming) {
-    const steps = [...(coming.key?.cadence ?? []), ...coming.steps];
-    dispatch(warmUpSound(steps, next?.timbre));
+    const { lead, passage } = coming;
+    dispatch(
+      warmUpSound(lead ? [lead.cadence, passage] : [passage], next?.timbre),
+    );
   }
 };
 
@@ -162,13 +165,15 @@ export const nextRound =
     const next = dispatch(dueRound());
     if (next) {
       const isKeyFresh = Boolean(
-        next.question.key?.age &&
+        next.question.lead?.age &&
         drill.result?.every(attempt => attempt.correct) &&
         (sound.sounding || clock.now() - sound.silentSince < KEY_LASTS_MS),
       );
       dispatch(takeUpTimbre(next.timbre));
       // The sound need not wait for the store, which hears that it started only after this tap.
-      dispatch(playSound(afterKey(next.question, { isKeyFresh })));
+      dispatch(
+        playQuestion(next.question, isKeyFresh ? 'reminder' : 'cadence'),
+      );
       dispatch(roundAdvanced(next));
     }
   };

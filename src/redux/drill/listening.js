@@ -1,71 +1,84 @@
 import { soundOf, soundOfChoice } from '../exercises/exercises';
 import { playSound } from '../sound/soundThunks';
-import { acceptsAnswer, awaitsAnswer } from './drillSlice';
+import { promptEnded } from './drillSlice';
 
 /** The ways to hear a round. */
 
 /** @typedef {import('../app/store').Thunk} Thunk */
-/** @typedef {import('../exercises/exercises').Question} Question */
+/** @typedef {import('../exercises/shapes').Question} Question */
 
 export const QUESTION_TAG = 'question';
 
 /**
- * @param {(question: Question, state: import('../app/store').RootState) => import('../sound/soundSlice').Sound} soundFor
+ * A question, after as much of its key as is asked for, if it has one.
+ * @param {Question} question
+ * @param {'cadence' | 'reminder' | null} keySetBy
  * @returns {Thunk}
  */
-const play = soundFor => (dispatch, getState) => {
+export const playQuestion =
+  ({ lead, passage }, keySetBy) =>
+  (dispatch, _getState, { clock }) =>
+    dispatch(
+      playSound(
+        {
+          tag: QUESTION_TAG,
+          lead: keySetBy ? lead?.[keySetBy] : undefined,
+          passage,
+        },
+        () => dispatch(promptEnded({ at: clock.now() })),
+      ),
+    );
+
+/**
+ * @param {(question: Question, state: import('../app/store').RootState) => Thunk} thunkFor
+ * @returns {Thunk}
+ */
+const withQuestion = thunkFor => (dispatch, getState) => {
   const { question } = getState().drill;
   if (question) {
-    dispatch(playSound(soundFor(question, getState())));
+    dispatch(thunkFor(question, getState()));
   }
 };
 
-/**
- * A question after its key, if it has one. A fresh key needs only its tonic chord.
- * @param {Question} question
- * @param {{isKeyFresh?: boolean}} [options]
- */
-export const afterKey = ({ key, steps }, { isKeyFresh } = {}) => ({
-  tag: QUESTION_TAG,
-  lead: isKeyFresh ? key?.reminder : key?.cadence,
-  steps,
-});
-
-export const playWithKey = () => play(question => afterKey(question));
+export const playWithKey = () =>
+  withQuestion(question => playQuestion(question, 'cadence'));
 
 /** The question alone, unless its key was cut short, paused or failed to sound. */
 export const playPrompt = () =>
-  play(({ key, steps }, { drill, sound }) => {
-    const lacksKey =
-      sound.unavailable || (awaitsAnswer(drill) && !acceptsAnswer(drill));
-    return {
-      tag: QUESTION_TAG,
-      lead: lacksKey ? key?.cadence : undefined,
-      steps,
-    };
-  });
+  withQuestion((question, { drill, sound }) =>
+    playQuestion(
+      question,
+      drill.isKeySet && !sound.unavailable ? null : 'cadence',
+    ),
+  );
 
-/**
- * The question as it would have been with these answers.
- * @param {string[]} answerIds
- */
-export const playGuess = answerIds =>
-  play(question => ({ tag: 'guess', steps: soundOf(question, answerIds) }));
+/** The question as it would have been, were the learner's response right. */
+export const playGuess = () =>
+  withQuestion((question, { drill }) =>
+    playSound({ tag: 'guess', passage: soundOf(question, drill.response) }),
+  );
 
 /**
  * One of the answer buttons, after the tonic chord if there is a key.
  * @param {string} itemId
  */
 export const playChoice = itemId =>
-  play((question, { settings }) => ({
-    tag: itemId,
-    lead: question.key?.reminder,
-    steps: soundOfChoice(question, itemId, settings),
-  }));
+  withQuestion(question =>
+    playSound({
+      tag: itemId,
+      lead: question.lead?.reminder,
+      passage: soundOfChoice(question, itemId),
+    }),
+  );
 
 /**
  * One chord or note of the question.
  * @param {number} place
  */
-export const playStep = place =>
-  play(({ steps }) => ({ tag: 'step', steps: [steps[place]] }));
+export const playEvent = place =>
+  withQuestion(({ passage }) =>
+    playSound({
+      tag: 'event',
+      passage: { ...passage, events: [passage.events[place]] },
+    }),
+  );

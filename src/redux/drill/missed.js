@@ -1,5 +1,7 @@
+import { exerciseOf } from '../exercises/exercises';
+
 /** @typedef {import('./drillSlice').Run} Run */
-/** @typedef {import('../exercises/exercises').Target} Target */
+/** @typedef {import('../exercises/shapes').Target} Target */
 
 /**
  * One sound taken for another, in the direction where that happened most.
@@ -12,13 +14,16 @@ const PAIR_ROUNDS = 10;
  * The largest group first, and equals in the order met.
  * @template Member
  * @param {Member[]} members
- * @param {(member: Member) => unknown} keyOf
+ * @param {(member: Member) => unknown} groupOf
  */
-function groupedBy(members, keyOf) {
+function groupedBy(members, groupOf) {
   /** @type {Map<unknown, Member[]>} */
   const groups = new Map();
   for (const member of members) {
-    groups.set(keyOf(member), [...(groups.get(keyOf(member)) ?? []), member]);
+    groups.set(groupOf(member), [
+      ...(groups.get(groupOf(member)) ?? []),
+      member,
+    ]);
   }
   return [...groups.values()].sort((a, b) => b.length - a.length);
 }
@@ -92,7 +97,7 @@ export function pairPlan(run) {
     pools: [
       {
         ...pool,
-        itemIds: pool.exercise === 'name' ? pair : pool.itemIds,
+        itemIds: exerciseOf(pool).traits.keepsButtons ? pool.itemIds : pair,
         modes: pool.modes.filter(mode =>
           mistakes.some(mistake => mistake.target.mode === mode),
         ),

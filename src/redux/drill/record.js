@@ -25,23 +25,23 @@ export function openingOf({ kind, lessonId, pools, rounds }, now) {
 }
 
 /**
- * @param {import('../exercises/exercises').Question} question
- * @param {(string | null)[]} answerIds By part. One that has none is skipped.
+ * @param {import('../exercises/shapes').Question} question
+ * @param {import('../exercises/shapes').Mark[]} marks
  * @param {{sessionId: string, round: number, responseMs: number, now: number}} occasion
  * @returns {import('../sessions/session').Attempt[]}
  */
-export function attemptsFor(question, answerIds, { now, ...occasion }) {
-  const { exercise, mode, rootMidi, parts } = question;
+export function attemptsFor(question, marks, { now, ...occasion }) {
+  const { exercise, mode, rootMidi } = question;
   const [at, date] = [timestamp(now), localDate(now)];
-  return parts.map(({ itemId }, part) => ({
+  return marks.map(({ itemId, answerId, correct }) => ({
     id: uuid(),
     ...occasion,
     exercise,
     itemId,
     mode,
     rootMidi,
-    answerId: answerIds[part] ?? null,
-    correct: answerIds[part] === itemId,
+    answerId,
+    correct,
     at,
     date,
   }));

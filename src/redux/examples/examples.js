@@ -1,17 +1,18 @@
 import { isRunning } from '../drill/drillSlice';
-import { exampleOf, soundOf } from '../exercises/exercises';
+import { exampleOf, soundOfChoice } from '../exercises/exercises';
 import { playSound, releaseSound } from '../sound/soundThunks';
-import { restOf } from '../playback/steps';
+import { QUARTER, restOf } from '../music/passage';
 import { drawTimbre, takeUpTimbre } from '../sound/timbre';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { tuneSound } from './tuneSound';
 
 /** Sounds that are no question. Each is tagged with its id, and nothing is recorded. */
 
-/** @typedef {import('../exercises/exercises').Example} Example */
+/** @typedef {import('../exercises/shapes').Example} Example */
 /** @typedef {import('../app/store').Thunk} Thunk */
 
-const REST_BETWEEN_SECONDS = 0.4;
+/** 0.4 s. */
+const REST_BETWEEN = { events: [restOf(QUARTER)], bpm: 150 };
 
 /**
  * Plays sounds one after another, then hands the speaker back to other apps.
@@ -29,15 +30,15 @@ const playInTurn =
 
 /**
  * @param {Example} example
- * @param {{rootMidi?: number, isKeyFresh?: boolean}} [options]
+ * @param {{isKeyFresh?: boolean}} [options]
  * @returns {Thunk}
  */
 export const playExample =
-  (example, { rootMidi, isKeyFresh } = {}) =>
+  (example, { isKeyFresh } = {}) =>
   (dispatch, getState) => {
-    const { key, steps } = exampleOf(example, getState().settings, rootMidi);
-    const lead = isKeyFresh ? key?.reminder : key?.cadence;
-    dispatch(playInTurn([{ tag: example.itemId, lead, steps }]));
+    const { lead, passage } = exampleOf(example, getState().settings);
+    const key = isKeyFresh ? lead?.reminder : lead?.cadence;
+    dispatch(playInTurn([{ tag: example.itemId, lead: key, passage }]));
   };
 
 /**
@@ -56,15 +57,12 @@ export const playTune = (tune, rootMidi) =>
  */
 export const playComparison = (example, guessId) => (dispatch, getState) => {
   const question = exampleOf(example, getState().settings);
-  const guess = [restOf(REST_BETWEEN_SECONDS), ...soundOf(question, [guessId])];
+  const { lead, passage } = question;
+  const guess = soundOfChoice(question, guessId);
   dispatch(
     playInTurn([
-      {
-        tag: example.itemId,
-        lead: question.key?.cadence,
-        steps: question.steps,
-      },
-      { tag: guessId, steps: guess },
+      { tag: example.itemId, lead: lead?.cadence, passage },
+      { tag: guessId, lead: REST_BETWEEN, passage: guess },
     ]),
   );
 };
@@ -76,7 +74,7 @@ export const playComparison = (example, guessId) => (dispatch, getState) => {
 export const playSample = () => (dispatch, getState) => {
   const { min, max } = ROOT_RANGES[getState().settings.range];
   const rootMidi = Math.round((min + max) / 2);
-  dispatch(playExample({ itemId: 'int-p5', mode: 'ascending' }, { rootMidi }));
+  dispatch(playExample({ itemId: 'int-p5', mode: 'ascending', rootMidi }));
 };
 
 /**

@@ -1,4 +1,5 @@
-import { HIGHEST_MIDI, restOf, stepOf } from '../playback/steps';
+import { HIGHEST_MIDI, spelt } from '../music/notes';
+import { QUARTER } from '../music/passage';
 
 const LOWEST_MIDI = 36;
 
@@ -22,14 +23,13 @@ export function tuneSound(tune, rootMidi) {
   const shift =
     octavesOver(LOWEST_MIDI - Math.min(...pitches)) -
     octavesOver(Math.max(...pitches) - HIGHEST_MIDI);
+  const events = notes.map((note, place) => ({
+    notes: note === null ? [] : spelt([first + note + shift], []),
+    ticks: QUARTER * beats[place],
+  }));
   return {
     tag: tagOfTune(tune),
-    steps: notes.map((note, place) => {
-      const seconds = (60 * beats[place]) / bpm;
-      return note === null
-        ? restOf(seconds)
-        : stepOf([first + note + shift], seconds);
-    }),
+    passage: { events, bpm },
     lit: notes.map((note, place) =>
       pair.includes(place) ? [first + Number(note)] : [],
     ),

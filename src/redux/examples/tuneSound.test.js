@@ -1,7 +1,7 @@
 import { Interval, Note, Range } from 'tonal';
+import { chordsOf, pitchesOf } from '../../../testing/passages';
 import { getItem, idsOfTrack } from '../catalogue/catalogue';
 import { TUNES, tunesOf } from '../catalogue/tunes';
-import { pitchesOf } from '../playback/steps';
 import { tuneSound } from './tuneSound';
 
 test('each simple interval has a rising tune and a falling one', () => {
@@ -19,8 +19,10 @@ test.each(TUNES)(
     const { abbrev } = getItem(tune.itemId);
     const size = Interval.semitones(abbrev === 'TT' ? 'A4' : abbrev);
     for (const rootMidi of Range.numeric([36, 72])) {
-      const { steps, lit } = tuneSound(tune, rootMidi);
-      const between = pitchesOf(steps.slice(tune.pair[0], tune.pair[1] + 1));
+      const { passage, lit } = tuneSound(tune, rootMidi);
+      const between = chordsOf(passage)
+        .slice(tune.pair[0], tune.pair[1] + 1)
+        .flat();
       const heard = Interval.distance(...between.map(Note.fromMidi));
       expect(between).toHaveLength(2);
       expect(Interval.semitones(heard)).toBe(
@@ -30,7 +32,7 @@ test.each(TUNES)(
         rootMidi,
         rootMidi + size,
       ]);
-      expect(pitchesOf(steps).filter(midi => midi < 36 || midi > 84)).toEqual(
+      expect(pitchesOf(passage).filter(midi => midi < 36 || midi > 84)).toEqual(
         [],
       );
     }

@@ -1,13 +1,20 @@
 import fc from 'fast-check';
+import { chordsOf, passagesOf, pitchesOf } from '../../../testing/passages';
 import { rightAnswers } from '../../../testing/playOut';
+import { RESPONDERS } from '../../../testing/responders';
 import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
-import { pitchesOf } from '../playback/steps';
 import { seededRandom } from '../base/random';
 import { RANGES } from '../settings/settingsSlice';
-import { unplayableIn } from './dictation';
-import { EXERCISES, ask, soundOf } from './exercises';
+import {
+  EXERCISES,
+  ask,
+  explain,
+  mark,
+  soundOf,
+  soundOfChoice,
+} from './exercises';
 
 const keys = fc.constantFrom(['major'], ['minor']);
 const OPTIONS = {
@@ -38,9 +45,7 @@ const poolsOf = exercise =>
             modes: fc.subarray(modes, { minLength: 1 }),
             ...OPTIONS[track],
           })
-          .filter(
-            pool => exercise !== 'dictation' || unplayableIn(pool).length === 0,
-          ),
+          .filter(pool => !EXERCISES[exercise].faultIn?.(pool)),
       ),
   );
 
@@ -70,15 +75,14 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
       }),
       { numRuns: 300 },
     );
-  /** The sound of each choice in turn, as the first answer. */
   const choiceSounds = question =>
-    question.choices.map(id =>
-      soundOf(question, [id, ...rightAnswers(question).slice(1)]),
-    );
-  const outside = (steps, lowest) =>
-    pitchesOf(steps).filter(
-      midi => !Number.isInteger(midi) || midi < lowest || midi > 84,
-    );
+    question.choices.map(id => soundOfChoice(question, id));
+  const responseTo = (question, kind) =>
+    RESPONDERS[question.input.kind][kind](question);
+  const outside = (passages, lowest) =>
+    passages
+      .flatMap(pitchesOf)
+      .filter(midi => !Number.isInteger(midi) || midi < lowest || midi > 84);
 
   test('a question is plain data, and the same for the same seed', () =>
     holds((question, round) => {
@@ -87,11 +91,14 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
 
   test('pitches are whole numbers from 36 to 84, and a guess stays above 32', () =>
     holds(question => {
+      expect(outside(passagesOf(question), 36)).toEqual([]);
+      const guess = soundOf(question, responseTo(question, 'wrong'));
+      expect(outside([guess, ...choiceSounds(question)], 32)).toEqual([]);
       expect(
-        outside([...(question.key?.cadence ?? []), ...question.steps], 36),
+        question.passage.events.filter(
+          ({ ticks }) => !(Number.isInteger(ticks) && ticks > 0),
+        ),
       ).toEqual([]);
-      expect(outside(choiceSounds(question).flat(), 32)).toEqual([]);
-      expect(question.steps.filter(step => !(step.seconds > 0))).toEqual([]);
     }));
 
   test('the target is asked, and every right answer is among the choices', () =>
@@ -100,21 +107,38 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
       expect(question.choices).toEqual(
         expect.arrayContaining(rightAnswers(question)),
       );
-      question.parts.forEach(({ step }) =>
-        expect(question.steps[step].pitches).not.toEqual([]),
+      question.parts.forEach(({ event }) =>
+        expect(question.passage.events[event].notes).not.toEqual([]),
       );
     }));
 
   test('no two choices sound alike', () =>
     holds(question => {
-      const sounds = choiceSounds(question).map(steps =>
-        JSON.stringify(steps.map(step => step.pitches)),
+      const sounds = choiceSounds(question).map(passage =>
+        JSON.stringify([
+          chordsOf(passage),
+          passage.events.map(event => event.ticks),
+        ]),
       );
       expect(new Set(sounds).size).toBe(question.choices.length);
     }));
 
-  test('the sound of the right answers is what was played', () =>
+  test('a right response is marked right and sounds as the question did, and a wrong one does neither', () =>
     holds(question => {
-      expect(soundOf(question, rightAnswers(question))).toEqual(question.steps);
+      const [right, wrong] = ['right', 'wrong'].map(kind =>
+        responseTo(question, kind),
+      );
+      const isAllRight = response =>
+        mark(question, response).every(each => each.correct);
+      expect([right, wrong, null].map(isAllRight)).toEqual([
+        true,
+        false,
+        false,
+      ]);
+      expect(soundOf(question, right)).toEqual(question.passage);
+      expect(soundOf(question, wrong)).not.toEqual(question.passage);
+      expect(
+        [right, wrong, null].map(each => explain(question, each).hasGuess),
+      ).toEqual([false, true, false]);
     }));
 });

@@ -1,113 +1,47 @@
 import { traitsOf } from '../catalogue/catalogue';
-import { lessonHolding } from '../catalogue/lessons';
-import { seededRandom } from '../base/random';
-import { dictation } from './dictation';
-import { inKey } from './inKey';
-import { name } from './name';
+import { dictation } from './dictation/dictation';
+import { inKey } from './inKey/inKey';
+import { name } from './name/name';
+import { markNames } from './naming';
 
-/** @typedef {import('../playback/steps').Step} Step */
-/** @typedef {import('../catalogue/tracks').Mode} Mode */
-
-/**
- * What a round practises.
- * @typedef {object} Target
- * @property {import('../catalogue/catalogue').Pool} pool
- * @property {string} itemId
- * @property {Mode} mode
- */
-
-/**
- * One thing to name, which starts at `steps[step]`.
- * @typedef {{itemId: string, step: number}} Part
- */
-
-/**
- * All of one round, as plain data. It is never stored.
- * @typedef {object} Question
- * @property {import('../catalogue/tracks').ExerciseName} exercise
- * @property {Mode} mode
- * @property {number} rootMidi A tonic, or else the lowest note.
- * @property {number} beat In seconds.
- * @property {boolean} [isOpen] Whether its chords are spread out.
- * @property {import('./key').KeySetting} [key]
- * @property {number[]} [range] From the tonic, where its degrees and a guess's may lie.
- * @property {Step[]} steps
- * @property {Part[]} parts
- * @property {string[]} choices For every part.
- */
-
-/**
- * @typedef {object} Context
- * @property {Pick<import('../settings/settingsSlice').Settings, 'range' | 'tempoBpm'>} settings
- * @property {import('../base/random').Random} random
- * @property {Question} [previous]
- * @property {number} [rootMidi] In place of a drawn one.
- */
-
-/**
- * @typedef {object} Exercise
- * @property {(target: Target, context: Context) => Question} ask
- * @property {(question: Question, answerIds: string[]) => Step[]} soundOf What it would have been with these answers.
- */
+/** @typedef {import('./shapes').Exercise} Exercise */
+/** @typedef {import('./shapes').Question} Question */
 
 /** @type {Record<import('../catalogue/tracks').ExerciseName, Exercise>} */
 export const EXERCISES = { name, inKey, dictation };
 
-const MIDDLE_C = 60;
+/** @param {{exercise: import('../catalogue/tracks').ExerciseName}} holder A pool, a question or a practised sound. */
+export const exerciseOf = ({ exercise }) => EXERCISES[exercise];
 
 /** @type {Exercise['ask']} */
 export const ask = (target, context) =>
-  EXERCISES[target.pool.exercise].ask(target, context);
+  exerciseOf(target.pool).ask(target, context);
+
+/** @type {Exercise['example']} */
+export const exampleOf = (example, settings) =>
+  EXERCISES[
+    example.pool?.exercise ?? traitsOf(example.itemId).exercises[0]
+  ].example(example, settings);
 
 /** @type {Exercise['soundOf']} */
-export const soundOf = (question, answerIds) =>
-  EXERCISES[question.exercise].soundOf(question, answerIds);
+export const soundOf = (question, response) =>
+  exerciseOf(question).soundOf(question, response);
+
+/** @type {Exercise['soundOfChoice']} */
+export const soundOfChoice = (question, itemId) =>
+  exerciseOf(question).soundOfChoice(question, itemId);
+
+/** @type {Exercise['explain']} */
+export const explain = (question, response) =>
+  exerciseOf(question).explain(question, response);
 
 /**
- * A sound to play outside a round. A pool lends it its key and voicing.
- * @typedef {object} Example
- * @property {string} itemId
- * @property {Mode} mode
- * @property {number} [rootMidi] Its lowest note or its tonic, if not middle C.
- * @property {Pick<import('../catalogue/catalogue').Pool, 'keys' | 'voicing'>} [pool]
- */
-
-/**
- * One sound by itself, the same each time.
- * @param {Example} example
- * @param {Context['settings']} settings
- */
-export function exampleOf(
-  example,
-  settings,
-  rootMidi = example.rootMidi ?? MIDDLE_C,
-) {
-  const { itemId, mode, pool } = example;
-  const hasKey = !traitsOf(itemId).exercises.includes('name');
-  const target = {
-    itemId,
-    mode,
-    pool: {
-      exercise: /** @type {'inKey' | 'name'} */ (hasKey ? 'inKey' : 'name'),
-      itemIds: [itemId],
-      modes: [mode],
-      keys: (pool ?? lessonHolding({ itemId }))?.keys?.slice(0, 1),
-      voicing: pool?.voicing,
-    },
-  };
-  return ask(target, { settings, random: seededRandom(1), rootMidi });
-}
-
-/**
- * One of a question's choices, from its root. A line's is one note or chord.
+ * A skip misses every part, in any exercise.
  * @param {Question} question
- * @param {string} itemId
- * @param {Context['settings']} settings
+ * @param {unknown} response
+ * @param {import('./shapes').Retry[]} [earlier]
  */
-export function soundOfChoice(question, itemId, settings) {
-  const { parts, mode, rootMidi, key } = question;
-  const pool = { keys: key && [key.quality] };
-  return parts.length === 1
-    ? soundOf(question, [itemId])
-    : exampleOf({ itemId, mode, pool }, settings, rootMidi).steps;
-}
+export const mark = (question, response, earlier = []) =>
+  response === null
+    ? markNames(question, [])
+    : exerciseOf(question).mark(question, response, earlier);

@@ -1,11 +1,12 @@
+import { chordsOf, numeralsIn, pitchesOf } from '../../../testing/passages';
 import { fourPartFaults } from '../../../testing/harmonyTeacher';
 import { rightAnswers } from '../../../testing/playOut';
 import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS, findLesson } from '../catalogue/lessons';
-import { pitchesOf } from '../playback/steps';
+import { notesIn } from '../music/passage';
+import { alterationOf } from '../music/notes';
 import { drawOne, seededRandom } from '../base/random';
 import { ask, exampleOf, soundOf } from './exercises';
-import { notesIn, spell } from './spelling';
 
 /** A guess that is played back differs from the question by the guess alone. */
 
@@ -21,14 +22,12 @@ function askMany(pool, count, itemIds = pool.itemIds) {
   );
 }
 
-const chordsOf = steps => steps.map(step => step.pitches);
-
 test.each([
   [['chord-maj', 'chord-min', 'chord-dim', 'chord-aug']],
   [['chord-dom7', 'chord-maj7', 'chord-min7']],
 ])('a spread chord of %j keeps its spacing as any other of them', itemIds => {
   for (const question of askMany(findLesson('lesson-45'), 100, itemIds)) {
-    const asked = pitchesOf(question.steps);
+    const asked = pitchesOf(question.passage);
     for (const guessId of itemIds) {
       const moves = pitchesOf(soundOf(question, [guessId])).map((midi, voice) =>
         Math.abs(midi - asked[voice]),
@@ -51,7 +50,7 @@ test.each(
       const guess = right.map(() => drawOne(lesson.itemIds, random));
       const strays = pitchesOf(soundOf(question, guess)).filter((midi, i) =>
         guess[i] === right[i]
-          ? midi !== question.steps[i].pitches[0]
+          ? midi !== pitchesOf(question.passage)[i]
           : midi < question.rootMidi + low || midi > question.rootMidi + high,
       );
       expect(strays).toEqual([]);
@@ -74,17 +73,15 @@ test.each(['lesson-61', 'lesson-65', 'lesson-66'])(
   id => {
     const kept = askMany(findLesson(id), 60).flatMap(question =>
       question.choices.flatMap(guessId => {
-        const steps = soundOf(question, [guessId]);
-        const labels = steps.map(step => step.label);
-        expect(
-          fourPartFaults(labels, chordsOf(steps), question.rootMidi),
-        ).toEqual([]);
-        return steps
-          .map((step, i) => [step, question.steps[i]])
-          .filter(
-            ([step, asked]) => step !== asked && step.label === asked.label,
-          )
-          .map(([step, asked]) => `${step.pitches}` === `${asked.pitches}`);
+        const guess = soundOf(question, [guessId]);
+        const [numerals, chords] = [numeralsIn(guess), chordsOf(guess)];
+        expect(fourPartFaults(numerals, chords, question.rootMidi)).toEqual([]);
+        const { passage } = question;
+        return numeralsIn(passage).flatMap((numeral, i) =>
+          guess !== passage && numeral === numerals[i]
+            ? `${chords[i]}` === `${chordsOf(passage)[i]}`
+            : [],
+        );
       }),
     );
     expect(kept.filter(Boolean).length / kept.length).toBeGreaterThan(0.75);
@@ -108,22 +105,17 @@ test.each(['interval', 'chord', 'scale'])(
         for (const mode of track === 'interval'
           ? ['ascending', 'descending']
           : ['ascending']) {
-          const question = {
-            ...exampleOf({ itemId, mode }, SETTINGS, rootMidi),
-            choices: itemIds,
-          };
-          const [first] = notesIn(spell(question));
+          const question = exampleOf({ itemId, mode, rootMidi }, SETTINGS);
+          const [first] = notesIn(question.passage);
           for (const guessId of itemIds) {
-            const names = notesIn(spell(question, [guessId])).map(
-              note => note.name,
+            const names = notesIn(soundOf(question, [guessId])).map(
+              note => note.fifths,
             );
             if (
-              names[0] !== first.name ||
-              names.some(name => name.length > 3)
+              names[0] !== first.fifths ||
+              names.some(name => Math.abs(alterationOf(name)) > 2)
             ) {
-              faults.push(
-                `${itemId} from ${first.name} as ${guessId}: ${names}`,
-              );
+              faults.push(`${itemId} from ${rootMidi} as ${guessId}`);
             }
           }
         }

@@ -1,7 +1,7 @@
+import { chordsOf, pitchesOf } from '../../../testing/passages';
 import { fingerprintOf, meaningOf } from '../../../testing/harmonyTeacher';
 import { getItem, idsOfTrack } from '../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../catalogue/tracks';
-import { pitchesOf } from '../playback/steps';
 import { seededRandom } from '../base/random';
 import { ask, soundOf } from './exercises';
 
@@ -29,13 +29,13 @@ function fingerprintsOf({ track, semitones, numerals, forms }) {
 }
 
 /** The same of what is played. */
-function heard(track, steps, tonic) {
-  const pitches = pitchesOf(steps).sort((a, b) => a - b);
+function heard(track, passage, tonic) {
+  const pitches = pitchesOf(passage).sort((a, b) => a - b);
   if (['interval', 'scale'].includes(track)) {
     return `${pitches.map(pitch => pitch - pitches[0])}`;
   }
   return fingerprintOf(
-    track === 'chord' ? [pitches] : steps.map(step => step.pitches),
+    track === 'chord' ? [pitches] : chordsOf(passage),
     KEYLESS.includes(track) ? undefined : tonic,
   );
 }
@@ -94,8 +94,8 @@ test.each(TRACKS)(
         { settings: SETTINGS, random },
       );
       for (const id of [itemId, guessId]) {
-        const steps = soundOf(question, [id]);
-        sounds.add(`${id}=${heard(track, steps, question.rootMidi)}`);
+        const passage = soundOf(question, [id]);
+        sounds.add(`${id}=${heard(track, passage, question.rootMidi)}`);
       }
     }
     for (const [id, print] of [...sounds].map(sound => sound.split('='))) {

@@ -1,3 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { fifthsOf } from './degrees';
+
 const ROMAN = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
 
 /** By a numeral's case (M or m) and its sign: the chord symbol's ending, and the chord. */
@@ -41,3 +44,21 @@ export function readNumeral(text) {
     suffix,
   };
 }
+
+/** @type {(numeral: string) => number[]} A chord's tones from its root up, as steps from the tonic along the line of fifths. */
+export const tonesOf = weakMapMemoize(numeral => {
+  const { root, degrees } = readNumeral(numeral);
+  return degrees.map(degree => fifthsOf(root) + fifthsOf(degree));
+});
+
+/**
+ * The key that some chords are in, by their tonic chord.
+ * @param {string[]} numerals
+ * @returns {import('./keys').Quality}
+ */
+export const qualityOf = numerals =>
+  numerals
+    .map(readNumeral)
+    .some(({ root, degrees }) => root === '1' && degrees.includes('♭3'))
+    ? 'minor'
+    : 'major';

@@ -11,7 +11,7 @@ import { DEFAULT_SETTINGS } from '../settings/settingsSlice';
 import { createAudio } from './audio';
 import { createClipCache } from './clipCache';
 import { createPlayer } from './player';
-import { restOf, stepOf } from './steps';
+import { stepOf } from './steps';
 import { TIMBRES } from './synthesis/renderNote';
 
 const LOUD = { ...DEFAULT_SETTINGS, volume: 1 };
@@ -33,7 +33,11 @@ const timesHeard = () => {
 };
 
 test('steps play in turn, each for its own length and at its own gain, and a rest is silent', async () => {
-  const steps = [stepOf([48, 64, 67, 72], 1), restOf(0.25), stepOf([62], 0.5)];
+  const steps = [
+    stepOf([48, 64, 67, 72], 1),
+    stepOf([], 0.25),
+    stepOf([62], 0.5),
+  ];
   await player.play(steps, LOUD);
   expect(speaker.lastSteps()).toEqual([[48, 64, 67, 72], [62]]);
   expect(timesHeard()).toEqual([...Array(4).fill([0, 1]), [1.25, 1.75]]);

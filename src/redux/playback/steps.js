@@ -1,10 +1,11 @@
+import { QUARTER, pitchesIn } from '../music/passage';
+
 /**
- * Notes that start and end together. One with no pitches is a rest.
+ * Pitches that sound together for some seconds. One with none is a rest.
  * @typedef {object} Step
  * @property {number[]} pitches MIDI numbers, low to high.
  * @property {number} seconds
  * @property {number} gain
- * @property {string} [label] Its degree or numeral, where it has one. The player ignores it.
  */
 
 /**
@@ -19,8 +20,14 @@ export const stepOf = (pitches, seconds) => ({
   gain: 1 / Math.sqrt(pitches.length || 1),
 });
 
-/** @param {number} seconds */
-export const restOf = seconds => stepOf([], seconds);
+/**
+ * The one place where written music becomes seconds: a step for each event.
+ * @param {import('../music/passage').Passage} passage
+ */
+export const perform = ({ events, bpm }) =>
+  events.map(event =>
+    stepOf(pitchesIn(event), (60 * event.ticks) / (QUARTER * bpm)),
+  );
 
 /**
  * When each step starts, in seconds from the first.
@@ -36,11 +43,5 @@ export function onsetsOf(steps) {
 }
 
 /** @param {Step[]} steps */
-export const pitchesOf = steps => steps.flatMap(step => step.pitches);
-
-/** @param {Step[]} steps */
 export const secondsOf = steps =>
   steps.reduce((sum, step) => sum + step.seconds, 0);
-
-/** C6, the highest note that any step holds. */
-export const HIGHEST_MIDI = 84;

@@ -1,6 +1,4 @@
-import { abbreviate } from '../catalogue/catalogue';
-import { guessableShareOf, unplayableIn } from '../exercises/dictation';
-import { PASS_ACCURACY } from '../progress/tally';
+import { exerciseOf } from '../exercises/exercises';
 import { basicSounds, offeredSounds, optionsOf, twinsIn } from './options';
 import { gapsIn, poolOf } from './selection';
 
@@ -8,35 +6,21 @@ import { gapsIn, poolOf } from './selection';
 
 /** @typedef {import('./selection').Selection} Selection */
 
-/** @param {Selection} selection */
-export const lineNameOf = ({ style, length }) =>
-  `${style ? 'line' : 'melody'} of ${length}`;
-
-/** @param {Selection} selection */
-function lineProblem(selection) {
-  if (!selection.length) {
-    return null;
-  }
-  const pool = poolOf(selection);
-  const stuck = unplayableIn(pool);
-  const line = lineNameOf(selection);
-  if (stuck.length === 0) {
-    return guessableShareOf(pool) < PASS_ACCURACY
-      ? null
-      : `These sounds keep making the same ${line}, which needs no listening. Pick more.`;
-  }
-  return stuck.length === selection.itemIds.length
-    ? `These sounds cannot make a ${line}. Pick more.`
-    : `No ${line} can reach ${abbreviate(stuck)} from these sounds. Untick ${stuck.length === 1 ? 'it' : 'them'}, or pick more.`;
-}
+/** @typedef {import('./selection').Gap | import('../exercises/shapes').Fault} Problem */
 
 /**
- * What keeps a selection from being played or saved, by field.
+ * What keeps a selection from being played or saved.
  * @param {Selection} selection
+ * @returns {Problem[]}
  */
 export function problemsOf(selection) {
   const gaps = gapsIn(selection);
-  return { ...gaps, itemIds: gaps.itemIds ?? lineProblem(selection) };
+  if (gaps.some(gap => gap.kind === 'fewSounds')) {
+    return gaps;
+  }
+  const pool = poolOf(selection);
+  const fault = exerciseOf(pool).faultIn?.(pool);
+  return fault ? [fault, ...gaps] : gaps;
 }
 
 /**
@@ -70,6 +54,6 @@ export function withOption(selection, name, value, earlier = []) {
   };
   const carriesOver =
     String(itemIds) !== String(basicSounds(selection)) &&
-    !problemsOf(carried).itemIds;
+    problemsOf(carried).length === 0;
   return carriesOver ? carried : { ...next, itemIds: basicSounds(next) };
 }

@@ -1,18 +1,17 @@
 import fc from 'fast-check';
+import { pitchesOf } from '../../../testing/passages';
 import { playOut, rightAnswers } from '../../../testing/playOut';
 import { SETTINGS, selectionsOf } from '../../../testing/selections';
 import { ITEMS } from '../catalogue/catalogue';
 import { TRACKS } from '../catalogue/tracks';
 import { customPlan } from '../drill/pickers/even';
-import { pitchesOf } from '../playback/steps';
 import { seededRandom } from '../base/random';
 import { LIMITS, RANGES } from '../settings/settingsSlice';
 import { problemsOf, withOption } from './form';
 import { basicSounds, menuOf, offeredSounds } from './options';
 import { firstSelection, knownPartOf } from './selection';
 
-const isAccepted = selection =>
-  !Object.values(problemsOf(selection)).some(Boolean);
+const isAccepted = selection => problemsOf(selection).length === 0;
 const holding = (setting, itemIds) =>
   knownPartOf({ ...firstSelection(setting.track), ...setting, itemIds });
 
@@ -23,11 +22,11 @@ const faultsIn = (selection, tempoBpm, seed) =>
     });
     expect(questions).toHaveLength(selection.rounds);
     return questions.filter(
-      ({ steps, parts, key }) =>
-        pitchesOf(steps).some(midi => !(midi >= 36 && midi <= 84)) ||
+      ({ passage, parts, lead }) =>
+        pitchesOf(passage).some(midi => !(midi >= 36 && midi <= 84)) ||
         parts.some(({ itemId }) => !selection.itemIds.includes(itemId)) ||
-        steps.length !== (selection.length ?? steps.length) ||
-        ![key?.quality, 'both'].includes(selection.key),
+        passage.events.length !== (selection.length ?? passage.events.length) ||
+        ![lead?.key.quality, 'both'].includes(selection.key),
     );
   });
 
@@ -54,7 +53,7 @@ test('under every option, the basic sounds and all sounds are accepted and play'
     expect(basicSounds(setting).length).toBeLessThanOrEqual(12);
     for (const itemIds of [basicSounds(setting), offeredSounds(setting)]) {
       const selection = holding(setting, itemIds);
-      expect(problemsOf(selection)).toEqual({ itemIds: null, modes: null });
+      expect(problemsOf(selection)).toEqual([]);
       expect(faultsIn(selection, 100, 1)).toEqual([]);
     }
   }
@@ -90,11 +89,8 @@ test.each(['degree', 'numeral'])(
 test('a refusal names the one chord that no line can reach', () => {
   const setting = { track: 'numeral', style: 'classical' };
   expect(
-    problemsOf(holding(setting, ['num-1', 'num-4', 'num-6m', 'num-1-inv2']))
-      .itemIds,
-  ).toMatch(
-    /^No line of 4 can reach I64 from these sounds. Untick it, or pick more.$/,
-  );
+    problemsOf(holding(setting, ['num-1', 'num-4', 'num-6m', 'num-1-inv2'])),
+  ).toEqual([{ kind: 'unreachable', itemIds: ['num-1-inv2'] }]);
 });
 
 test.each([
@@ -106,7 +102,7 @@ test.each([
   '%s %s lines of %j alone are refused, since they need no listening',
   (style, key, itemIds) => {
     const selection = holding({ track: 'numeral', style, key }, itemIds);
-    expect(problemsOf(selection).itemIds).toMatch(/needs no listening/);
+    expect(problemsOf(selection)).toEqual([{ kind: 'guessable' }]);
   },
 );
 

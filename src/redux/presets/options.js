@@ -1,5 +1,7 @@
-import { getItem, idsOfTrack } from '../catalogue/catalogue';
+import { idsOfTrack } from '../catalogue/catalogue';
 import { TRAITS } from '../catalogue/tracks';
+import { numeralOf } from '../exercises/inKey/forms';
+import { isInStyle } from '../music/lines/chordLine';
 
 /** @typedef {import('../catalogue/tracks').Track} Track */
 /** @typedef {import('../catalogue/tracks').ExerciseName} ExerciseName */
@@ -43,19 +45,21 @@ const DEFAULTS = {
   length: 4,
 };
 
-/** @type {Record<Track, number | Record<string, string>>} A track's first few sounds, or by key their symbols. */
+/** @type {Partial<Record<Track, number | Record<string, string>>>} A track's first few sounds, or by key their ids, if not all. */
 const BASICS = {
   interval: 12,
   chord: 10,
   scale: 10,
   progression: 8,
-  cadence: 4,
   degree: {
-    major: '1 2 3 4 5 6 7',
-    minor: '1 2 ♭3 4 5 ♭6 ♭7',
-    both: '1 2 ♭3 3 4 5 ♭6 6 ♭7 7',
+    major: 'deg-1 deg-2 deg-3 deg-4 deg-5 deg-6 deg-7',
+    minor: 'deg-1 deg-2 deg-b3 deg-4 deg-5 deg-b6 deg-b7',
+    both: 'deg-1 deg-2 deg-b3 deg-3 deg-4 deg-5 deg-b6 deg-6 deg-b7 deg-7',
   },
-  numeral: { major: 'I ii iii IV V vi', minor: 'i ♭III iv v V ♭VI ♭VII' },
+  numeral: {
+    major: 'num-1 num-2m num-3m num-4 num-5 num-6m',
+    minor: 'num-1m num-b3 num-4m num-5m num-5 num-b6 num-b7',
+  },
 };
 
 /**
@@ -92,7 +96,9 @@ export const optionsOf = wanted =>
  */
 export const offeredSounds = ({ track, style, key }) =>
   idsOfTrack(track).filter(
-    id => !style || getItem(id).next?.[`${style}-${key}`],
+    id =>
+      !style ||
+      isInStyle(numeralOf(id), style, key === 'minor' ? key : 'major'),
   );
 
 /**
@@ -101,11 +107,11 @@ export const offeredSounds = ({ track, style, key }) =>
  */
 export function basicSounds(selection) {
   const { track, key = DEFAULTS.key } = selection;
-  const basics = BASICS[track];
+  const basics = BASICS[track] ?? Infinity;
   return offeredSounds(selection).filter((id, place) =>
     typeof basics === 'number'
       ? place < basics
-      : basics[key].split(' ').includes(getItem(id).abbrev),
+      : basics[key].split(' ').includes(id),
   );
 }
 

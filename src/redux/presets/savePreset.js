@@ -7,47 +7,49 @@ export const MAX_PRESETS = 20;
 export const MAX_NAME_LENGTH = 30;
 
 /**
- * Why no more presets can be saved, or null while there is room.
- * @param {unknown[]} presets
+ * Why a preset was not saved.
+ * @typedef {{kind: 'unplayable' | 'noRoom' | 'noName' | 'nameTaken'} | {kind: 'longName', length: number}} Refusal
  */
-export const roomProblem = presets =>
-  presets.length < MAX_PRESETS
-    ? null
-    : `You have ${MAX_PRESETS} presets, which is the limit. Delete one first.`;
+
+/** @param {unknown[]} presets */
+export const hasRoom = presets => presets.length < MAX_PRESETS;
 
 /**
- * Why a new preset cannot take a name, or null if it can.
  * @param {string} name Tidied.
+ * @param {import('./selection').Selection} selection
  * @param {{name: string}[]} presets
+ * @returns {Refusal | null}
  */
-function nameProblem(name, presets) {
+function refusalOf(name, selection, presets) {
   const length = [...name].length;
   const key = caseless(name);
+  if (problemsOf(selection).length > 0) {
+    return { kind: 'unplayable' };
+  }
+  if (!hasRoom(presets)) {
+    return { kind: 'noRoom' };
+  }
   if (key === '') {
-    return 'Give the preset a name.';
+    return { kind: 'noName' };
   }
   if (length > MAX_NAME_LENGTH) {
-    return `A name can have ${MAX_NAME_LENGTH} characters, and this has ${length}.`;
+    return { kind: 'longName', length };
   }
   return presets.some(preset => caseless(preset.name) === key)
-    ? 'You already have a preset with this name.'
+    ? { kind: 'nameTaken' }
     : null;
 }
 
 /**
  * @param {string} typedName
  * @param {import('./selection').Selection} selection
- * @returns {import('../app/store').Thunk<string | null>} The reason, if it was refused.
+ * @returns {import('../app/store').Thunk<Refusal | null>}
  */
 export const savePreset = (typedName, selection) => (dispatch, getState) => {
   const name = tidy(typedName);
-  const list = selectPresets(getState());
-  const problem =
-    Object.values(problemsOf(selection)).find(Boolean) ??
-    roomProblem(list) ??
-    nameProblem(name, list);
-  if (!problem) {
+  const refusal = refusalOf(name, selection, selectPresets(getState()));
+  if (!refusal) {
     dispatch(presetSaved({ id: uuid(), name, selection }));
   }
-  return problem;
+  return refusal;
 };

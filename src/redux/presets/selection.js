@@ -8,7 +8,7 @@ import { basicSounds, offeredSounds, optionsOf } from './options';
 
 export const ROUND_LIMITS = { min: 5, max: 100, step: 5 };
 const DEFAULT_ROUNDS = 20;
-const MIN_ITEMS = 2;
+export const MIN_ITEMS = 2;
 
 /**
  * @typedef {object} Basis
@@ -94,19 +94,22 @@ export const poolOf = ({
   ...(length && { length }),
 });
 
+/** @typedef {{kind: 'fewSounds' | 'noDirection'}} Gap */
+
 /**
- * What a selection lacks, by field. It is quick, and searches for no line.
+ * What a selection lacks. It is quick, and searches for no line.
  * @param {StoredSelection} selection
  */
-export const gapsIn = ({ itemIds, modes }) => ({
-  itemIds:
-    itemIds.length < MIN_ITEMS ? `Pick at least ${MIN_ITEMS} sounds` : null,
-  modes: modes.length === 0 ? 'Pick at least 1 direction' : null,
-});
+export const gapsIn = ({ itemIds, modes }) =>
+  /** @type {Gap[]} */ (
+    [
+      itemIds.length < MIN_ITEMS && { kind: 'fewSounds' },
+      modes.length === 0 && { kind: 'noDirection' },
+    ].filter(Boolean)
+  );
 
 /** @param {StoredSelection} selection */
-export const isComplete = selection =>
-  !Object.values(gapsIn(selection)).some(Boolean);
+export const isComplete = selection => gapsIn(selection).length === 0;
 
 /**
  * Ticks or unticks one of `all`, keeping their order.

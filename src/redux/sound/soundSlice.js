@@ -2,13 +2,14 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /** @typedef {import('@reduxjs/toolkit').PayloadAction<{at: number}>} TimedEvent */
 /** @typedef {import('../playback/synthesis/renderNote').Timbre} Timbre */
+/** @typedef {import('../music/passage').Passage} Passage */
 
 /**
  * @typedef {object} Sound
  * @property {string} tag What a screen knows it by, to follow it as it plays.
- * @property {import('../playback/steps').Step[]} steps
- * @property {import('../playback/steps').Step[]} [lead] What is played first, such as a key.
- * @property {number[][]} [lit] The keys to light at each step, if not its pitches.
+ * @property {Passage} passage
+ * @property {Passage} [lead] What is played first, such as a key.
+ * @property {number[][]} [lit] The keys to light at each event, if not its own.
  */
 
 /** @typedef {Sound & {at: number}} Sounding */

@@ -5,7 +5,7 @@ import {
   soundReleased,
   soundStarted,
 } from './soundSlice';
-import { secondsOf, stepOf } from '../playback/steps';
+import { perform, secondsOf, stepOf } from '../playback/steps';
 import { timbreOf } from './timbre';
 
 /** @typedef {import('../app/store').Thunk} Thunk */
@@ -18,7 +18,8 @@ import { timbreOf } from './timbre';
 export const playSound =
   (sound, onEnd) =>
   async (dispatch, getState, { player, clock }) => {
-    const { lead = [], steps } = sound;
+    const lead = sound.lead ? perform(sound.lead) : [];
+    const steps = perform(sound.passage);
     const { volume } = getState().settings;
     const voice = { timbre: timbreOf(getState()), volume };
     const outcome = await player.play([...lead, ...steps], voice, () => {
@@ -45,14 +46,17 @@ export const playSound =
 
 /**
  * Pays for the audio output and for synthesis before the tap that needs them.
- * @param {import('../playback/steps').Step[]} [steps] Without any, one short note.
+ * @param {import('../music/passage').Passage[]} [passages] Without any, one short note.
  * @param {import('../playback/synthesis/renderNote').Timbre} [timbre] If not the present one.
  * @returns {Thunk}
  */
 export const warmUpSound =
-  (steps = [stepOf([60], 0.6)], timbre) =>
+  (passages, timbre) =>
   (_dispatch, getState, { player }) =>
-    player.warmUp(steps, timbre ?? timbreOf(getState()));
+    player.warmUp(
+      passages?.flatMap(perform) ?? [stepOf([60], 0.6)],
+      timbre ?? timbreOf(getState()),
+    );
 
 /** @returns {import('../app/store').Thunk<Promise<unknown>>} */
 export const wakeSound =

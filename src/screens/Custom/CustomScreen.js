@@ -10,7 +10,7 @@ import { BackHeader, Screen } from '../../components/layout/Screen';
 import { StepSlider } from '../../components/controls/StepSlider';
 import { capitalised } from '../../components/look/format';
 import { GAP } from '../../components/look/theme';
-import { TRAITS } from '../../redux/catalogue/tracks';
+import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
 import { problemsOf, withOption } from '../../redux/presets/form';
 import {
   ROUND_LIMITS,
@@ -29,11 +29,12 @@ import { SavePreset } from './SavePreset';
 import { SetList } from './SetList';
 import { SoundPicker } from './SoundPicker';
 import { TrackPicker } from './TrackPicker';
+import { describeProblem } from './problemWords';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Custom'>} props */
 export function CustomScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
-  const [track, setTrack] = useState(route.params?.track ?? 'interval');
+  const [track, setTrack] = useState(route.params?.track ?? TRACKS[0]);
   const [showsSets, setShowsSets] = useState(false);
   const [loads, setLoads] = useState(0);
   const [earlier, setEarlier] = useState(
@@ -48,7 +49,7 @@ export function CustomScreen({ navigation, route }) {
   const start = useStartSession();
   const { modes, rounds } = selection;
   const problems = useMemo(() => problemsOf(selection), [selection]);
-  const isRefused = Object.values(problems).some(Boolean);
+  const isRefused = problems.length > 0;
   const legalModes = TRAITS[track].modes;
 
   /** @param {Partial<typeof selection>} changes */
@@ -72,8 +73,11 @@ export function CustomScreen({ navigation, route }) {
   // The form scrolls, so what is wrong with it stays beside Start.
   const footer = (
     <View style={styles.stack}>
-      <Problem>{problems.itemIds}</Problem>
-      <Problem>{problems.modes}</Problem>
+      {problems.map(problem => (
+        <Problem key={problem.kind}>
+          {describeProblem(problem, selection)}
+        </Problem>
+      ))}
       <ButtonRow>
         <SavePreset selection={selection} disabled={isRefused} />
         <Button

@@ -8,8 +8,9 @@ import { Problem } from '../../components/feedback/Problem';
 import { Text } from '../../components/look/Text';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { selectPresets } from '../../redux/presets/presetsSlice';
-import { roomProblem, savePreset } from '../../redux/presets/savePreset';
+import { hasRoom, savePreset } from '../../redux/presets/savePreset';
 import { describeSelection } from './describeSelection';
+import { NO_ROOM, describeRefusal } from './problemWords';
 
 const FIELD_LABEL = 'Preset name';
 
@@ -19,7 +20,7 @@ const FIELD_LABEL = 'Preset name';
  */
 export function SavePreset({ selection, disabled }) {
   const dispatch = useAppDispatch();
-  const noRoom = useAppSelector(state => roomProblem(selectPresets(state)));
+  const noRoom = useAppSelector(state => !hasRoom(selectPresets(state)));
   const [isOpen, setIsOpen] = useState(false);
   const [name, setName] = useState('');
   const [problem, setProblem] = useState(/** @type {string | null} */ (null));
@@ -32,7 +33,7 @@ export function SavePreset({ selection, disabled }) {
 
   function save() {
     const refusal = dispatch(savePreset(name, selection));
-    setProblem(refusal);
+    setProblem(refusal && describeRefusal(refusal));
     if (!refusal) {
       AccessibilityInfo.announceForAccessibility('Preset saved');
       setSaved(selection);
@@ -51,7 +52,7 @@ export function SavePreset({ selection, disabled }) {
       />
       {isOpen && noRoom && (
         <Dialog title="No room for a preset" onDismiss={close}>
-          <Text tone="muted">{noRoom}</Text>
+          <Text tone="muted">{NO_ROOM}</Text>
           <Button title="OK" filled onPress={close} />
         </Dialog>
       )}

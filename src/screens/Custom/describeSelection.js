@@ -1,7 +1,10 @@
 import { plural } from '../../components/look/format';
 import { TRAITS } from '../../redux/catalogue/tracks';
-import { lineNameOf } from '../../redux/presets/form';
 import { TRACK_LOOKS } from '../words/tracks';
+
+/** @param {import('../../redux/presets/selection').Selection} selection */
+export const lineNameOf = ({ style, length }) =>
+  `${style ? 'line' : 'melody'} of ${length}`;
 
 /**
  * `'4 chords · harmonic · 20 rounds'`, `'7 notes · melody of 4 · minor key · 20 rounds'`

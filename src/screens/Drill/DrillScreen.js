@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Screen } from '../../components/layout/Screen';
 import { findLesson } from '../../redux/catalogue/lessons';
-import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import {
   nextRound,
   prepareNextRound,
@@ -24,7 +23,6 @@ export function DrillScreen({ navigation }) {
   const run = useAppSelector(state => state.drill.run);
   const question = useAppSelector(state => state.drill.question);
   const result = useAppSelector(state => state.drill.result);
-  const isOpen = useAppSelector(state => acceptsAnswer(state.drill));
   const isMeeting = useAppSelector(state => state.drill.isMeeting);
   const exit = useDrillExit(navigation);
   const next = () =>
@@ -66,14 +64,14 @@ export function DrillScreen({ navigation }) {
             onPress={() => dispatch(startRounds())}
           />
         ) : (
-          <RoundButtons onNext={next} />
+          <RoundButtons question={question} onNext={next} />
         )
       }
     >
       {lessonToMeet ? (
         <Meeting lesson={lessonToMeet} />
       ) : (
-        <Round question={question} result={result} isOpen={isOpen} />
+        <Round question={question} result={result} />
       )}
       {exit.isConfirming && (
         <QuitDialog

@@ -13,13 +13,13 @@ import { exampleOf } from '../../redux/exercises/exercises';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { ExampleKeys } from '../shared/ExampleKeys';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
-import { fullNameOf } from '../words/tracks';
-import { useSoundingStep } from '../shared/useSound';
+import { fullNameOf } from '../words/soundNames';
+import { useSoundingEvent } from '../shared/useSound';
 import { AnswerGrid } from './AnswerGrid';
 import { Songs } from './Songs';
 import { Stage } from './Stage';
 
-/** @param {{example: import('../../redux/examples/examples').Example}} props */
+/** @param {{example: import('../../redux/exercises/shapes').Example}} props */
 function SoundCard({ example }) {
   const settings = useAppSelector(state => state.settings);
   const isShort = useIsShort();
@@ -40,7 +40,7 @@ function SoundCard({ example }) {
  */
 function useHeard(itemIds) {
   const [tags, setTags] = useState(/** @type {string[]} */ ([]));
-  const sounding = useSoundingStep();
+  const sounding = useSoundingEvent();
   const tag = sounding && sounding.index >= 0 ? sounding.tag : null;
   useEffect(() => {
     if (tag) {

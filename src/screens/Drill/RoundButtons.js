@@ -3,20 +3,18 @@ import { ButtonRow } from '../../components/layout/ButtonRow';
 import { acceptsAnswer } from '../../redux/drill/drillSlice';
 import { answerRound } from '../../redux/drill/drillThunks';
 import { playPrompt } from '../../redux/drill/listening';
-import { isFull } from '../../redux/drill/slots';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
+import { INPUTS } from './inputs/inputs';
 
 /**
- * Replay, Skip and Next, each in its place. A line has Check there until it is scored.
- * @param {{onNext: () => void}} props
+ * Replay, Skip and Next, each in its place. An input may have its own button there until the result.
+ * @param {{question: import('../../redux/exercises/shapes').Question, onNext: () => void}} props
  */
-export function RoundButtons({ onNext }) {
+export function RoundButtons({ question, onNext }) {
   const dispatch = useAppDispatch();
   const isOpen = useAppSelector(state => acceptsAnswer(state.drill));
   const hasResult = useAppSelector(state => state.drill.result !== null);
-  const slots = useAppSelector(state => state.drill.slots);
-  const isLine = slots.answerIds.length > 1;
-  const canCheck = isOpen && isFull(slots);
+  const { Submit } = INPUTS[question.input.kind];
 
   return (
     <ButtonRow minWidth={84}>
@@ -30,23 +28,15 @@ export function RoundButtons({ onNext }) {
         icon="play-skip-forward"
         wary
         disabled={!isOpen}
-        onPress={() => dispatch(answerRound([]))}
+        onPress={() => dispatch(answerRound(null))}
       />
-      {isLine && !hasResult ? (
-        <Button
-          key="check"
-          title="Check"
-          filled
-          disabled={!canCheck}
-          takesFocus={canCheck && slots.cursor === null}
-          onPress={() => dispatch(answerRound(slots.answerIds))}
-        />
+      {Submit && !hasResult ? (
+        <Submit />
       ) : (
         <Button
-          key="next"
           title="Next"
           filled
-          wary={isLine}
+          wary={Boolean(Submit)}
           disabled={!hasResult}
           takesFocus={hasResult}
           onPress={onNext}

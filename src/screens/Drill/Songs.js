@@ -1,15 +1,15 @@
 import { Icon } from '../../components/look/Icon';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
-import { hookText, songFor } from '../../redux/catalogue/catalogue';
 import { tunesOf } from '../../redux/catalogue/tunes';
 import { TuneButton } from '../shared/TuneButton';
+import { hookText, songFor } from '../words/songs';
 
 /**
  * A sound's tune to play, and its song if that is another.
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
- * @param {import('../../redux/exercises/exercises').Question} props.question
+ * @param {import('../../redux/exercises/shapes').Question} props.question
  */
 export function Songs({ item, question }) {
   const { mode, rootMidi } = question;

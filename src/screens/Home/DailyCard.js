@@ -1,25 +1,19 @@
 import { useMemo } from 'react';
-import { abbreviate, getItem } from '../../redux/catalogue/catalogue';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { favouredSounds } from '../../redux/drill/pickers/daily';
 import { selectMemory } from '../../redux/progress/progressSelectors';
-import { namesOf } from '../words/soundNames';
+import { abbreviate, namesOf } from '../words/soundNames';
+import { TRACK_LOOKS } from '../words/tracks';
 import { useShownSelector } from '../shared/useShownSelector';
 import { useStartSession } from '../shared/useStartSession';
 import { StartCard } from './StartCard';
 
 const NAMED_SOUNDS = 3;
 
-/**
- * A bare 7 is a chord, and a scale has no symbol that anyone knows.
- * @param {string} itemId
- */
+/** @param {string} itemId */
 function shortNameOf(itemId) {
-  const { track, name } = getItem(itemId);
-  const symbol = abbreviate([itemId]);
-  if (track === 'degree') {
-    return `degree\u00A0${symbol}`;
-  }
-  return track === 'scale' ? name : symbol;
+  const item = getItem(itemId);
+  return TRACK_LOOKS[item.track].inBrief?.(item) ?? abbreviate([itemId]);
 }
 
 /**

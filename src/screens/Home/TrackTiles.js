@@ -55,8 +55,7 @@ function Tile({ track, isNarrow, onOpen, onLocked }) {
   );
 }
 
-/** Cadences, with four sounds, are reached from the path and Custom. */
-const TILED = TRACKS.filter(track => track !== 'cadence');
+const TILED = TRACKS.filter(track => !TRACK_LOOKS[track].isUntiled);
 
 /** @param {Ways} props */
 export function TrackTiles(props) {

@@ -19,13 +19,12 @@ export function Grids({ practised, evidence }) {
       const sounds = practised.filter(
         sound => sound.track === track && sound.exercise === exercise,
       );
-      const { title, icon } = TRACK_LOOKS[track];
-      const isMelodies = track === 'degree' && exercise === 'dictation';
+      const { title, icon, apart } = TRACK_LOOKS[track];
       return (
         sounds.length > 0 && (
           <Fold
             key={`${track} ${exercise}`}
-            title={isMelodies ? 'Melodies' : title}
+            title={apart?.[exercise]?.title ?? title}
             note={`${plural(sounds.length, 'sound')} practised`}
             icon={icon}
             startsOpen={practised.length <= MOST_UNFOLDED}

@@ -2,19 +2,23 @@ import { View } from 'react-native';
 import { Text } from '../../components/look/Text';
 import { aloud, capitalised } from '../../components/look/format';
 import { themedStyles } from '../../components/look/theme';
-import { useSoundingStep } from '../shared/useSound';
+import { useSoundingEvent } from '../shared/useSound';
 import { formulaOf } from './formulaOf';
 
 /**
  * A sound's formula over what each term comes to, lit as it sounds.
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
- * @param {import('../../redux/exercises/exercises').Question} props.example
+ * @param {import('../../redux/exercises/shapes').Question} props.example
  */
 export function Formula({ item, example }) {
   const styles = useStyles();
-  const sounding = useSoundingStep();
-  const { title, meaning, terms } = formulaOf(item, example);
+  const sounding = useSoundingEvent();
+  const formula = formulaOf(item, example);
+  if (!formula) {
+    return null;
+  }
+  const { title, meaning, terms } = formula;
   const taught = terms.map(term => term.taught).join(', ');
   const meant = terms.map(term => term.meant).join(', ');
 
@@ -31,12 +35,12 @@ export function Formula({ item, example }) {
         {title}, with {meaning}
       </Text>
       {terms.map((term, place) => {
-        // A key's own chords come before step 0, and light nothing.
+        // A key's own chords come before event 0, and light nothing.
         const isLit =
           sounding !== null &&
           sounding.index >= 0 &&
           (term.midi === undefined
-            ? sounding.index === term.step
+            ? sounding.index === term.event
             : sounding.pitches.includes(term.midi));
         return (
           <View key={place} style={[styles.term, isLit && styles.lit]}>

@@ -3,8 +3,8 @@ import { Text } from '../../components/look/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { themedStyles } from '../../components/look/theme';
 import { songsOf } from '../../redux/catalogue/tunes';
-import { namesOf } from '../words/soundNames';
-import { TRACK_LOOKS, fullNameOf } from '../words/tracks';
+import { fullNameOf, namesOf } from '../words/soundNames';
+import { TRACK_LOOKS } from '../words/tracks';
 
 /**
  * @param {object} props

@@ -13,17 +13,19 @@ import { useIsShort } from '../../components/layout/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
 import { tunesOf } from '../../redux/catalogue/tunes';
-import { exampleOf } from '../../redux/exercises/exercises';
-import { spell } from '../../redux/exercises/spelling';
+import { exampleOf, explain } from '../../redux/exercises/exercises';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { playExample } from '../../redux/examples/examples';
 import { ExampleKeys } from '../shared/ExampleKeys';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { TuneButton } from '../shared/TuneButton';
+import { keyName, stackTitle } from '../words/notes';
 import { namesOf } from '../words/soundNames';
 import { TRACK_LOOKS } from '../words/tracks';
 import { useSilenceOnLeaving } from '../shared/useSound';
 import { Formula } from './Formula';
+
+/** @typedef {import('../../redux/exercises/views').Stack} Stack */
 
 /** @param {import('../../navigation/routes').ScreenProps<'Sound'>} props */
 export function SoundScreen({ navigation, route }) {
@@ -77,12 +79,13 @@ export function SoundScreen({ navigation, route }) {
           <Text>{item.description}</Text>
           {item.inversionOf && (
             <Text variant="caption" tone="muted">
-              Over middle C, it is {spell(example).title}.
+              Over middle C, it is{' '}
+              {stackTitle(/** @type {Stack} */ (explain(example, null)))}.
             </Text>
           )}
-          {example.key && (
+          {example.lead && (
             <Text variant="caption" tone="muted">
-              Its key, {spell(example).title}, plays first.
+              Its key, {keyName(example.lead.key)}, plays first.
             </Text>
           )}
         </View>

@@ -1,59 +1,71 @@
-import { fifthsOf } from '../../redux/music/degrees';
+import { degreesOf } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
-import { nameOf } from '../../redux/exercises/noteNames';
-import { notesIn, spell } from '../../redux/exercises/spelling';
+import { keyOf } from '../../redux/exercises/keyFrame';
+import { fifthsOf } from '../../redux/music/degrees';
+import { notesIn } from '../../redux/music/passage';
+import { keyName, labelOf, noteName, symbolOf } from '../words/notes';
 
 /**
  * @typedef {object} Formula
  * @property {string} title What its terms are.
  * @property {string} meaning What they come to.
- * @property {{taught: string, meant: string | number, midi?: number, step?: number}[]} terms Each sounds as one note, or as a whole step.
+ * @property {{taught: string, meant: string | number, midi?: number, event?: number}[]} terms Each sounds as one note, or as a whole event.
  */
 
-/**
- * @param {import('../../redux/catalogue/catalogue').Item} item
- * @param {import('../../redux/exercises/exercises').Question} example From C: rising, or all at once.
- * @returns {Formula}
- */
-export function formulaOf(item, example) {
-  const { form } = TRAITS[item.track];
-  const spelling = spell(example);
-  const notes = notesIn(spelling);
-  const degrees = item.formula.split(' ');
+/** @typedef {(item: import('../../redux/catalogue/catalogue').Item, example: import('../../redux/exercises/shapes').Question) => Formula} Writer */
 
-  if (form === 'sequence' || form === 'ending') {
-    return {
-      title: 'Numerals',
-      meaning: `chords in ${spelling.from}`,
-      terms: spelling.steps.map(({ label = '', symbol = '' }, step) => ({
-        taught: label,
-        meant: symbol,
-        step,
-      })),
-    };
-  }
-  if (form === 'numeral') {
-    return {
-      title: 'Degrees',
-      meaning: `notes in ${spelling.title}`,
-      // All of them, though a voicing may leave out the fifth.
-      terms: degrees.map(taught => ({
-        taught,
-        meant: nameOf(fifthsOf(taught)),
-        step: 0,
-      })),
-    };
-  }
-  const base =
-    form === 'degree' ? 'home' : item.inversionOf ? 'the bass' : 'the root';
+/** @type {Writer} */
+const asNumerals = (_item, example) => ({
+  title: 'Numerals',
+  meaning: `chords in ${noteName(keyOf(example).tonic)}`,
+  terms: example.passage.events.map((each, event) => ({
+    taught: labelOf(each),
+    meant: symbolOf(each, keyOf(example)),
+    event,
+  })),
+});
+
+/** @type {Writer} */
+const asDegrees = ({ id }, example) => ({
+  title: 'Degrees',
+  meaning: `notes in ${keyName(keyOf(example))}`,
+  // All of them, though a voicing may leave out the fifth.
+  terms: degreesOf(id).map(taught => ({
+    taught,
+    meant: noteName({ fifths: fifthsOf(taught) }),
+    event: 0,
+  })),
+});
+
+/** @type {Writer} */
+function asSemitones({ id, semitones, inversionOf }, { lead, passage }) {
+  const base = lead ? 'home' : inversionOf ? 'the bass' : 'the root';
   return {
     title: 'Formula',
     meaning: `semitones above ${base}`,
-    terms: item.semitones.map((meant, place) => ({
+    terms: semitones.map((meant, place) => ({
       // A scale's formula stops short of its octave.
-      taught: degrees[place] ?? '8',
+      taught: degreesOf(id)[place] ?? '8',
       meant,
-      midi: notes[place].midi,
+      midi: notesIn(passage)[place].midi,
     })),
   };
 }
+
+/** @type {Partial<Record<import('../../redux/catalogue/tracks').Traits['form'], Writer>>} */
+const WRITERS = {
+  distance: asSemitones,
+  stack: asSemitones,
+  degree: asSemitones,
+  sequence: asNumerals,
+  ending: asNumerals,
+  numeral: asDegrees,
+};
+
+/**
+ * A sound's formula, if its form has one.
+ * @param {import('../../redux/catalogue/catalogue').Item} item
+ * @param {import('../../redux/exercises/shapes').Question} example From C: rising, or all at once.
+ */
+export const formulaOf = (item, example) =>
+  WRITERS[TRAITS[item.track].form]?.(item, example);

@@ -1,29 +1,27 @@
 import { exampleOf } from '../../redux/exercises/exercises';
-import { notesIn, spell } from '../../redux/exercises/spelling';
+import { notesIn } from '../../redux/music/passage';
 import { useAppSelector } from '../../redux/app/hooks';
 import { NamedKeys } from './NamedKeys';
-import { useSoundingStep } from './useSound';
+import { useSoundingEvent } from './useSound';
 
 /**
  * The keys of a sound as it plays outside a round. Chords in turn show one at a time.
- * @param {{example: import('../../redux/examples/examples').Example, height: number}} props
+ * @param {{example: import('../../redux/exercises/shapes').Example, height: number}} props
  */
 export function ExampleKeys({ example, height }) {
   const settings = useAppSelector(state => state.settings);
-  const isSounding = useSoundingStep() !== null;
-  const question = exampleOf(example, settings);
-  const spelling = spell(question);
-  const tonic = question.key
-    ? [{ midi: question.rootMidi, name: spelling.from }]
-    : [];
-  const [first] = spelling.steps;
-  const chord = isSounding && spelling.steps.length > 1 ? [] : first.notes;
+  const isSounding = useSoundingEvent() !== null;
+  const { lead, passage } = exampleOf(example, settings);
+  const { events, key, isUnpitched } = passage;
+  const chord = isSounding && events.length > 1 ? [] : events[0].notes;
   return (
-    <NamedKeys
-      notes={first.symbol ? chord : notesIn(spelling)}
-      mark="resting"
-      others={[...tonic, ...notesIn(spelling)]}
-      height={height}
-    />
+    !isUnpitched && (
+      <NamedKeys
+        notes={key ? chord : notesIn(passage)}
+        mark="resting"
+        others={[...(lead ? [lead.key.tonic] : []), ...notesIn(passage)]}
+        height={height}
+      />
+    )
   );
 }

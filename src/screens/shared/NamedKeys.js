@@ -1,9 +1,9 @@
 import { Keyboard, marked } from '../../components/music/Keyboard';
 import { aloud } from '../../components/look/format';
-import { withOctave } from '../../redux/exercises/noteNames';
-import { useSoundingStep } from './useSound';
+import { noteName, withOctave } from '../words/notes';
+import { useSoundingEvent } from './useSound';
 
-/** @typedef {import('../../redux/exercises/spelling').Note} Note */
+/** @typedef {import('../../redux/music/notes').Note} Note */
 
 /** @param {Note[]} notes */
 const pitchesOf = notes => notes.map(note => note.midi);
@@ -18,7 +18,7 @@ const pitchesOf = notes => notes.map(note => note.midi);
  * @param {number} props.height
  */
 export function NamedKeys({ notes, mark, exceptions, others = [], height }) {
-  const sounding = useSoundingStep()?.pitches ?? [];
+  const sounding = useSoundingEvent()?.pitches ?? [];
   const known = [...others, ...notes];
   const byPitch = new Map(known.map(note => [note.midi, note]));
   const lit = sounding.flatMap(midi => byPitch.get(midi) ?? []);
@@ -31,7 +31,7 @@ export function NamedKeys({ notes, mark, exceptions, others = [], height }) {
         ...exceptions,
         ...marked(sounding, 'sounding'),
       }}
-      names={Object.fromEntries(known.map(({ midi, name }) => [midi, name]))}
+      names={Object.fromEntries(known.map(note => [note.midi, noteName(note)]))}
       range={pitchesOf(known)}
       height={height}
     />

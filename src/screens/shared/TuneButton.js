@@ -8,7 +8,7 @@ import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { playTune } from '../../redux/examples/examples';
 import { tagOfTune } from '../../redux/examples/tuneSound';
 import { useAppDispatch } from '../../redux/app/hooks';
-import { useSoundingStep } from './useSound';
+import { useSoundingEvent } from './useSound';
 
 /** @typedef {import('../../redux/catalogue/tunes').Tune} Tune */
 
@@ -22,7 +22,7 @@ const NOTE_HEIGHT = 6;
  */
 function Contour({ tune }) {
   const styles = useStyles();
-  const sounding = useSoundingStep();
+  const sounding = useSoundingEvent();
   const reached = sounding?.tag === tagOfTune(tune) ? sounding.index : -1;
   const pitches = tune.notes.map(Number);
   const [low, high] = [Math.min(...pitches), Math.max(...pitches)];

@@ -2,7 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { stopExample } from '../../redux/examples/examples';
-import { onsetsOf, secondsOf } from '../../redux/playback/steps';
+import { pitchesIn } from '../../redux/music/passage';
+import { onsetsOf, perform, secondsOf } from '../../redux/playback/steps';
 
 export function useSilenceOnLeaving() {
   const dispatch = useAppDispatch();
@@ -10,16 +11,20 @@ export function useSilenceOnLeaving() {
 }
 
 /**
- * Follows whatever plays: its tag, its current step and the keys to light, or
- * null in silence. During a lead the step is −1.
+ * Follows whatever plays: its tag, its current event and the keys to light, or
+ * null in silence. During a lead the event is −1.
  */
-export function useSoundingStep() {
+export function useSoundingEvent() {
   const sounding = useAppSelector(state => state.sound.sounding);
   const [reached, setReached] = useState({ sounding, index: -1 });
 
   useEffect(() => {
-    const leadSeconds = secondsOf(sounding?.lead ?? []);
-    const timers = onsetsOf(sounding?.steps ?? []).map((onset, index) =>
+    if (!sounding) {
+      return;
+    }
+    const { lead, passage } = sounding;
+    const leadSeconds = lead ? secondsOf(perform(lead)) : 0;
+    const timers = onsetsOf(perform(passage)).map((onset, index) =>
       setTimeout(
         () => setReached({ sounding, index }),
         1000 * (leadSeconds + onset),
@@ -31,9 +36,11 @@ export function useSoundingStep() {
   if (!sounding) {
     return null;
   }
-  const { tag, lead, steps, lit } = sounding;
-  const first = lead?.length ? -1 : 0;
+  const { tag, lead, passage, lit } = sounding;
+  const first = lead ? -1 : 0;
   const index =
     reached.sounding === sounding ? Math.max(first, reached.index) : first;
-  return { tag, index, pitches: lit?.[index] ?? steps[index]?.pitches ?? [] };
+  const pitches =
+    index < 0 ? [] : (lit?.[index] ?? pitchesIn(passage.events[index]));
+  return { tag, index, pitches };
 }

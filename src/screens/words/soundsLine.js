@@ -1,5 +1,5 @@
-import { abbreviate } from '../../redux/catalogue/catalogue';
 import { newSoundsOf } from '../../redux/catalogue/lessons';
+import { abbreviate } from './soundNames';
 
 /**
  * What a lesson adds, or all that it holds if none of it or all of it is new.

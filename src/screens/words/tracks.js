@@ -1,3 +1,5 @@
+/** @typedef {import('../../redux/catalogue/catalogue').Item} Item */
+
 /**
  * How a track is named and drawn.
  * @typedef {object} TrackLook
@@ -10,6 +12,10 @@
  * @property {'symbol' | 'words' | 'phrase'} length Of the headline.
  * @property {number} columns The most answer buttons in a row.
  * @property {number} largeTextColumns
+ * @property {boolean} [isUntiled] Home has no tile for it.
+ * @property {(item: Item) => string} [inBrief] What Home calls a sound whose symbol would say too little.
+ * @property {(item: Item) => {shown: string, spoken: string}} [amongAll] What a sound is called beside other tracks', if not its name.
+ * @property {Partial<Record<import('../../redux/catalogue/tracks').ExerciseName, {title: string, where: string}>>} [apart] An exercise whose figures stand apart.
  */
 
 /** @type {Record<import('../../redux/catalogue/tracks').Track, TrackLook>} */
@@ -38,6 +44,7 @@ export const TRACK_LOOKS = {
     title: 'Scales',
     noun: 'scale',
     icon: 'trending-up',
+    inBrief: ({ name }) => name,
     headline: 'name',
     length: 'words',
     columns: 2,
@@ -57,6 +64,7 @@ export const TRACK_LOOKS = {
     title: 'Cadences',
     noun: 'cadence',
     icon: 'flag',
+    isUntiled: true,
     headline: 'bothNames',
     length: 'words',
     columns: 2,
@@ -66,6 +74,8 @@ export const TRACK_LOOKS = {
     title: 'Notes in a key',
     noun: 'note',
     icon: 'musical-notes',
+    inBrief: ({ abbrev }) => `degree\u00A0${abbrev}`,
+    apart: { dictation: { title: 'Melodies', where: ' in melodies' } },
     headline: 'abbrev',
     caption: 'solfege',
     length: 'symbol',
@@ -76,6 +86,10 @@ export const TRACK_LOOKS = {
     title: 'Chords in a key',
     noun: 'chord',
     icon: 'albums',
+    amongAll: ({ abbrev, spoken }) => ({
+      shown: `Chord ${abbrev}`,
+      spoken: `${spoken}, chord in a key`,
+    }),
     headline: 'abbrev',
     caption: 'name',
     captionsUpTo: 6,
@@ -84,10 +98,3 @@ export const TRACK_LOOKS = {
     largeTextColumns: 2,
   },
 };
-
-/**
- * A sound's name in full: a degree's with its solfège, and a cadence's with its other name.
- * @param {import('../../redux/catalogue/catalogue').Item} item
- */
-export const fullNameOf = ({ name, solfege, bothNames }) =>
-  bothNames ? `${bothNames} cadence` : solfege ? `${name} (${solfege})` : name;

@@ -1,5 +1,6 @@
 import { getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../../catalogue/tracks';
+import { exerciseOf } from '../../exercises/exercises';
 import { cellsOf } from '../../progress/cells';
 import { needOf } from '../../progress/memory';
 import { drawOne } from '../../base/random';
@@ -33,7 +34,10 @@ function poolsOfDeck(lessons, track, exercise, mode) {
   );
   const open = new Set(holders.flatMap(lesson => lesson.itemIds));
   const modes = [mode];
-  if (exercise !== 'name' || open.size > MOST_BUTTONS) {
+  if (
+    exerciseOf({ exercise }).traits.keepsButtons ||
+    open.size > MOST_BUTTONS
+  ) {
     return holders.map(lesson => ({ ...lesson, modes, keyRounds: RUN_ROUNDS }));
   }
   const itemIds = idsOfTrack(track).filter(id => open.has(id));

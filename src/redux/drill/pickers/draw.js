@@ -1,6 +1,6 @@
 import { drawOne, drawWeighted } from '../../base/random';
 
-/** @typedef {import('../../exercises/exercises').Target} Target */
+/** @typedef {import('../../exercises/shapes').Target} Target */
 
 /**
  * A round that a session must still ask, as any one of these targets.

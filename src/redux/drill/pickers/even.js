@@ -1,3 +1,4 @@
+import { exerciseOf } from '../../exercises/exercises';
 import { poolOf } from '../../presets/selection';
 import { drawTarget, targetsOf } from './draw';
 
@@ -73,7 +74,8 @@ export function pickEvenly(situation, random) {
     ...attempts.filter(({ round }) => round >= from),
   ].map(({ itemId }) => itemId);
   const asksAll =
-    !plan.favoured && (pool.length || to - from > pool.itemIds.length);
+    !plan.favoured &&
+    (exerciseOf(pool).traits.isLine || to - from > pool.itemIds.length);
   const unheard = asksAll ? pool.itemIds.filter(id => !heard.includes(id)) : [];
   const roundsLeft = to - asked.length;
   const isBehind = unheard.length > roundsLeft;

@@ -12,7 +12,7 @@ import { pick } from './pickers';
 const selections = fc
   .constantFrom(...TRACKS)
   .chain(selectionsOf)
-  .filter(selection => !problemsOf(selection).itemIds);
+  .filter(selection => problemsOf(selection).length === 0);
 const pairOf = ({ itemId, mode }) => `${itemId} ${mode}`;
 const shareOf = (list, matches) => list.filter(matches).length / list.length;
 
@@ -37,7 +37,7 @@ test('rounds come from the selection, change root, and neither repeat nor give a
           !selection.itemIds.includes(itemId) ||
           !selection.modes.includes(mode) ||
           // A key is kept for some rounds.
-          (!questions[round].key?.age &&
+          (!questions[round].lead?.age &&
             questions[round].rootMidi === questions[round - 1]?.rootMidi),
       );
       expect(asked).toHaveLength(selection.rounds);

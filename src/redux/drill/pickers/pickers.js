@@ -3,7 +3,7 @@ import { pickEvenly } from './even';
 import { pickRetry } from './retry';
 import { pickWeak } from './weak';
 
-/** @typedef {import('../../exercises/exercises').Target} Target */
+/** @typedef {import('../../exercises/shapes').Target} Target */
 
 /**
  * What a session is to be. Only its outline is stored.

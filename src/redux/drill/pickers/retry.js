@@ -1,3 +1,4 @@
+import { exerciseOf } from '../../exercises/exercises';
 import {
   drawTarget,
   isSameTarget,
@@ -23,7 +24,7 @@ const debtsFor = missed => missed.map(target => [target]);
  * @returns {Pool}
  */
 function narrowed(pool, misses) {
-  if (pool.exercise !== 'name') {
+  if (exerciseOf(pool).traits.keepsButtons) {
     return pool;
   }
   const involved = new Set(

@@ -1,7 +1,7 @@
 import { idsOfTrack } from '../../catalogue/catalogue';
 import { LESSONS, lessonHolding } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
-import { unplayableIn } from '../../exercises/dictation';
+import { exerciseOf } from '../../exercises/exercises';
 import {
   confusionsOf,
   missRateOf,
@@ -67,7 +67,7 @@ function lessonFor(sound, preferred) {
   const alone = lessonHolding({ itemId });
   return (
     lessons.find(lesson => pair.every(id => lesson.itemIds.includes(id))) ??
-    lessons.map(widened).find(pool => unplayableIn(pool).length === 0) ??
+    lessons.map(widened).find(pool => !exerciseOf(pool).faultIn?.(pool)) ??
     lessonHolding(sound, preferred) ??
     (alone && widened(alone))
   );
@@ -114,7 +114,7 @@ export function weakPlan(ranked, cleared = []) {
   for (const sound of ranked.slice(0, WEAK_SOUNDS)) {
     const inUse = [...groups.keys()].filter(key => typeof key !== 'string');
     const lesson =
-      sound.exercise !== 'name' &&
+      exerciseOf(sound).traits.keepsButtons &&
       lessonFor(sound, [
         ...inUse.filter(each => cleared.includes(each)),
         ...cleared,

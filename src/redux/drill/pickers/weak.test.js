@@ -3,7 +3,7 @@ import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { ITEMS } from '../../catalogue/catalogue';
 import { findLesson } from '../../catalogue/lessons';
-import { unplayableIn } from '../../exercises/dictation';
+import { unplayableIn } from '../../exercises/dictation/faults';
 import { TRAITS } from '../../catalogue/tracks';
 import { practisedIn } from '../../progress/practised';
 import { rankWeakest } from '../../progress/weakSpots';

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { fifthsOf, pitchClassOf, semitonesOf } from '../degrees';
-import { readNumeral } from '../numerals';
+import { semitonesOf } from '../degrees';
+import { pitchClassOf } from '../notes';
+import { readNumeral, tonesOf } from '../numerals';
 import { mudOf } from './lowLimits';
 
 /** Bass, tenor, alto and soprano. */
@@ -96,7 +97,7 @@ export const chordIn = weakMapMemoize((numeral, tonic) => {
   const isDominant =
     suffix === '7' || (suffix === '' && DOMINANT_ROOTS.includes(degree));
   const spelling = Object.fromEntries(
-    degrees.map((each, i) => [tones[i], fifthsOf(degree) + fifthsOf(each)]),
+    tonesOf(numeral).map((fifths, i) => [tones[i], fifths]),
   );
   const isCadential = degree === '1' && inversion === 2;
   const chord = {

@@ -1,4 +1,4 @@
-import { pitchClassOf } from '../degrees';
+import { pitchClassOf } from '../notes';
 
 /** The rules for moving four voices from one chord to the next. Voice 0 is the bass. */
 

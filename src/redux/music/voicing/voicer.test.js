@@ -5,7 +5,7 @@ import {
 } from '../../../../testing/harmonyTeacher';
 import { getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { seededRandom } from '../../base/random';
-import { TONICS } from '../../exercises/key';
+import { TONICS } from '../keys';
 import { openVoicingsOf } from './openChords';
 import { canVoice, voice } from './voicer';
 

@@ -1,4 +1,5 @@
 import { Note, Range } from 'tonal';
+import { chordsOf } from '../../../../testing/passages';
 import {
   RATE,
   between,
@@ -16,7 +17,7 @@ import {
 } from '../../../../testing/acoustics.mjs';
 import { ITEMS, getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { exampleOf } from '../../exercises/exercises';
-import { TONICS } from '../../exercises/key';
+import { TONICS } from '../../music/keys';
 import { chordIn } from '../../music/voicing/chordShapes';
 import { openVoicingsOf } from '../../music/voicing/openChords';
 import { stepOf } from '../steps';
@@ -60,9 +61,10 @@ const NUMERALS = new Set(
 const FOUR_PARTS = TONICS.flatMap(rootMidi => [
   ...[...NUMERALS].flatMap(numeral => chordIn(numeral, rootMidi % 12).shapes),
   ...['deg-3', 'deg-b3'].flatMap(itemId =>
-    exampleOf({ itemId, mode: 'ascending' }, { tempoBpm: 60 }, rootMidi)
-      .key.cadence.map(step => step.pitches)
-      .filter(pitches => pitches.length > 0),
+    chordsOf(
+      exampleOf({ itemId, mode: 'ascending', rootMidi }, { tempoBpm: 60 }).lead
+        .cadence,
+    ).filter(pitches => pitches.length > 0),
   ),
 ]);
 /** All that can sound together, at every range and in every voicing. */

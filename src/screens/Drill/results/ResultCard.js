@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Announced } from '../../../components/feedback/Announced';
 import { Button } from '../../../components/controls/Button';
@@ -10,14 +11,14 @@ import { aloud } from '../../../components/look/format';
 import { useIsShort } from '../../../components/layout/useIsShort';
 import { getItem } from '../../../redux/catalogue/catalogue';
 import { playGuess, playPrompt } from '../../../redux/drill/listening';
-import { useAppDispatch } from '../../../redux/app/hooks';
+import { explain } from '../../../redux/exercises/exercises';
+import { useAppDispatch, useAppSelector } from '../../../redux/app/hooks';
 import { scoreOf } from '../../../redux/sessions/session';
-import { fullNameOf } from '../../words/tracks';
+import { noteName } from '../../words/notes';
+import { fullNameOf } from '../../words/soundNames';
 import { KeyButton } from '../KeyButton';
 import { Songs } from '../Songs';
-import { ResultKeys } from './ResultKeys';
-import { StepByStep } from './StepByStep';
-import { explain, wrongGuessIn } from './explain';
+import { VIEWS } from './views';
 
 const LOOKS = /** @type {const} */ ({
   right: { tone: 'right', icon: 'checkmark-circle' },
@@ -29,28 +30,29 @@ const LOOKS = /** @type {const} */ ({
 function verdictOn(attempts) {
   const { correct, answered } = scoreOf({ attempts });
   const name = fullNameOf(getItem(attempts[0].itemId));
-  const ofOne = correct ? `Correct: ${name}` : `It was ${name}`;
   return {
-    verdict: answered > 1 ? `${correct} of ${answered} right` : ofOne,
+    ofOne: correct ? `Correct: ${name}` : `It was ${name}`,
     ...LOOKS[correct === answered ? 'right' : correct > 0 ? 'partly' : 'wrong'],
   };
 }
 
 /**
  * @param {object} props
- * @param {import('../../../redux/exercises/exercises').Question} props.question
- * @param {import('./explain').Spelling} props.spelling The question's.
+ * @param {import('../../../redux/exercises/shapes').Question} props.question
  * @param {import('../../../redux/sessions/session').Attempt[]} props.result
  */
-export function ResultCard({ question, spelling, result }) {
+export function ResultCard({ question, result }) {
   const dispatch = useAppDispatch();
   const isShort = useIsShort();
-  const answerIds = result.map(attempt => attempt.answerId);
-  const wrongIds = wrongGuessIn(question, answerIds);
-  const { verdict, tone, icon } = verdictOn(result);
-  const explanation = explain(question, spelling, answerIds);
-  const { answer, title, notes, difference, marks } = explanation;
-  const Notes = marks ? StepByStep : ResultKeys;
+  const response = useAppSelector(state => state.drill.response);
+  const facts = useMemo(
+    () => explain(question, response),
+    [question, response],
+  );
+  const { wordsOf, Figure } = VIEWS[facts.view];
+  const words = wordsOf(facts);
+  const { ofOne, tone, icon } = verdictOn(result);
+  const { verdict = ofOne, title, notes, difference } = words;
   const inWords = difference !== '' && (
     <Text variant={isShort ? 'caption' : 'body'}>{difference}</Text>
   );
@@ -72,16 +74,16 @@ export function ResultCard({ question, spelling, result }) {
             </Text>
           </Row>
         </Announced>
-        <Notes explanation={explanation} />
+        <Figure facts={facts} words={words} />
         {!isShort && inWords}
         <ButtonRow>
-          {wrongIds && (
+          {facts.hasGuess && (
             <Button
               title="Your guess"
               label="Play your guess"
               icon="play"
               tone="wrong"
-              onPress={() => dispatch(playGuess(wrongIds))}
+              onPress={() => dispatch(playGuess())}
             />
           )}
           <Button
@@ -94,12 +96,14 @@ export function ResultCard({ question, spelling, result }) {
         </ButtonRow>
         {/* After the buttons, so that those stay in view. */}
         {isShort && inWords}
-        {question.key && <KeyButton />}
+        {question.lead && <KeyButton />}
         <Songs item={getItem(result[0].itemId)} question={question} />
       </Card>
-      <Text variant="caption" tone="muted" centered style={styles.hint}>
-        Tap any answer to hear it from {answer.from}
-      </Text>
+      {facts.from && (
+        <Text variant="caption" tone="muted" centered style={styles.hint}>
+          Tap any answer to hear it from {noteName(facts.from)}
+        </Text>
+      )}
     </>
   );
 }

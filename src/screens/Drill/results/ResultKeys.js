@@ -1,52 +1,35 @@
-import { marked } from '../../../components/music/Keyboard';
-import { Text } from '../../../components/look/Text';
 import { useIsShort } from '../../../components/layout/useIsShort';
-import { notesIn } from '../../../redux/exercises/spelling';
+import { Text } from '../../../components/look/Text';
+import { marked } from '../../../components/music/Keyboard';
+import { pitchesIn } from '../../../redux/music/passage';
 import { NamedKeys } from '../../shared/NamedKeys';
+
+/** @typedef {import('../../../redux/music/notes').Note} Note */
 
 /**
  * The answer's notes, with those that a guess lacked and those that it added.
- * @param {{explanation: import('./explain').Explanation}} props
+ * @param {object} props
+ * @param {import('../../../redux/exercises/views').Comparison & {beside?: Note[]}} props.facts
+ * @param {import('./views').Words} props.words
  */
-export function ResultKeys({ explanation }) {
-  const {
-    answer,
-    title,
-    notes,
-    lacked = [],
-    added = [],
-    context = [],
-  } = explanation;
+export function ResultKeys({ facts, words }) {
+  const { notes, lacked, added, beside = [] } = facts;
   const isShort = useIsShort();
-  const variant = isShort ? 'caption' : 'body';
   return (
     <>
-      <Text variant={variant} tone="muted">
-        <Text variant={isShort ? 'captionBold' : 'label'}>{title}</Text>
-        {`\u2002${notes}`}
+      <Text variant={isShort ? 'caption' : 'body'} tone="muted">
+        <Text variant={isShort ? 'captionBold' : 'label'}>{words.title}</Text>
+        {`\u2002${words.notes}`}
       </Text>
       <NamedKeys
-        notes={notesIn(answer)}
+        notes={notes}
         mark="right"
         exceptions={{
-          ...marked(
-            context
-              .filter(
-                note => !notesIn(answer).some(own => own.midi === note.midi),
-              )
-              .map(note => note.midi),
-            'resting',
-          ),
-          ...marked(
-            lacked.map(note => note.midi),
-            'lacked',
-          ),
-          ...marked(
-            added.map(note => note.midi),
-            'wrong',
-          ),
+          ...marked(pitchesIn({ notes: beside }), 'resting'),
+          ...marked(pitchesIn({ notes: lacked }), 'lacked'),
+          ...marked(pitchesIn({ notes: added }), 'wrong'),
         }}
-        others={[...context, ...added]}
+        others={[...beside, ...added]}
         height={isShort ? 42 : 68}
       />
     </>

@@ -13,9 +13,8 @@ import {
   storageWithPassed,
   tap,
 } from '../../../../testing/learner';
-import { exampleOf } from '../../../redux/exercises/exercises';
-import { spell } from '../../../redux/exercises/spelling';
-import { explain } from './explain';
+import { exampleOf, explain } from '../../../redux/exercises/exercises';
+import { VIEWS } from './views';
 
 const lastAnnounced = () =>
   AccessibilityInfo.announceForAccessibility.mock.calls.at(-1)[0];
@@ -73,11 +72,11 @@ test.each([
   '%s taken for %s is explained',
   (itemId, guessId, rootMidi, title, notes, difference) => {
     const question = exampleOf(
-      { itemId, mode: 'ascending' },
+      { itemId, mode: 'ascending', rootMidi },
       { tempoBpm: 100 },
-      rootMidi,
     );
-    expect(explain(question, spell(question), [guessId])).toMatchObject({
+    const facts = explain(question, [guessId]);
+    expect(VIEWS[facts.view].wordsOf(facts)).toMatchObject({
       title,
       notes,
       difference,

@@ -1,0 +1,37 @@
+/** The facts that each view of a result shows. The screens put them into words. */
+
+/** @typedef {import('../music/notes').Note} Note */
+/** @typedef {import('../music/passage').Passage} Passage */
+/** @typedef {import('./shapes').Explanation} Base */
+
+/**
+ * The answer's notes, with those that a guess lacked and those that it added.
+ * @typedef {{notes: Note[], lacked: Note[], added: Note[]}} Comparison
+ */
+
+/**
+ * An interval. A guess that was not made equals the answer.
+ * @typedef {Base & Comparison & {view: 'distance', size: number, guess: {notes: Note[], size: number}}} Distance
+ */
+
+/**
+ * A chord or a scale. Its root and bass are names, along the line of fifths.
+ * @typedef {Base & Comparison & {view: 'stack', itemId: string, root: number, bass: number}} Stack
+ */
+
+/**
+ * One note of a key, and the tonic below it.
+ * @typedef {Base & {view: 'degree', key: import('../music/keys').Key, note: Note, guess: Note, home: Note}} Degree
+ */
+
+/**
+ * Chords that are named as a whole, or by their `ending`.
+ * @typedef {Base & {view: 'sequence' | 'ending', passage: Passage, guess: Passage}} Chords
+ */
+
+/**
+ * A line, with a mark for each event that was asked.
+ * @typedef {Base & {view: 'line', passage: Passage, marks: (import('./shapes').Mark | undefined)[]}} Line
+ */
+
+export {};

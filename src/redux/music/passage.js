@@ -1,0 +1,34 @@
+/** Durations are in ticks, so that sixteenths and triplets are both whole numbers. */
+export const QUARTER = 12;
+export const HALF = 2 * QUARTER;
+export const WHOLE = 4 * QUARTER;
+
+/**
+ * Notes that start and end together. One with none is a rest.
+ * @typedef {object} Event
+ * @property {import('./notes').Note[]} notes Low to high.
+ * @property {number} ticks
+ * @property {string} [degree] Of one note in a key.
+ * @property {string} [numeral] Of a chord in a key.
+ */
+
+/**
+ * Music as it is written. The player and the screens both read this.
+ * @typedef {object} Passage
+ * @property {Event[]} events
+ * @property {number} bpm In quarter notes.
+ * @property {import('./keys').Key} [key]
+ * @property {boolean} [isUnpitched] Its one pitch means nothing, and is not shown.
+ */
+
+/**
+ * @param {number} ticks
+ * @returns {Event}
+ */
+export const restOf = ticks => ({ notes: [], ticks });
+
+/** @param {Passage} passage */
+export const notesIn = ({ events }) => events.flatMap(event => event.notes);
+
+/** @param {{notes: import('./notes').Note[]}} event */
+export const pitchesIn = ({ notes }) => notes.map(note => note.midi);

@@ -1,0 +1,37 @@
+import { capitalised } from '../../../components/look/format';
+import { getItem } from '../../../redux/catalogue/catalogue';
+import { TRAITS } from '../../../redux/catalogue/tracks';
+import { keyName } from '../../words/notes';
+import { TRACK_LOOKS } from '../../words/tracks';
+import { MOST_IN_VIEW } from '../Stage';
+
+/** @typedef {import('../../../redux/exercises/shapes').Question} Question */
+
+/** @param {Question} question */
+export const nounOf = ({ choices }) =>
+  TRACK_LOOKS[getItem(choices[0]).track].noun;
+
+/** @param {Question} question */
+function mannerOf({ choices, mode, passage: { events } }) {
+  if (TRAITS[getItem(choices[0]).track].modes.length > 1) {
+    return capitalised(mode);
+  }
+  // A count that only some answers have would tell them apart.
+  const isCountShared = choices.every(
+    id => getItem(id).numerals?.length === events.length,
+  );
+  return isCountShared ? `${events.length} chords` : 'Chords in turn';
+}
+
+/**
+ * What stands under a question that is answered from buttons, as in `In E♭ major`.
+ * @param {Question} question
+ */
+export function settingOf(question) {
+  const { lead, choices } = question;
+  const setting = lead ? `In ${keyName(lead.key)}` : mannerOf(question);
+  // A list that is cut between two rows would look complete.
+  return choices.length > MOST_IN_VIEW
+    ? `${setting} · ${choices.length} answers`
+    : setting;
+}

@@ -1,0 +1,25 @@
+import { ending, sequence } from './chords';
+import { degree } from './degree';
+import { distance } from './distance';
+import { line } from './line';
+import { stack } from './stack';
+
+/**
+ * A result in words, for the card and for a screen reader alike.
+ * @typedef {object} Words
+ * @property {string} [verdict] If not whether the one sound was named.
+ * @property {string} title
+ * @property {string} notes
+ * @property {string} difference What set a guess apart, if anything.
+ */
+
+/**
+ * One way of showing a result.
+ * @template [Facts=any]
+ * @typedef {object} View
+ * @property {(facts: Facts) => Words} wordsOf
+ * @property {import('react').ComponentType<{facts: Facts, words: Words}>} Figure
+ */
+
+/** @type {Record<string, View>} By the name that an exercise's `explain` gives. */
+export const VIEWS = { distance, stack, degree, sequence, ending, line };
