@@ -2,6 +2,8 @@ const reactNative = require('@react-native/eslint-config/flat');
 
 const { importRules } = require('./scripts/importRules');
 
+const SENTENCE = '/^[A-Z][a-z]+ [a-z]+ /';
+
 module.exports = [
   { ignores: ['android', 'ios', 'dist', 'test-results'] },
   ...reactNative,
@@ -41,6 +43,19 @@ module.exports = [
         indexedDB: 'readonly',
         performance: 'readonly',
       },
+    },
+  },
+  {
+    files: ['src/redux/**'],
+    ignores: ['**/*.test.js', 'src/redux/entitlement/testShop*.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(Literal[value=${SENTENCE}], TemplateElement[value.raw=${SENTENCE}]):not(NewExpression *, CallExpression[callee.property.name='startsWith'] *)`,
+          message: 'redux/ gives facts. The screens put them into words.',
+        },
+      ],
     },
   },
   ...importRules,

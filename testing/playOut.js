@@ -9,8 +9,9 @@ import {
 } from '../src/redux/progress/tally';
 import { newSession, withRound } from '../src/redux/sessions/session';
 import { DEFAULT_SETTINGS } from '../src/redux/settings/settingsSlice';
+import { rightAnswers, rightResponse } from './responses';
 
-export const rightAnswers = ({ parts }) => parts.map(part => part.itemId);
+export { rightAnswers };
 
 /**
  * Plays a whole session by the app's rules, with no store and no screen, and
@@ -18,7 +19,7 @@ export const rightAnswers = ({ parts }) => parts.map(part => part.itemId);
  */
 export function playOut(plan, random, options = {}) {
   const {
-    answer = rightAnswers,
+    answer = rightResponse,
     progress = noProgress(),
     settings = DEFAULT_SETTINGS,
     now = Date.now(),

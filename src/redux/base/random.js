@@ -19,7 +19,7 @@ export function drawWeighted(values, weightOf, random) {
   const weights = values.map(weightOf);
   let left = random() * weights.reduce((sum, weight) => sum + weight, 0);
   const place = weights.findIndex(weight => (left -= weight) < 0);
-  // Rounding can leave a crumb past the last weight.
+  // Rounding errors can leave `left` just above 0 after the last weight.
   return values[place < 0 ? values.length - 1 : place];
 }
 

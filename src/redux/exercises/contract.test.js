@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { chordsOf, passagesOf, pitchesOf } from '../../../testing/passages';
 import { rightAnswers } from '../../../testing/playOut';
-import { RESPONDERS } from '../../../testing/responders';
+import { rightResponse, wrongResponse } from '../../../testing/responses';
 import { idsOfTrack } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import { TRAITS } from '../catalogue/tracks';
@@ -77,8 +77,6 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
     );
   const choiceSounds = question =>
     question.choices.map(id => soundOfChoice(question, id));
-  const responseTo = (question, kind) =>
-    RESPONDERS[question.input.kind][kind](question);
   const outside = (passages, lowest) =>
     passages
       .flatMap(pitchesOf)
@@ -92,7 +90,7 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
   test('pitches are whole numbers from 36 to 84, and a guess stays above 32', () =>
     holds(question => {
       expect(outside(passagesOf(question), 36)).toEqual([]);
-      const guess = soundOf(question, responseTo(question, 'wrong'));
+      const guess = soundOf(question, wrongResponse(question));
       expect(outside([guess, ...choiceSounds(question)], 32)).toEqual([]);
       expect(
         question.passage.events.filter(
@@ -125,9 +123,7 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
 
   test('a right response is marked right and sounds as the question did, and a wrong one does neither', () =>
     holds(question => {
-      const [right, wrong] = ['right', 'wrong'].map(kind =>
-        responseTo(question, kind),
-      );
+      const [right, wrong] = [rightResponse(question), wrongResponse(question)];
       const isAllRight = response =>
         mark(question, response).every(each => each.correct);
       expect([right, wrong, null].map(isAllRight)).toEqual([

@@ -2,6 +2,7 @@ import { progressReset } from '../base/events';
 import { asSeen } from '../base/typedText';
 import { encode } from './format';
 import { GENERATION_KEY, inBatches, predates } from './keys';
+import { sweepFailed } from './storageSlice';
 import { HUNG_MS } from './writer';
 
 export const RESET_WORD = 'RESET';
@@ -20,12 +21,13 @@ export function matchResetWord(typed) {
 }
 
 /**
- * Deletes the history of earlier generations.
+ * Deletes the history of earlier generations. If that fails the learner is told,
+ * and the generation stays unswept, so that the next launch takes it up again.
  * @returns {import('../app/store').Thunk}
  */
 export const sweepOldHistory =
   () =>
-  async (_dispatch, getState, { storage, persistence }) => {
+  async (dispatch, getState, { storage, persistence }) => {
     const { generation } = getState().practice;
     try {
       // An old archive that is still waiting must land before it is looked for.
@@ -36,15 +38,16 @@ export const sweepOldHistory =
       for (const keys of inBatches(old)) {
         await persistence.inTurn(() => storage.removeMany(keys));
       }
-      await persistence.inTurn(async () => {
-        if (getState().practice.generation === generation) {
-          const record = encode({ generation, swept: true });
-          await storage.setItem(GENERATION_KEY, record);
-        }
-      });
     } catch {
-      // The generation stays unswept, so the next launch takes this up again.
+      dispatch(sweepFailed());
+      return;
     }
+    persistence.untilDone(GENERATION_KEY, async () => {
+      if (getState().practice.generation === generation) {
+        const record = encode({ generation, swept: true });
+        await storage.setItem(GENERATION_KEY, record);
+      }
+    });
   };
 
 /**

@@ -10,6 +10,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {'closed' | 'claiming' | 'opening' | 'open' | 'unreadable' | 'newer'} status
  * @property {number | null} rebuilt How far a recount of the archives has come, from 0 to 1.
  * @property {boolean} isWriteFailing
+ * @property {boolean} isOldHistoryLeft A reset has not managed to delete it.
  * @property {Repairs | null} repairs
  */
 
@@ -18,6 +19,7 @@ const initialState = {
   status: 'closed',
   rebuilt: null,
   isWriteFailing: false,
+  isOldHistoryLeft: false,
   repairs: null,
 };
 
@@ -53,6 +55,12 @@ const storageSlice = createSlice({
         keys.length + unreadableSessions + unreadablePresets > 0;
       state.repairs = isRepaired ? event.payload : null;
     },
+    sweepFailed(state) {
+      state.isOldHistoryLeft = true;
+    },
+    sweepFailureAcknowledged(state) {
+      state.isOldHistoryLeft = false;
+    },
     repairsAcknowledged(state) {
       state.repairs = null;
     },
@@ -69,6 +77,8 @@ export const {
   rebuildAdvanced,
   storageRefused,
   storageOpened,
+  sweepFailed,
+  sweepFailureAcknowledged,
   repairsAcknowledged,
   writeHealthChanged,
 } = storageSlice.actions;

@@ -1,4 +1,4 @@
-import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { accuracyByTrack, recentDays } from './accuracy';
 import { countOn } from './calendar';
 import { clearedLessons } from './cleared';
@@ -9,12 +9,6 @@ import { streaksOf } from './streak';
 import { rankWeakest } from './weakSpots';
 
 /** @typedef {import('../app/rootReducer').RootState} RootState */
-
-/** These are asked of the latest state alone. The default makes a WeakMap for each, which is slow on Hermes. */
-const createSelector = createSelectorCreator({
-  memoize: lruMemoize,
-  argsMemoize: lruMemoize,
-});
 
 /** @param {RootState} state */
 const selectCalendar = state => state.practice.progress.calendar;

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { speaker } from '../../../testing/fakeAudioApi';
+import { give } from '../../../testing/giving';
 import {
   appStore,
   button,
@@ -12,7 +13,7 @@ import {
 } from '../../../testing/learner';
 import { look, nameOf } from '../../../testing/monkey';
 import { pitchesOf } from '../../../testing/passages';
-import { RESPONDERS } from '../../../testing/responders';
+import { rightResponse, wrongResponse } from '../../../testing/responses';
 import { getItem, trackOf } from '../../redux/catalogue/catalogue';
 import { LESSONS } from '../../redux/catalogue/lessons';
 import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
@@ -56,12 +57,11 @@ async function untilOpen() {
   expectNoHoles();
 }
 
-async function respond(kind) {
+async function respond(responseTo) {
   await untilOpen();
   const question = questionNow();
-  const responder = RESPONDERS[question.input.kind];
-  const response = responder[kind](question);
-  await responder.give(response, question);
+  const response = responseTo(question);
+  await give(question, response);
   expectNoHoles();
   return response;
 }
@@ -102,13 +102,13 @@ describe.each(CASES)('$exercise, on the $track track', ({ lesson }) => {
     }
     await tap('Start');
 
-    await respond('right');
+    await respond(rightResponse);
     expect(screen.getByText(/^(Correct|(\d+) of \2 right)/)).toBeVisible();
     expect(screen.queryByLabelText('Play your guess')).toBeNull();
     await playEachComparison();
     await tap('Next');
 
-    const wrong = await respond('wrong');
+    const wrong = await respond(wrongResponse);
     expect(
       screen.getByText(/^(It was|(\d+) of (?!\2 )\d+ right)/),
     ).toBeVisible();

@@ -9,7 +9,10 @@ import {
   PRESETS_KEY,
   SETTINGS_KEY,
 } from '../../redux/persistence/keys';
-import { repairsAcknowledged } from '../../redux/persistence/storageSlice';
+import {
+  repairsAcknowledged,
+  sweepFailureAcknowledged,
+} from '../../redux/persistence/storageSlice';
 
 /** @type {Record<string, string>} */
 const REPAIRS = {
@@ -36,8 +39,10 @@ const describe = ({ keys, unreadableSessions, unreadablePresets }) =>
 /** Trouble with storage, shown above whichever screen is open. */
 export function StorageNotices() {
   const dispatch = useAppDispatch();
-  const { isWriteFailing, repairs } = useAppSelector(state => state.storage);
-  if (!isWriteFailing && !repairs) {
+  const { isWriteFailing, isOldHistoryLeft, repairs } = useAppSelector(
+    state => state.storage,
+  );
+  if (!isWriteFailing && !isOldHistoryLeft && !repairs) {
     return null;
   }
   return (
@@ -46,6 +51,13 @@ export function StorageNotices() {
         <Notice
           title="Not saved yet"
           detail="Storage may be full. Keep the app open and free some space: it will keep trying."
+        />
+      )}
+      {isOldHistoryLeft && (
+        <Notice
+          title="Old history not deleted yet"
+          detail="Your progress was reset, but past sessions are still on this device. The app tries again when it next opens."
+          onDismiss={() => dispatch(sweepFailureAcknowledged())}
         />
       )}
       {repairs && (

@@ -71,11 +71,8 @@ const RELAUNCHES = {
   'with a full disk at first': async (storage, shop) => {
     storage.before = failing(method => method === 'setItem');
     await openApp(storage, shop);
-    // A sweep that cannot note its end loses nothing, and runs again.
     expect(screen.queryByText('Not saved yet') !== null).toBe(
-      storage.calls.some(
-        ([method, key]) => method === 'setItem' && key !== 'generation',
-      ),
+      storage.calls.some(([method]) => method === 'setItem'),
     );
     storage.before = () => {};
     await wait(2100);

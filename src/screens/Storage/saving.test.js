@@ -234,3 +234,15 @@ describe('a reset killed halfway', () => {
     expect(reopened.keys('archive')).toEqual(['archive/1/1']);
   });
 });
+
+test('a reset that cannot delete the old sessions says so, and the next launch does it', async () => {
+  const storage = await openApp();
+  await practise(1);
+  storage.before = failing(method => method === 'removeMany');
+  await tap('Settings');
+  await resetProgress();
+  expect(screen.getByText('Old history not deleted yet')).toBeVisible();
+  const reopened = await killAndReopen(storage);
+  expect(reopened.keys('archive')).toEqual([]);
+  expect(screen.queryByText('Old history not deleted yet')).toBeNull();
+});
