@@ -12,6 +12,7 @@ import { useColors } from '../look/theme';
  * @param {import('../look/Icon').IconName} [props.icon]
  * @param {import('../look/theme').Tone} [props.tone] Of the text, or of the fill if filled.
  * @param {boolean} [props.filled]
+ * @param {boolean} [props.isLit] What it plays is sounding.
  * @param {boolean} [props.disabled]
  * @param {boolean} [props.takesFocus]
  * @param {boolean} [props.wary] See `Touchable`.
@@ -22,7 +23,8 @@ export function Button({
   onPress,
   icon,
   filled,
-  tone = filled ? 'accent' : 'ink',
+  isLit,
+  tone = filled || isLit ? 'accent' : 'ink',
   disabled,
   takesFocus,
   wary,
@@ -40,7 +42,10 @@ export function Button({
         styles.button,
         filled
           ? { backgroundColor: colors[tone], borderColor: colors[tone] }
-          : { backgroundColor: colors.surface, borderColor: colors.line },
+          : {
+              backgroundColor: colors.surface,
+              borderColor: isLit ? colors.accent : colors.line,
+            },
         disabled && styles.disabled,
       ]}
     >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { EvenGrid } from '../layout/EvenGrid';
+import { Row } from '../layout/Row';
 import { Option } from './Option';
 import { Text } from '../look/Text';
 import { capitalised } from '../look/format';
@@ -11,6 +12,7 @@ import { useIsLargeText } from '../layout/useIsLargeText';
  * @template {string} Value
  * @param {object} props
  * @param {string} props.title
+ * @param {string} [props.note] Beside the title, such as an example.
  * @param {Value[]} props.options
  * @param {Value} props.value
  * @param {(option: Value) => void} props.onChange
@@ -19,6 +21,7 @@ import { useIsLargeText } from '../layout/useIsLargeText';
  */
 export function Choice({
   title,
+  note,
   options,
   value,
   onChange,
@@ -28,7 +31,10 @@ export function Choice({
   const columns = useIsLargeText() ? 2 : 3;
   return (
     <View role="radiogroup" aria-label={title} style={styles.group}>
-      <Text variant="label">{title}</Text>
+      <Row spread>
+        <Text variant="label">{title}</Text>
+        {note && <Text tone="muted">{note}</Text>}
+      </Row>
       <EvenGrid columns={columns} gap={GAP}>
         {options.map(option => (
           <Option

@@ -4,15 +4,16 @@ import { Touchable } from './Touchable';
 
 /**
  * A quiet button, of words alone.
- * @param {{title: string, label?: string, onPress: () => void}} props
+ * @param {{title: string, label?: string, isMinor?: boolean, onPress: () => void}} props
  */
-export function Link({ title, label = title, onPress }) {
+export function Link({ title, label = title, isMinor, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.link}>
       <Text
-        variant="label"
+        variant={isMinor ? 'captionBold' : 'label'}
         tone="accent"
         centered
+        style={isMinor && styles.underlined}
         aria-hidden={label !== title}
       >
         {title}
@@ -23,4 +24,5 @@ export function Link({ title, label = title, onPress }) {
 
 const styles = StyleSheet.create({
   link: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  underlined: { textDecorationLine: 'underline' },
 });

@@ -36,6 +36,7 @@ export const listed = words =>
  */
 export const aloud = text =>
   text
+    .replace(/[⁶₄⁷]/g, figure => ` ${figure.normalize('NFKC')} `)
     .replace(/♯/g, ' sharp ')
     .replace(/♭/g, ' flat ')
     .replace(/\s*·/g, ',')

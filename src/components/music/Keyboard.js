@@ -33,6 +33,12 @@ function keysAround(pitches) {
 }
 
 /**
+ * A syllable's sharp or flat goes under it, where it covers no neighbour.
+ * @param {string} name
+ */
+const signBelow = name => name.replace(/(\w\w)([♯♭])/, '$1\n$2');
+
+/**
  * `marked([60, 64], 'right')` → `{60: 'right', 64: 'right'}`
  * @param {number[]} pitches
  * @param {Mark} mark
@@ -95,11 +101,12 @@ export function Keyboard({
                   style={[
                     styles.name,
                     isBlack(midi) && [styles.tag, styles[mark]],
+                    names[midi].length > 2 && styles.longName,
                     mark === 'resting' && styles.darkName,
                     mark === 'lacked' && styles.lackedName,
                   ]}
                 >
-                  {names[midi]}
+                  {signBelow(names[midi])}
                 </Text>
               ) : (
                 <View style={[styles.dot, mark === 'resting' && styles.dark]} />
@@ -141,6 +148,7 @@ const useStyles = themedStyles(colors => ({
   resting: { backgroundColor: colors.restingKey },
   name: {
     width: 28,
+    maxWidth: 28,
     color: colors.onFill,
     fontSize: 12,
     lineHeight: 14,
@@ -156,6 +164,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 5,
     overflow: 'hidden',
   },
+  longName: { fontSize: 11, lineHeight: 11, letterSpacing: -0.5 },
   darkName: { color: colors.blackKey },
   lackedName: { textDecorationLine: 'underline' },
   dot: {

@@ -4,7 +4,12 @@ import {
   sessionAbandoned,
   sessionStarted,
 } from '../base/events';
-import { leadEnded, soundFailed, soundStarted } from '../sound/soundSlice';
+import {
+  leadEnded,
+  soundFailed,
+  soundReleased,
+  soundStarted,
+} from '../sound/soundSlice';
 import { newSession, withRound } from '../sessions/session';
 import { emptySlots, entering } from './slots';
 
@@ -32,7 +37,7 @@ import { emptySlots, entering } from './slots';
  * @property {import('./slots').Slots} slots A line's answers so far.
  * @property {Round | null} next Drawn while the result shows.
  * @property {boolean} isMeeting Meet the sounds shows, and the first question waits.
- * @property {boolean} lingers The learner has listened again or was interrupted, so the result stays.
+ * @property {boolean} lingers Something has sounded or stopped since the result, so nothing more happens by itself.
  * @property {boolean} paused
  * @property {boolean} isKeySet The question's lead has been heard out since the last pause.
  * @property {number | null} listeningSince Set while the round is open for an answer.
@@ -60,7 +65,7 @@ const initialState = {
 export const isRunning = drill => drill.run?.session.state === 'active';
 
 /** @param {Drill} drill */
-const awaitsAnswer = drill =>
+export const awaitsAnswer = drill =>
   isRunning(drill) && !drill.isMeeting && !drill.result;
 
 /**
@@ -197,6 +202,9 @@ const drillSlice = createSlice({
         stopListening(drill, payload.at);
         drill.paused = false;
         drill.isKeySet = false;
+      })
+      .addCase(soundReleased, drill => {
+        drill.lingers = drill.result !== null;
       })
       .addCase(roundAnswered, (drill, { payload }) => {
         const { run } = original(drill) ?? drill;

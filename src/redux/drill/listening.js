@@ -1,4 +1,5 @@
-import { soundOf, soundOfChoice } from '../exercises/exercises';
+import { explain, soundOf, soundOfChoice } from '../exercises/exercises';
+import { SHORT_REST } from '../music/passage';
 import { playSound } from '../sound/soundThunks';
 import { promptEnded } from './drillSlice';
 
@@ -8,6 +9,7 @@ import { promptEnded } from './drillSlice';
 /** @typedef {import('../exercises/shapes').Question} Question */
 
 export const QUESTION_TAG = 'question';
+export const GUESS_TAG = 'guess';
 
 /**
  * A question, after as much of its key as is asked for, if it has one.
@@ -55,8 +57,32 @@ export const playPrompt = () =>
 /** The question as it would have been, were the learner's response right. */
 export const playGuess = () =>
   withQuestion((question, { drill }) =>
-    playSound({ tag: 'guess', passage: soundOf(question, drill.response) }),
+    playSound({ tag: GUESS_TAG, passage: soundOf(question, drill.response) }),
   );
+
+/**
+ * What was right: the question, or its note walking home.
+ * @param {import('../music/passage').Passage} [lead]
+ */
+export const playAnswer = lead =>
+  withQuestion((question, { drill }) => {
+    const { walk = question.passage } = explain(question, drill.response);
+    return playSound({ tag: QUESTION_TAG, lead, passage: walk });
+  });
+
+/** A brief wrong guess and then the answer, or else the answer alone. Whatever plays or stops next cuts it short. */
+export const playCorrection = () =>
+  withQuestion((question, { drill: { response } }) => dispatch => {
+    const { hasGuess, isBrief } = explain(question, response);
+    dispatch(
+      hasGuess && isBrief
+        ? playSound(
+            { tag: GUESS_TAG, passage: soundOf(question, response) },
+            () => dispatch(playAnswer(SHORT_REST)),
+          )
+        : playAnswer(),
+    );
+  });
 
 /**
  * One of the answer buttons, after the tonic chord if there is a key.

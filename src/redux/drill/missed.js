@@ -9,6 +9,7 @@ import { exerciseOf } from '../exercises/exercises';
  */
 
 const PAIR_ROUNDS = 10;
+const FEWEST_FOR_A_PAIR = 3;
 
 /**
  * The largest group first, and equals in the order met.
@@ -72,38 +73,52 @@ export const missedSounds = run =>
     .sort((a, b) => b.missed - a.missed);
 
 /**
- * A short session of the two sounds most often taken for each other, in the
- * directions where they were. In a key the other buttons stay, and come now and
- * then. There is none if every miss was a skip.
+ * The two sounds that were most often taken for each other, if that cost enough
+ * answers and they can be drilled by themselves: as two buttons, where there were more.
  * @param {Run} run
- * @returns {import('./pickers/pickers').Plan | null}
  */
-export function pairPlan(run) {
-  const [mistakes] = groupedBy(
-    mistakesIn(partsOf(run)),
+export function pairIn(run) {
+  const [mistakes = []] = groupedBy(
+    mistakesIn(partsOf(run)).filter(
+      ({ target: { pool } }) =>
+        exerciseOf(pool).traits.isByButton && pool.itemIds.length > 2,
+    ),
     ({ target, answerId }) =>
       [target.pool.exercise, target.itemId, answerId].sort().join(),
   );
-  if (!mistakes) {
+  if (mistakes.length < FEWEST_FOR_A_PAIR) {
     return null;
   }
-  const [{ target, answerId }] = mistakes;
-  const { pool, itemId } = target;
-  const pair = pool.itemIds.filter(id => id === itemId || id === answerId);
+  const [[{ target, answerId }]] = groupedBy(
+    mistakes,
+    mistake => mistake.target.mode,
+  );
+  const { pool, itemId, mode } = target;
   return {
-    kind: 'custom',
-    lessonId: null,
-    picker: 'even',
-    pools: [
-      {
-        ...pool,
-        itemIds: exerciseOf(pool).traits.keepsButtons ? pool.itemIds : pair,
-        modes: pool.modes.filter(mode =>
-          mistakes.some(mistake => mistake.target.mode === mode),
-        ),
-      },
-    ],
-    favoured: pair,
-    rounds: PAIR_ROUNDS,
+    cost: mistakes.length,
+    /** Where it happened most. */
+    mode,
+    pool: {
+      ...pool,
+      itemIds: pool.itemIds.filter(id => id === itemId || id === answerId),
+      modes: pool.modes.filter(each =>
+        mistakes.some(mistake => mistake.target.mode === each),
+      ),
+    },
   };
 }
+
+/** @typedef {NonNullable<ReturnType<typeof pairIn>>} Pair */
+
+/**
+ * A short session of a pair, in the directions where it was confused.
+ * @param {Pair} pair
+ * @returns {import('./pickers/pickers').Plan}
+ */
+export const pairPlan = ({ pool }) => ({
+  kind: 'custom',
+  lessonId: null,
+  picker: 'even',
+  pools: [pool],
+  rounds: PAIR_ROUNDS,
+});

@@ -1,7 +1,7 @@
-import { isRunning } from '../drill/drillSlice';
+import { awaitsAnswer, isRunning } from '../drill/drillSlice';
 import { exampleOf, soundOfChoice } from '../exercises/exercises';
-import { playSound, releaseSound } from '../sound/soundThunks';
-import { QUARTER, restOf } from '../music/passage';
+import { playSound, releaseSound, stopSound } from '../sound/soundThunks';
+import { SHORT_REST } from '../music/passage';
 import { drawTimbre, takeUpTimbre } from '../sound/timbre';
 import { ROOT_RANGES } from '../settings/settingsSlice';
 import { tuneSound } from './tuneSound';
@@ -10,9 +10,6 @@ import { tuneSound } from './tuneSound';
 
 /** @typedef {import('../exercises/shapes').Example} Example */
 /** @typedef {import('../app/store').Thunk} Thunk */
-
-/** 0.4 s. */
-const REST_BETWEEN = { events: [restOf(QUARTER)], bpm: 150 };
 
 /**
  * Plays sounds one after another, then hands the speaker back to other apps.
@@ -62,7 +59,7 @@ export const playComparison = (example, guessId) => (dispatch, getState) => {
   dispatch(
     playInTurn([
       { tag: example.itemId, lead: lead?.cadence, passage },
-      { tag: guessId, lead: REST_BETWEEN, passage: guess },
+      { tag: guessId, lead: SHORT_REST, passage: guess },
     ]),
   );
 };
@@ -91,7 +88,10 @@ export const playTimbreSample = () => dispatch => {
  * @returns {Thunk}
  */
 export const stopExample = () => (dispatch, getState) => {
-  if (!isRunning(getState().drill)) {
+  const { drill } = getState();
+  if (!isRunning(drill)) {
     dispatch(releaseSound());
+  } else if (!awaitsAnswer(drill)) {
+    dispatch(stopSound());
   }
 };

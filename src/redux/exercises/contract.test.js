@@ -91,7 +91,8 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
     holds(question => {
       expect(outside(passagesOf(question), 36)).toEqual([]);
       const guess = soundOf(question, wrongResponse(question));
-      expect(outside([guess, ...choiceSounds(question)], 32)).toEqual([]);
+      const { walk = guess } = explain(question, null);
+      expect(outside([guess, walk, ...choiceSounds(question)], 32)).toEqual([]);
       expect(
         question.passage.events.filter(
           ({ ticks }) => !(Number.isInteger(ticks) && ticks > 0),

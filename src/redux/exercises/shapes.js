@@ -76,6 +76,8 @@
  * @typedef {object} Explanation
  * @property {string} view
  * @property {boolean} hasGuess Whether there is a wrong response to play.
+ * @property {boolean} [isBrief] Short enough for a correction to play the guess before the answer.
+ * @property {Passage} [walk] The answer moving home, which is played after a right one too.
  * @property {import('../music/notes').Note} [from] The note that every choice is played from.
  */
 
@@ -91,6 +93,7 @@
  * @property {object} traits
  * @property {boolean} traits.keepsButtons Its buttons belong to a lesson's key or style, and are never narrowed or pooled.
  * @property {boolean} traits.isLine A round holds several sounds.
+ * @property {boolean} traits.isByButton One tap answers a round, so two of its sounds can be drilled as a pair.
  * @property {(target: Target, context: Context) => Question} ask
  * @property {(example: Example, settings: Settings) => Question} example One sound by itself, the same each time.
  * @property {(question: Question, response: Response, earlier: Retry[]) => Mark[] | Retry} mark

@@ -2,6 +2,7 @@
 
 /** @typedef {import('../music/notes').Note} Note */
 /** @typedef {import('../music/passage').Passage} Passage */
+/** @typedef {import('../music/passage').Event} Event */
 /** @typedef {import('./shapes').Explanation} Base */
 
 /**
@@ -11,7 +12,7 @@
 
 /**
  * An interval. A guess that was not made equals the answer.
- * @typedef {Base & Comparison & {view: 'distance', size: number, guess: {notes: Note[], size: number}}} Distance
+ * @typedef {Base & Comparison & {view: 'distance', mode: import('./shapes').Mode, size: number, guess: {notes: Note[], size: number}}} Distance
  */
 
 /**
@@ -20,8 +21,8 @@
  */
 
 /**
- * One note of a key, and the tonic below it.
- * @typedef {Base & {view: 'degree', key: import('../music/keys').Key, note: Note, guess: Note, home: Note}} Degree
+ * One note of a key.
+ * @typedef {Base & {view: 'degree', key: import('../music/keys').Key, event: Event, guess: Event, walk: Passage}} Degree
  */
 
 /**

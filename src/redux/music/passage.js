@@ -27,6 +27,9 @@ export const WHOLE = 4 * QUARTER;
  */
 export const restOf = ticks => ({ notes: [], ticks });
 
+/** @type {Passage} 0.4 s, between two sounds that are compared. */
+export const SHORT_REST = { events: [restOf(QUARTER)], bpm: 150 };
+
 /** @param {Passage} passage */
 export const notesIn = ({ events }) => events.flatMap(event => event.notes);
 

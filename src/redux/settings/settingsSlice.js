@@ -17,6 +17,13 @@ export const RANGES = /** @type {(keyof typeof ROOT_RANGES)[]} */ (
 
 export const TIMBRE_CHOICES = [...TIMBRES, /** @type {const} */ ('mixed')];
 
+/** How things are named, the default first. */
+export const NAMINGS = /** @type {const} */ ({
+  noteNames: ['letters', 'german', 'solfege'],
+  minorStart: ['do', 'la'],
+  inversions: ['figures', 'letters'],
+});
+
 export const LIMITS = {
   tempoBpm: { min: 60, max: 160, step: 5 },
   volume: { min: 0, max: 1, step: 0.05 },
@@ -30,6 +37,10 @@ export const SettingsSchema = v.object({
   dailyGoal: v.pipe(within(LIMITS.dailyGoal), v.integer()),
   range: v.picklist(RANGES),
   movesOn: v.optional(v.boolean(), false),
+  playsCorrection: v.optional(v.boolean(), true),
+  noteNames: v.optional(v.picklist(NAMINGS.noteNames), 'letters'),
+  minorStart: v.optional(v.picklist(NAMINGS.minorStart), 'do'),
+  inversions: v.optional(v.picklist(NAMINGS.inversions), 'figures'),
 });
 
 /** @typedef {v.InferOutput<typeof SettingsSchema>} Settings */
@@ -42,6 +53,10 @@ export const DEFAULT_SETTINGS = {
   dailyGoal: 20,
   range: 'mid',
   movesOn: false,
+  playsCorrection: true,
+  noteNames: 'letters',
+  minorStart: 'do',
+  inversions: 'figures',
 };
 
 const settingsSlice = createSlice({

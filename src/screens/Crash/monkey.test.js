@@ -28,7 +28,7 @@ async function earnASummary(isPass) {
   await startLesson(await onPath(/^Four easy distances/));
   if (!isPass) {
     await playRounds({ wrong: 20 });
-    await tap('Try again');
+    await startLesson('Try again');
   }
   await playRounds(isPass ? { right: 17, wrong: 3 } : { wrong: 20 });
 }
@@ -71,7 +71,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
       'Skip ahead',
       'Next lesson',
       'Try again',
-      'Drill this pair',
+      'Practise these two',
     ]),
   );
 }, 300_000);

@@ -8,6 +8,7 @@ import { RADIUS, useColors } from '../../components/look/theme';
 import { useIsShort } from '../../components/layout/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { TRACK_LOOKS } from '../words/tracks';
+import { useNames } from '../words/names';
 
 /** @typedef {import('../../components/look/theme').Tone} Tone */
 
@@ -70,33 +71,53 @@ const LONGEST_SYMBOL = 4;
 
 const INVERSIONS = ['1st inv', '2nd inv', '3rd inv'];
 
-/** @param {import('../../redux/catalogue/catalogue').Item} item */
-function wordsOn(item) {
+/** @typedef {import('../../redux/music/keys').Quality} Quality */
+
+/**
+ * @param {import('../../redux/catalogue/catalogue').Item} item
+ * @param {import('../words/names').Names} names
+ * @param {Quality} [quality]
+ */
+function wordsOn(item, names, quality) {
   const { track, inversionOf, inversion = 0 } = item;
   const { headline, caption } = TRACK_LOOKS[track];
+  const named = {
+    ...item,
+    abbrev: names.abbrev(item),
+    solfege: names.solfege(item, quality),
+  };
   return inversionOf
     ? {
         headline: INVERSIONS[inversion - 1],
         caption: getItem(inversionOf).name,
       }
-    : { headline: item[headline] ?? '', caption: caption && item[caption] };
+    : { headline: named[headline] ?? '', caption: caption && named[caption] };
 }
 
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/catalogue').Item} props.item
+ * @param {Quality} [props.quality]
  * @param {boolean} props.isBare Leaves out its caption.
  * @param {AnswerState} props.state
  * @param {boolean} [props.takesFocus]
  * @param {boolean} [props.wary]
  * @param {(itemId: string) => void} props.onPress
  */
-function AnswerButton({ item, isBare, state, takesFocus, wary, onPress }) {
+function AnswerButton({
+  item,
+  quality,
+  isBare,
+  state,
+  takesFocus,
+  wary,
+  onPress,
+}) {
   const colors = useColors();
   const isShort = useIsShort();
   const look = LOOKS[state];
   const { spoken } = item;
-  const { headline, caption } = wordsOn(item);
+  const { headline, caption } = wordsOn(item, useNames(), quality);
   const usual = TRACK_LOOKS[item.track].length;
   const length =
     usual === 'symbol' && headline.length > LONGEST_SYMBOL ? 'words' : usual;

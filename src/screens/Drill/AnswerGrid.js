@@ -38,6 +38,7 @@ const BLEED = 6;
  * @param {object} props
  * @param {string[]} props.itemIds
  * @param {(itemId: string) => import('./Answer').AnswerState} props.stateOf
+ * @param {import('../../redux/music/keys').Quality} [props.quality] Of their key, which a degree's syllable may follow.
  * @param {boolean} [props.isLine] Its slots need room too.
  * @param {boolean} [props.takesFocus]
  * @param {boolean} [props.wary] See `Touchable`.
@@ -46,6 +47,7 @@ const BLEED = 6;
 export function AnswerGrid({
   itemIds,
   stateOf,
+  quality,
   isLine,
   takesFocus,
   wary,
@@ -77,6 +79,7 @@ export function AnswerGrid({
           <Answer
             key={item.id}
             item={item}
+            quality={quality}
             isBare={isBare}
             state={stateOf(item.id)}
             takesFocus={item === items[0] && takesFocus}

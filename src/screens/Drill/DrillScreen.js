@@ -14,7 +14,7 @@ import { QuitDialog } from './QuitDialog';
 import { Round } from './Round';
 import { RoundButtons } from './RoundButtons';
 import { useDrillExit } from './useDrillExit';
-import { useMoveOn } from './useMoveOn';
+import { useAfterResult } from './useAfterResult';
 import { useKeepAwake } from './useKeepAwake';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Drill'>} props */
@@ -28,7 +28,7 @@ export function DrillScreen({ navigation }) {
   const next = () =>
     run?.session.state === 'completed' ? exit.request() : dispatch(nextRound());
   useKeepAwake();
-  useMoveOn(next);
+  useAfterResult(next);
 
   useEffect(() => {
     if (result || isMeeting) {

@@ -20,6 +20,7 @@ import { ITEMS } from '../../redux/catalogue/catalogue';
 
 const semitonesOf = name => ITEMS.find(item => item.name === name).semitones[1];
 
+const INK = '#1D1B26';
 const RED = '#C2332B';
 const GREEN = '#177A4B';
 
@@ -50,7 +51,12 @@ test.each([
     expect(screen.getByText(shown)).toBeVisible();
 
     const guess = await answerWrong();
-    expect(screen.getByText(`It was ${name}`)).toHaveStyle({ color: RED });
+    expect(screen.getByText(RegExp(`^It was an? ${name}$`, 'i'))).toHaveStyle({
+      color: INK,
+    });
+    expect(
+      screen.getByText(RegExp(`^You said an? ${guess}$`, 'i')),
+    ).toHaveStyle({ color: RED });
     expect(button(`${guess}, your guess, wrong`)).toHaveStyle({
       backgroundColor: RED,
     });
@@ -83,7 +89,7 @@ test('a right answer is green, locks the answers, and is spoken once the prompt 
   await answerRight();
   await wait(10);
 
-  expect(screen.getByText(`Correct: ${name}`)).toHaveStyle({ color: GREEN });
+  expect(screen.getByText(`Correct: ${name}`)).toHaveStyle({ color: INK });
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     [expect.stringMatching(`^Correct: ${name}\\. `)],
   ]);
@@ -107,7 +113,7 @@ test('a skip reveals the sound and its song for that direction, and counts as wr
     'Major third': /^Symphony No. 5/,
   }[name];
   await tap('Skip');
-  expect(screen.getByText(`It was ${name}`)).toBeVisible();
+  expect(screen.getByText(RegExp(`^It was an? ${name}$`, 'i'))).toBeVisible();
   expect(screen.getByText(song)).toBeVisible();
   expect(screen.queryByLabelText('Play your guess')).toBeNull();
   expect(storage.days()).toEqual({

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/layout/ButtonRow';
@@ -15,18 +16,24 @@ import { ExampleKeys } from '../shared/ExampleKeys';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { fullNameOf } from '../words/soundNames';
 import { useSoundingEvent } from '../shared/useSound';
+import { TRACK_LOOKS } from '../words/tracks';
 import { AnswerGrid } from './AnswerGrid';
 import { Songs } from './Songs';
 import { Stage } from './Stage';
+import { useNames } from '../words/names';
+import { WordLinks } from './WordLinks';
 
 /** @param {{example: import('../../redux/exercises/shapes').Example}} props */
 function SoundCard({ example }) {
   const settings = useAppSelector(state => state.settings);
   const isShort = useIsShort();
+  const names = useNames();
   const item = getItem(example.itemId);
   return (
     <Card style={isShort ? styles.shortCard : styles.card}>
-      <Text variant={isShort ? 'label' : 'title'}>{fullNameOf(item)}</Text>
+      <Text variant={isShort ? 'label' : 'title'}>
+        {fullNameOf(item, names, example.pool?.keys?.[0])}
+      </Text>
       <ExampleKeys example={example} height={isShort ? 42 : 76} />
       <Text variant={isShort ? 'caption' : 'body'}>{item.description}</Text>
       <Songs item={item} question={exampleOf(example, settings)} />
@@ -41,7 +48,9 @@ function SoundCard({ example }) {
 function useHeard(itemIds) {
   const [tags, setTags] = useState(/** @type {string[]} */ ([]));
   const sounding = useSoundingEvent();
-  const tag = sounding && sounding.index >= 0 ? sounding.tag : null;
+  // A word's page plays sounds too, while this screen is covered.
+  const isShown = useIsFocused();
+  const tag = isShown && sounding && sounding.index >= 0 ? sounding.tag : null;
   useEffect(() => {
     if (tag) {
       setTags(earlier => [...earlier, tag]);
@@ -61,6 +70,8 @@ export function Meeting({ lesson }) {
   const [chosen, setChosen] = useState(
     /** @type {string | undefined} */ (undefined),
   );
+  const task =
+    TRACK_LOOKS[getItem(lesson.itemIds[0]).track].tasks[lesson.exercise];
   const heard = useHeard(lesson.itemIds);
 
   /**
@@ -90,7 +101,7 @@ export function Meeting({ lesson }) {
         {!(isShort && chosen) && (
           <Text tone="muted">
             {lesson.place === 1 && `${lesson.unit.intro} `}
-            Tap each one until you can tell them apart.
+            {task} First tap each one, until you can tell them apart.
           </Text>
         )}
         <MutedNote />
@@ -122,9 +133,11 @@ export function Meeting({ lesson }) {
             />
           </View>
         )}
+        <WordLinks />
       </Stage>
       <AnswerGrid
         itemIds={lesson.itemIds}
+        quality={lesson.keys?.[0]}
         stateOf={id =>
           id === chosen ? 'chosen' : heard.includes(id) ? 'heard' : 'open'
         }

@@ -4,6 +4,7 @@ import { Text } from '../../components/look/Text';
 import { tunesOf } from '../../redux/catalogue/tunes';
 import { TuneButton } from '../shared/TuneButton';
 import { hookText, songFor } from '../words/songs';
+import { useNames } from '../words/names';
 
 /**
  * A sound's tune to play, and its song if that is another.
@@ -14,6 +15,7 @@ import { hookText, songFor } from '../words/songs';
 export function Songs({ item, question }) {
   const { mode, rootMidi } = question;
   const { song: tune, contrast } = songFor(tunesOf(item.id), mode);
+  const names = useNames();
   const hook = hookText(item, mode);
   return (
     <>
@@ -22,7 +24,7 @@ export function Songs({ item, question }) {
         <Row gap={6}>
           <Icon name="musical-notes" size={15} tone="muted" />
           <Text variant="caption" tone="muted">
-            {hook}
+            {names.text(hook)}
           </Text>
         </Row>
       )}

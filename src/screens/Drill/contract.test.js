@@ -95,6 +95,9 @@ describe.each(CASES)('$exercise, on the $track track', ({ lesson }) => {
   test('Meet the sounds plays each sound, and rounds are marked, explained and played back', async () => {
     await openWithPremium(storageReadyFor(lesson.id));
     await tap(/^Continue path/);
+    expect(
+      screen.getByText(/Each round .+\. First tap each one/),
+    ).toBeVisible();
     for (const id of lesson.itemIds) {
       await expectToSound(getItem(id).spoken);
       expect(screen.getByText(getItem(id).description)).toBeVisible();

@@ -97,3 +97,24 @@ test('a call leaves it as it was, with Start ready', async () => {
   await tap('Start');
   expect(button('Skip')).toBeEnabled();
 });
+
+test('it opens again after a failed try', async () => {
+  await openApp();
+  await finishLesson(5);
+  await tap('Try again');
+  expect(isMeeting()).toBe(true);
+});
+
+test('it ticks only a sound that has played', async () => {
+  await openApp();
+  await tap(/^Continue path/);
+  const isTicked = name =>
+    button(name).findAll(node => node.props.name === 'checkmark').length > 0;
+  await act(async () => speaker.emit('interruption', { type: 'began' }));
+  speaker.resume = 'rejects';
+  await tap('Octave');
+  speaker.resume = 'works';
+  await tap('Major third');
+  await tap('Perfect fifth');
+  expect(['Octave', 'Major third'].map(isTicked)).toEqual([false, true]);
+});

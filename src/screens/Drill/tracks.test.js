@@ -36,7 +36,9 @@ test.each([
     expect(screen.getByText(question)).toBeVisible();
     const [asked, prompt] = [heardItem(), speaker.lastSteps()];
     const guess = await answerWrong();
-    expect(screen.getByText(`It was ${asked.name}`)).toBeVisible();
+    expect(
+      screen.getByText(RegExp(`^It was .*${asked.name}$`, 'i')),
+    ).toBeVisible();
     await tap('Play your guess');
     expect(heardName()).toBe(guess);
     await tap('Play the answer');

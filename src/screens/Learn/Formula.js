@@ -4,6 +4,7 @@ import { aloud, capitalised } from '../../components/look/format';
 import { themedStyles } from '../../components/look/theme';
 import { useSoundingEvent } from '../shared/useSound';
 import { formulaOf } from './formulaOf';
+import { useNames } from '../words/names';
 
 /**
  * A sound's formula over what each term comes to, lit as it sounds.
@@ -14,7 +15,7 @@ import { formulaOf } from './formulaOf';
 export function Formula({ item, example }) {
   const styles = useStyles();
   const sounding = useSoundingEvent();
-  const formula = formulaOf(item, example);
+  const formula = formulaOf(item, example, useNames());
   if (!formula) {
     return null;
   }

@@ -68,7 +68,13 @@ test.each(TRACKS)(
         expect(screen.getAllByText(hook.title).at(-1)).toBeVisible(),
       );
       if (track !== 'cadence') {
-        expect(formula()).toContain(aloud(item.formula.replaceAll(' ', ', ')));
+        expect(formula()).toContain(
+          aloud(
+            item.formula
+              .replaceAll(' ', ', ')
+              .replace(/7/g, track === 'progression' ? '⁷' : '7'),
+          ),
+        );
       }
       for (const mode of modes) {
         await tap(modes.length > 1 ? `Play ${mode}` : 'Play');
@@ -133,7 +139,7 @@ test.each([
 
 test('a broad search shows the ten closest, and the rest when asked', async () => {
   await learn();
-  type('Search', 'minor');
+  type('Search', 'seventh');
   expect(rows()).toHaveLength(11);
   const [count] = /\d+/.exec(rows().at(-1));
   await tap(`Show all ${count} matches`);
@@ -181,7 +187,7 @@ test('a progression lights chord by chord, and stops with the app', async () => 
   await learn('Major two-five-one');
   expect(
     screen.getByLabelText(
-      'Numerals: ii7, V7, Imaj7, Imaj7. Chords in C: Dm7, G7, Cmaj7, Cmaj7',
+      'Numerals: ii 7, V 7, Imaj 7, Imaj 7. Chords in C: Dm7, G7, Cmaj7, Cmaj7',
     ),
   ).toBeVisible();
   await tap('Play');
@@ -219,17 +225,17 @@ test('an interval plays its rising tune and its falling one', async () => {
   expect(speaker.lastHeard().pitches.slice(0, 2)).toEqual([65, 60]);
 });
 
-test('each of the twelve words has a page with something to play', async () => {
+test('each of the words has a page with something to play', async () => {
   await learn();
   await tap('What the words mean');
   expect(WORDS.map(word => word.title.toLowerCase()).join(' ')).toBe(
-    'interval semitone direction root triad inversion scale mode key degree numeral cadence',
+    'interval semitone octave sharp and flat major, minor and perfect direction root triad inversion scale mode key degree numeral cadence',
   );
   for (const { title, text, examples } of WORDS) {
     await tap(title);
-    expect(screen.getByText(text[0])).toBeVisible();
+    expect(screen.getByText(text[0].replace(/[{}]/g, ''))).toBeVisible();
     for (const example of examples) {
-      await tap(`Play ${example.title}`);
+      await tap(`Play ${example.title.replace(/[{}]/g, '')}`);
       expect(heardItem().id).toBe(example.itemId);
     }
     await tap(/back/);

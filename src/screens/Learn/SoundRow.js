@@ -2,9 +2,11 @@ import { memo } from 'react';
 import { Text } from '../../components/look/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { themedStyles } from '../../components/look/theme';
+import { lessonHolding } from '../../redux/catalogue/lessons';
 import { songsOf } from '../../redux/catalogue/tunes';
 import { fullNameOf, namesOf } from '../words/soundNames';
 import { TRACK_LOOKS } from '../words/tracks';
+import { useNames } from '../words/names';
 
 /**
  * @param {object} props
@@ -15,6 +17,11 @@ import { TRACK_LOOKS } from '../words/tracks';
 function Row({ item, isFound, onOpen }) {
   const styles = useStyles();
   const { id, track, name, abbrev, hooks } = item;
+  const names = useNames();
+  // Its page plays it in the key of the lesson that brings it in.
+  const quality = item.solfege
+    ? lessonHolding({ itemId: id })?.keys?.[0]
+    : undefined;
   const caption = [
     ...(isFound ? [TRACK_LOOKS[track].title] : []),
     ...(isFound ? songsOf(item) : hooks).map(song => song.title),
@@ -26,10 +33,10 @@ function Row({ item, isFound, onOpen }) {
       onPress={() => onOpen(id)}
       style={styles.row}
     >
-      <Text variant="label">{fullNameOf(item)}</Text>
+      <Text variant="label">{fullNameOf(item, names, quality)}</Text>
       {abbrev !== name && !item.bothNames && (
         <Text variant="label" tone="accent">
-          {abbrev}
+          {names.abbrev(item)}
         </Text>
       )}
       {caption !== '' && (

@@ -19,7 +19,7 @@ import { playExample } from '../../redux/examples/examples';
 import { ExampleKeys } from '../shared/ExampleKeys';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { TuneButton } from '../shared/TuneButton';
-import { keyName, stackTitle } from '../words/notes';
+import { useNames } from '../words/names';
 import { namesOf } from '../words/soundNames';
 import { TRACK_LOOKS } from '../words/tracks';
 import { useSilenceOnLeaving } from '../shared/useSound';
@@ -35,6 +35,8 @@ export function SoundScreen({ navigation, route }) {
   const settings = useAppSelector(state => state.settings);
   const shown = { itemId: item.id, mode: modes[0] };
   const example = exampleOf(shown, settings);
+  const names = useNames();
+  const solfege = names.solfege(item, example.lead?.key.quality);
   const isShort = useIsShort();
   const isLargeText = useIsLargeText();
   useSilenceOnLeaving();
@@ -73,19 +75,19 @@ export function SoundScreen({ navigation, route }) {
             }
             tone="accent"
           >
-            {item.bothNames ?? item.abbrev}
-            {item.solfege && ` · ${item.solfege}`}
+            {item.bothNames ?? names.abbrev(item)}
+            {solfege && ` · ${solfege}`}
           </Text>
           <Text>{item.description}</Text>
           {item.inversionOf && (
             <Text variant="caption" tone="muted">
-              Over middle C, it is{' '}
-              {stackTitle(/** @type {Stack} */ (explain(example, null)))}.
+              Over middle {names.text('{C}')}, it is{' '}
+              {names.stack(/** @type {Stack} */ (explain(example, null)))}.
             </Text>
           )}
           {example.lead && (
             <Text variant="caption" tone="muted">
-              Its key, {keyName(example.lead.key)}, plays first.
+              Its key, {names.key(example.lead.key)}, plays first.
             </Text>
           )}
         </View>
@@ -113,7 +115,7 @@ export function SoundScreen({ navigation, route }) {
                 <Text variant="caption" tone="muted">
                   {direction ? `${capitalised(direction)} · ${by}` : by}
                 </Text>
-                <Text>{capitalised(where)}</Text>
+                <Text>{capitalised(names.text(where))}</Text>
               </Fill>
             </Row>
           ))}

@@ -9,11 +9,14 @@ import { ExampleKeys } from '../shared/ExampleKeys';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { namesOf } from '../words/soundNames';
 import { useSilenceOnLeaving } from '../shared/useSound';
+import { useNames } from '../words/names';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Word'>} props */
 export function WordScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
-  const { title, text, examples } = route.params.word;
+  const names = useNames();
+  const { title, text, syllables, examples } = route.params.word;
+  const more = syllables?.[names.hasSyllables ? names.minorStart : 'none'];
   const [shown, setShown] = useState(examples[0]);
   useSilenceOnLeaving();
   return (
@@ -22,8 +25,9 @@ export function WordScreen({ navigation, route }) {
       <MutedNote />
       <Card>
         {text.map(paragraph => (
-          <Text key={paragraph}>{paragraph}</Text>
+          <Text key={paragraph}>{names.text(paragraph)}</Text>
         ))}
+        {more && <Text>{more}</Text>}
       </Card>
       <Card>
         <Text variant="label">{namesOf(shown).shown}</Text>
@@ -31,8 +35,8 @@ export function WordScreen({ navigation, route }) {
         {examples.map(example => (
           <Button
             key={example.title}
-            title={example.title}
-            label={`Play ${example.title}`}
+            title={names.text(example.title)}
+            label={`Play ${names.text(example.title)}`}
             icon="play"
             tone="accent"
             onPress={() => {

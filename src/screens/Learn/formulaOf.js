@@ -3,7 +3,6 @@ import { TRAITS } from '../../redux/catalogue/tracks';
 import { keyOf } from '../../redux/exercises/keyFrame';
 import { fifthsOf } from '../../redux/music/degrees';
 import { notesIn } from '../../redux/music/passage';
-import { keyName, labelOf, noteName, symbolOf } from '../words/notes';
 
 /**
  * @typedef {object} Formula
@@ -12,27 +11,27 @@ import { keyName, labelOf, noteName, symbolOf } from '../words/notes';
  * @property {{taught: string, meant: string | number, midi?: number, event?: number}[]} terms Each sounds as one note, or as a whole event.
  */
 
-/** @typedef {(item: import('../../redux/catalogue/catalogue').Item, example: import('../../redux/exercises/shapes').Question) => Formula} Writer */
+/** @typedef {(item: import('../../redux/catalogue/catalogue').Item, example: import('../../redux/exercises/shapes').Question, names: import('../words/names').Names) => Formula} Writer */
 
 /** @type {Writer} */
-const asNumerals = (_item, example) => ({
+const asNumerals = (_item, example, names) => ({
   title: 'Numerals',
-  meaning: `chords in ${noteName(keyOf(example).tonic)}`,
+  meaning: `chords in ${names.note(keyOf(example).tonic)}`,
   terms: example.passage.events.map((each, event) => ({
-    taught: labelOf(each),
-    meant: symbolOf(each, keyOf(example)),
+    taught: names.label(each),
+    meant: names.symbol(each, keyOf(example)),
     event,
   })),
 });
 
 /** @type {Writer} */
-const asDegrees = ({ id }, example) => ({
+const asDegrees = ({ id }, example, names) => ({
   title: 'Degrees',
-  meaning: `notes in ${keyName(keyOf(example))}`,
+  meaning: `notes in ${names.key(keyOf(example))}`,
   // All of them, though a voicing may leave out the fifth.
   terms: degreesOf(id).map(taught => ({
     taught,
-    meant: noteName({ fifths: fifthsOf(taught) }),
+    meant: names.note({ fifths: fifthsOf(taught) }),
     event: 0,
   })),
 });
@@ -66,6 +65,7 @@ const WRITERS = {
  * A sound's formula, if its form has one.
  * @param {import('../../redux/catalogue/catalogue').Item} item
  * @param {import('../../redux/exercises/shapes').Question} example From C: rising, or all at once.
+ * @param {import('../words/names').Names} names
  */
-export const formulaOf = (item, example) =>
-  WRITERS[TRAITS[item.track].form]?.(item, example);
+export const formulaOf = (item, example, names) =>
+  WRITERS[TRAITS[item.track].form]?.(item, example, names);

@@ -22,6 +22,7 @@ import { PolicyLinks } from '../shared/premium/PolicyLinks';
 import { SoundNotice } from '../shared/SoundNotice';
 import { useSilenceOnLeaving } from '../shared/useSound';
 import { BackupCard } from './BackupCard';
+import { NamesCard } from './NamesCard';
 import { PlanCard } from './PlanCard';
 import { ResetDialog } from './ResetDialog';
 import { useBackupJob } from './useBackupJob';
@@ -100,12 +101,19 @@ export function SettingsScreen({ navigation }) {
           Each note or chord that you take down is one.
         </Text>
         <Toggle
+          title="Play the correction"
+          detail="You hear your guess and then the answer, and a note in a key walks home."
+          isOn={settings.playsCorrection}
+          onChange={playsCorrection => change({ playsCorrection })}
+        />
+        <Toggle
           title="Move on when right"
           detail="The next round follows a right answer by itself."
           isOn={settings.movesOn}
           onChange={movesOn => change({ movesOn })}
         />
       </Card>
+      <NamesCard />
       <PlanCard onSeePlans={() => navigation.navigate('Paywall')} />
       <BackupCard job={job} />
       {reset === 'done' && isUnpractised && (

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { Card } from '../../components/layout/Card';
-import { Heading } from '../../components/look/Heading';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { playComparison } from '../../redux/examples/examples';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
+import { namesOf } from '../words/soundNames';
 
 /** @param {number} times */
 const howOften = times => ['once', 'twice'][times - 1] ?? `${times} times`;
@@ -21,8 +20,7 @@ export function MissedList({ missed }) {
   const flexBasis = 120 * useWindowDimensions().fontScale;
 
   return (
-    <Card style={styles.card}>
-      <Heading>Sounds missed</Heading>
+    <>
       <MutedNote />
       {missed.map(({ key, itemId, asked, missed: misses, confusions }) => (
         <View key={key} style={styles.sound}>
@@ -35,7 +33,7 @@ export function MissedList({ missed }) {
                   : 'ink'
               }
             >
-              {getItem(itemId).name}
+              {namesOf({ itemId }).shown}
             </Text>
             <Text variant="caption" tone="muted">
               {confusions.length > 0 ? 'Missed' : 'Skipped'} {misses} of {asked}
@@ -52,7 +50,8 @@ export function MissedList({ missed }) {
                     tone={heardId === answerId ? 'accent' : 'muted'}
                     style={[styles.words, { flexBasis }]}
                   >
-                    Taken for {getItem(answerId).name} {howOften(times)}
+                    Taken for {namesOf({ itemId: answerId }).shown}{' '}
+                    {howOften(times)}
                   </Text>
                   <Button
                     title="Compare"
@@ -74,12 +73,11 @@ export function MissedList({ missed }) {
           })}
         </View>
       ))}
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12 },
   sound: { gap: 4 },
   confusion: { rowGap: 4 },
   words: { flexGrow: 1 },

@@ -1,24 +1,42 @@
-import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Card } from '../../components/layout/Card';
+import { Heading } from '../../components/look/Heading';
 import { Text } from '../../components/look/Text';
+import { themedStyles } from '../../components/look/theme';
+import { useAppDispatch } from '../../redux/app/hooks';
 import { getItem } from '../../redux/catalogue/catalogue';
+import { playExample } from '../../redux/examples/examples';
+import { PlayButton } from '../shared/PlayButton';
+import { MutedNote, SoundNotice } from '../shared/SoundNotice';
+import { useNames } from '../words/names';
+import { tellApart } from './tellingApart';
 
-/** @param {{plan: import('../../redux/drill/pickers/pickers').Plan, onStart: () => void}} props */
-export function PairCard({ plan, onStart }) {
-  const [first, second] = (plan.favoured ?? []).map(id => getItem(id).name);
+/** @param {{pair: import('../../redux/drill/missed').Pair}} props */
+export function PairCard({ pair }) {
+  const dispatch = useAppDispatch();
+  const { cost, pool, mode } = pair;
   return (
-    <Card>
-      <Text>
-        You mixed up {first} and {second} the most. Try {plan.rounds} rounds of
-        just those two.
-      </Text>
-      <Button
-        title="Drill this pair"
-        icon="git-compare"
-        tone="accent"
-        wary
-        onPress={onStart}
-      />
+    <Card style={useStyles().card}>
+      <Heading>One pair cost you {cost} answers</Heading>
+      <Text tone="muted">{tellApart(pair, useNames())}</Text>
+      <ButtonRow>
+        {pool.itemIds.map(getItem).map(({ id, name, spoken }) => (
+          <PlayButton
+            key={id}
+            title={name}
+            label={`Play ${spoken}`}
+            tag={id}
+            wary
+            onPress={() => dispatch(playExample({ itemId: id, mode, pool }))}
+          />
+        ))}
+      </ButtonRow>
+      <MutedNote />
+      <SoundNotice retry="Tap a sound to try again." />
     </Card>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  card: { gap: 8, borderColor: colors.accent },
+}));

@@ -1,5 +1,8 @@
 import { Notice } from '../../components/feedback/Notice';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useNames } from '../words/names';
+
+const MOST_NAMED = 3;
 
 /**
  * What a pass did for the path, if anything.
@@ -7,6 +10,7 @@ import { useNeedsPremium } from '../shared/useNeedsPremium';
  */
 export function PathNotice({ outcome: { unlocked, completedPath } }) {
   const needsPremium = useNeedsPremium();
+  const names = useNames();
   if (completedPath) {
     return (
       <Notice
@@ -18,8 +22,17 @@ export function PathNotice({ outcome: { unlocked, completedPath } }) {
     );
   }
   const titles = unlocked.map(
-    lesson => `${lesson.title}${needsPremium(lesson) ? ' · Premium' : ''}`,
+    lesson =>
+      `${names.title(lesson)}${needsPremium(lesson) ? '\u00A0· Premium' : ''}`,
   );
+  // First steps open nine units at once, which would push the rest out of view.
+  const shown =
+    titles.length > MOST_NAMED
+      ? [
+          ...titles.slice(0, MOST_NAMED - 1),
+          `and ${titles.length + 1 - MOST_NAMED} more on the lesson path`,
+        ]
+      : titles;
   return (
     titles.length > 0 && (
       <Notice
@@ -28,7 +41,7 @@ export function PathNotice({ outcome: { unlocked, completedPath } }) {
             ? `${titles.length} lessons unlocked`
             : 'Lesson unlocked'
         }
-        detail={titles.join('\n')}
+        detail={shown.join('\n')}
         icon="lock-open"
         tone="accent"
       />

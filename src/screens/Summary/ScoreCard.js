@@ -7,22 +7,31 @@ import { Text } from '../../components/look/Text';
 import { percent } from '../../components/look/format';
 import { useIsShort } from '../../components/layout/useIsShort';
 import { scoreOf } from '../../redux/sessions/session';
+import { useNames } from '../words/names';
 
 const VERDICTS = /** @type {const} */ ({
   passed: { title: 'Lesson passed', tone: 'right' },
   failed: { title: 'Below the pass mark', tone: 'warm' },
+  standing: { title: 'Your pass stands', tone: 'right' },
   practice: { title: 'Practice done', tone: 'accent' },
 });
 
 /**
  * @param {object} props
- * @param {import('../../redux/sessions/session').Session} props.session
+ * @param {import('../../redux/drill/drillSlice').Run} props.run
  * @param {import('../../redux/progress/outcome').LessonOutcome | null} props.outcome
  */
-export function ScoreCard({ session, outcome }) {
+export function ScoreCard({ run: { session, plan, lessonsBefore }, outcome }) {
   const isShort = useIsShort();
   const { correct, answered, accuracy } = scoreOf(session);
-  const verdict = outcome?.isPassed ? 'passed' : 'failed';
+  const names = useNames();
+  const before = outcome && lessonsBefore[outcome.lesson.id];
+  const best =
+    before?.passedAt && accuracy < before.bestAccuracy
+      ? before.bestAccuracy
+      : null;
+  const verdict = best ? 'standing' : outcome?.isPassed ? 'passed' : 'failed';
+  const subject = outcome ? names.title(outcome.lesson) : plan.title;
   const { title, tone } = VERDICTS[outcome ? verdict : 'practice'];
   const beaten = outcome?.beaten ?? null;
   return (
@@ -35,9 +44,9 @@ export function ScoreCard({ session, outcome }) {
       <Text variant="title" tone={tone} centered>
         {title}
       </Text>
-      {outcome && (
+      {subject && (
         <Text variant="caption" tone="muted" centered>
-          {outcome.lesson.title}
+          {subject}
         </Text>
       )}
       <Moment isEarned={beaten !== null} beat={4} swell={1.15}>
@@ -51,7 +60,12 @@ export function ScoreCard({ session, outcome }) {
           ? ' accuracy'
           : ` · your best here, up from ${percent(beaten)}`}
       </Text>
-      {outcome?.isPassed === false && (
+      {best && (
+        <Text tone="muted" centered>
+          Your best here is still {percent(best)}
+        </Text>
+      )}
+      {verdict === 'failed' && outcome && (
         <Text tone="muted" centered>
           You need {outcome.correctToPass} to pass
         </Text>

@@ -1,6 +1,6 @@
 import { Keyboard, marked } from '../../components/music/Keyboard';
 import { aloud } from '../../components/look/format';
-import { noteName, withOctave } from '../words/notes';
+import { useNames } from '../words/names';
 import { useSoundingEvent } from './useSound';
 
 /** @typedef {import('../../redux/music/notes').Note} Note */
@@ -18,11 +18,14 @@ const pitchesOf = notes => notes.map(note => note.midi);
  * @param {number} props.height
  */
 export function NamedKeys({ notes, mark, exceptions, others = [], height }) {
+  const names = useNames();
   const sounding = useSoundingEvent()?.pitches ?? [];
   const known = [...others, ...notes];
   const byPitch = new Map(known.map(note => [note.midi, note]));
   const lit = sounding.flatMap(midi => byPitch.get(midi) ?? []);
-  const spoken = (lit.length > 0 ? lit : notes).map(withOctave).join(', ');
+  const spoken = (lit.length > 0 ? lit : notes)
+    .map(names.withOctave)
+    .join(', ');
   return (
     <Keyboard
       label={`Keyboard: ${aloud(spoken)}`}
@@ -31,7 +34,9 @@ export function NamedKeys({ notes, mark, exceptions, others = [], height }) {
         ...exceptions,
         ...marked(sounding, 'sounding'),
       }}
-      names={Object.fromEntries(known.map(note => [note.midi, noteName(note)]))}
+      names={Object.fromEntries(
+        known.map(note => [note.midi, names.note(note)]),
+      )}
       range={pitchesOf(known)}
       height={height}
     />

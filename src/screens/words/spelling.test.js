@@ -18,14 +18,15 @@ import {
 } from '../../redux/exercises/exercises';
 import { TONICS } from '../../redux/music/keys';
 import { notesIn } from '../../redux/music/passage';
-import {
-  keyName,
-  labelOf,
-  noteName,
-  stackTitle,
-  symbolOf,
+import { namesFor } from './names';
+
+const {
+  key: keyName,
+  note: noteName,
+  stack: stackTitle,
+  symbol: symbolOf,
   withOctave,
-} from './notes';
+} = namesFor('letters', 'do', 'figures');
 
 const SETTINGS = { tempoBpm: 100, range: 'mid' };
 const ROOTS = Range.numeric([48, 59]);
@@ -90,7 +91,10 @@ function confirmInKey(passage, quality) {
   expect(Math.abs(key.alteration)).toBeLessThanOrEqual(7);
   expect(notesIn(passage).filter(note => !isPlayed(note))).toEqual([]);
   const isWrong = event => {
-    const [label, symbol] = [labelOf(event), symbolOf(event, passage.key)];
+    const [label, symbol] = [
+      event.degree ?? event.numeral,
+      symbolOf(event, passage.key),
+    ];
     const { notes } = event;
     const names = notes.map(note => ascii(noteName(note)));
     if (notes.length === 1) {
@@ -118,7 +122,7 @@ test.each(itemsOf('progression'))(
     const isMinor = numerals.includes('i') || numerals.includes('i7');
     for (const rootMidi of TONICS) {
       const { passage } = question(id, rootMidi, 'harmonic');
-      expect(passage.events.map(labelOf)).toEqual(numerals);
+      expect(passage.events.map(event => event.numeral)).toEqual(numerals);
       confirmInKey(passage, isMinor ? 'minor' : 'major');
     }
   },

@@ -1,3 +1,5 @@
+import { getItem } from '../../redux/catalogue/catalogue';
+
 /** @typedef {import('../../redux/catalogue/catalogue').Item} Item */
 
 /**
@@ -12,6 +14,8 @@
  * @property {'symbol' | 'words' | 'phrase'} length Of the headline.
  * @property {number} columns The most answer buttons in a row.
  * @property {number} largeTextColumns
+ * @property {boolean} [isCounted] Its names take “a” in a sentence.
+ * @property {Partial<Record<import('../../redux/catalogue/tracks').ExerciseName, string>>} tasks What Meet the sounds says that each of its exercises asks.
  * @property {boolean} [isUntiled] Home has no tile for it.
  * @property {(item: Item) => string} [inBrief] What Home calls a sound whose symbol would say too little.
  * @property {(item: Item) => {shown: string, spoken: string}} [amongAll] What a sound is called beside other tracks', if not its name.
@@ -24,6 +28,10 @@ export const TRACK_LOOKS = {
     title: 'Intervals',
     noun: 'interval',
     icon: 'swap-vertical',
+    isCounted: true,
+    tasks: {
+      name: 'Each round plays two notes, and you tap how far apart they are.',
+    },
     headline: 'abbrev',
     caption: 'name',
     length: 'symbol',
@@ -34,6 +42,10 @@ export const TRACK_LOOKS = {
     title: 'Chords',
     noun: 'chord',
     icon: 'layers',
+    isCounted: true,
+    tasks: {
+      name: 'Each round plays a chord, and you tap its name.',
+    },
     headline: 'abbrev',
     caption: 'name',
     length: 'symbol',
@@ -44,6 +56,9 @@ export const TRACK_LOOKS = {
     title: 'Scales',
     noun: 'scale',
     icon: 'trending-up',
+    tasks: {
+      name: 'Each round plays a scale, and you tap its name.',
+    },
     inBrief: ({ name }) => name,
     headline: 'name',
     length: 'words',
@@ -54,6 +69,9 @@ export const TRACK_LOOKS = {
     title: 'Progressions',
     noun: 'progression',
     icon: 'git-commit',
+    tasks: {
+      name: 'Each round plays a few chords, and you tap which progression they make.',
+    },
     headline: 'abbrev',
     caption: 'name',
     length: 'phrase',
@@ -64,6 +82,11 @@ export const TRACK_LOOKS = {
     title: 'Cadences',
     noun: 'cadence',
     icon: 'flag',
+    isCounted: true,
+    tasks: {
+      inKey:
+        'Each round plays the home chord and then a phrase, and you tap how it ended.',
+    },
     isUntiled: true,
     headline: 'bothNames',
     length: 'words',
@@ -74,6 +97,12 @@ export const TRACK_LOOKS = {
     title: 'Notes in a key',
     noun: 'note',
     icon: 'musical-notes',
+    tasks: {
+      inKey:
+        'Each round sets a key and then plays one note, and you tap its degree.',
+      dictation:
+        'Each round sets a key and then plays a melody. You tap each note’s degree in turn, and then Check.',
+    },
     inBrief: ({ abbrev }) => `degree\u00A0${abbrev}`,
     apart: { dictation: { title: 'Melodies', where: ' in melodies' } },
     headline: 'abbrev',
@@ -86,6 +115,10 @@ export const TRACK_LOOKS = {
     title: 'Chords in a key',
     noun: 'chord',
     icon: 'albums',
+    tasks: {
+      dictation:
+        'Each round sets a key and then plays a line of chords. The first is given: you tap the others in turn, and then Check.',
+    },
     amongAll: ({ abbrev, spoken }) => ({
       shown: `Chord ${abbrev}`,
       spoken: `${spoken}, chord in a key`,
@@ -98,3 +131,9 @@ export const TRACK_LOOKS = {
     largeTextColumns: 2,
   },
 };
+
+/** @param {import('../../redux/catalogue/catalogue').Pool} pool */
+export function titleOfPool({ itemIds, exercise }) {
+  const { title, apart } = TRACK_LOOKS[getItem(itemIds[0]).track];
+  return apart?.[exercise]?.title ?? title;
+}

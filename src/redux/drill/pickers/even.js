@@ -4,8 +4,6 @@ import { drawTarget, targetsOf } from './draw';
 
 /** @typedef {import('./pickers').Plan} Plan */
 
-const FAVOUR = 8;
-
 /**
  * @param {import('../../catalogue/lessons').Lesson} lesson
  * @returns {Plan}
@@ -34,7 +32,8 @@ export const customPlan = selection => ({
  * @param {import('../../catalogue/sets').ReadySet} set
  * @returns {Plan}
  */
-export const setPlan = ({ sections }) => ({
+export const setPlan = ({ title, sections }) => ({
+  title,
   kind: 'custom',
   lessonId: null,
   picker: 'even',
@@ -61,7 +60,7 @@ function sectionAt({ pools, rounds }, round) {
 }
 
 /**
- * Every sound and direction as often as any other, unless some are favoured.
+ * Every sound and direction as often as any other.
  * Each sound comes at least once if there are more rounds than sounds: with just
  * as many, the last would be known. A line holds several, so it can catch up.
  * @type {import('./pickers').Picker}
@@ -74,15 +73,13 @@ export function pickEvenly(situation, random) {
     ...attempts.filter(({ round }) => round >= from),
   ].map(({ itemId }) => itemId);
   const asksAll =
-    !plan.favoured &&
-    (exerciseOf(pool).traits.isLine || to - from > pool.itemIds.length);
+    exerciseOf(pool).traits.isLine || to - from > pool.itemIds.length;
   const unheard = asksAll ? pool.itemIds.filter(id => !heard.includes(id)) : [];
   const roundsLeft = to - asked.length;
   const isBehind = unheard.length > roundsLeft;
   return drawTarget(
     {
       targets: targetsOf(pool, isBehind ? unheard : pool.itemIds),
-      weightOf: ({ itemId }) => (plan.favoured?.includes(itemId) ? FAVOUR : 1),
       owed: isBehind ? [] : unheard.map(id => targetsOf(pool, [id])),
       roundsLeft,
     },

@@ -14,7 +14,8 @@ import { pickWeak } from './weak';
  * @property {import('../../catalogue/catalogue').Pool[]} pools
  * @property {number} rounds
  * @property {Target[]} [missed] For a retry.
- * @property {string[]} [favoured] The sounds that an even draw leans to.
+ * @property {string} [backTo] The id of a failed lesson that it prepares for.
+ * @property {string} [title] Of a ready-made set.
  * @property {import('./weak').Spot[]} [spots] For weak spots.
  */
 

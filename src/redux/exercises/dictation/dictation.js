@@ -10,7 +10,7 @@ import { USUAL_RANGE, formOf, idsIn, rulesFor } from './lineForms';
  * @type {import('../shapes').Exercise<string[]>}
  */
 export const dictation = {
-  traits: { keepsButtons: true, isLine: true },
+  traits: { keepsButtons: true, isLine: true, isByButton: false },
 
   ask(target, context) {
     const { pool, itemId } = target;

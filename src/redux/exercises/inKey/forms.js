@@ -9,8 +9,8 @@ import { keyOf } from '../keyFrame';
 
 /** @typedef {import('../../music/passage').Event} Event */
 
-/** From the tonic. Each degree is there twice, so that its height tells little. */
-export const DEGREE_RANGE = [-5, 18];
+/** From the tonic. Each degree is there twice, so that its height tells little, and can walk home within reach. */
+export const DEGREE_RANGE = [-6, 17];
 
 /** @param {string} itemId A chord of a key. */
 export const numeralOf = itemId => getItem(itemId).numerals?.[0] ?? '';

@@ -2,7 +2,7 @@ import { seededRandom } from '../../base/random';
 import { traitsOf } from '../../catalogue/catalogue';
 import { lessonHolding } from '../../catalogue/lessons';
 import { MIDDLE_C } from '../../music/notes';
-import { notesIn } from '../../music/passage';
+import { walkHome } from '../../music/walkHome';
 import { frameInKey, keyOf } from '../keyFrame';
 import { CHOICE, markNames } from '../naming';
 import { DEGREE_RANGE, FORMS } from './forms';
@@ -55,21 +55,20 @@ function explain(question, answerIds) {
   const [guessId = itemId] = answerIds ?? [];
   const guess = soundOfChoice(question, guessId);
   const key = keyOf(question);
-  const { tonic } = key;
-  const facts = { hasGuess: guessId !== itemId, from: tonic };
+  const facts = { hasGuess: guessId !== itemId, from: key.tonic };
   if (traitsOf(itemId).form !== 'degree') {
     return { view: 'ending', ...facts, passage, guess };
   }
-  const [note] = notesIn(passage);
-  const octaves = Math.floor((note.midi - tonic.midi) / 12);
-  const home = { ...tonic, midi: tonic.midi + 12 * octaves };
+  const [event] = passage.events;
+  const walk = { ...passage, events: walkHome(key, event) };
   return {
     view: 'degree',
     ...facts,
+    isBrief: true,
     key,
-    note,
-    guess: notesIn(guess)[0],
-    home,
+    event,
+    guess: guess.events[0],
+    walk,
   };
 }
 
@@ -78,7 +77,7 @@ function explain(question, answerIds) {
  * @type {Exercise}
  */
 export const inKey = {
-  traits: { keepsButtons: true, isLine: false },
+  traits: { keepsButtons: true, isLine: false, isByButton: true },
   ask,
   example({ itemId, mode, rootMidi = MIDDLE_C, pool }, settings) {
     const keys = (pool ?? lessonHolding({ itemId }))?.keys?.slice(0, 1);

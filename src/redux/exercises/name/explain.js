@@ -7,6 +7,9 @@ import { sharedNoteOf } from './stacks';
 /** @typedef {import('../../music/notes').Note} Note */
 /** @typedef {import('../../music/passage').Passage} Passage */
 
+/** @param {string} itemId A scale alone cannot be played all at once. */
+const isScale = itemId => !traitsOf(itemId).modes.includes('harmonic');
+
 /**
  * @param {Passage} answer
  * @param {Passage} guess
@@ -32,7 +35,7 @@ function compare(answer, guess, span) {
  * @returns {import('../views').Distance | import('../views').Stack | import('../views').Chords}
  */
 export function explainName(question, guessId, guess) {
-  const { passage, parts } = question;
+  const { passage, parts, mode } = question;
   const [{ itemId }] = parts;
   const { form } = traitsOf(itemId);
   const hasGuess = guessId !== itemId;
@@ -53,7 +56,9 @@ export function explainName(question, guessId, guess) {
     return {
       view: form,
       hasGuess,
+      isBrief: true,
       from,
+      mode,
       size,
       guess: { notes: notesIn(guess), size: guessed },
       ...compare(passage, guess, Infinity),
@@ -62,6 +67,7 @@ export function explainName(question, guessId, guess) {
   return {
     view: 'stack',
     hasGuess,
+    isBrief: !isScale(itemId),
     from,
     itemId,
     root: from.fifths - fifthsOf(degreesOf(itemId)[0]),

@@ -60,7 +60,7 @@ function soundOfChoice(question, itemId) {
  * @type {Exercise}
  */
 export const name = {
-  traits: { keepsButtons: false, isLine: false },
+  traits: { keepsButtons: false, isLine: false, isByButton: true },
   ask,
   example: ({ itemId, mode, rootMidi = MIDDLE_C, pool }, settings) =>
     ask(

@@ -8,7 +8,7 @@ import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { getItem } from '../../../redux/catalogue/catalogue';
 import { slotChosen } from '../../../redux/drill/drillSlice';
 import { useAppDispatch, useAppSelector } from '../../../redux/app/hooks';
-import { labelOf } from '../../words/notes';
+import { useNames } from '../../words/names';
 import { columnsFor } from '../eventRows';
 import { nounOf } from './askWords';
 
@@ -19,6 +19,7 @@ import { nounOf } from './askWords';
 export function SlotRow({ question }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const names = useNames();
   const isLargeText = useIsLargeText();
   const { answerIds, cursor } = useAppSelector(state => state.drill.slots);
   const {
@@ -31,7 +32,7 @@ export function SlotRow({ question }) {
     <EvenGrid columns={columnsFor(events.length)} gap={6}>
       {events
         .slice(0, parts[0].event)
-        .map(labelOf)
+        .map(names.label)
         .map((label, event) => (
           <View
             key={label}
@@ -48,6 +49,7 @@ export function SlotRow({ question }) {
       {parts.map(({ event }, part) => {
         const answerId = answerIds[part];
         const item = answerId === null ? undefined : getItem(answerId);
+        const solfege = item && names.solfege(item, question.lead?.key.quality);
         const isNext = part === cursor;
         return (
           <Touchable
@@ -57,11 +59,11 @@ export function SlotRow({ question }) {
             style={[styles.slot, item && styles.filled, isNext && styles.next]}
           >
             <Text variant="label" tone={isNext ? 'ink' : 'accent'}>
-              {item?.abbrev ?? (isNext ? '?' : ' ')}
+              {item ? names.abbrev(item) : isNext ? '?' : ' '}
             </Text>
-            {item?.solfege && !isLargeText && (
+            {solfege && !isLargeText && (
               <Text variant="caption" tone={isNext ? 'ink' : 'muted'}>
-                {item.solfege}
+                {solfege}
               </Text>
             )}
           </Touchable>

@@ -1,7 +1,6 @@
 import { capitalised } from '../../../components/look/format';
 import { getItem } from '../../../redux/catalogue/catalogue';
 import { TRAITS } from '../../../redux/catalogue/tracks';
-import { keyName } from '../../words/notes';
 import { TRACK_LOOKS } from '../../words/tracks';
 import { MOST_IN_VIEW } from '../Stage';
 
@@ -26,10 +25,11 @@ function mannerOf({ choices, mode, passage: { events } }) {
 /**
  * What stands under a question that is answered from buttons, as in `In E♭ major`.
  * @param {Question} question
+ * @param {import('../../words/names').Names} names
  */
-export function settingOf(question) {
+export function settingOf(question, names) {
   const { lead, choices } = question;
-  const setting = lead ? `In ${keyName(lead.key)}` : mannerOf(question);
+  const setting = lead ? `In ${names.key(lead.key)}` : mannerOf(question);
   // A list that is cut between two rows would look complete.
   return choices.length > MOST_IN_VIEW
     ? `${setting} · ${choices.length} answers`

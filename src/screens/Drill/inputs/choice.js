@@ -6,14 +6,16 @@ import { AnswerGrid } from '../AnswerGrid';
 import { KeyButton } from '../KeyButton';
 import { Prompt } from '../Prompt';
 import { nounOf, settingOf } from './askWords';
+import { useNames } from '../../words/names';
 
 /** @param {{question: import('./inputs').Question}} props */
 function Ask({ question }) {
+  const names = useNames();
   return (
     <>
       <Prompt
         title={`Which ${nounOf(question)}?`}
-        detail={settingOf(question)}
+        detail={settingOf(question, names)}
       />
       {question.lead && <KeyButton />}
     </>
@@ -39,6 +41,7 @@ function Controls({ question, result, isOpen }) {
   return (
     <AnswerGrid
       itemIds={question.choices}
+      quality={question.lead?.key.quality}
       stateOf={stateOf}
       takesFocus={isOpen}
       wary

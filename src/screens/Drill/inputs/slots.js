@@ -15,6 +15,7 @@ import { KeyButton } from '../KeyButton';
 import { Prompt } from '../Prompt';
 import { SlotRow } from './SlotRow';
 import { nounOf, settingOf } from './askWords';
+import { useNames } from '../../words/names';
 
 const COUNTS = 'zero one two three four five six seven eight'.split(' ');
 
@@ -23,13 +24,14 @@ const useIsBegun = () =>
 
 /** @param {{question: import('./inputs').Question}} props */
 function Ask({ question }) {
+  const names = useNames();
   const dispatch = useAppDispatch();
   const isBegun = useIsBegun();
   return (
     <>
       <Prompt
         title={`Which ${COUNTS[question.parts.length]} ${nounOf(question)}s?`}
-        detail={settingOf(question)}
+        detail={settingOf(question, names)}
         sharesStage
       />
       <SlotRow question={question} />
@@ -57,6 +59,7 @@ function Controls({ question, result, isOpen }) {
   return (
     <AnswerGrid
       itemIds={question.choices}
+      quality={question.lead?.key.quality}
       stateOf={() => (result || isOpen ? 'open' : 'closed')}
       isLine
       // Also from Undo, once that has nothing left to undo.

@@ -9,17 +9,20 @@ import { notesIn } from '../../../redux/music/passage';
 import { useAppDispatch } from '../../../redux/app/hooks';
 import { NamedKeys } from '../../shared/NamedKeys';
 import { useSoundingEvent } from '../../shared/useSound';
-import { keyName, labelOf, symbolOf } from '../../words/notes';
+import { useNames } from '../../words/names';
 import { columnsFor } from '../eventRows';
 import { EventChip } from './EventChip';
 
 /** @typedef {import('../../../redux/music/passage').Passage} Passage */
 
-/** @param {Passage} passage */
-export function wordsInKey(passage) {
+/**
+ * @param {Passage} passage
+ * @param {import('../../words/names').Names} names
+ */
+export function wordsInKey(passage, names) {
   const key = keyOf({ passage });
-  const symbols = passage.events.map(event => symbolOf(event, key));
-  return { title: `In ${keyName(key)}`, notes: symbols.join(' · ') };
+  const symbols = passage.events.map(event => names.symbol(event, key));
+  return { title: `In ${names.key(key)}`, notes: symbols.join(' · ') };
 }
 
 /**
@@ -29,6 +32,7 @@ export function wordsInKey(passage) {
 export function EventByEvent({ passage, title, outcomes }) {
   const { events } = passage;
   const dispatch = useAppDispatch();
+  const names = useNames();
   const isShort = useIsShort();
   const columns = useIsLargeText() ? 2 : columnsFor(events.length);
   const sounding = useSoundingEvent();
@@ -50,8 +54,8 @@ export function EventByEvent({ passage, title, outcomes }) {
         {events.map((event, place) => (
           <EventChip
             key={place}
-            label={labelOf(event)}
-            symbol={symbolOf(event, keyOf({ passage }))}
+            label={names.label(event)}
+            symbol={names.symbol(event, keyOf({ passage }))}
             place={place}
             outcome={outcomes[place]}
             isShown={place === shown}

@@ -1,5 +1,5 @@
-import { Text } from '../../../components/look/Text';
 import { Touchable } from '../../../components/controls/Touchable';
+import { Text } from '../../../components/look/Text';
 import { aloud } from '../../../components/look/format';
 import { themedStyles } from '../../../components/look/theme';
 
@@ -8,13 +8,10 @@ import { themedStyles } from '../../../components/look/theme';
  * @typedef {{kind: 'plain' | 'right' | 'wrong', said?: string}} Outcome
  */
 
-const OUTCOMES = {
-  plain: { sign: '', spoken: '' },
-  right: { sign: '\u00A0✓', spoken: 'right' },
-  wrong: { sign: '\u00A0✕', spoken: 'skipped' },
-};
+const SPOKEN = { plain: '', right: 'right', wrong: 'skipped' };
 
 /**
+ * What was played, in plain ink, over how it was answered.
  * @param {object} props
  * @param {string} props.label
  * @param {string} props.symbol
@@ -26,38 +23,26 @@ const OUTCOMES = {
 export function EventChip({ label, symbol, place, outcome, isShown, onPress }) {
   const styles = useStyles();
   const { kind, said } = outcome;
-  const mistake = said && `you said ${said}`;
-  const { sign, spoken } = OUTCOMES[kind];
-  const tone = sign ? 'onFill' : 'ink';
+  const verdict = said ? `you said ${said}` : SPOKEN[kind];
   return (
     <Touchable
       label={aloud(
-        [`Play ${place + 1}: ${label}`, symbol, mistake ?? spoken]
+        [`Play ${place + 1}: ${label}`, symbol, verdict]
           .filter(Boolean)
           .join(', '),
       )}
       onPress={onPress}
-      style={[styles.chip, styles[kind], isShown && styles.shown]}
+      style={[styles.chip, isShown && styles.shown]}
     >
-      <Text
-        variant={label.length > 4 ? 'captionBold' : 'label'}
-        tone={tone}
-        centered
-      >
+      <Text variant={label.length > 5 ? 'captionBold' : 'label'} centered>
         {label}
-        {label.length > 4 && said ? '' : sign}
       </Text>
-      <Text
-        variant="caption"
-        tone={sign ? tone : 'muted'}
-        centered
-        style={styles.small}
-      >
+      <Text variant="caption" tone="muted" centered style={styles.small}>
         {symbol}
       </Text>
-      {mistake && (
-        <Text variant="caption" tone={tone} centered style={styles.small}>
-          {mistake}
+      {kind !== 'plain' && (
+        <Text variant="captionBold" tone={kind} centered style={styles.small}>
+          {kind === 'right' ? '✓' : `✕ ${said ?? ''}`.trim()}
         </Text>
       )}
     </Touchable>
@@ -67,15 +52,11 @@ export function EventChip({ label, symbol, place, outcome, isShown, onPress }) {
 const useStyles = themedStyles(colors => ({
   chip: {
     flexGrow: 1,
-    justifyContent: 'center',
-    paddingVertical: 2,
+    paddingVertical: 3,
     borderRadius: 12,
     borderWidth: 2,
     borderColor: colors.line,
   },
-  plain: {},
-  right: { borderColor: colors.right, backgroundColor: colors.right },
-  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrong },
   shown: { borderColor: colors.accent },
-  small: { fontSize: 11, lineHeight: 14 },
+  small: { fontSize: 12, lineHeight: 14 },
 }));

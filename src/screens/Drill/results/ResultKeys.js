@@ -9,11 +9,11 @@ import { NamedKeys } from '../../shared/NamedKeys';
 /**
  * The answer's notes, with those that a guess lacked and those that it added.
  * @param {object} props
- * @param {import('../../../redux/exercises/views').Comparison & {beside?: Note[]}} props.facts
+ * @param {import('../../../redux/exercises/views').Comparison & {beside?: Note[], passing?: Note[]}} props.facts Notes `beside` are shown, and `passing` ones only as they sound.
  * @param {import('./views').Words} props.words
  */
 export function ResultKeys({ facts, words }) {
-  const { notes, lacked, added, beside = [] } = facts;
+  const { notes, lacked, added, beside = [], passing = [] } = facts;
   const isShort = useIsShort();
   return (
     <>
@@ -29,7 +29,7 @@ export function ResultKeys({ facts, words }) {
           ...marked(pitchesIn({ notes: lacked }), 'lacked'),
           ...marked(pitchesIn({ notes: added }), 'wrong'),
         }}
-        others={[...beside, ...added]}
+        others={[...passing, ...added]}
         height={isShort ? 42 : 68}
       />
     </>

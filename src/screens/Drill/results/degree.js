@@ -1,30 +1,30 @@
-import { plural } from '../../../components/look/format';
-import { keyName, noteName } from '../../words/notes';
+import { notesIn } from '../../../redux/music/passage';
+import { wayHomeOf } from '../../words/wayHome';
 import { ResultKeys } from './ResultKeys';
 
 /** @type {import('./views').View<import('../../../redux/exercises/views').Degree>} */
 export const degree = {
-  wordsOf({ key, note, guess, hasGuess }) {
-    const error = plural(Math.abs(guess.midi - note.midi), 'semitone');
-    const difference =
-      guess.midi > note.midi
-        ? `Your guess, ${noteName(guess)}, is ${error} higher.`
-        : `Your guess, ${noteName(guess)}, is ${error} lower.`;
-    return {
-      title: noteName(note),
-      notes: `in ${keyName(key)}`,
-      difference: hasGuess ? difference : '',
-    };
+  wordsOf: ({ key, event, walk }, names) => ({
+    title: names.symbol(event, key),
+    notes: `in ${names.key(key)}`,
+    difference:
+      walk.events.length > 1
+        ? `It walks home: ${wayHomeOf(walk.events, key.quality, names)}.`
+        : 'It is home already.',
+  }),
+  Figure({ facts: { event, guess, walk, hasGuess }, words }) {
+    const [, ...way] = notesIn(walk);
+    return (
+      <ResultKeys
+        facts={{
+          notes: event.notes,
+          lacked: [],
+          added: hasGuess ? guess.notes : [],
+          beside: way.slice(-1),
+          passing: way,
+        }}
+        words={words}
+      />
+    );
   },
-  Figure: ({ facts: { note, guess, home, hasGuess }, words }) => (
-    <ResultKeys
-      facts={{
-        notes: [note],
-        lacked: [],
-        added: hasGuess ? [guess] : [],
-        beside: home.midi === note.midi ? [] : [home],
-      }}
-      words={words}
-    />
-  ),
 };

@@ -1,23 +1,45 @@
 import { plural } from '../../../components/look/format';
-import { noteName } from '../../words/notes';
 import { ResultKeys } from './ResultKeys';
 
-/** @param {import('../../../redux/music/notes').Note[]} notes */
-const pairOf = notes => notes.map(noteName).join(' to ');
+const OCTAVE = 12;
+
+/** @type {Record<import('../../../redux/catalogue/tracks').Mode, (first: string, second: string) => string>} */
+const PAIRS = {
+  ascending: (first, second) => `${first} up to ${second}`,
+  descending: (first, second) => `${first} down to ${second}`,
+  harmonic: (first, second) => `${first} with ${second} above`,
+};
+
+/**
+ * @param {string} guess
+ * @param {number} excess In semitones.
+ */
+function differenceOf(guess, excess) {
+  const error = plural(Math.abs(excess), 'semitone');
+  if (Math.abs(excess) === OCTAVE) {
+    return excess > 0
+      ? `Your guess, ${guess}, is an octave out: the right notes, but too wide.`
+      : `Your guess, ${guess}, is an octave out: the right notes, but too narrow.`;
+  }
+  return excess > 0
+    ? `Your guess, ${guess}, is ${error} too wide.`
+    : `Your guess, ${guess}, is ${error} too narrow.`;
+}
 
 /** @type {import('./views').View<import('../../../redux/exercises/views').Distance>} */
 export const distance = {
-  wordsOf({ notes, size, guess, hasGuess }) {
-    const error = plural(Math.abs(guess.size - size), 'semitone');
-    const difference =
-      guess.size > size
-        ? `Your guess, ${pairOf(guess.notes)}, is ${error} too wide.`
-        : `Your guess, ${pairOf(guess.notes)}, is ${error} too narrow.`;
+  wordsOf({ notes, mode, size, guess, hasGuess }, names) {
+    const [title, guessed] = [notes, guess.notes].map(([first, second]) =>
+      PAIRS[mode](names.note(first), names.note(second)),
+    );
     return {
-      title: pairOf(notes),
+      title,
       notes: plural(size, 'semitone'),
-      difference: hasGuess ? difference : '',
+      difference: hasGuess ? differenceOf(guessed, guess.size - size) : '',
     };
   },
-  Figure: ResultKeys,
+  // Both notes are the answer, so neither is marked as lacking.
+  Figure: ({ facts, words }) => (
+    <ResultKeys facts={{ ...facts, lacked: [] }} words={words} />
+  ),
 };

@@ -1,19 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { speaker } from '../../../../testing/fakeAudioApi';
 import {
   answerWrong,
   button,
+  giveAnswers,
+  heardAnswers,
   heardItem,
   heardName,
   openApp,
   openWithPremium,
+  otherThan,
   startLesson,
   storageReadyFor,
   storageWithPassed,
   tap,
 } from '../../../../testing/learner';
 import { exampleOf, explain } from '../../../redux/exercises/exercises';
+import { namesFor } from '../../words/names';
 import { VIEWS } from './views';
 
 const lastAnnounced = () =>
@@ -56,9 +60,9 @@ test.each([
     'int-p5',
     'int-p4',
     58,
-    'B♭ to F',
+    'B♭ up to F',
     '7 semitones',
-    'Your guess, B♭ to E♭, is 2 semitones too narrow.',
+    'Your guess, B♭ up to E♭, is 2 semitones too narrow.',
   ],
   [
     'prog-2-5-1',
@@ -76,7 +80,9 @@ test.each([
       { tempoBpm: 100 },
     );
     const facts = explain(question, [guessId]);
-    expect(VIEWS[facts.view].wordsOf(facts)).toMatchObject({
+    expect(
+      VIEWS[facts.view].wordsOf(facts, namesFor('letters', 'do', 'figures')),
+    ).toMatchObject({
       title,
       notes,
       difference,
@@ -90,7 +96,9 @@ test('a screen reader gets the words that are shown', async () => {
   await skipUntil('chord-dom7');
   await tap('Major triad');
   const shown = screen.getByText(/^Your guess lacked the /).props.children;
-  expect(lastAnnounced()).toMatch(/^It was Dominant seventh\. .+7: (.+, ){3}/);
+  expect(lastAnnounced()).toMatch(
+    /^It was a dominant seventh\. You said a major triad\. .+7: (.+, ){3}/,
+  );
   expect(lastAnnounced()).toContain(
     shown.replace('♭', ' flat').replace('♯', ' sharp'),
   );
@@ -146,4 +154,50 @@ test('a progression goes chord by chord, marks where the guess differs, and play
     await tap(button(name));
     expect(speaker.lastSteps()).toEqual([chords[place]]);
   }
+});
+
+test.each([
+  [
+    'descending',
+    'int-p5',
+    'int-p4',
+    'G down to C',
+    'Your guess, G down to D, is 2 semitones too narrow.',
+  ],
+  [
+    'harmonic',
+    'int-maj3',
+    'int-p5',
+    'C with E above',
+    'Your guess, C with G above, is 3 semitones too wide.',
+  ],
+  [
+    'ascending',
+    'int-maj10',
+    'int-maj3',
+    'C up to E',
+    'Your guess, C up to E, is an octave out: the right notes, but too narrow.',
+  ],
+])(
+  'a result says which way a %s interval went, and if a guess was an octave out',
+  (mode, itemId, guessId, title, difference) => {
+    const facts = explain(exampleOf({ itemId, mode }, { tempoBpm: 100 }), [
+      guessId,
+    ]);
+    expect(
+      VIEWS[facts.view].wordsOf(facts, namesFor('letters', 'do', 'figures')),
+    ).toMatchObject({ title, difference });
+  },
+);
+
+test('in a line, only what was said wrongly is red', async () => {
+  await openWithPremium(storageReadyFor('lesson-39'));
+  await startLesson();
+  const [first, ...rest] = heardAnswers();
+  const said = otherThan(first);
+  await giveAnswers([said, ...rest]);
+  const chip = within(button(/^Play 1:/));
+  expect(chip.getByText(first.abbrev)).toHaveStyle({ color: '#1D1B26' });
+  expect(chip.getByText(`✕ ${said.abbrev}`)).toHaveStyle({ color: '#C2332B' });
+  expect(screen.getByText('3 of 4 right')).toHaveStyle({ color: '#1D1B26' });
 });

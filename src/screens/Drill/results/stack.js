@@ -1,27 +1,30 @@
 import { listed } from '../../../components/look/format';
-import { noteName, stackTitle } from '../../words/notes';
 import { ResultKeys } from './ResultKeys';
 
-/** @param {import('../../../redux/music/notes').Note[]} notes */
-const namesIn = notes => [...new Set(notes.map(noteName))];
-
-/** @param {import('../../../redux/exercises/views').Comparison} facts */
-function differenceIn({ lacked, added }) {
-  const [missing, extra] = [lacked, added].map(notes => listed(namesIn(notes)));
-  if (missing && extra) {
-    return `Your guess lacked the ${missing}, and added ${extra}.`;
+/**
+ * @param {string} lacked
+ * @param {string} added
+ */
+function differenceOf(lacked, added) {
+  if (lacked && added) {
+    return `Your guess lacked the ${lacked}, and added ${added}.`;
   }
-  return missing
-    ? `Your guess lacked the ${missing}.`
-    : extra && `Your guess added ${extra}.`;
+  return lacked
+    ? `Your guess lacked the ${lacked}.`
+    : added && `Your guess added ${added}.`;
 }
 
 /** @type {import('./views').View<import('../../../redux/exercises/views').Stack>} */
 export const stack = {
-  wordsOf: facts => ({
-    title: stackTitle(facts),
-    notes: namesIn(facts.notes).join(' · '),
-    difference: differenceIn(facts),
-  }),
+  wordsOf(facts, names) {
+    const [notes, lacked, added] = [facts.notes, facts.lacked, facts.added].map(
+      each => [...new Set(each.map(names.note))],
+    );
+    return {
+      title: names.stack(facts),
+      notes: notes.join(' · '),
+      difference: differenceOf(listed(lacked), listed(added)),
+    };
+  },
   Figure: ResultKeys,
 };

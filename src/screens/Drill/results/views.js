@@ -17,7 +17,7 @@ import { stack } from './stack';
  * One way of showing a result.
  * @template [Facts=any]
  * @typedef {object} View
- * @property {(facts: Facts) => Words} wordsOf
+ * @property {(facts: Facts, names: import('../../words/names').Names) => Words} wordsOf
  * @property {import('react').ComponentType<{facts: Facts, words: Words}>} Figure
  */
 
