@@ -25,10 +25,11 @@ async function countOnceFreed(phone) {
 
 /** @returns How many notes were played. */
 export async function expectNoLeak(phone, cut) {
-  const { steps } = phone.app.exampleOf(
+  const { passage } = phone.app.exampleOf(
     { itemId: 'scale-major', mode: 'ascending' },
     { range: 'mid', tempoBpm: 160 },
   );
+  const steps = phone.app.perform(passage);
   for (let time = 0; time < TIMES; time++) {
     phone.play(steps);
     await phone.wait(0.4);

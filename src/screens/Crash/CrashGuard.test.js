@@ -7,13 +7,13 @@ import {
   startLesson,
   tap,
 } from '../../../testing/learner';
-import * as catalogue from '../../redux/catalogue/catalogue';
+import * as songs from '../words/songs';
 
 test('a screen that throws ends its drill, keeps the answers and leads Home', async () => {
   const storage = await openApp();
   await startLesson();
   await playRounds({ right: 2 });
-  const fault = jest.spyOn(catalogue, 'hookText').mockImplementation(() => {
+  const fault = jest.spyOn(songs, 'hookText').mockImplementation(() => {
     throw new Error('A fault');
   });
   console.error.mockImplementation(() => {});
