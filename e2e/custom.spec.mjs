@@ -65,6 +65,6 @@ test('a ready-made set starts with one tap', async ({ page }) => {
   await page.reload();
   await button(page, 'Custom').click();
   await tapUnhurried(page, 'Ready-made sets', 'radio');
-  await tapUnhurried(page, /^Start Exam level 5/);
+  await tapUnhurried(page, /^Start RCM level 5/);
   await expect(page.getByText('Which interval?')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import setData from './sets.json';
  * @property {string} id
  * @property {string} title
  * @property {string} description
+ * @property {boolean} [isExam] It is modelled on an exam's ear tests.
  * @property {(import('./catalogue').Pool & {rounds: number})[]} sections
  */
 

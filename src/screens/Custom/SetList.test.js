@@ -19,7 +19,7 @@ const times = (count, track) => Array(count).fill(track);
 
 test.each([
   [
-    'Exam level 5',
+    'RCM level 5',
     [...times(8, 'interval'), ...times(6, 'chord'), ...times(6, 'progression')],
     '20 of 20',
   ],
@@ -42,12 +42,11 @@ test.each([
   },
 );
 
-test('an exam set shows its caveat, and needs Premium before its free intervals play', async () => {
+test('the exam sets share one caution, and one needs Premium before its free intervals play', async () => {
   await openSets(openApp);
-  expect(
-    screen.getAllByText(/Check it against your own syllabus/),
-  ).toHaveLength(4);
-  await tap(/^Start Exam level 5, Premium/);
+  expect(screen.getByText(/Royal Conservatory.* own syllabus/)).toBeVisible();
+  expect(screen.getAllByText(/^RCM level [5-8]$/)).toHaveLength(4);
+  await tap(/^Start RCM level 5, Premium/);
   expect(screen.getByRole('button', { name: /^Yearly/ })).toBeVisible();
   expect(speaker.sounds).toEqual([]);
 });

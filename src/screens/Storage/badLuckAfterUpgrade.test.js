@@ -51,7 +51,7 @@ const DOINGS = {
     async live() {
       await tap('Custom');
       await choose('Ready-made sets');
-      await play(/^Start Exam level 5/);
+      await play(/^Start RCM level 5/);
     },
     check: values =>
       expect(sessionsIn(values).at(-1)).toMatchObject({
