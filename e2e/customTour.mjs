@@ -8,6 +8,9 @@ export async function tourCustom(page, visit) {
   await visit('Custom with groups', /^Inversions/);
   await choose('Chords in a key');
   await visit('Custom for a chord line');
+  await choose('Classical');
+  await choose('Minor');
+  await visit('Custom for hymns in minor', 'All sounds');
   await choose('Notes in a key');
   await choose('Melody');
   await tapUnhurried(page, 'None');

@@ -37,4 +37,12 @@ export async function tourKeys(page, url, visit) {
   await visit('a half-entered line of chords');
   await guess.click({ clickCount: 3 });
   await visit('a line of chords, wrong', 'Check');
+
+  await open('lesson-85');
+  await giveAnswers(page, await hearAnswers(page));
+  await page.getByText('5 of 5 right').waitFor();
+  await visit('a hymn in minor, right');
+
+  await open('lesson-83');
+  await visit('a result of two buttons', 'Minor triad');
 }

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { passedLessons } from '../testing/passedLessons.mjs';
 import { hiddenControls, showSystemBars } from './bars.mjs';
+import { FULL_FORMS } from './fullForms.mjs';
 import {
   button,
   openReadyFor,
@@ -78,7 +79,9 @@ for (const [width, height, colorScheme] of [
     ]) {
       test(`all ${track} stay in view and in place when the result appears`, async ({
         page,
+        baseURL,
       }) => {
+        await seedStorage(page, baseURL, FULL_FORMS);
         await seedLifetime(page);
         await page.goto('./');
         await button(page, new RegExp(`^${track}, \\d`)).click();
@@ -131,8 +134,10 @@ test('38 chords scroll on the smallest phone, and stay in place under a result t
 
 test('a result that was scrolled leaves the next question and result at their tops', async ({
   page,
+  baseURL,
 }) => {
   await page.setViewportSize({ width: 320, height: 420 });
+  await seedStorage(page, baseURL, FULL_FORMS);
   await page.goto('./');
   for (const name of [/^Intervals, \d/, 'Start']) {
     await tapUnhurried(page, name);
@@ -165,7 +170,7 @@ for (const [name, ...taps] of [
     page,
     baseURL,
   }) => {
-    await seedStorage(page, baseURL, passedLessons(13));
+    await seedStorage(page, baseURL, { ...passedLessons(13), ...FULL_FORMS });
     await seedLifetime(page);
     await showSystemBars(page, BARS);
     await page.goto('./');

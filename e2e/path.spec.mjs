@@ -6,7 +6,7 @@ import { seedLifetime, seedStorage } from './storage.mjs';
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const [stored, current] of [
-  [passedLessons(0), 'Four easy distances'],
+  [passedLessons(0), 'From a step to an octave'],
   [passedLessons(12), 'Seconds to fifths, every way'],
   [readyFor('lesson-22'), 'Four-chord progressions'],
 ]) {

@@ -1,5 +1,6 @@
 import { tourBackup } from './backup.mjs';
 import { tourCustom } from './customTour.mjs';
+import { FULL_FORMS } from './fullForms.mjs';
 import { tourKeys } from './inKey.mjs';
 import { button, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
@@ -18,7 +19,10 @@ async function tourScreens(page, url, visit) {
   await page.goto(url);
   await button(page, 'Settings').waitFor();
   await visit('first Home');
-  await visit('Meet the sounds', /^Continue path/);
+  await visit('a free learner’s path', 'Lesson path');
+  await visit('a tile’s short form', /back$/, /^Intervals, /);
+  await visit('its other tracks', /Other tracks and sets$/);
+  await visit('Meet the sounds', /back$/, /^Continue path/);
   await visit('a sound met', 'Octave', 'Perfect fifth', /^Play Twinkle/);
   await page.reload();
   await visit('empty Progress', 'Progress');
@@ -59,7 +63,7 @@ async function tourScreens(page, url, visit) {
     'Degree five',
     'Play',
   );
-  await visit('a numeral', /back$/, /^Chords in a key, 19/, /^Five seven/);
+  await visit('a numeral', /back$/, /^Chords in a key, 22/, /^Five seven/);
   await tapUnhurried(page, /back$/);
   await page.getByLabel('Search').fill('7');
   await visit('matches');
@@ -86,6 +90,8 @@ async function tourScreens(page, url, visit) {
   await visit('Summary');
   await page.reload();
   await tourCustom(page, visit);
+  await seedStorage(page, url, FULL_FORMS);
+  await page.goto(url);
   for (const track of ['Intervals', 'Chords', 'Scales', 'Progressions']) {
     await visitDrill(track);
   }

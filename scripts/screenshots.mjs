@@ -3,6 +3,7 @@ import { chromium } from '@playwright/test';
 import { preview } from 'vite';
 import { PHONE, launchOptions } from '../e2e/chromium.mjs';
 import { hearPair, installMicrophone, nameInterval } from '../e2e/ear.mjs';
+import { FULL_FORMS } from '../e2e/fullForms.mjs';
 import { historyOf, seedLifetime, seedStorage } from '../e2e/storage.mjs';
 
 const server = await preview({ logLevel: 'warn' });
@@ -19,7 +20,7 @@ async function shoot(colorScheme) {
 const tap = name =>
   page.getByRole('button', { name }).last().click({ delay: 650 });
 
-await seedStorage(page, url, await historyOf(1200));
+await seedStorage(page, url, { ...(await historyOf(1200)), ...FULL_FORMS });
 await seedLifetime(page);
 await page.addInitScript(installMicrophone);
 await page.goto(url);

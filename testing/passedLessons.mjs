@@ -24,13 +24,14 @@ export function passedLessons(count, days = {}, except = []) {
 /** The stored values of a learner whose Continue path leads to a lesson: they have only just failed it. */
 export function readyFor(lessonId) {
   const unit = UNITS.find(({ lessonIds }) => lessonIds.includes(lessonId));
-  const follows =
-    unit.lessonIds[unit.lessonIds.indexOf(lessonId) - 1] ?? unit.after;
+  const earlier = unit.lessonIds.slice(0, unit.lessonIds.indexOf(lessonId));
   const practice = JSON.parse(passedLessons(0).practice);
   practice.progress.lessons = {
-    ...(follows && {
-      [follows]: { bestAccuracy: 0.9, passedAt: AT, updatedAt: AT },
-    }),
+    ...Object.fromEntries(
+      [unit.after, ...earlier]
+        .filter(Boolean)
+        .map(id => [id, { bestAccuracy: 0.9, passedAt: AT, updatedAt: AT }]),
+    ),
     [lessonId]: {
       bestAccuracy: 0,
       passedAt: null,

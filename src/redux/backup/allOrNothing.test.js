@@ -4,7 +4,7 @@ import { delayedBy, failing } from '../../../testing/fakeStorage';
 import { FROZEN } from '../../../testing/frozenBackup';
 import { history } from '../../../testing/history';
 import { presetSaved } from '../presets/presetsSlice';
-import { firstSelection } from '../presets/selection';
+import { firstSelection } from '../presets/form';
 import { resetProgress } from '../persistence/reset';
 import version3 from '../persistence/fixtures/version-3.json';
 import { noProgress } from '../progress/tally';

@@ -13,7 +13,7 @@ import { getItem } from '../catalogue/catalogue';
 import { LESSONS } from '../catalogue/lessons';
 import version3 from '../persistence/fixtures/version-3.json';
 import { presetSaved, selectPresets } from '../presets/presetsSlice';
-import { firstSelection } from '../presets/selection';
+import { firstSelection } from '../presets/form';
 import { noProgress, tallySession } from '../progress/tally';
 import { seededRandom } from '../base/random';
 import { settingsChanged } from '../settings/settingsSlice';

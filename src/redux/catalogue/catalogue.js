@@ -51,7 +51,7 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {Quality[]} [keys]
  * @property {number} [keyRounds] How long a key is kept, if not five rounds.
  * @property {number} [length] Of a line, with the tonic chord that starts one.
- * @property {number[]} [range] A melody's lowest and highest note, from the tonic.
+ * @property {number[]} [range] The lowest and highest note of a melody or a degree, from the tonic.
  * @property {import('../music/lines/chordLine').Style} [style] Of a line of chords.
  */
 

@@ -4,7 +4,7 @@ import { chordOf, intervalOf, scaleOf } from '../../../testing/tonalNames';
 import { ITEMS, getItem, idsOfTrack, trackOf } from './catalogue';
 import { semitonesOf } from '../music/degrees';
 import lessonData from './lessons.json';
-import { LESSONS } from './lessons';
+import { LESSONS, findLesson } from './lessons';
 import { readNumeral } from '../music/numerals';
 import { MODES, TRACKS, TRAITS } from './tracks';
 
@@ -28,11 +28,11 @@ function tonalName(name) {
   );
 }
 
-test('there are 150 sounds', () => {
+test('there are 153 sounds', () => {
   expect(TRACKS.map(track => idsOfTrack(track).length)).toEqual([
-    24, 38, 24, 29, 4, 12, 19,
+    24, 38, 24, 29, 4, 12, 22,
   ]);
-  expect(new Set(ITEMS.map(item => item.id)).size).toBe(150);
+  expect(new Set(ITEMS.map(item => item.id)).size).toBe(153);
 });
 
 test.each(INTERVALS)('tonal agrees on $name', item => {
@@ -162,6 +162,12 @@ test('12 lessons teach every interval up to the octave in every direction, and t
   const everything = new Set(
     pairsOf({ itemIds: SIMPLE_INTERVALS.map(({ id }) => id), modes: MODES }),
   );
-  expect(new Set(LESSONS.slice(0, 12).flatMap(pairsOf))).toEqual(everything);
-  expect(new Set(pairsOf(LESSONS[14]))).toEqual(everything);
+  expect(
+    new Set(
+      LESSONS.filter(lesson => !lesson.leadsTo)
+        .slice(0, 12)
+        .flatMap(pairsOf),
+    ),
+  ).toEqual(everything);
+  expect(new Set(pairsOf(findLesson('lesson-13')))).toEqual(everything);
 });

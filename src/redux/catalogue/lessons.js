@@ -12,8 +12,9 @@ import unitData from './units.json';
 
 /**
  * `place` counts from 1 within its unit, and `follows` is the lesson that opens it.
+ * A primer has two sounds of the lesson that it `leadsTo`, and no lesson follows it.
  * @typedef {import('./catalogue').Pool & {
- *   id: string, title: string, rounds: number,
+ *   id: string, title: string, rounds: number, leadsTo?: string,
  *   unit: Unit, place: number, follows: string | null,
  * }} Lesson
  */
@@ -23,6 +24,9 @@ export const UNITS = unitData;
 
 const dataById = new Map(lessonData.map(lesson => [lesson.id, lesson]));
 
+/** @param {string} id */
+const isGate = id => !dataById.get(id)?.leadsTo;
+
 /** In the order of the path, where each comes after the one it follows. */
 export const LESSONS = UNITS.flatMap(unit =>
   unit.lessonIds.map(
@@ -31,7 +35,8 @@ export const LESSONS = UNITS.flatMap(unit =>
         ...dataById.get(id),
         unit,
         place: index + 1,
-        follows: unit.lessonIds[index - 1] ?? unit.after,
+        follows:
+          unit.lessonIds.slice(0, index).filter(isGate).at(-1) ?? unit.after,
       }),
   ),
 );
@@ -39,14 +44,19 @@ export const LESSONS = UNITS.flatMap(unit =>
 /** @param {string | null} id */
 export const findLesson = id => LESSONS.find(lesson => lesson.id === id);
 
+const PRIMERS = LESSONS.filter(lesson => lesson.leadsTo);
+
 /**
- * The lessons that lead up to one, the nearest first.
+ * The lessons that lead up to one, with their primers and its own, in path order.
  * @param {Lesson} lesson
  * @returns {Lesson[]}
  */
-export function leadingUpTo({ follows }) {
+export function leadingUpTo({ id, follows }) {
   const before = findLesson(follows);
-  return before ? [before, ...leadingUpTo(before)] : [];
+  return [
+    ...(before ? [...leadingUpTo(before), before] : []),
+    ...PRIMERS.filter(({ leadsTo }) => leadsTo === id),
+  ];
 }
 
 /**

@@ -3,9 +3,10 @@ import { LESSONS, findLesson, leadingUpTo, newSoundsOf } from './lessons';
 
 test.each([
   ['lesson-01', 'm2 · M3 · P5 · P8'],
-  ['lesson-14', 'maj · min · dim · aug'],
+  ['lesson-14', 'dim · aug'],
   ['lesson-15', 'sus4 · 7'],
   ['lesson-13', ''],
+  ['lesson-85', 'i6 · i64 · ii°6'],
 ])('the new sounds of %s are "%s"', (id, sounds) => {
   const shown = newSoundsOf(findLesson(id)).map(each => getItem(each).abbrev);
   expect(shown.join(' · ')).toBe(sounds);

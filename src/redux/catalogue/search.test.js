@@ -97,6 +97,13 @@ test.each([
   ['VI', 'Flat six'],
   ['vi', 'Minor six'],
   ['Ic', 'One, second inversion'],
+  ['I6', 'One, first inversion'],
+  ['i6', 'Minor one, first inversion'],
+  ['ic', 'Minor one, second inversion'],
+  ['i6/4', 'Minor one, second inversion'],
+  ['ii6', 'Minor two, first inversion'],
+  ['iiº6', 'Diminished two, first inversion'],
+  ['iio6', 'Diminished two, first inversion'],
 ])('%j finds %s first', (query, name) => {
   expect(first(query)).toBe(name);
 });

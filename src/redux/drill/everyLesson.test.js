@@ -33,7 +33,7 @@ async function listen({ itemIds }) {
   return heard.slice(items[0].track === 'numeral' ? 1 : 0).map(item => item.id);
 }
 
-test('there are 80 lessons', () => expect(LESSONS).toHaveLength(80));
+test('there are 85 lessons', () => expect(LESSONS).toHaveLength(85));
 
 test.each(LESSONS)('$id, $title, is passed by ear', async lesson => {
   const storage = createFakeStorage();

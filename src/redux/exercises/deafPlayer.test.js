@@ -96,7 +96,7 @@ test('he would pass a lesson of lines that can go only one way', () => {
   expect(deafPassRate({ ...lesson, itemIds })).toBeCloseTo(1);
 });
 
-test.each(LESSONS.filter(lesson => lesson.exercise !== 'name'))(
+test.each(LESSONS.filter(each => each.exercise !== 'name' || each.leadsTo))(
   'he passes $id under 1% of the time',
   lesson => {
     expect(deafPassRate(lesson)).toBeLessThan(0.01);

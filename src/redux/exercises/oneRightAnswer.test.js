@@ -40,13 +40,13 @@ function heard(track, passage, tonic) {
   );
 }
 
-test('none of the 1,904 pairs of sounds in one track shares a fingerprint', () => {
+test('none of the 1,964 pairs of sounds in one track shares a fingerprint', () => {
   const pairs = TRACKS.flatMap(track =>
     idsOfTrack(track)
       .map(id => ({ id, prints: fingerprintsOf(getItem(id)) }))
       .flatMap((a, i, all) => all.slice(i + 1).map(b => [a, b])),
   );
-  expect(pairs).toHaveLength(1904);
+  expect(pairs).toHaveLength(1964);
   expect(
     pairs.filter(([a, b]) => a.prints.some(print => b.prints.includes(print))),
   ).toEqual([]);

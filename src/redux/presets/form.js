@@ -1,6 +1,8 @@
+import { trackOf } from '../catalogue/catalogue';
+import { LESSONS } from '../catalogue/lessons';
 import { exerciseOf } from '../exercises/exercises';
 import { basicSounds, offeredSounds, optionsOf, twinsIn } from './options';
-import { gapsIn, poolOf } from './selection';
+import { gapsIn, poolOf, selectionOf } from './selection';
 
 /** The form's rules that search for a line, which is too slow for every preset. */
 
@@ -22,6 +24,20 @@ export function problemsOf(selection) {
   const fault = exerciseOf(pool).faultIn?.(pool);
   return fault ? [fault, ...gaps] : gaps;
 }
+
+/**
+ * What a track's form holds until it is edited: the latest cleared of its lessons
+ * that Custom can play, or else the first. Every track has one.
+ * @param {import('../catalogue/tracks').Track} track
+ * @param {import('../catalogue/lessons').Lesson[]} [cleared] The latest first.
+ */
+export const firstSelection = (track, cleared = []) =>
+  /** @type {Selection} */ (
+    [...cleared, ...LESSONS]
+      .filter(({ itemIds }) => trackOf(itemIds) === track)
+      .map(selectionOf)
+      .find(selection => selection && problemsOf(selection).length === 0)
+  );
 
 /**
  * Changes one option. A new key or style takes back the sounds that it last

@@ -2,14 +2,15 @@ import fc from 'fast-check';
 import { pitchesOf } from '../../../testing/passages';
 import { playOut, rightAnswers } from '../../../testing/playOut';
 import { SETTINGS, selectionsOf } from '../../../testing/selections';
-import { ITEMS } from '../catalogue/catalogue';
+import { ITEMS, trackOf } from '../catalogue/catalogue';
+import { LESSONS, findLesson } from '../catalogue/lessons';
 import { TRACKS } from '../catalogue/tracks';
 import { customPlan } from '../drill/pickers/even';
 import { seededRandom } from '../base/random';
 import { LIMITS, RANGES } from '../settings/settingsSlice';
-import { problemsOf, withOption } from './form';
+import { firstSelection, problemsOf, withOption } from './form';
 import { basicSounds, menuOf, offeredSounds } from './options';
-import { firstSelection, knownPartOf } from './selection';
+import { knownPartOf, poolOf } from './selection';
 
 const isAccepted = selection => problemsOf(selection).length === 0;
 const holding = (setting, itemIds) =>
@@ -50,7 +51,6 @@ test.each(TRACKS)(
 
 test('under every option, the basic sounds and all sounds are accepted and play', () => {
   for (const setting of SETTINGS) {
-    expect(basicSounds(setting).length).toBeLessThanOrEqual(12);
     for (const itemIds of [basicSounds(setting), offeredSounds(setting)]) {
       const selection = holding(setting, itemIds);
       expect(problemsOf(selection)).toEqual([]);
@@ -135,3 +135,29 @@ test.each([
     );
   },
 );
+
+test('the form can hold every lesson, with its sounds, directions and options', () => {
+  const gist = ({ exercise, itemIds, modes, voicing, keys, style, length }) => [
+    [...itemIds].sort(),
+    { exercise, modes, voicing, keys, style, length },
+  ];
+  for (const lesson of LESSONS) {
+    const selection = firstSelection(trackOf(lesson.itemIds), [lesson]);
+    expect(gist(poolOf(selection))).toEqual(gist(lesson));
+  }
+});
+
+test('the form passes over a lesson that Custom cannot play', () => {
+  const guessable = { ...findLesson('lesson-69'), itemIds: ['num-1', 'num-5'] };
+  const earlier = findLesson('lesson-70');
+  expect(firstSelection('numeral', [guessable, earlier]).itemIds).toEqual(
+    earlier.itemIds,
+  );
+});
+
+test('the chords of a hymn go over from major to minor', () => {
+  const [major, minor] = ['lesson-76', 'lesson-85'].map(id =>
+    firstSelection('numeral', [findLesson(id)]),
+  );
+  expect(withOption(major, 'key', 'minor')).toEqual(minor);
+});

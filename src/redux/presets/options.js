@@ -45,12 +45,8 @@ const DEFAULTS = {
   length: 4,
 };
 
-/** @type {Partial<Record<Track, number | Record<string, string>>>} A track's first few sounds, or by key their ids, if not all. */
+/** @type {Partial<Record<Track, Record<string, string>>>} By key, the ids of a track's basic sounds, if not all are. */
 const BASICS = {
-  interval: 12,
-  chord: 10,
-  scale: 10,
-  progression: 8,
   degree: {
     major: 'deg-1 deg-2 deg-3 deg-4 deg-5 deg-6 deg-7',
     minor: 'deg-1 deg-2 deg-b3 deg-4 deg-5 deg-b6 deg-b7',
@@ -102,17 +98,13 @@ export const offeredSounds = ({ track, style, key }) =>
   );
 
 /**
- * The sounds to start with.
+ * The sounds that a key or style brings, when the learner's own do not play in it.
  * @param {Options & {track: Track}} selection
  */
 export function basicSounds(selection) {
   const { track, key = DEFAULTS.key } = selection;
-  const basics = BASICS[track] ?? Infinity;
-  return offeredSounds(selection).filter((id, place) =>
-    typeof basics === 'number'
-      ? place < basics
-      : basics[key].split(' ').includes(id),
-  );
+  const basics = BASICS[track]?.[key].split(' ');
+  return offeredSounds(selection).filter(id => basics?.includes(id) ?? true);
 }
 
 /** The sounds that take each other's place between a major key and a minor one. */
@@ -121,6 +113,9 @@ const TWINS = [
   { major: 'deg-6', minor: 'deg-b6' },
   { major: 'deg-7', minor: 'deg-b7' },
   { major: 'num-1', minor: 'num-1m' },
+  { major: 'num-1-inv1', minor: 'num-1m-inv1' },
+  { major: 'num-1-inv2', minor: 'num-1m-inv2' },
+  { major: 'num-2m-inv1', minor: 'num-2dim-inv1' },
   { major: 'num-3m', minor: 'num-b3' },
   { major: 'num-4', minor: 'num-4m' },
   { major: 'num-6m', minor: 'num-b6' },

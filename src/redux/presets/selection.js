@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { traitsOf } from '../catalogue/catalogue';
+import { trackOf, traitsOf } from '../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../catalogue/tracks';
 import { CountSchema, IdSchema, within } from '../base/schemas';
-import { basicSounds, offeredSounds, optionsOf } from './options';
+import { offeredSounds, optionsOf } from './options';
 
 /** @typedef {import('../catalogue/tracks').Track} Track */
 
@@ -58,19 +58,16 @@ export function knownPartOf(stored) {
 }
 
 /**
- * A track's basic sounds in its usual direction, ready to start.
- * @param {Track} track
- * @returns {Selection}
+ * As much of a lesson as the form can hold, which has no field for its range.
+ * @param {import('../catalogue/catalogue').Pool} pool
  */
-export function firstSelection(track) {
-  const setting = { track, ...optionsOf({ track }) };
-  return {
-    ...setting,
-    itemIds: basicSounds(setting),
-    modes: [TRAITS[track].usualMode],
+export const selectionOf = ({ keys = [], ...pool }) =>
+  knownPartOf({
+    ...pool,
+    track: trackOf(pool.itemIds),
+    key: keys.length > 1 ? 'both' : keys[0],
     rounds: DEFAULT_ROUNDS,
-  };
-}
+  });
 
 /**
  * @param {Selection} selection With at least one sound.

@@ -35,7 +35,6 @@ export function lessonOutcome(before, session) {
     /** The lessons ahead that it opened, and not those that it skipped. */
     unlocked: opened.filter(step => !step.isCleared).map(step => step.lesson),
     completedPath:
-      is.every(({ state }) => state === 'passed') &&
-      was.some(({ state }) => state !== 'passed'),
+      is.every(step => step.isDone) && was.some(step => !step.isDone),
   };
 }

@@ -10,6 +10,7 @@ const STAR_ACCURACIES = [PASS_ACCURACY, 0.9, 1];
  * @property {import('../catalogue/lessons').Lesson} lesson
  * @property {'locked' | 'available' | 'passed'} state
  * @property {boolean} isCleared Passed, or skipped on the way to one that is.
+ * @property {boolean} isDone Passed, or a primer that is cleared. The path asks no more of it.
  * @property {number | undefined} bestAccuracy
  * @property {string | undefined} playedAt
  */
@@ -27,10 +28,12 @@ export function lessonPath(results, today) {
     const result = isOpen ? results[lesson.id] : undefined;
     const isFuture =
       today && result && localDate(Date.parse(result.updatedAt)) > today;
+    const isCleared = cleared.has(lesson.id);
     return {
       lesson,
       state: result?.passedAt ? 'passed' : isOpen ? 'available' : 'locked',
-      isCleared: cleared.has(lesson.id),
+      isCleared,
+      isDone: lesson.leadsTo ? isCleared : Boolean(result?.passedAt),
       bestAccuracy: result?.bestAccuracy,
       playedAt: isFuture ? undefined : result?.updatedAt,
     };
@@ -42,13 +45,12 @@ export const starsFor = accuracy =>
   STAR_ACCURACIES.filter(least => accuracy >= least).length;
 
 /** @param {PathStep[]} steps */
-export const countPassed = steps =>
-  steps.filter(({ state }) => state === 'passed').length;
+export const countDone = steps => steps.filter(step => step.isDone).length;
 
 /**
  * The lesson to offer next: a new one before a skipped one, a playable one
  * before one that needs Premium, and in the unit last played before path order.
- * There is none once all are passed.
+ * There is none once all are done.
  * @param {PathStep[]} path
  * @param {(lesson: PathStep['lesson']) => boolean} needsPremium
  */
@@ -62,7 +64,7 @@ export function nextLesson(path, needsPremium) {
     2 * Number(needsPremium(lesson)) +
     Number(lesson.unit !== unit);
   return path
-    .filter(({ state }) => state === 'available')
+    .filter(({ state, isDone }) => state === 'available' && !isDone)
     .sort((a, b) => rankOf(a) - rankOf(b))
     .at(0)?.lesson;
 }

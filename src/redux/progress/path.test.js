@@ -46,7 +46,9 @@ function rulesAfter(history) {
       : isOpen(lesson)
         ? 'available'
         : 'locked';
-  return { cleared, stateOf };
+  const isDone = lesson =>
+    lesson.leadsTo ? cleared.has(lesson) : passed.includes(lesson);
+  return { cleared, stateOf, isDone };
 }
 
 const check = (...args) => fc.assert(fc.property(...args), { numRuns: 300 });
@@ -63,7 +65,7 @@ test('what is cleared and available follows from the passes alone', () => {
 test('Continue offers new before skipped, free before Premium, and the last unit before path order', () => {
   check(histories, fc.boolean(), (history, isFree) => {
     const needsPremium = lesson => isFree && isPremium(lesson);
-    const { cleared, stateOf } = rulesAfter(history);
+    const { cleared, stateOf, isDone } = rulesAfter(history);
     const lastUnit = history.findLast(go => stateOf(go.lesson) !== 'locked')
       ?.lesson.unit;
     const offered = [
@@ -72,7 +74,9 @@ test('Continue offers new before skipped, free before Premium, and the last unit
       lesson => lesson.unit === lastUnit,
     ].reduce(
       (left, isBetter) => (left.some(isBetter) ? left.filter(isBetter) : left),
-      LESSONS.filter(lesson => stateOf(lesson) === 'available'),
+      LESSONS.filter(
+        lesson => stateOf(lesson) === 'available' && !isDone(lesson),
+      ),
     );
     expect(nextLesson(lessonPath(resultsOf(history)), needsPremium)).toBe(
       offered[0],
@@ -80,13 +84,11 @@ test('Continue offers new before skipped, free before Premium, and the last unit
   });
 });
 
-test('following Continue from anywhere passes every lesson, each once', () => {
+test('following Continue from anywhere passes every lesson that is not done, each once', () => {
   fc.assert(
     fc.property(fc.array(goes, { maxLength: 4 }), start => {
       const history = [...start];
-      const left = lessonPath(resultsOf(start)).filter(
-        step => step.state !== 'passed',
-      );
+      const left = lessonPath(resultsOf(start)).filter(step => !step.isDone);
       const next = () =>
         nextLesson(lessonPath(resultsOf(history)), () => false);
       left.forEach(() => history.push({ lesson: next(), right: 16 }));
@@ -111,8 +113,7 @@ test('a failed Skip ahead changes nothing on the path', () => {
 test('an outcome names the lessons ahead that a pass opened, and the best that it beat', () => {
   check(histories, goes, (history, go) => {
     const [was, is] = [rulesAfter(history), rulesAfter([...history, go])];
-    const isDone = ({ stateOf }) =>
-      LESSONS.every(one => stateOf(one) === 'passed');
+    const isComplete = ({ isDone }) => LESSONS.every(isDone);
     const scores = history
       .filter(one => one.lesson === go.lesson)
       .map(one => one.right);
@@ -127,14 +128,17 @@ test('an outcome names the lessons ahead that a pass opened, and the best that i
             is.stateOf(one) === 'available' &&
             !is.cleared.has(one),
         ),
-        completedPath: isDone(is) && !isDone(was),
+        completedPath: isComplete(is) && !isComplete(was),
       },
     );
   });
 });
 
-test('the path is completed by whichever lesson is passed last', () => {
-  const all = LESSONS.map(lesson => ({ lesson, right: 16 }));
+test('the path is completed by whichever lesson is passed last, with no primer played', () => {
+  const all = LESSONS.filter(lesson => !lesson.leadsTo).map(lesson => ({
+    lesson,
+    right: 16,
+  }));
   for (const go of all) {
     const before = resultsOf(all.filter(other => other !== go));
     expect(lessonOutcome(before, sessionOf(go, 999))).toMatchObject({

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { accuracyByTrack, recentDays } from './accuracy';
 import { countOn } from './calendar';
-import { clearedLessons } from './cleared';
+import { clearedLessons, latestCleared } from './cleared';
 import { lessonPath } from './path';
 import { practisedIn } from './practised';
 import { secureByTrack } from './secure';
@@ -32,6 +32,11 @@ export const selectPath = createSelector(
 export const selectCleared = createSelector(
   [selectLessonResults],
   clearedLessons,
+);
+
+export const selectLatestCleared = createSelector(
+  [selectLessonResults],
+  latestCleared,
 );
 
 /** @param {RootState} state */

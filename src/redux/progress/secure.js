@@ -1,5 +1,5 @@
 import { idsOfTrack } from '../catalogue/catalogue';
-import { TRACKS } from '../catalogue/tracks';
+import { TRACKS, TRAITS } from '../catalogue/tracks';
 import { cellsOf } from './cells';
 import { traceOf } from './memory';
 import { isWeak, recentAccuracyOf } from './weakSpots';
@@ -19,6 +19,18 @@ export function isSecure({ memory, tallies }, cell) {
     !isWeak({ accuracy: recentAccuracyOf(tally) })
   );
 }
+
+/**
+ * Whether any of some sounds is secure in any direction.
+ * @param {Evidence} evidence
+ * @param {import('./practised').Practised[]} sounds
+ */
+export const isAnySecure = (evidence, sounds) =>
+  sounds.some(({ track, exercise, itemId }) =>
+    TRAITS[track].modes.some(mode =>
+      isSecure(evidence, { exercise, itemId, mode }),
+    ),
+  );
 
 /**
  * For each track, how many sounds are open, and how many of those are secure in

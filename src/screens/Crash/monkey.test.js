@@ -25,7 +25,7 @@ const PREMIUM_ANSWERS = new Set(
 async function earnASummary(isPass) {
   speaker.resume = 'works';
   await tap('Lesson path');
-  await startLesson(await onPath(/^Four easy distances/));
+  await startLesson(await onPath(/^From a step to an octave/));
   if (!isPass) {
     await playRounds({ wrong: 20 });
     await startLesson('Try again');

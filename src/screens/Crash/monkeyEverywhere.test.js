@@ -27,7 +27,7 @@ const WAYS = {
   Drill: [startLesson, openWithPremium],
   Summary: [() => finishLesson(17), openWithPremium],
   Settings: [taps('Settings')],
-  Custom: [taps('Custom')],
+  Custom: [taps(/^Intervals, /, /Other tracks and sets$/)],
   Learn: [taps('Learn')],
   Sound: [taps('Learn', /^Intervals, \d+ sounds/, 'Minor sixth')],
   Word: [taps('Learn', 'What the words mean', 'Triad')],

@@ -11,17 +11,22 @@ import { StepSlider } from '../../components/controls/StepSlider';
 import { capitalised } from '../../components/look/format';
 import { GAP } from '../../components/look/theme';
 import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
-import { problemsOf, withOption } from '../../redux/presets/form';
+import {
+  firstSelection,
+  problemsOf,
+  withOption,
+} from '../../redux/presets/form';
 import {
   ROUND_LIMITS,
-  firstSelection,
   knownPartOf,
   toggled,
 } from '../../redux/presets/selection';
 import { selectionChanged } from '../../redux/presets/presetsSlice';
+import { selectLatestCleared } from '../../redux/progress/progressSelectors';
 import { customPlan } from '../../redux/drill/pickers/even';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { useShownSelector } from '../shared/useShownSelector';
 import { useStartSession } from '../shared/useStartSession';
 import { OptionFields } from './OptionFields';
 import { PresetList } from './PresetList';
@@ -41,9 +46,11 @@ export function CustomScreen({ navigation, route }) {
     /** @type {import('../../redux/presets/selection').Selection[]} */ ([]),
   );
   const remembered = useAppSelector(state => state.presets.lastUsed[track]);
+  const cleared = useShownSelector(selectLatestCleared);
   const selection = useMemo(
-    () => (remembered && knownPartOf(remembered)) ?? firstSelection(track),
-    [remembered, track],
+    () =>
+      (remembered && knownPartOf(remembered)) ?? firstSelection(track, cleared),
+    [remembered, track, cleared],
   );
   const needsPremium = useNeedsPremium();
   const start = useStartSession();
@@ -146,6 +153,7 @@ export function CustomScreen({ navigation, route }) {
       <PresetList selection={selection} onLoad={load} />
       <TrackPicker
         track={showsSets ? null : track}
+        folds={route.params?.track !== undefined}
         onTrack={open}
         onSets={() => setShowsSets(true)}
       />

@@ -72,7 +72,7 @@ test('each track offers only its own directions', async () => {
   await openCustom(openWithPremium);
   await tick('Harmonic');
   await choose('Scales');
-  expect(ticked().slice(-2)).toEqual(['Blues scale', 'Ascending']);
+  expect(ticked().slice(-2)).toEqual(['Natural minor', 'Ascending']);
   expect(screen.queryByLabelText('Harmonic')).toBeNull();
   await choose('Progressions');
   expect(screen.queryByText('Directions')).toBeNull();
@@ -94,16 +94,16 @@ test('each track remembers its selection, across tracks and visits', async () =>
   expect(ticked()).toEqual([]);
 });
 
-test('a track starts with its basic sounds', async () => {
+test('a track starts with its first lesson', async () => {
   await openCustom(openWithPremium);
   for (const [track, share, last] of [
-    ['Intervals', '12 of 24', 'Octave'],
-    ['Chords', '10 of 38', 'Diminished seventh'],
-    ['Scales', '10 of 24', 'Blues scale'],
-    ['Progressions', '8 of 29', /^Lady Bird/],
-    ['Cadences', '4 of 4', 'Plagal cadence'],
-    ['Notes in a key', '7 of 12', 'Degree seven'],
-    ['Chords in a key', '6 of 10', 'Minor six'],
+    ['Intervals', '4 of 24', 'Octave'],
+    ['Chords', '2 of 38', 'Minor triad'],
+    ['Scales', '2 of 24', 'Natural minor'],
+    ['Progressions', '3 of 29', 'Major one-four-five'],
+    ['Cadences', '2 of 4', 'Imperfect cadence'],
+    ['Notes in a key', '3 of 12', 'Degree five'],
+    ['Chords in a key', '3 of 10', 'Five'],
   ]) {
     await choose(track);
     expect(screen.getByText(`${share} chosen`)).toBeVisible();
@@ -111,12 +111,14 @@ test('a track starts with its basic sounds', async () => {
   }
 });
 
-test('a group unfolds, and its All and None leave the others alone', async () => {
+test('a group unfolds, and its checkbox leaves the others alone', async () => {
   await openCustom();
   expect(screen.queryByLabelText('Minor ninth')).toBeNull();
-  await tap('All in Beyond an octave');
+  await tick('All in Beyond an octave');
+  expect(screen.getByText('16 of 24 chosen')).toBeVisible();
+  await tick('All in Within an octave');
   expect(screen.getByText('24 of 24 chosen')).toBeVisible();
-  await tap('None in Within an octave');
+  await tick('All in Within an octave');
   await tap('Beyond an octave, 12 of 12 chosen');
   await tick('Minor ninth');
   expect(screen.getByText('11 of 24 chosen')).toBeVisible();

@@ -1,60 +1,54 @@
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/look/Icon';
-import { Link } from '../../components/controls/Link';
 import { Fill, Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { themedStyles } from '../../components/look/theme';
 import { SoundBoxes } from './SoundBoxes';
 
-const TITLE_WIDTH = 140;
-
 /**
- * One family of a long track. It starts folded unless it is the first or holds a chosen sound.
+ * One family of a long track, which folds, and has a checkbox for all its sounds.
  * @param {import('../../redux/catalogue/groups').Group & {
- *   isFirst: boolean, chosen: string[], onTick: import('./SoundBoxes').OnTick,
+ *   startsOpen: boolean, chosen: string[], onTick: import('./SoundBoxes').OnTick,
  * }} props
  */
-export function SoundGroup({ title, itemIds, isFirst, chosen, onTick }) {
+export function SoundGroup({ title, itemIds, startsOpen, chosen, onTick }) {
   const styles = useStyles();
-  const flexBasis = TITLE_WIDTH * useWindowDimensions().fontScale;
+  const [isOpen, setIsOpen] = useState(startsOpen);
   const count = itemIds.filter(id => chosen.includes(id)).length;
-  const [isOpen, setIsOpen] = useState(isFirst || count > 0);
+  const isWhole = count === itemIds.length;
   const share = `${count} of ${itemIds.length}`;
   return (
     <View style={styles.group}>
-      <Row spread gap={0}>
+      <Row gap={0}>
+        <Touchable
+          role="checkbox"
+          label={`All in ${title}`}
+          aria-checked={isWhole}
+          onPress={() => onTick(itemIds, !isWhole)}
+          style={styles.box}
+        >
+          <Icon
+            name={isWhole ? 'checkbox' : 'square-outline'}
+            size={24}
+            tone={isWhole ? 'accent' : 'muted'}
+          />
+        </Touchable>
         <Touchable
           label={`${title}, ${share} chosen`}
           aria-expanded={isOpen}
           onPress={() => setIsOpen(!isOpen)}
-          style={[styles.title, { flexBasis }]}
+          style={styles.title}
         >
-          <Icon
-            name={isOpen ? 'chevron-up' : 'chevron-down'}
-            size={24}
-            tone="muted"
-          />
           <Fill>
             <Text variant="captionBold">{title}</Text>
             <Text variant="caption" tone="muted">
               {share}
             </Text>
           </Fill>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
         </Touchable>
-        <Row gap={0}>
-          <Link
-            title="All"
-            label={`All in ${title}`}
-            onPress={() => onTick(itemIds, true)}
-          />
-          <Link
-            title="None"
-            label={`None in ${title}`}
-            onPress={() => onTick(itemIds, false)}
-          />
-        </Row>
       </Row>
       {isOpen && (
         <SoundBoxes itemIds={itemIds} chosen={chosen} onTick={onTick} />
@@ -65,11 +59,7 @@ export function SoundGroup({ title, itemIds, isFirst, chosen, onTick }) {
 
 const useStyles = themedStyles(colors => ({
   group: { paddingTop: 4, borderTopWidth: 1, borderTopColor: colors.line },
-  title: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-  },
+  // Its target reaches into the card's padding, so its box lines up with those below.
+  box: { marginLeft: -16, paddingLeft: 16, justifyContent: 'center' },
+  title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
 }));

@@ -47,7 +47,11 @@ export function SoundPicker({ selection, onChange }) {
           <SoundGroup
             key={group.title}
             {...group}
-            isFirst={place === 0}
+            startsOpen={
+              chosen.length > 0
+                ? group.itemIds.some(id => chosen.includes(id))
+                : place === 0
+            }
             chosen={chosen}
             onTick={tick}
           />

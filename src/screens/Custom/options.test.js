@@ -67,7 +67,7 @@ test.each([
   ['Open', true],
 ])('%s triads span over an octave: %s', async (voicing, isWide) => {
   await openWith('Chords', voicing);
-  await pick('Major triad', 'Minor triad');
+  await tick('Ascending');
   await tap('Start');
   const [notes] = speaker.lastPhrases().steps;
   expect(notes.at(-1) - notes[0] > 12).toBe(isWide);
@@ -75,12 +75,12 @@ test.each([
 
 test('a melody takes one key, and up to eight notes', async () => {
   await openWith('Notes in a key', 'Both');
-  expect(ticked()).toHaveLength(10);
+  expect(ticked()).toHaveLength(4);
   expect(screen.queryByText('Length')).toBeNull();
   await choose('Melody');
   expect(screen.queryByLabelText('Both')).toBeNull();
   expect(screen.getByRole('radio', { name: 'Major' })).toBeChecked();
-  expect(ticked()).toHaveLength(7);
+  expect(ticked()).toHaveLength(3);
   for (let step = 0; step < 4; step++) {
     await tap('Increase length');
   }
@@ -125,7 +125,7 @@ test('a preset keeps its options through a relaunch, and takes none from the for
   await choose('Notes in a key');
   await choose('Both');
   expect(button('Load Hymns')).toHaveTextContent(
-    /4 chords · line of 5 · minor key · classical · 20 rounds/,
+    /3 chords · line of 5 · minor key · classical · 20 rounds/,
   );
   await tap('Load Hymns');
   expect(button('Load Hymns, loaded')).toBeVisible();

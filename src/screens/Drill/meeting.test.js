@@ -62,7 +62,7 @@ test('a tune plays with only its two notes lit', async () => {
 });
 
 test('several directions get a switch, which plays the chosen sound again', async () => {
-  await openWithPremium(storageReadyFor('lesson-14'));
+  await openWithPremium(storageReadyFor('lesson-83'));
   await tap(/^Continue path/);
   expect(screen.getByText(/^A chord is three or more notes/)).toBeVisible();
   await choose('Harmonic');
@@ -83,7 +83,7 @@ test('it shows only while a lesson holds something never answered', async () => 
 
   await tap('Quit');
   await tap('Lesson path');
-  await tap(/^Four easy distances/);
+  await tap(/^From a step to an octave/);
   expect([isMeeting(), speaker.sounding()]).toEqual([false, 1]);
 });
 

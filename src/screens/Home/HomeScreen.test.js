@@ -27,7 +27,9 @@ test('check 1: a first launch is silent, with no streak and the first lesson nex
   await openApp();
   expect(status()).toEqual(['Streak: 0 days', 'Today: 0 of 20']);
   expect(screen.getByText('10 answers a day start a streak')).toBeVisible();
-  expect(button(/^Continue path/)).toHaveTextContent(/Four easy distances/);
+  expect(button(/^Continue path/)).toHaveTextContent(
+    /From a step to an octave/,
+  );
   expect(button('Intervals, 24 sounds')).toBeVisible();
   for (const track of [
     'Chords',
@@ -113,7 +115,7 @@ test('practice dated after today waits for its day', async () => {
 });
 
 test('after the last lesson the path is complete, and Daily practice takes its place', async () => {
-  await openWithPremium(storageWithPassed(80, 'lesson-80'));
+  await openWithPremium(storageWithPassed(85, 'lesson-80'));
   await finishLesson(20);
   expect(screen.getByText('You have passed every lesson.')).toBeVisible();
   await tap('Home');
@@ -126,15 +128,15 @@ test('after the last lesson the path is complete, and Daily practice takes its p
 });
 
 test('the Continue card names the unit, and the sounds that its lesson adds', async () => {
-  await openWithPremium(storageWithPassed(1));
-  expect(button(/^Continue path, Lesson 2 of/)).toHaveTextContent(
-    /Continue path · First steps, lesson 2 of 3Seconds and thirdsNew: M2 · m3/,
+  await openWithPremium(storageWithPassed(2));
+  expect(button(/^Continue path, Lesson 5 of/)).toHaveTextContent(
+    /Continue path · First steps, lesson 5 of 5Fourths and fifthsNew: perfect fourth/,
   );
 });
 
 test.each([
   ['Notes in a key, 12 sounds', 'Degree one'],
-  ['Chords in a key, 19 sounds', 'One'],
+  ['Chords in a key, 22 sounds', 'One'],
 ])('the tile %s opens its track', async (tile, sound) => {
   await openWithPremium();
   await tap(tile);

@@ -8,6 +8,7 @@ import {
   selectPractised,
   selectWeakest,
 } from '../../redux/progress/progressSelectors';
+import { isAnySecure } from '../../redux/progress/secure';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { useStartSession } from '../shared/useStartSession';
 import { useShownSelector } from '../shared/useShownSelector';
@@ -61,7 +62,7 @@ export function InsightsScreen({ navigation }) {
     >
       <WeakSpots ranked={weakest} />
       <Confusions practised={practised} />
-      {practised.length > 0 && <SecureNote />}
+      {isAnySecure(progress, practised) && <SecureNote />}
       <Grids practised={practised} evidence={progress} />
     </Screen>
   );

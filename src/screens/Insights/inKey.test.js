@@ -124,7 +124,7 @@ test('"Drill weak spots" asks each sound in a key at least twice, in its own exe
   expect(screen.getByText(`${asked.length} of ${asked.length}`)).toBeVisible();
 });
 
-test('with all 150 practised, the grids start folded and confusions come twenty at a time', async () => {
+test('with all 153 practised, the grids start folded and confusions come twenty at a time', async () => {
   await openInsights(
     ITEMS.flatMap(({ id: itemId, track }) =>
       idsOfTrack(track)
@@ -144,7 +144,7 @@ test('with all 150 practised, the grids start folded and confusions come twenty 
   await tap('Scales, 24 sounds practised');
   expect(screen.getByLabelText(/^Lydian: ascending 0%/)).toBeVisible();
 
-  await tap('Show 20 more of 446 confusions');
+  await tap('Show 20 more of 455 confusions');
   expect(namesLike(/Play both$/)).toHaveLength(24);
-  expect(button('Show 20 more of 426 confusions')).toBeVisible();
+  expect(button('Show 20 more of 435 confusions')).toBeVisible();
 });

@@ -81,3 +81,14 @@ test('the weakest lists say that sounds with few answers are left out', async ()
   await tap('Insights');
   expect(screen.getByText(note)).toBeVisible();
 });
+
+test('neither screen speaks of secure sounds before there is one', async () => {
+  const runs = [{ itemId: 'int-p5', right: 30 }];
+  await openWithPremium(storageAfter(runs, ['lesson-01']));
+  await tap('Progress');
+  expect(screen.getByLabelText('Intervals: 100% right')).toBeVisible();
+  expect(screen.queryByText(/secure/i)).toBeNull();
+  await tap('Insights');
+  expect(screen.getByLabelText(/^Perfect fifth: ascending/)).toBeVisible();
+  expect(screen.queryByText(/secure/i)).toBeNull();
+});

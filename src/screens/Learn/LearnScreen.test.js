@@ -41,13 +41,13 @@ async function learn(name) {
   return storage;
 }
 
-test('the tracks unfold to all 150 sounds, no two of one name', async () => {
+test('the tracks unfold to all 153 sounds, no two of one name', async () => {
   await learn();
   expect(rows()).toEqual([]);
   for (const track of TRACKS) {
     await unfold(track);
   }
-  expect(new Set(rows()).size).toBe(150);
+  expect(new Set(rows()).size).toBe(153);
   expect(rows().sort()).toEqual(ITEMS.map(rowName).sort());
   expect(screen.getByRole('heading', { name: 'Inversions' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BackHeader, Screen } from '../../components/layout/Screen';
 import { UNITS } from '../../redux/catalogue/lessons';
 import { lessonPlan } from '../../redux/drill/pickers/even';
-import { countPassed, nextLesson } from '../../redux/progress/path';
+import { countDone, nextLesson } from '../../redux/progress/path';
 import { selectPath } from '../../redux/progress/progressSelectors';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { useShownSelector } from '../shared/useShownSelector';
@@ -62,7 +62,8 @@ export function LessonPathScreen({ navigation }) {
           <UnitCard
             key={unit.id}
             unit={unit}
-            passed={countPassed(steps)}
+            done={countDone(steps)}
+            needsPremium={steps.every(({ lesson }) => needsPremium(lesson))}
             isOpen={isOpen}
             onToggle={() => setChosen({ ...chosen, [unit.id]: !isOpen })}
           >

@@ -17,7 +17,7 @@ import { getItem } from '../../redux/catalogue/catalogue';
 import { LESSONS, UNITS } from '../../redux/catalogue/lessons';
 import { UNIT_ICONS } from './unitIcons';
 
-const FIRST = 'Four easy distances';
+const FIRST = 'From a step to an octave';
 const lessons = state =>
   screen.queryAllByRole('button', { name: new RegExp(`, ${state}`) });
 
@@ -33,12 +33,14 @@ test('check 1: at first only the first lesson is available', async () => {
   await unfoldUnits();
   expect(lessons('available')).toEqual([button(`${FIRST}, available`)]);
   expect(lessons('locked')).toHaveLength(LESSONS.length - 1);
-  expect(button('Fourths and fifths, locked')).toHaveTextContent(/New: P4/);
+  expect(button('Fourths and fifths, locked')).toHaveTextContent(
+    /New: perfect fourth/,
+  );
 
   await tap('Seconds and thirds, locked');
   expect(speaker.sounds).toEqual([]);
   await tap('Not now');
-  await tap(/back/);
+  await tap(/back$/);
   expect(button(/^Continue path/)).toBeVisible();
 });
 
@@ -48,6 +50,8 @@ test('check 4: 16 of 20 passes the lesson and opens the next', async () => {
   await openPathFromSummary();
   expect(button(`${FIRST}, passed, best 80%`)).toBeEnabled();
   expect(lessons('available')).toEqual([
+    button('The two thirds, available'),
+    button('Half step, whole step, available'),
     button('Seconds and thirds, available'),
   ]);
 });
@@ -76,7 +80,7 @@ test('a passed lesson can be replayed, and a worse score takes nothing away', as
   await startLesson(`${FIRST}, passed, best 90%`);
   await playRounds({ right: 5, wrong: 15 });
   expect(screen.getByText('Below the pass mark')).toBeVisible();
-  await tap(/back/);
+  await tap(/back$/);
   expect(button(`${FIRST}, passed, best 90%`)).toBeVisible();
 });
 
@@ -86,7 +90,7 @@ test('only the current lesson’s unit opens unfolded, and each counts its passe
   expect(screen.getAllByRole('button', { expanded: true })).toEqual([
     button('Intervals'),
   ]);
-  expect(button('First steps')).toHaveTextContent(/3 of 3/);
+  expect(button('First steps')).toHaveTextContent(/5 of 5/);
   expect(button('Intervals')).toHaveTextContent(/2 of 12/);
   expect(lessons('passed')).toHaveLength(2);
 
@@ -95,6 +99,34 @@ test('only the current lesson’s unit opens unfolded, and each counts its passe
   expect(button('Intervals')).toBeCollapsed();
   expect(lessons('passed')).toHaveLength(3);
   expect(screen.getAllByRole('img', { name: '2 of 3 stars' })).toHaveLength(3);
+});
+
+test('passing a lesson clears its two-sound lessons, which can still be played', async () => {
+  await openApp(storageWithPassed(1));
+  await tap('Lesson path');
+  await startLesson('Seconds and thirds, available');
+  await playRounds({ right: 20 });
+  await tap('Home');
+  expect(button(/^Continue path.*Fourths and fifths/)).toBeVisible();
+  await tap('Lesson path');
+  expect(button('First steps')).toHaveTextContent(/4 of 5/);
+  expect(lessons('cleared')).toHaveLength(2);
+  await startLesson('The two thirds, available, cleared');
+  await playRounds({ right: 20 });
+  await tap(/back$/);
+  expect(button('The two thirds, passed, best 100%')).toBeVisible();
+});
+
+test.each([
+  ['a free learner', openApp, 9],
+  ['a buyer', openWithPremium, 0],
+])('folded units show %s their locks', async (_, open, count) => {
+  await open();
+  await tap('Lesson path');
+  const locked = screen.queryAllByHintText(/Premium$/);
+  expect(locked).toHaveLength(count);
+  locked.forEach(unit => expect(unit).toHaveTextContent(/Premium/));
+  expect(button('Beyond the octave')).toHaveTextContent(/0 of 4/);
 });
 
 test('every unit has an icon', () => {
@@ -117,12 +149,12 @@ describe('Skip ahead', () => {
 
   test('a pass opens what leads up to it and what follows, and the path goes on from there', async () => {
     await trySixths(16);
-    await tap(/back/);
+    await tap(/back$/);
     expect(button('Sixths, passed, best 80%')).toBeVisible();
     for (const title of [FIRST, 'The tritone', 'Sevenths']) {
       expect(await onPath(`${title}, available`)).toBeVisible();
     }
-    await tap(/back/);
+    await tap(/back$/);
     expect(button(/^Continue path.*Sevenths/)).toBeVisible();
   });
 

@@ -12,6 +12,7 @@ import { soundsLine } from '../words/soundsLine';
 
 const DISCS = /** @type {const} */ ({
   passed: { icon: 'checkmark', fill: 'right' },
+  cleared: { icon: 'checkmark', fill: 'line', tone: 'muted' },
   current: { icon: 'play', fill: 'accent' },
   available: { icon: 'play', fill: 'line', tone: 'accent' },
   locked: { icon: 'lock-closed', fill: 'line', tone: 'muted' },
@@ -31,7 +32,8 @@ export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
-  const { lesson, state, bestAccuracy } = step;
+  const { lesson, state, isDone, bestAccuracy } = step;
+  const isExcused = isDone && state !== 'passed';
   const best = bestAccuracy === undefined ? '' : percent(bestAccuracy);
   const stars = starsFor(bestAccuracy ?? 0);
   const sounds = lesson.itemIds.map(id => getItem(id).spoken).join(', ');
@@ -44,6 +46,11 @@ export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
           {best}
         </Text>
       )}
+      {isExcused && !needsPremium && (
+        <Text variant="caption" tone="muted">
+          Cleared
+        </Text>
+      )}
       {(needsPremium || state === 'locked') && (
         <Text variant="captionBold" tone="accent">
           {needsPremium ? 'Premium' : 'Skip ahead'}
@@ -53,12 +60,15 @@ export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
   );
   return (
     <Touchable
-      label={`${lesson.title}, ${state}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
+      label={`${lesson.title}, ${state}${isExcused ? ', cleared' : ''}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
       accessibilityHint={stars > 0 ? `${stars} of 3 stars. ${sounds}` : sounds}
       onPress={onPress}
       style={[styles.row, isCurrent && styles.current]}
     >
-      <Disc {...DISCS[isCurrent ? 'current' : state]} size={34} />
+      <Disc
+        {...DISCS[isCurrent ? 'current' : isExcused ? 'cleared' : state]}
+        size={34}
+      />
       <Fill>
         <Text variant="label" tone={state === 'locked' ? 'muted' : 'ink'}>
           {lesson.place}.&nbsp;{lesson.title}

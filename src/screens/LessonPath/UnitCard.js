@@ -10,19 +10,27 @@ import { UNIT_ICONS } from './unitIcons';
 /**
  * @param {object} props
  * @param {import('../../redux/catalogue/lessons').Unit} props.unit
- * @param {number} props.passed
+ * @param {number} props.done
+ * @param {boolean} props.needsPremium
  * @param {boolean} props.isOpen
  * @param {() => void} props.onToggle
  * @param {import('react').ReactNode} props.children Its lessons, drawn only while it is open.
  */
-export function UnitCard({ unit, passed, isOpen, onToggle, children }) {
+export function UnitCard({
+  unit,
+  done,
+  needsPremium,
+  isOpen,
+  onToggle,
+  children,
+}) {
   const total = unit.lessonIds.length;
-  const count = `${passed} of ${total}`;
+  const count = `${done} of ${total}`;
   return (
     <Card style={styles.card}>
       <Touchable
         label={unit.title}
-        accessibilityHint={`${count} passed`}
+        accessibilityHint={`${count} done${needsPremium ? '. Premium' : ''}`}
         aria-expanded={isOpen}
         onPress={onToggle}
         style={styles.head}
@@ -31,13 +39,18 @@ export function UnitCard({ unit, passed, isOpen, onToggle, children }) {
         <Fill style={styles.words}>
           <Row spread>
             <Text variant="label">{unit.title}</Text>
-            <Text variant="caption" tone="muted">
-              {count}
-            </Text>
+            <Row gap={4}>
+              {needsPremium && (
+                <Icon name="lock-closed" size={14} tone="muted" />
+              )}
+              <Text variant="caption" tone="muted">
+                {needsPremium && done === 0 ? 'Premium' : count}
+              </Text>
+            </Row>
           </Row>
           <ProgressBar
-            fraction={passed / total}
-            tone={passed === total ? 'right' : 'accent'}
+            fraction={done / total}
+            tone={done === total ? 'right' : 'accent'}
           />
         </Fill>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />

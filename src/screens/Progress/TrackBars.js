@@ -66,6 +66,9 @@ function Bar({ accuracy }) {
 export function TrackBars() {
   const tracks = useShownSelector(selectTrackAccuracy);
   const secureByTrack = useShownSelector(selectSecure);
+  const isAnySecure = Object.values(secureByTrack).some(
+    ({ secure }) => secure > 0,
+  );
   return (
     <Card>
       <Row spread>
@@ -77,7 +80,7 @@ export function TrackBars() {
       {tracks.map(({ track, accuracy }) => {
         const { title } = TRACK_LOOKS[track];
         const { open, secure } = secureByTrack[track];
-        const note = open > 0 ? `${secure} of ${open} secure` : undefined;
+        const note = secure > 0 ? `${secure} of ${open} secure` : undefined;
         return (
           accuracy !== undefined && (
             <View
@@ -93,10 +96,12 @@ export function TrackBars() {
           )
         );
       })}
-      <Text variant="caption" tone="muted">
-        A sound from your lessons is secure after a long run of right answers in
-        each direction, over {SECURE_DAYS} days or more.
-      </Text>
+      {isAnySecure && (
+        <Text variant="caption" tone="muted">
+          A sound from your lessons is secure after a long run of right answers
+          in each direction, over {SECURE_DAYS} days or more.
+        </Text>
+      )}
     </Card>
   );
 }

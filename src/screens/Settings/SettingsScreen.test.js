@@ -157,7 +157,7 @@ describe('reset', () => {
 
     await killAndReopen(storage);
     expect(screen.getByLabelText('Today: 0 of 20')).toBeVisible();
-    await startLesson(/^Continue path, Lesson 1 of 3/);
+    await startLesson(/^Continue path, Lesson 1 of 5/);
     expect(timbreHeard()).toBe('organ');
   });
 

@@ -31,8 +31,8 @@ test('a pass shows the score, what was missed and the lesson unlocked', async ()
     'Lesson passed',
     '19 of 20',
     '95% accuracy',
-    'Lesson unlocked',
-    'Seconds and thirds',
+    '3 lessons unlocked',
+    /^The two thirds.*Seconds and thirds$/,
     missed,
     /^Missed 1 of \d+$/,
     `Taken for ${guess} once`,
@@ -72,7 +72,7 @@ test('Retry missed is ten rounds that count for the day but not for the lesson',
   expect(screen.getByText('10 of 10')).toBeVisible();
   await tap('Home');
   expect(screen.getByLabelText('Today: 30 of 20')).toBeVisible();
-  expect(button(/^Continue path, Lesson 1 of 3/)).toBeVisible();
+  expect(button(/^Continue path, Lesson 1 of 5/)).toBeVisible();
 });
 
 test('Next lesson starts the one that Continue path would', async () => {
@@ -82,7 +82,7 @@ test('Next lesson starts the one that Continue path would', async () => {
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   await startLesson('Next lesson');
   await answerRight();
-  expect(storage.read('practice').sessions.active.lessonId).toBe('lesson-02');
+  expect(storage.read('practice').sessions.active.lessonId).toBe('lesson-81');
 });
 
 test('a pass names every lesson that it unlocks', async () => {
@@ -180,7 +180,7 @@ test.each([
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduced);
     const timing = jest.spyOn(Animated, 'timing');
     async function momentsAfter(right) {
-      await startLesson(/^Four easy/);
+      await startLesson(/^From a step/);
       await playRounds({ right: right - 1, wrong: 20 - right });
       await answerRight();
       timing.mockClear();

@@ -90,6 +90,20 @@ describe('lines of chords', () => {
     },
   );
 
+  test('hymns in minor move as their twins in major do, but for a bass between le and ti', () => {
+    const twins = {
+      ...{ i: 'I', i6: 'I6', i64: 'I64', 'ii°6': 'ii6', iv: 'IV' },
+      ...{ V: 'V', V6: 'V6', V7: 'V7', '♭VI': 'vi' },
+    };
+    const { major, minor } = chordMoves.classical;
+    const differing = Object.keys(twins).flatMap(from =>
+      Object.keys(twins)
+        .filter(to => to in minor[from] !== twins[to] in major[twins[from]])
+        .map(to => `${from} ${to}`),
+    );
+    expect(differing).toEqual(['V6 ♭VI', '♭VI V6']);
+  });
+
   test('each is as likely as if lines were redrawn until the target appeared', () => {
     const lesson = findLesson('lesson-69');
     const chanceOf = line =>

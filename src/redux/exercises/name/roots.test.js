@@ -4,6 +4,7 @@ import { LESSONS } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
 import { drawOne, seededRandom } from '../../base/random';
 import { RANGES, ROOT_RANGES } from '../../settings/settingsSlice';
+import { mayFollow } from '../../drill/pickers/draw';
 import { ask } from '../exercises';
 import { rootsFor } from '../../music/roots';
 
@@ -83,7 +84,7 @@ test('a harmonic root stays in its range, and is the same for every choice', () 
 
 /**
  * The exact chance of a pass for someone who hears no interval, only the
- * direction and how high the last note is. They never repeat the last answer,
+ * direction and how high the last note is. They know what may follow the last answer,
  * and name the widest sound that can end at that height.
  */
 function trickPassRate(lesson, range) {
@@ -94,6 +95,8 @@ function trickPassRate(lesson, range) {
   );
   const pairs = lesson.modes.flatMap(mode =>
     lesson.itemIds.map(itemId => ({
+      pool: lesson,
+      itemId,
       mode,
       heights: new Set(
         prompts
@@ -102,7 +105,7 @@ function trickPassRate(lesson, range) {
       ),
     })),
   );
-  const after = last => pairs.filter(pair => pair !== last);
+  const after = last => pairs.filter(pair => mayFollow(last, pair));
   const chanceRight = (pair, last) =>
     [...pair.heights].filter(
       height =>

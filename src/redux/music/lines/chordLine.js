@@ -6,7 +6,8 @@ import moveData from './chordMoves.json';
 /**
  * By style and key, the weights of the numerals that follow each. They come from
  * 371 Bach chorale analyses in When in Rome (Gotham and others), and from de
- * Clercq and Temperley's 200 rock songs.
+ * Clercq and Temperley's 200 rock songs. Classical minor borrows from major for its
+ * inversions, V7 and iv–♭VI, but its bass never moves between le and ti.
  * @type {Record<Style, Record<Quality, Record<string, Record<string, number> | undefined>>>}
  */
 const MOVES = moveData;
@@ -18,7 +19,7 @@ const NO_ENDINGS = ['II', 'III'];
 const CADENCES = /** @type {Record<string, string[] | undefined>} */ ({
   I: ['V', 'V7', 'IV'],
   i: ['V', 'V7', 'iv'],
-  V: ['I', 'I6', 'I64', 'ii', 'ii6', 'IV', 'vi', 'i', 'iv', '♭VI'],
+  V: 'I I6 I64 ii ii6 IV vi i i6 i64 ii°6 iv ♭VI'.split(' '),
   vi: ['V', 'V7'],
   '♭VI': ['V', 'V7'],
 });
