@@ -6,7 +6,7 @@ test('check 6: one sound disables Start, and says why', async ({ page }) => {
   await page.goto('./');
   await button(page, 'Custom').click();
   await button(page, 'None').click();
-  await page.getByRole('checkbox', { name: 'Octave' }).click();
+  await page.getByRole('checkbox', { name: 'Octave', exact: true }).click();
   await expect(button(page, 'Start')).toBeDisabled();
   await expect(page.getByText('Pick at least 2 sounds')).toBeInViewport();
 });

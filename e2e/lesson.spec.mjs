@@ -85,7 +85,7 @@ test('checks 5 and 7: 15 of 20 unlocks nothing, and carries on yesterday’s str
   await button(page, 'Home').click();
   await expect(page.getByLabel('Streak: 2 days')).toBeVisible();
   await button(page, 'Lesson path').click();
-  await expect(button(page, /distances, available, best 75%/)).toBeVisible();
+  await expect(button(page, /to an octave, available, best 75%/)).toBeVisible();
   await expect(button(page, 'Seconds and thirds, locked')).toBeVisible();
 });
 
