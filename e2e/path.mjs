@@ -38,9 +38,9 @@ export async function tourLessons(page, url, visit) {
   await page.reload();
 
   await playLesson(page, /^Continue path/, () => 'Octave');
-  await playLesson(page, 'Try again', () => 'Octave');
-  await button(page, 'Drill this pair').waitFor();
-  await visit('a second fail', /^Compare/);
+  await button(page, 'Practise these two').waitFor();
+  await visit('a fail, by one pair', /^Play /);
+  await visit('the other misses', /^Also missed/, /^Compare/);
   await playLesson(page, 'Try again', async () =>
     nameInterval(await hearPair(page)),
   );

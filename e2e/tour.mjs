@@ -2,7 +2,7 @@ import { tourBackup } from './backup.mjs';
 import { tourCustom } from './customTour.mjs';
 import { FULL_FORMS } from './fullForms.mjs';
 import { tourKeys } from './inKey.mjs';
-import { button, tapUnhurried } from './learner.mjs';
+import { button, takeInTheScreen, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
 
@@ -24,6 +24,10 @@ async function tourScreens(page, url, visit) {
   await visit('its other tracks', /Other tracks and sets$/);
   await visit('Meet the sounds', /back$/, /^Continue path/);
   await visit('a sound met', 'Octave', 'Perfect fifth', /^Play Twinkle/);
+  await visit('a word, from a drill', 'About the word: Sharp and flat');
+  await tapUnhurried(page, /back$/);
+  await takeInTheScreen(page);
+  await visit('a correction', 'Start', 'Replay', 'Replay', 'Skip');
   await page.reload();
   await visit('empty Progress', 'Progress');
   await visit('Paywall', /^Insights/);
@@ -71,6 +75,9 @@ async function tourScreens(page, url, visit) {
   await visit('no match');
   await visit('Settings', /back$/, 'Settings');
   await tourBackup(page, visit);
+  await tapUnhurried(page, 'Do re mi', 'radio');
+  await visit('Names');
+  await tapUnhurried(page, 'Letters', 'radio');
   await visit('reset dialog', 'Reset all progress');
   await page.reload();
 

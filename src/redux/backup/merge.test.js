@@ -16,7 +16,7 @@ import { presetSaved, selectPresets } from '../presets/presetsSlice';
 import { firstSelection } from '../presets/form';
 import { noProgress, tallySession } from '../progress/tally';
 import { seededRandom } from '../base/random';
-import { settingsChanged } from '../settings/settingsSlice';
+import { DEFAULT_SETTINGS, settingsChanged } from '../settings/settingsSlice';
 
 const HOUR_MS = 3_600_000;
 const random = seededRandom(1);
@@ -159,7 +159,10 @@ test('the frozen backup restores all that its phone held', async () => {
   const [old, fresh] = [await openPhone(version3), await openPhone()];
   await fresh.restore(FROZEN);
   expect(fresh.progress()).toEqual(old.progress());
-  expect(fresh.storage.read('settings')).toEqual(old.storage.read('settings'));
+  expect(fresh.storage.read('settings')).toEqual({
+    ...DEFAULT_SETTINGS,
+    ...old.storage.read('settings'),
+  });
   expect(fresh.storage.read('presets').list).toEqual(
     old.storage.read('presets').list,
   );

@@ -13,8 +13,9 @@ import unitData from './units.json';
 /**
  * `place` counts from 1 within its unit, and `follows` is the lesson that opens it.
  * A primer has two sounds of the lesson that it `leadsTo`, and no lesson follows it.
+ * `titleByNumber` is for a learner whose syllables name notes, and not degrees.
  * @typedef {import('./catalogue').Pool & {
- *   id: string, title: string, rounds: number, leadsTo?: string,
+ *   id: string, title: string, titleByNumber?: string, rounds: number, leadsTo?: string,
  *   unit: Unit, place: number, follows: string | null,
  * }} Lesson
  */

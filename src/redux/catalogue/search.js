@@ -45,8 +45,10 @@ export const prepareSearch = () => (entries ??= ITEMS.map(entryFor));
 
 /** Letters with figures, or a Roman numeral: `M3`, `7#9`, `bVI`. */
 const SYMBOL = /^(?=.*\d)(?=.*\D)[^ -]+$|^b?[iv]+$/;
-/** The C of Cmaj7. The d of do is none. */
-const ROOT = /^[A-Ga-g][#b]?(?!o$)/;
+/** A note under any naming: B♭, H, Es or Sol♯. */
+const NOTE = /(?:do|re|mi|fa|sol|la|si)[#b]?|[ae]s|[a-h](?:[#b]|[ie]s)?/.source;
+/** The C of Cmaj7, or the Es of Es7. The d of do is none. */
+const ROOTS = [/^[A-Ha-h][#b]?(?!o$)/, RegExp(`^(?:${NOTE})(?=.)`, 'i')];
 
 /**
  * Whether a symbol has this one at its start or as a later part: `7sus4` has `sus4`.
@@ -83,7 +85,7 @@ function matchesFor(query) {
   const terms = wordsOf(query);
   const meaning = meaningOf(terms);
   const anyCase = symbol.toLowerCase();
-  const rootless = symbol.replace(ROOT, '');
+  const rootless = ROOTS.map(root => symbol.replace(root, ''));
 
   /** @type {Match[]} */
   const exact = [
@@ -93,7 +95,8 @@ function matchesFor(query) {
     entry => meaning !== '' && entry.meanings[0] === meaning,
     entry => meaning !== '' && entry.meanings.includes(meaning),
     entry => entry.anyCase.includes(anyCase),
-    entry => entry.takesRoot && entry.symbols.includes(rootless),
+    entry =>
+      entry.takesRoot && rootless.some(each => entry.symbols.includes(each)),
   ];
   /** @type {Match[]} */
   const loose = [
@@ -114,7 +117,7 @@ function matchesFor(query) {
 }
 
 /** The name after a root, as in F# minor or B flat major. */
-const AFTER_ROOT = /^[a-g](?:[#b]|[ -]sharp|[ -]flat)?[ -](.+)/i;
+const AFTER_ROOT = RegExp(`^(?:${NOTE})(?:[ -]sharp|[ -]flat)?[ -](.+)`, 'i');
 
 /**
  * The sounds with a name, symbol or song that matches, the closest first.

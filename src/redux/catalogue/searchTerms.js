@@ -24,8 +24,8 @@ const NUMBERS = [
 const SYNONYMS = new Map(
   [
     ...NUMBERS.map((words, i) => `${i + 1} ${words}`),
-    'major maj',
-    'minor min',
+    'major maj dur',
+    'minor min moll',
     'diminished dim',
     'augmented aug',
     'dominant dom',

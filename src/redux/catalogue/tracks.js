@@ -14,7 +14,6 @@ export const MODES = /** @type {const} */ ([
  * @property {'distance' | 'stack' | 'sequence' | 'ending' | 'degree' | 'numeral'} form
  * Two notes, notes over a root or chords in turn; or in a key a phrase, one note or one chord.
  * @property {Mode[]} modes Those that it can play in.
- * @property {Mode} usualMode
  * @property {ExerciseName[]} exercises The first gives its examples.
  * @property {boolean} [isNumbered] Its symbols are bare numbers, which a search takes for other tracks' first.
  */
@@ -24,44 +23,37 @@ export const TRAITS = {
   interval: {
     form: 'distance',
     modes: [...MODES],
-    usualMode: 'ascending',
     exercises: ['name'],
   },
   chord: {
     form: 'stack',
     modes: [...MODES],
-    usualMode: 'harmonic',
     exercises: ['name'],
   },
   scale: {
     form: 'stack',
     modes: ['ascending', 'descending'],
-    usualMode: 'ascending',
     exercises: ['name'],
   },
   progression: {
     form: 'sequence',
     modes: ['harmonic'],
-    usualMode: 'harmonic',
     exercises: ['name'],
   },
   cadence: {
     form: 'ending',
     modes: ['harmonic'],
-    usualMode: 'harmonic',
     exercises: ['inKey'],
   },
   degree: {
     form: 'degree',
     isNumbered: true,
     modes: ['ascending'],
-    usualMode: 'ascending',
     exercises: ['inKey', 'dictation'],
   },
   numeral: {
     form: 'numeral',
     modes: ['harmonic'],
-    usualMode: 'harmonic',
     exercises: ['dictation'],
   },
 };

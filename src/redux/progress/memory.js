@@ -5,6 +5,9 @@ import { CountSchema, ShareSchema, byId } from '../base/schemas';
 const FIRST_SKILL = 0.4;
 const LEARNING_RATE = 0.2;
 const NEED_A_DAY = 0.03;
+const MOST_OVERDUE = 0.4;
+/** Five right answers running lift any skill over this. */
+const MISSED_UNDER_SKILL = 2 / 3;
 const SECURE_FROM_SKILL = 0.9;
 const SECURE_DOWN_TO_SKILL = 0.6;
 export const SECURE_DAYS = 3;
@@ -23,6 +26,7 @@ const TraceSchema = v.object({
 export const MemorySchema = byId(byId(byId(TraceSchema)));
 
 /** @typedef {v.InferOutput<typeof MemorySchema>} Memory */
+/** @typedef {Pick<import('./tally').Progress, 'memory' | 'tallies'>} Evidence */
 
 /**
  * One sound in one exercise and direction.
@@ -58,13 +62,29 @@ export function remember(memory, attempt) {
 }
 
 /**
- * How weak or overdue a cell is, from 0 to 1.
- * @param {Memory} memory
+ * Missed in its last five answers, and not yet made up for. A break changes nothing.
+ * @param {Evidence} evidence
+ * @param {Cell} cell
+ */
+export function isLatelyMissed({ memory, tallies }, cell) {
+  // Skill starts low, so alone it would not tell a new cell from a missed one.
+  const score = tallies[cell.exercise]?.[cell.itemId]?.modes[cell.mode];
+  return (
+    score?.correct < score?.answered &&
+    traceOf(memory, cell).skill < MISSED_UNDER_SKILL
+  );
+}
+
+/**
+ * How weak or overdue a cell is: over 1 if lately missed, and otherwise under,
+ * however long the break.
+ * @param {Evidence} evidence
  * @param {Cell} cell
  * @param {string} today
  */
-export function needOf(memory, cell, today) {
-  const { skill, good, day } = traceOf(memory, cell);
+export function needOf(evidence, cell, today) {
+  const { skill, good, day } = traceOf(evidence.memory, cell);
   const daysSince = day && day < today ? dayNumber(today) - dayNumber(day) : 0;
-  return Math.min(1, 1 - skill + (NEED_A_DAY * daysSince) / (1 + good));
+  const overdue = Math.min(MOST_OVERDUE, (NEED_A_DAY * daysSince) / (1 + good));
+  return 1 - skill + overdue + Number(isLatelyMissed(evidence, cell));
 }

@@ -41,7 +41,7 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
   let [view, startedFree] = [look(), false];
   for (let step = 1; step <= STEPS; step++) {
     const [wasDrilling, wasFree] = [
-      view.place === 'Drill',
+      ['Drill', 'Word'].includes(view.place),
       !storage.read('entitlement').active,
     ];
     view.controls.forEach(control => offered.add(nameOf(control)));
@@ -72,6 +72,9 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
       'Next lesson',
       'Try again',
       'Practise these two',
+      'About the word: Semitone',
+      'Play the correction',
+      'German',
     ]),
   );
 }, 300_000);

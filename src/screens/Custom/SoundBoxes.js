@@ -5,15 +5,17 @@ import { Fill } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { getItem } from '../../redux/catalogue/catalogue';
+import { useNames } from '../words/names';
 import { TRACK_LOOKS } from '../words/tracks';
 
 /** @typedef {(itemIds: string[], isTicked: boolean) => void} OnTick */
 
 /**
  * A checkbox for each of some sounds of one track.
- * @param {{itemIds: string[], chosen: string[], onTick: OnTick}} props
+ * @param {{itemIds: string[], chosen: string[], quality?: import('../../redux/music/keys').Quality, onTick: OnTick}} props
  */
-export function SoundBoxes({ itemIds, chosen, onTick }) {
+export function SoundBoxes({ itemIds, chosen, quality, onTick }) {
+  const names = useNames();
   const items = itemIds.map(getItem);
   const isWide = TRACK_LOOKS[items[0].track].length === 'phrase';
   const { row, cell } = useButtonRow({
@@ -25,7 +27,9 @@ export function SoundBoxes({ itemIds, chosen, onTick }) {
     <View style={row}>
       {items.map(item => {
         const isChosen = chosen.includes(item.id);
-        const caption = item.numerals ? item.abbrev : item.solfege;
+        const caption = item.numerals
+          ? names.abbrev(item)
+          : names.solfege(item, quality);
         const name = (
           <Text style={styles.name}>{item.bothNames ?? item.name}</Text>
         );

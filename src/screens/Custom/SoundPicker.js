@@ -41,7 +41,12 @@ export function SoundPicker({ selection, onChange }) {
         </Row>
       </Row>
       {all.length <= MOST_UNGROUPED ? (
-        <SoundBoxes itemIds={all} chosen={chosen} onTick={tick} />
+        <SoundBoxes
+          quality={selection.key === 'minor' ? 'minor' : 'major'}
+          itemIds={all}
+          chosen={chosen}
+          onTick={tick}
+        />
       ) : (
         familiesOf(track).map((group, place) => (
           <SoundGroup

@@ -1,6 +1,8 @@
+import { listed } from '../../components/look/format';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { MAX_NAME_LENGTH, MAX_PRESETS } from '../../redux/presets/savePreset';
 import { MIN_ITEMS } from '../../redux/presets/selection';
-import { abbreviate } from '../words/soundNames';
+import { theNameOf } from '../words/soundNames';
 import { lineNameOf } from './describeSelection';
 
 /**
@@ -25,7 +27,7 @@ export function describeProblem(problem, selection) {
         itemIds.length === 1
           ? 'Untick it, or pick more.'
           : 'Untick them, or pick more.';
-      return `No ${line} can reach ${abbreviate(itemIds)} from these sounds. ${wayOn}`;
+      return `No ${line} can reach ${listed(itemIds.map(getItem).map(theNameOf))} from these sounds. ${wayOn}`;
     }
   }
 }

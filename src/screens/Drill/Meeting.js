@@ -100,7 +100,7 @@ export function Meeting({ lesson }) {
         </Text>
         {!(isShort && chosen) && (
           <Text tone="muted">
-            {lesson.place === 1 && `${lesson.unit.intro} `}
+            {lesson.follows === lesson.unit.after && `${lesson.unit.intro} `}
             {task} First tap each one, until you can tell them apart.
           </Text>
         )}

@@ -1,4 +1,5 @@
 import { lessonPlan } from '../../redux/drill/pickers/even';
+import { useNames } from '../words/names';
 import { soundsLine } from '../words/soundsLine';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { useStartSession } from '../shared/useStartSession';
@@ -11,7 +12,8 @@ const unbroken = words => words.replaceAll(' ', '\u00A0');
 export function ContinueCard({ lesson }) {
   const start = useStartSession();
   const isLocked = useNeedsPremium()(lesson);
-  const { unit, title } = lesson;
+  const title = useNames().title(lesson);
+  const { unit } = lesson;
   const place = `${lesson.place} of ${unit.lessonIds.length}`;
   return (
     <StartCard

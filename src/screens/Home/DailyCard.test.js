@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   answerRight,
   button,
@@ -12,19 +12,24 @@ import {
   tap,
 } from '../../../testing/learner';
 import { storageAfter } from '../../../testing/practised';
-import { LESSONS } from '../../redux/catalogue/lessons';
+import { LESSONS, lessonHolding } from '../../redux/catalogue/lessons';
 
 const DAILY = /^Daily practice/;
+const EVERY_LESSON = LESSONS.map(({ id }) => id);
 
-async function tracksHeard() {
-  const tracks = new Set();
-  await tap(DAILY);
+async function answersHeard() {
+  const heard = [];
   for (let round = 0; round < 20; round++) {
-    tracks.add(heardAnswers()[0].track);
+    heard.push(...heardAnswers());
     await answerRight();
     await tap('Next');
   }
-  return [...tracks];
+  return heard;
+}
+
+async function tracksHeard() {
+  await tap(DAILY);
+  return [...new Set((await answersHeard()).map(({ track }) => track))];
 }
 
 test('Daily practice comes with the first pass, is kept, and its misses can be retried', async () => {
@@ -64,16 +69,16 @@ test.each([
   ],
   [
     ['int-p5'],
-    '20 rounds, with extra P5',
+    'With extra perfect fifth',
     '20 rounds, with extra Perfect fifth',
   ],
   [
     ['int-p5', 'int-min2', 'int-maj3', 'int-tritone'],
-    '20 rounds, with extra M3, m2 and P5',
-    '20 rounds, with extra Major third, Minor second and Perfect fifth',
+    'With extra major third and minor second',
+    '20 rounds, with extra Major third and Minor second',
   ],
 ])(
-  'after missing %j, the card names only open sounds that get extra',
+  'after missing %j, the card names at most two open sounds',
   async (missed, shown, spoken) => {
     const known = ['int-min2', 'int-maj3', 'int-p5', 'int-octave'];
     const runs = [
@@ -81,11 +86,67 @@ test.each([
       ...missed.map((itemId, place) => ({ itemId, wrong: 8 + place })),
     ];
     await openApp(storageAfter(runs, ['lesson-01']));
-    expect(button(`Daily practice, ${spoken}`)).toHaveTextContent(shown, {
-      exact: false,
-    });
+    expect(
+      within(button(`Daily practice, ${spoken}`)).getByText(shown),
+    ).toBeVisible();
   },
 );
+
+test.each([
+  [
+    ['chord-maj-inv1', 'chord-dim-inv1'],
+    'major triad in first inversion and diminished triad in first inversion',
+  ],
+  [['chord-7b9'], 'seventh with flat nine'],
+  [['scale-lydian', 'scale-melodic-minor'], 'Lydian and melodic minor'],
+  [['prog-dameron'], 'Lady Bird turnaround'],
+  [['cad-plagal'], 'plagal cadence'],
+  [
+    ['num-1-inv1', 'num-6m'],
+    'one chord in first inversion and minor six chord',
+  ],
+])('the card names %j in words', async (missed, words) => {
+  const runs = missed.map(itemId => {
+    const { exercise, modes } = lessonHolding({ itemId });
+    return { exercise, itemId, mode: modes[0], wrong: 3 };
+  });
+  await openWithPremium(storageAfter(runs, EVERY_LESSON));
+  expect(screen.getByText(`With extra ${words}`)).toBeVisible();
+});
+
+describe('a sound that was named comes three times, though the first right answer makes up for it', () => {
+  const shaky = { itemId: 'chord-aug', mode: 'harmonic', right: 20, wrong: 2 };
+
+  async function timesHeard() {
+    const heard = await answersHeard();
+    return heard.filter(({ id }) => id === shaky.itemId).length;
+  }
+
+  test('from Home', async () => {
+    await openWithPremium(storageAfter([shaky], EVERY_LESSON));
+    await tap(/^Daily practice.*extra Augmented triad/);
+    expect(await timesHeard()).toBeGreaterThanOrEqual(3);
+    await tap('Home');
+    expect(button(DAILY)).not.toHaveTextContent(/augmented/);
+  });
+
+  test('from the Summary of the last lesson', async () => {
+    const passed = EVERY_LESSON.filter(id => id !== 'lesson-30');
+    await openWithPremium(storageAfter([shaky], passed));
+    await finishLesson(20);
+    await tap('Daily practice');
+    expect(await timesHeard()).toBeGreaterThanOrEqual(3);
+  });
+});
+
+test('a free learner is promised no Premium sound', async () => {
+  const missed = [
+    { itemId: 'chord-aug', wrong: 9 },
+    { itemId: 'int-tritone', wrong: 1 },
+  ];
+  await openApp(storageAfter(missed, EVERY_LESSON));
+  expect(screen.getByText('With extra tritone')).toBeVisible();
+});
 
 test('with lessons in a key, the card names a missed degree, and every round is passed by ear', async () => {
   const inKey = { exercise: 'inKey', itemId: 'deg-3', wrong: 9 };

@@ -73,7 +73,7 @@ test('a degree alone and in melodies are told apart, in Progress and Insights', 
   for (const chip of [
     'Degree 3 20%',
     'Degree 3 in melodies 40%',
-    'Chord vi 60%',
+    'Minor six chord 60%',
   ]) {
     expect(screen.getByText(chip)).toBeVisible();
   }
@@ -132,7 +132,7 @@ test('with all 153 practised, the grids start folded and confusions come twenty 
         .slice(0, 3)
         .map(takenFor => ({
           exercise: TRAITS[track].exercises[0],
-          mode: TRAITS[track].usualMode,
+          mode: TRAITS[track].modes[0],
           itemId,
           wrong: 1,
           takenFor,

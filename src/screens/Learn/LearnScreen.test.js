@@ -115,7 +115,7 @@ test.each([
   ['Degree ♭3', '♭3 · me', 'Formula: flat 3. Semitones above home: 3'],
   [
     'Five seven',
-    'Chord V7',
+    'Five seven chord',
     'Degrees: 5, 7, 2, 4. Notes in C major: G, B, D, F',
   ],
   [
@@ -144,7 +144,7 @@ test('a broad search shows the ten closest, and the rest when asked', async () =
   const [count] = /\d+/.exec(rows().at(-1));
   await tap(`Show all ${count} matches`);
   expect(rows()).toHaveLength(Number(count));
-  type('Search', 'major');
+  type('Search', 'third');
   expect(rows()).toHaveLength(11);
 });
 

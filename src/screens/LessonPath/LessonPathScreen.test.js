@@ -79,7 +79,7 @@ test('a passed lesson can be replayed, and a worse score takes nothing away', as
   await tap('Lesson path');
   await startLesson(`${FIRST}, passed, best 90%`);
   await playRounds({ right: 5, wrong: 15 });
-  expect(screen.getByText('Below the pass mark')).toBeVisible();
+  expect(screen.getByText('Your pass stands')).toBeVisible();
   await tap(/back$/);
   expect(button(`${FIRST}, passed, best 90%`)).toBeVisible();
 });

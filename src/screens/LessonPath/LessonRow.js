@@ -8,6 +8,7 @@ import { percent } from '../../components/look/format';
 import { RADIUS, themedStyles } from '../../components/look/theme';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { starsFor } from '../../redux/progress/path';
+import { useNames } from '../words/names';
 import { soundsLine } from '../words/soundsLine';
 
 const DISCS = /** @type {const} */ ({
@@ -35,6 +36,7 @@ export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
   const { lesson, state, isDone, bestAccuracy } = step;
   const isExcused = isDone && state !== 'passed';
   const best = bestAccuracy === undefined ? '' : percent(bestAccuracy);
+  const title = useNames().title(lesson);
   const stars = starsFor(bestAccuracy ?? 0);
   const sounds = lesson.itemIds.map(id => getItem(id).spoken).join(', ');
 
@@ -60,7 +62,7 @@ export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
   );
   return (
     <Touchable
-      label={`${lesson.title}, ${state}${isExcused ? ', cleared' : ''}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
+      label={`${title}, ${state}${isExcused ? ', cleared' : ''}${best && `, best ${best}`}${needsPremium ? ', Premium' : ''}`}
       accessibilityHint={stars > 0 ? `${stars} of 3 stars. ${sounds}` : sounds}
       onPress={onPress}
       style={[styles.row, isCurrent && styles.current]}
@@ -71,7 +73,7 @@ export function LessonRow({ step, isCurrent, needsPremium, onPress }) {
       />
       <Fill>
         <Text variant="label" tone={state === 'locked' ? 'muted' : 'ink'}>
-          {lesson.place}.&nbsp;{lesson.title}
+          {lesson.place}.&nbsp;{title}
         </Text>
         <Text variant="caption" tone="muted">
           {soundsLine(lesson)}

@@ -4,6 +4,7 @@ import { Dialog } from '../../components/layout/Dialog';
 import { Text } from '../../components/look/Text';
 import { percent } from '../../components/look/format';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
+import { useNames } from '../words/names';
 
 /**
  * @param {object} props
@@ -14,7 +15,7 @@ import { PASS_ACCURACY } from '../../redux/progress/tally';
  */
 export function SkipAheadDialog({ lesson, needsPremium, onSkip, onDismiss }) {
   return (
-    <Dialog title={lesson.title} onDismiss={onDismiss}>
+    <Dialog title={useNames().title(lesson)} onDismiss={onDismiss}>
       <Text tone="muted">
         Score {percent(PASS_ACCURACY)} to pass it now and skip the lessons
         before it. A lower score unlocks nothing, and counts as practice.

@@ -36,9 +36,11 @@ async function slide(name, value) {
 
 test('the defaults are piano, mid, 100 BPM, 80% and 20 answers', async () => {
   await openSettings();
-  expect(screen.getAllByRole('radio', { checked: true })).toEqual(
-    ['Piano', 'Mid'].map(name => screen.getByRole('radio', { name })),
-  );
+  expect(
+    screen
+      .getAllByRole('radio', { checked: true })
+      .map(each => each.props.accessibilityLabel),
+  ).toEqual(['Piano', 'Mid', 'Letters', 'Do', 'Figures (I⁶)']);
   for (const value of ['100 BPM', '80%', '20 answers']) {
     expect(screen.getByText(value)).toBeVisible();
   }

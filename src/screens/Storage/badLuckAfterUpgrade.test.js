@@ -82,7 +82,7 @@ const DOINGS = {
     async live() {
       await tap('Settings');
       await choose('Mixed');
-      await tap(screen.getByRole('switch'));
+      await tap(screen.getByRole('switch', { name: 'Move on when right' }));
     },
     check: ({ settings }) =>
       expect(JSON.parse(settings)).toMatchObject({

@@ -19,6 +19,7 @@ import { asOf031 } from '../../../testing/practised';
 import version1 from '../../redux/persistence/fixtures/version-1.json';
 import version2 from '../../redux/persistence/fixtures/version-2.json';
 import version3 from '../../redux/persistence/fixtures/version-3.json';
+import { DEFAULT_SETTINGS } from '../../redux/settings/settingsSlice';
 
 const KEYS = ['practice', 'settings', 'presets', 'entitlement', 'generation'];
 const saved = changes => createFakeStorage({ ...version1, ...changes });
@@ -64,9 +65,9 @@ test('what 0.1.0 stored opens whole', async () => {
   const { days, items, lessons } = JSON.parse(practice).progress;
   expect(storage.values).toMatchObject(untouched);
   expect(storage.read('settings')).toEqual({
+    ...DEFAULT_SETTINGS,
     ...JSON.parse(settings),
     version: 3,
-    movesOn: false,
   });
   expect(storage.read('practice').progress).toMatchObject({
     lessons,
@@ -98,7 +99,7 @@ test('what 0.2.0 stored opens whole, with no connection', async () => {
   for (const [key, text] of Object.entries(others)) {
     expect(storage.read(key)).toEqual({
       ...(key === 'entitlement' && { subscriptionMisses: 0, pending: [] }),
-      ...(key === 'settings' && { movesOn: false }),
+      ...(key === 'settings' && DEFAULT_SETTINGS),
       ...(key === 'presets' && { lastUsed: {} }),
       ...JSON.parse(text),
       // Only what launch holds in memory is written again.

@@ -15,7 +15,7 @@ export function PathNotice({ outcome: { unlocked, completedPath } }) {
     return (
       <Notice
         title="Path complete"
-        detail="You have passed every lesson."
+        detail="Every lesson is done. Daily practice keeps your ear in shape."
         icon="trophy"
         tone="accent"
       />

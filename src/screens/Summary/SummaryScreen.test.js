@@ -85,12 +85,14 @@ test('Next lesson starts the one that Continue path would', async () => {
   expect(storage.read('practice').sessions.active.lessonId).toBe('lesson-81');
 });
 
-test('a pass names every lesson that it unlocks', async () => {
+test('a pass names the first lessons that it unlocks, and counts the rest', async () => {
   await openApp(storageWithPassed(2));
   await finishLesson(20);
   expect(screen.getByText(/^\d+ lessons unlocked$/)).toBeVisible();
   expect(
-    screen.getByText(/The tritone.*The four triads · Premium/),
+    screen.getByText(
+      /^The tritone.Major or minor · Premium.and 9 more on the lesson path$/,
+    ),
   ).toBeVisible();
 });
 

@@ -149,12 +149,12 @@ test.each([
   [
     'scale-major',
     'scale-lydian',
-    'Listen to the fourth: higher in Lydian, and lower in major scale.',
+    'Listen to the fourth: higher in Lydian, and lower in the major scale.',
   ],
   [
     'prog-1-4-1',
     'prog-1-5-1',
-    'Listen to chord 2, which is IV in major one-four-one and V in major one-five-one.',
+    'Listen to chord 2, which is IV in the major one-four-one and V in the major one-five-one.',
   ],
 ])('%s and %s are told apart', (a, b, sentence) => {
   expect(tell({}, a, b)).toBe(sentence);

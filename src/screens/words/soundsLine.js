@@ -1,6 +1,7 @@
 import { capitalised, listed, plural } from '../../components/look/format';
-import { getItem, traitsOf } from '../../redux/catalogue/catalogue';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { newSoundsOf } from '../../redux/catalogue/lessons';
+import { inList } from './soundNames';
 import { TRACK_LOOKS } from './tracks';
 
 /** Two lines of a lesson's row. */
@@ -9,27 +10,10 @@ const MOST_CHARACTERS = 66;
 /** @param {string} words */
 const fits = words => words.length <= MOST_CHARACTERS;
 
-/** Dorian, Hungarian, Lady Bird. */
-const PROPER_NAME = /^(\w+ian|Lady)\b/;
-
 /** Words that several names can share, as in "degrees 1 and 3" or "major and minor triads". */
 const SHARED_START = /^degree |^seventh with /;
 const SHARED_END =
-  / (triad|cadence|chord|second|third|\w+th|in \w+ inversion)$/;
-
-/**
- * A sound's name within a list, where a comma of its own would split it in two.
- * @param {string} itemId
- */
-function inList(itemId) {
-  const { name } = getItem(itemId);
-  const words = (PROPER_NAME.test(name) ? name : name.toLowerCase())
-    .replace(/, (?=\w+ inversion)/, ' in ')
-    .replace(', ', ' with ')
-    .replace(/ \(.*\)/, '');
-  const isBare = traitsOf(itemId).form === 'numeral' && !name.includes(',');
-  return isBare ? `${words} chord` : words;
-}
+  / (triad|cadence|chord|second|third|\w+th|(chord )?in \w+ inversion)$/;
 
 /**
  * What all of several names have in one place, if anything.
@@ -56,7 +40,7 @@ function inWords(itemIds) {
   const own = names.map(name =>
     name.slice(start.length, name.length - end.length),
   );
-  const noun = /^ \w+$/.test(end) ? `${end}s` : end;
+  const noun = end.replace(/^ (?!in )\w+/, '$&s');
   return `${start.replace('degree', 'degrees')}${listed(own)}${noun}`;
 }
 

@@ -16,7 +16,7 @@ test.each([
   ['49', 'Major triad and its inversions'],
   ['55', 'New: Phrygian dominant, harmonic major and 2 more'],
   ['70', 'New: minor six chord'],
-  ['75', 'New: one, minor two and five in first inversion'],
+  ['75', 'New: one, minor two and five chords in first inversion'],
   ['79', 'New: seventh with flat nine, sharp nine, sharp five and flat five'],
 ])('lesson %s reads "%s"', (number, line) => {
   expect(soundsLine(findLesson(`lesson-${number}`))).toBe(line);

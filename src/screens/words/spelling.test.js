@@ -135,7 +135,7 @@ test.each(['degree', 'numeral', 'cadence'].flatMap(itemsOf))(
     expect.hasAssertions();
     for (const quality of ['major', 'minor']) {
       const pool = { exercise: 'inKey', itemIds: [id], keys: [quality] };
-      const target = { pool, itemId: id, mode: TRAITS[track].usualMode };
+      const target = { pool, itemId: id, mode: TRAITS[track].modes[0] };
       for (const rootMidi of TONICS) {
         const asked = ask(target, { settings: SETTINGS, random, rootMidi });
         confirmInKey(asked.passage, quality);

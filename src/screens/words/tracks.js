@@ -1,7 +1,5 @@
 import { getItem } from '../../redux/catalogue/catalogue';
 
-/** @typedef {import('../../redux/catalogue/catalogue').Item} Item */
-
 /**
  * How a track is named and drawn.
  * @typedef {object} TrackLook
@@ -14,11 +12,9 @@ import { getItem } from '../../redux/catalogue/catalogue';
  * @property {'symbol' | 'words' | 'phrase'} length Of the headline.
  * @property {number} columns The most answer buttons in a row.
  * @property {number} largeTextColumns
- * @property {boolean} [isCounted] Its names take “a” in a sentence.
+ * @property {boolean} [isCounted] Its names take “a”, and not “the”, in a sentence.
  * @property {Partial<Record<import('../../redux/catalogue/tracks').ExerciseName, string>>} tasks What Meet the sounds says that each of its exercises asks.
  * @property {boolean} [isUntiled] Home has no tile for it.
- * @property {(item: Item) => string} [inBrief] What Home calls a sound whose symbol would say too little.
- * @property {(item: Item) => {shown: string, spoken: string}} [amongAll] What a sound is called beside other tracks', if not its name.
  * @property {Partial<Record<import('../../redux/catalogue/tracks').ExerciseName, {title: string, where: string}>>} [apart] An exercise whose figures stand apart.
  */
 
@@ -59,7 +55,6 @@ export const TRACK_LOOKS = {
     tasks: {
       name: 'Each round plays a scale, and you tap its name.',
     },
-    inBrief: ({ name }) => name,
     headline: 'name',
     length: 'words',
     columns: 2,
@@ -103,7 +98,6 @@ export const TRACK_LOOKS = {
       dictation:
         'Each round sets a key and then plays a melody. You tap each note’s degree in turn, and then Check.',
     },
-    inBrief: ({ abbrev }) => `degree\u00A0${abbrev}`,
     apart: { dictation: { title: 'Melodies', where: ' in melodies' } },
     headline: 'abbrev',
     caption: 'solfege',
@@ -119,10 +113,6 @@ export const TRACK_LOOKS = {
       dictation:
         'Each round sets a key and then plays a line of chords. The first is given: you tap the others in turn, and then Check.',
     },
-    amongAll: ({ abbrev, spoken }) => ({
-      shown: `Chord ${abbrev}`,
-      spoken: `${spoken}, chord in a key`,
-    }),
     headline: 'abbrev',
     caption: 'name',
     captionsUpTo: 6,

@@ -2,19 +2,25 @@ import { getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../../catalogue/tracks';
 import { exerciseOf } from '../../exercises/exercises';
 import { cellsOf } from '../../progress/cells';
-import { needOf } from '../../progress/memory';
-import { drawOne } from '../../base/random';
-import { drawTarget, targetsOf } from './draw';
+import { isLatelyMissed, needOf } from '../../progress/memory';
+import { drawOne, drawWeighted } from '../../base/random';
+import { choicesIn, drawAtEvens, hasRoom, timesIn } from './pacing';
+import { dueIn, isPromised, owedIn } from './promise';
 
 /** @typedef {import('../../catalogue/catalogue').Pool} Pool */
-/** @typedef {import('../../progress/memory').Memory} Memory */
 /** @typedef {import('./pickers').Plan} Plan */
+/** @typedef {import('./pickers').Situation} Situation */
 
 const ROUNDS = 20;
 const RUN_ROUNDS = 4;
 const MOST_BUTTONS = 12;
-/** How far over the average weight a sound must be, to be said to get extra. */
-const EXTRA_WEIGHT = 1.25;
+/** Of the runs, so that a missed sound is not lost among hundreds never asked. */
+const SHARE_FOR_MISSED = 0.5;
+/** A sound that has had this many rounds draws no more runs than a known one. */
+const ENOUGH_ROUNDS = 3;
+const LEAST_WEIGHT = 0.02;
+/** More than all the other buttons together. */
+const PROMISED_WEIGHT = 50;
 
 /**
  * The pools of one deck, which is a track in one exercise and direction. It is
@@ -63,60 +69,56 @@ export const dailyPlan = lessons => ({
 });
 
 /**
- * @param {Memory} memory
+ * @param {Situation} situation
  * @param {import('../../progress/memory').Cell} cell
- * @param {string} today
  */
-const weightOf = (memory, cell, today) =>
-  0.02 + needOf(memory, cell, today) ** 1.5;
+const weightOf = ({ progress, today }, cell) =>
+  LEAST_WEIGHT + needOf(progress, cell, today) ** 1.5;
 
 /**
- * Weak and overdue cells more often, in runs that keep their buttons. A run's
- * first cell is drawn from all, and the rest from its pool.
+ * The pool of the run under way, or for a new run one that holds a needy cell.
+ * @param {Situation} situation
+ * @param {import('../../base/random').Random} random
+ */
+function drawPool(situation, random) {
+  const { plan, asked, progress } = situation;
+  const last = asked.at(-1);
+  if (last && asked.length % RUN_ROUNDS > 0 && hasRoom(last.pool, asked)) {
+    return last.pool;
+  }
+  const roomy = plan.pools.filter(pool => hasRoom(pool, asked));
+  const cells = cellsOf(roomy.length > 0 ? roomy : plan.pools);
+  const missed = cells.filter(
+    cell => isLatelyMissed(progress, cell) && timesIn(asked, cell) === 0,
+  );
+  const { pools } = drawWeighted(
+    missed.length > 0 && random() < SHARE_FOR_MISSED ? missed : cells,
+    cell =>
+      timesIn(asked, cell) < ENOUGH_ROUNDS
+        ? weightOf(situation, cell)
+        : LEAST_WEIGHT,
+    random,
+  );
+  return drawOne(pools, random);
+}
+
+/**
+ * What was promised first, then weak and overdue cells more often, in runs that
+ * keep their buttons.
  * @type {import('./pickers').Picker}
  */
 export function pickDaily(situation, random) {
-  const { plan, asked, progress, today } = situation;
-  const targets =
-    asked.length % RUN_ROUNDS > 0
-      ? targetsOf(asked[asked.length - 1].pool)
-      : cellsOf(plan.pools).map(({ pools, itemId, mode }) => ({
-          pool: drawOne(pools, random),
-          itemId,
-          mode,
-        }));
-  return drawTarget(
-    {
-      targets,
-      weightOf: ({ pool: { exercise }, itemId, mode }) =>
-        weightOf(progress.memory, { exercise, itemId, mode }, today),
-    },
-    situation,
-    random,
+  const { plan, asked } = situation;
+  const pool = owedIn(situation)[0]?.pool ?? drawPool(situation, random);
+  return (
+    dueIn(situation) ??
+    drawAtEvens(
+      choicesIn(pool, asked),
+      ({ itemId, mode }) =>
+        isPromised(plan, itemId)
+          ? PROMISED_WEIGHT
+          : weightOf(situation, { exercise: pool.exercise, itemId, mode }),
+      random,
+    )
   );
-}
-
-/** @param {number[]} values */
-const meanOf = values =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
-
-/**
- * The sounds that the draw clearly favours, the neediest first. There are none
- * when all are needed alike.
- * @param {Plan} plan
- * @param {Memory} memory
- * @param {string} today
- */
-export function favouredSounds(plan, memory, today) {
-  /** @type {Record<string, number[]>} */
-  const weights = {};
-  for (const cell of cellsOf(plan.pools)) {
-    (weights[cell.itemId] ??= []).push(weightOf(memory, cell, today));
-  }
-  const average = meanOf(Object.values(weights).flat());
-  return Object.keys(weights)
-    .map(itemId => ({ itemId, weight: meanOf(weights[itemId]) }))
-    .filter(({ weight }) => weight > EXTRA_WEIGHT * average)
-    .sort((a, b) => b.weight - a.weight)
-    .map(({ itemId }) => itemId);
 }
