@@ -36,18 +36,27 @@ export function findLast(node, matches) {
   return isHost(node) && matches(node) ? node : undefined;
 }
 
+const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
+
+const hasRole = ({ props }, role) => props.accessible && props.role === role;
+
 const isNamed = (control, name) =>
   findLast(
     control,
     node =>
-      (fits(node.props['aria-label'] ?? node.props.accessibilityLabel, name) ||
+      (fits(labelOf(node), name) ||
         (node.type === 'Text' && fits(textOf(node), name))) &&
       !isHiddenFromAccessibility(node),
   );
 
-/** The last of `getAllByRole`, which is left to report a miss. */
+/** The last of `getAllByRole`, which is left to report a miss. A label wins over a caption. */
 export const lastByRole = (role, name) =>
-  findLast(screen.UNSAFE_root, node => {
-    const { props } = node;
-    return props.accessible && props.role === role && isNamed(node, name);
-  }) ?? screen.getAllByRole(role, { name }).at(-1);
+  findLast(
+    screen.UNSAFE_root,
+    node => hasRole(node, role) && fits(labelOf(node), name),
+  ) ??
+  findLast(
+    screen.UNSAFE_root,
+    node => hasRole(node, role) && isNamed(node, name),
+  ) ??
+  screen.getAllByRole(role, { name }).at(-1);

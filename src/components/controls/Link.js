@@ -8,7 +8,11 @@ import { Touchable } from './Touchable';
  */
 export function Link({ title, label = title, isMinor, onPress }) {
   return (
-    <Touchable label={label} onPress={onPress} style={styles.link}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.link, isMinor && styles.minor]}
+    >
       <Text
         variant={isMinor ? 'captionBold' : 'label'}
         tone="accent"
@@ -24,5 +28,6 @@ export function Link({ title, label = title, isMinor, onPress }) {
 
 const styles = StyleSheet.create({
   link: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  minor: { paddingHorizontal: 4 },
   underlined: { textDecorationLine: 'underline' },
 });

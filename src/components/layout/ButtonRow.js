@@ -26,15 +26,16 @@ export function useButtonRow({ minWidth = 112, columns, rowGap = GAP }) {
 
 /**
  * Buttons of equal width, which wrap when large text needs the room.
- * @param {Layout & {children: import('react').ReactNode}} props
+ * @param {Layout & {isUneven?: boolean, children: import('react').ReactNode}} props Uneven ones start from the width of their words.
  */
-export function ButtonRow({ children, ...layout }) {
+export function ButtonRow({ children, isUneven, ...layout }) {
   const { row, cell } = useButtonRow(layout);
   return (
     <View style={row}>
       {Children.map(
         children,
-        button => button && <View style={cell}>{button}</View>,
+        button =>
+          button && <View style={isUneven ? styles.cell : cell}>{button}</View>,
       )}
     </View>
   );

@@ -74,14 +74,13 @@ export const missedSounds = run =>
 
 /**
  * The two sounds that were most often taken for each other, if that cost enough
- * answers and they can be drilled by themselves: as two buttons, where there were more.
+ * answers and each has a button.
  * @param {Run} run
  */
 export function pairIn(run) {
   const [mistakes = []] = groupedBy(
     mistakesIn(partsOf(run)).filter(
-      ({ target: { pool } }) =>
-        exerciseOf(pool).traits.isByButton && pool.itemIds.length > 2,
+      ({ target }) => exerciseOf(target.pool).traits.isByButton,
     ),
     ({ target, answerId }) =>
       [target.pool.exercise, target.itemId, answerId].sort().join(),
@@ -96,6 +95,8 @@ export function pairIn(run) {
   const { pool, itemId, mode } = target;
   return {
     cost: mistakes.length,
+    /** A lesson of these two alone is its own drill of them. */
+    isWhole: pool.itemIds.length === 2,
     /** Where it happened most. */
     mode,
     pool: {

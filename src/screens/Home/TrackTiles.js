@@ -75,12 +75,12 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     gap: 2,
-    paddingLeft: 10,
-    paddingRight: 6,
+    paddingLeft: 9,
+    paddingRight: 2,
     paddingVertical: 12,
   },
-  icons: { paddingRight: 4 },
+  icons: { paddingRight: 8 },
   short: { paddingVertical: 8 },
   title: { marginTop: 'auto' },
-  narrow: { fontSize: 14, lineHeight: 18 },
+  narrow: { fontSize: 14, lineHeight: 18, letterSpacing: -0.2 },
 });

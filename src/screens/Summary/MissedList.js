@@ -53,17 +53,19 @@ export function MissedList({ missed }) {
                     Taken for {namesOf({ itemId: answerId }).shown}{' '}
                     {howOften(times)}
                   </Text>
-                  <Button
-                    title="Compare"
-                    label={`Compare ${getItem(itemId).spoken} with ${getItem(answerId).spoken}`}
-                    icon={heardId ? 'volume-high' : 'play'}
-                    tone="accent"
-                    wary
-                    onPress={() => {
-                      dispatch(playComparison(target, answerId));
-                      setTapped(pair);
-                    }}
-                  />
+                  <View style={styles.compare}>
+                    <Button
+                      title="Compare"
+                      label={`Compare ${getItem(itemId).spoken} with ${getItem(answerId).spoken}`}
+                      icon={heardId ? 'volume-high' : 'play'}
+                      tone="accent"
+                      wary
+                      onPress={() => {
+                        dispatch(playComparison(target, answerId));
+                        setTapped(pair);
+                      }}
+                    />
+                  </View>
                 </Row>
                 {pair === tapped && (
                   <SoundNotice retry="Tap Compare to try again." />
@@ -80,5 +82,6 @@ export function MissedList({ missed }) {
 const styles = StyleSheet.create({
   sound: { gap: 4 },
   confusion: { rowGap: 4 },
+  compare: { minWidth: 120 },
   words: { flexGrow: 1 },
 });

@@ -14,10 +14,14 @@ import { tellApart } from './tellingApart';
 /** @param {{pair: import('../../redux/drill/missed').Pair}} props */
 export function PairCard({ pair }) {
   const dispatch = useAppDispatch();
-  const { cost, pool, mode } = pair;
+  const { cost, isWhole, pool, mode } = pair;
   return (
     <Card style={useStyles().card}>
-      <Heading>One pair cost you {cost} answers</Heading>
+      <Heading>
+        {isWhole
+          ? 'How to tell them apart'
+          : `One pair cost you ${cost} answers`}
+      </Heading>
       <Text tone="muted">{tellApart(pair, useNames())}</Text>
       <ButtonRow>
         {pool.itemIds.map(getItem).map(({ id, name, spoken }) => (

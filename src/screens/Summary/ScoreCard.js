@@ -11,7 +11,7 @@ import { useNames } from '../words/names';
 
 const VERDICTS = /** @type {const} */ ({
   passed: { title: 'Lesson passed', tone: 'right' },
-  failed: { title: 'Below the pass mark', tone: 'warm' },
+  failed: { title: 'Not there yet', tone: 'ink' },
   standing: { title: 'Your pass stands', tone: 'right' },
   practice: { title: 'Practice done', tone: 'accent' },
 });
@@ -67,7 +67,7 @@ export function ScoreCard({ run: { session, plan, lessonsBefore }, outcome }) {
       )}
       {verdict === 'failed' && outcome && (
         <Text tone="muted" centered>
-          You need {outcome.correctToPass} to pass
+          {outcome.correctToPass - correct} more would pass
         </Text>
       )}
     </Card>

@@ -32,18 +32,21 @@ export function SummaryScreen({ navigation, route }) {
   const failed = outcome?.isPassed === false ? outcome.lesson : null;
   const pair = failed && pairIn(run);
   const onward = useOnward(plan, outcome, pair);
+  const offersPair = pair?.isWhole === false;
   const missed = missedSounds(run);
   const others = missed.filter(
     ({ itemId }) => !pair?.pool.itemIds.includes(itemId),
   );
 
   const exits = (
-    <ButtonRow minWidth={pair ? 84 : 112}>
-      {pair && <Button title="Try again" wary onPress={() => start(plan)} />}
+    <ButtonRow isUneven={offersPair}>
+      {offersPair && (
+        <Button title="Try again" wary onPress={() => start(plan)} />
+      )}
       {missed.length > 0 && (
         <Button
           title="Retry missed"
-          icon={pair ? undefined : 'refresh'}
+          icon={offersPair ? undefined : 'refresh'}
           wary
           onPress={() =>
             start({ ...retryPlan(run), backTo: failed?.id ?? plan.backTo })

@@ -47,7 +47,7 @@ test('a fail says what it takes, and unlocks nothing', async () => {
   await openApp();
   await finishLesson(15);
   expect(screen.getByText('75% accuracy')).toBeVisible();
-  expect(screen.getByText('You need 16 to pass')).toBeVisible();
+  expect(screen.getByText('1 more would pass')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Next lesson' })).toBeNull();
   expect(screen.queryByText('Lesson unlocked')).toBeNull();
 });

@@ -66,6 +66,17 @@ test.each([
   },
 );
 
+test('a failed lesson of two sounds says how to tell them apart, and recommends Try again', async () => {
+  await openWithPremium(storageReadyFor('lesson-81'));
+  await finishLesson(12);
+  expect(screen.getByText('4 more would pass')).toBeVisible();
+  expect(
+    screen.getByText(/^The major third is 1 semitone wider/),
+  ).toBeVisible();
+  expect(screen.queryByText('Practise these two')).toBeNull();
+  expect(screen.getAllByLabelText('Try again')).toHaveLength(1);
+});
+
 test('a fail by skips recommends Try again, folds the misses away, and its retries lead back', async () => {
   await openApp();
   await startLesson();
@@ -95,7 +106,7 @@ test.each([17, 10])(
     await playRounds({ right, wrong: 20 - right });
     expect(screen.getByText('Your pass stands')).toBeVisible();
     expect(screen.getByText('Your best here is still 95%')).toBeVisible();
-    expect(screen.queryByText(/to pass$/)).toBeNull();
+    expect(screen.queryByText(/would pass$/)).toBeNull();
   },
 );
 

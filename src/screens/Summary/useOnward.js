@@ -23,7 +23,7 @@ export function useOnward(plan, outcome, pair) {
       ? { title: 'Back to the lesson', plan: lessonPlan(lesson) }
       : null;
   }
-  if (pair) {
+  if (pair && !pair.isWhole) {
     return {
       title: 'Practise these two',
       plan: { ...pairPlan(pair), backTo: outcome.lesson.id },
