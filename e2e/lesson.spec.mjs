@@ -122,10 +122,12 @@ test('check 2: a falling guess and its answer play back from the same first note
   const prompt = await hear();
   const fall = prompt[0] - prompt[1] === 1 ? 4 : 1;
   await button(page, nameInterval([fall, 0])).click();
-  await expect(page.getByText(`It was ${nameInterval(prompt)}`)).toHaveCSS(
-    'color',
-    'rgb(194, 51, 43)',
-  );
+  await expect(
+    page.getByText(`It was a ${nameInterval(prompt)}`),
+  ).toBeVisible();
+  await expect(
+    page.getByText(`You said a ${nameInterval([fall, 0])}`),
+  ).toHaveCSS('color', 'rgb(194, 51, 43)');
 
   await button(page, 'Play your guess').click();
   expect(await hear()).toEqual([prompt[0], prompt[0] - fall]);
