@@ -3,12 +3,22 @@ export const QUARTER = 12;
 export const HALF = 2 * QUARTER;
 export const WHOLE = 4 * QUARTER;
 
+/** In ticks. */
+export const METRES = {
+  '2/4': { bar: 24, beat: 12 },
+  '3/4': { bar: 36, beat: 12 },
+  '4/4': { bar: 48, beat: 12 },
+  '6/8': { bar: 36, beat: 18 },
+};
+
+/** @typedef {keyof typeof METRES} Metre */
+
 /**
  * Notes that start and end together. One with none is a rest.
  * @typedef {object} Event
  * @property {import('./notes').Note[]} notes Low to high.
  * @property {number} ticks
- * @property {string} [degree] Of one note in a key.
+ * @property {string} [degree] Of one note in a key, or of a chord's bass where that is asked.
  * @property {string} [numeral] Of a chord in a key.
  */
 
@@ -18,6 +28,8 @@ export const WHOLE = 4 * QUARTER;
  * @property {Event[]} events
  * @property {number} bpm In quarter notes.
  * @property {import('./keys').Key} [key]
+ * @property {Metre} [metre] Without one it has no bars.
+ * @property {number} [pickup] The ticks before its first bar line, if it starts within a bar.
  * @property {boolean} [isUnpitched] Its one pitch means nothing, and is not shown.
  */
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
+import { unplayableIn } from '../../../../testing/unplayable';
 import { ITEMS } from '../../catalogue/catalogue';
 import { findLesson } from '../../catalogue/lessons';
-import { unplayableIn } from '../../exercises/dictation/faults';
 import { TRAITS } from '../../catalogue/tracks';
 import { practisedIn } from '../../progress/practised';
 import { rankWeakest } from '../../progress/weakSpots';

@@ -40,16 +40,18 @@ export const isInStyle = (numeral, style, quality) =>
   numeral in MOVES[style][quality];
 
 /**
- * A line of numerals from the tonic chord, that holds a target after its first.
+ * A line of numerals from the tonic chord, that holds one of some targets after its first.
  * Each chord is weighed by its chance of leading to such a line. That gives the
  * odds of redrawing until the target appears, with no dead end to search.
  * @param {{numerals: string[], length: number, style: Style, quality: Quality}} line
- * @param {string} target
+ * @param {string[]} targets
  * @returns {import('./search').Rules<string>}
  */
-export function chordLineRules({ numerals, length, style, quality }, target) {
+export function chordLineRules({ numerals, length, style, quality }, targets) {
   // A target of another style or key is in no line, and nothing need be weighed.
-  const chords = isInStyle(target, style, quality) ? numerals : [];
+  const chords = targets.some(each => isInStyle(each, style, quality))
+    ? numerals
+    : [];
   /** @type {Map<string, Option[]>} */
   const known = new Map();
 
@@ -68,7 +70,7 @@ export function chordLineRules({ numerals, length, style, quality }, target) {
     const total = sumOf(followers.map(next => weights[next]));
     return followers
       .map(next => {
-        const holds = hasTarget || next === target;
+        const holds = hasTarget || targets.includes(next);
         const chance =
           left === 1
             ? Number(holds)
@@ -94,7 +96,7 @@ export function chordLineRules({ numerals, length, style, quality }, target) {
         : optionsOf(
             line[line.length - 1],
             length - line.length,
-            line.includes(target, 1),
+            targets.some(each => line.includes(each, 1)),
           ),
   };
 }

@@ -73,9 +73,9 @@ export function drawLine(rules, random) {
  * Any line at all, the same each time. Trying a wanted value first keeps the search short.
  * @template Value
  * @param {Rules<Value>} rules
- * @param {(value: Value) => boolean} isWanted
+ * @param {(value: Value) => boolean} [isWanted]
  */
-export function findLine(rules, isWanted) {
+export function findLine(rules, isWanted = () => false) {
   /** @param {Value[]} line */
   function optionsAfter(line) {
     const options = rules.optionsAfter(line);
