@@ -1,7 +1,7 @@
 import { PitchDetector } from 'pitchy';
 import { readFileSync } from 'node:fs';
 import { partialAt } from '../testing/acoustics.mjs';
-import { identify, identifyInKey } from '../testing/identify.mjs';
+import { identify, identifyInKey, keyLengthIn } from '../testing/identify.mjs';
 
 const ITEMS = JSON.parse(
   readFileSync('src/redux/catalogue/items.json', 'utf8'),
@@ -9,7 +9,7 @@ const ITEMS = JSON.parse(
 
 /**
  * Runs in the page before the app: records all that reaches the speaker, and
- * when each note was started. It knows nothing of the app's state.
+ * when each note starts and ends. It knows nothing of the app's state.
  */
 export function installMicrophone() {
   const recorder = `registerProcessor('recorder', class extends AudioWorkletProcessor {
@@ -19,7 +19,7 @@ export function installMicrophone() {
     }
   })`;
   const chunks = [];
-  const microphone = { noteStarts: [], context: null };
+  const microphone = { noteStarts: [], endsByStart: {}, context: null };
   window.microphone = microphone;
   let input;
 
@@ -34,6 +34,7 @@ export function installMicrophone() {
   const { start } = window.AudioBufferSourceNode.prototype;
   window.AudioBufferSourceNode.prototype.start = function (when, ...rest) {
     microphone.noteStarts.push(when);
+    microphone.endsByStart[when] = when + this.buffer.duration;
     start.call(this, when, ...rest);
   };
 
@@ -143,8 +144,30 @@ export const EASY_LISTENING = {
   }),
 };
 
-/** At that tempo, only a key's last chord and its pause keep the next note waiting so long. */
-const AFTER_A_KEY_SECONDS = 1.2;
+/** What `notesIn` needs. It barely hears the edges, which may lie outside a short note. */
+const WINDOW_SECONDS = 0.26;
+const ATTACK_SECONDS = 0.05;
+
+/** The notes of an onset, heard past their attack, or in their middle if they are short. */
+async function hearOnset(page, { start, end }) {
+  const spare = end - start - WINDOW_SECONDS;
+  const from = start + Math.min(ATTACK_SECONDS, spare / 2);
+  return notesIn(await record(page, from, from + WINDOW_SECONDS));
+}
+
+/** Waits for the next sound, and gives each of its onsets with its number of notes. */
+async function nextOnsets(page) {
+  await page.waitForFunction(() => window.microphone.noteStarts.length > 0);
+  return page.evaluate(() => {
+    const { noteStarts, endsByStart } = window.microphone;
+    const starts = noteStarts.splice(0);
+    return [...new Set(starts)].map(start => ({
+      voices: starts.filter(each => each === start).length,
+      start,
+      end: endsByStart[start],
+    }));
+  });
+}
 
 /** The sounds that have a button, whether or not it is open yet. */
 async function choicesShown(page) {
@@ -156,14 +179,11 @@ async function choicesShown(page) {
 
 /** Listens to the whole of the next prompt and its key, and gives the answer to each of its parts. */
 export async function hearAnswers(page) {
-  await page.waitForFunction(() => window.microphone.noteStarts.length > 0);
-  const starts = [...new Set(await forgetNotes(page))];
-  const keyEnd = starts.findIndex(
-    (start, i) => starts[i + 1] - start > AFTER_A_KEY_SECONDS,
-  );
+  const onsets = await nextOnsets(page);
+  const keyEnd = keyLengthIn(onsets) - 1;
   const steps = [];
-  for (const start of starts.slice(Math.max(0, keyEnd))) {
-    steps.push(notesIn(await record(page, start + 0.05, start + 0.31)));
+  for (const onset of onsets.slice(Math.max(0, keyEnd))) {
+    steps.push(await hearOnset(page, onset));
   }
   const choices = await choicesShown(page);
   const heard =

@@ -46,6 +46,20 @@ const areChords = (steps, numerals, tonic, overtones) =>
   steps.length === numerals.length &&
   steps.every((pitches, i) => isChord(pitches, numerals[i], tonic, overtones));
 
+/** Longer than any gap among a question's own chords. */
+const PAUSE_SECONDS = 0.4;
+
+/**
+ * How many onsets set a key, of some `{voices, start, end}`. A key is chords and then
+ * a pause, so no length of a melody's notes or rests can be taken for it.
+ */
+export const keyLengthIn = onsets =>
+  1 +
+  onsets.findIndex(
+    ({ voices, end }, i) =>
+      voices > 1 && onsets[i + 1]?.start - end > PAUSE_SECONDS,
+  );
+
 /** Notes all together, or one at a time in one direction, as steps above the lowest. */
 function shapeOf(steps) {
   const heard = steps.flat();

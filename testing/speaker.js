@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { midiOf } from './acoustics.mjs';
+import { keyLengthIn } from './identify.mjs';
 
 const pitchesFound = new WeakMap();
 
@@ -64,11 +65,12 @@ export const speaker = {
     const all = speaker.lastSteps();
     const onsets = [...new Set(sources.map(source => source.startsAt))];
     const endOf = onset => sources.find(each => each.startsAt === onset).endsAt;
-    const split = Math.max(
-      0,
-      onsets.findIndex(
-        (onset, i) => i > 0 && onset - endOf(onsets[i - 1]) > 0.4,
-      ),
+    const split = keyLengthIn(
+      onsets.map((start, i) => ({
+        voices: all[i].length,
+        start,
+        end: endOf(start),
+      })),
     );
     return {
       key: all.slice(0, split),
