@@ -1,7 +1,8 @@
-/** The rules of melodies and chord lines in docs/music.md, written apart from the generators. */
+/** Which selections make a line, written apart from the generators. */
 import items from '../src/redux/catalogue/items.json';
 import chordMoves from '../src/redux/music/lines/chordMoves.json';
 import { cadenceOf } from './harmonyTeacher';
+import { movesOf } from './melodyTeacher';
 
 const { abs, max, min } = Math;
 const mod12 = semitones => ((semitones % 12) + 12) % 12;
@@ -10,11 +11,8 @@ const ITEMS = Object.fromEntries(items.map(item => [item.id, item]));
 const MOVES = [0, 1, 2, 3, 4, 5, 7, 8, 9];
 const NO_ENDINGS = ['II', 'III'];
 
-export const movesOf = places =>
-  places.slice(1).map((place, i) => place - places[i]);
-
-/** Whether some semitones from the tonic are a melody, or the start of one. */
-export function isMelody(places, [low, high] = [-5, 12]) {
+/** Whether some semitones from the tonic were a melody in release 0.3.2, or the start of one. */
+function isMelody(places, [low, high] = [-5, 12]) {
   const moves = movesOf(places);
   const isLeAndTi = (a, b) =>
     min(mod12(a), mod12(b)) === 8 && max(mod12(a), mod12(b)) === 11;
@@ -30,7 +28,10 @@ export function isMelody(places, [low, high] = [-5, 12]) {
   );
 }
 
-/** Whether any melody of a pool holds a degree. It grows outwards from that note. */
+/**
+ * Whether release 0.3.2 had a melody of a pool that holds a degree. It grows outwards
+ * from that note. Presets were saved by this rule, so it is never edited.
+ */
 export function hasMelodyWith({ itemIds, length }, targetId) {
   const placesOf = id =>
     [-12, 0, 12].map(octave => ITEMS[id].semitones[0] + octave);

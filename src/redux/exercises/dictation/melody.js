@@ -1,37 +1,32 @@
 import { getItem } from '../../catalogue/catalogue';
 import { degreeEvent } from '../../music/keys';
 import { degreesLike } from '../../music/lines/degreesLike';
-import { melodyRules } from '../../music/lines/melody';
-import { drawLine, findLine } from '../../music/lines/search';
-import { HALF, QUARTER } from '../../music/passage';
+import { drawMelody, reachableDegrees } from '../../music/lines/melody';
+import { QUARTER } from '../../music/passage';
 import { keyOf } from '../keyFrame';
-
-/** @typedef {import('../shapes').Pool} Pool */
-/** @typedef {import('../../music/lines/melody').Note} Note */
 
 const USUAL_LENGTH = 4;
 const USUAL_RANGE = [-5, 12];
+const MOST_NOTES_A_SECOND = 4;
 
 /** @param {string} itemId */
 export const degreeOf = itemId => getItem(itemId).formula;
 
-/**
- * @param {Pool} pool
- * @param {string} itemId
- * @param {import('../../music/keys').Quality} quality
- * @returns {import('../../music/lines/search').Rules<Note>}
- */
-const rulesFor = (
-  { itemIds, length = USUAL_LENGTH, range = USUAL_RANGE },
-  itemId,
-  quality,
-) => ({
-  ...melodyRules(
-    { degrees: itemIds.map(degreeOf), length, range, quality },
-    degreeOf(itemId),
-  ),
-  accepts: line => line.some(note => note.degree === degreeOf(itemId)),
+/** @param {import('../shapes').Pool} pool */
+const materialOf = ({ itemIds, range = USUAL_RANGE }) => ({
+  degrees: itemIds.map(degreeOf),
+  range,
 });
+
+/**
+ * The tempo, slowed if the shortest note would be too quick to take down.
+ * @param {import('../../music/passage').Event[]} events
+ * @param {number} bpm
+ */
+function unhurried(events, bpm) {
+  const shortest = Math.min(...events.map(event => event.ticks));
+  return Math.min(bpm, (60 * MOST_NOTES_A_SECOND * shortest) / QUARTER);
+}
 
 /**
  * A part for each note of a passage in a key.
@@ -49,18 +44,26 @@ export const partsOf = ({ events }, itemIds) =>
 /** @type {import('./lineForm').LineForm} */
 export const melody = {
   draw({ pool, itemId }, key, { random, settings }) {
-    const line = drawLine(rulesFor(pool, itemId, key.quality), random);
-    if (!line) {
+    const material = materialOf(pool);
+    const drawn = drawMelody(
+      {
+        ...material,
+        quality: key.quality,
+        target: degreeOf(itemId),
+        length: pool.length ?? USUAL_LENGTH,
+      },
+      random,
+    );
+    if (!drawn) {
       throw new Error(`No line of ${pool.itemIds} holds ${itemId}`);
     }
-    const events = line.map((note, i) =>
-      degreeEvent(key, note, i === line.length - 1 ? HALF : QUARTER),
-    );
-    const passage = { events, bpm: settings.tempoBpm, key };
+    const events = drawn.notes.map(note => degreeEvent(key, note, note.ticks));
+    const bpm = unhurried(events, settings.tempoBpm);
+    const passage = { events, bpm, key, metre: drawn.metre };
     return {
       passage,
       parts: partsOf(passage, pool.itemIds),
-      range: pool.range ?? USUAL_RANGE,
+      range: material.range,
     };
   },
 
@@ -75,16 +78,8 @@ export const melody = {
   },
 
   faultIn(pool) {
-    const { keys = ['major'] } = pool;
-    const itemIds = pool.itemIds.filter(id =>
-      keys.some(
-        quality =>
-          !findLine(
-            rulesFor(pool, id, quality),
-            note => note.degree === degreeOf(id),
-          ),
-      ),
-    );
+    const reachable = reachableDegrees(materialOf(pool));
+    const itemIds = pool.itemIds.filter(id => !reachable.has(degreeOf(id)));
     return itemIds.length > 0 ? { kind: 'unreachable', itemIds } : null;
   },
 };

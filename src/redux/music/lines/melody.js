@@ -1,107 +1,106 @@
-import { heightsOf } from '../degrees';
-import { pitchClassOf } from '../notes';
+import { seededRandom } from '../../base/random';
+import { notesOf } from './melodyMoves';
+import { HARMONY, LEAPS, REPEATS, SHAPE, TENDENCIES } from './melodyRules';
+import { createSearch } from './melodySearch';
 
-/** The weights come from 219 public-domain tunes of the Open Hymnal Project. */
-
-/** By semitones, from a repeated note to a major sixth. */
-const MOVE_WEIGHTS = [5, 16, 16, 6, 4, 3, 0, 1, 0.3, 0.3];
-const WIDEST_SPAN = 12;
-const LEAP = 5;
-
-const [DO, RE, SOL, LE, TI] = [0, 2, 7, 8, 11];
-const THIRDS = { major: 4, minor: 3 };
-
-/** @typedef {{degree: string, height: number}} Note Its height is in semitones from the tonic. */
-
-/** @param {number} move */
-const isStep = move => move !== 0 && Math.abs(move) <= 2;
-
-/** @type {(from: number, to: number) => boolean} */
-const isLeToTi = (from, to) =>
-  pitchClassOf(from) === LE && pitchClassOf(to) === TI;
+/** @typedef {import('./melodySearch').Rules} Rules */
 
 /**
- * How well a note follows some others, by its move alone.
- * @param {number[]} places At least one.
- * @returns {(next: number) => number}
+ * @typedef {object} Material
+ * @property {string[]} degrees
+ * @property {number[]} range The lowest and highest note, in semitones from the tonic.
+ * @property {import('../keys').Quality} quality
+ * @property {string} target A degree that it must hold.
  */
-function moveWeigher(places) {
-  const count = places.length;
-  const last = places[count - 1];
-  const before = last - places[count - 2];
-  const lowest = Math.max(...places) - WIDEST_SPAN;
-  const highest = Math.min(...places) + WIDEST_SPAN;
-  const hasRepeated = places.some((place, i) => place === places[i + 1]);
-  return next => {
-    const move = next - last;
-    const weight = MOVE_WEIGHTS[Math.abs(move)];
-    const isBarred =
-      !weight ||
-      next < lowest ||
-      next > highest ||
-      (move === 0 && hasRepeated) ||
-      (next === places[count - 2] && last === places[count - 3]) ||
-      isLeToTi(last, next) ||
-      isLeToTi(next, last);
-    if (isBarred) {
-      return 0;
-    }
-    const carriesOn = move * before > 0;
-    return (
-      weight *
-      (carriesOn && isStep(move) && isStep(before) ? 2 : 1) *
-      (move === 1 && pitchClassOf(last) === TI ? 2 : 1) *
-      (carriesOn && Math.abs(before) >= LEAP ? 0.5 : 1)
-    );
-  };
-}
+
+/** @typedef {Material & import('./melodyRhythm').Size} Brief */
 
 /**
- * How well a degree suits its place in the melody.
- * @param {number} degree In semitones.
- * @param {number} third Of the key.
- * @param {'first' | 'middle' | 'last'} position
+ * @typedef {object} Melody
+ * @property {import('../passage').Metre} metre
+ * @property {{degree: string, height: number, ticks: number}[]} notes They fill their bars, and span an octave at most.
  */
-function degreeWeight(degree, third, position) {
-  const isInTriad = degree === DO || degree === third || degree === SOL;
-  if (position === 'last') {
-    return degree === DO ? 6 : isInTriad || degree === RE ? 3 : 0.5;
-  }
-  return isInTriad ? (position === 'first' ? 3 : 1.5) : 1;
-}
+
+/** @type {Record<string, Rules['endingWeight']>} */
+const ENDS = {
+  inACadence: (note, harmony) => harmony.endings[note.tone] ?? 0,
+  anywhere: () => 1,
+  onTheTarget: (note, _harmony, target) => Number(note.degree === target),
+};
+
+const TONAL = [...HARMONY, ...TENDENCIES, ...LEAPS, ...REPEATS];
 
 /**
- * @param {{degrees: string[], length: number, range: number[], quality: import('../keys').Quality}} melody
- * @param {string} target
- * @returns {import('./search').Rules<Note>}
+ * All the rules, and then fewer and fewer, for degrees that cannot keep them.
+ * The last cannot fail: it starts from the target, and can always go back the way it came.
+ * @type {Rules[]}
  */
-export function melodyRules({ degrees, length, range, quality }, target) {
-  // A target outside the range would be searched for through every melody.
-  const playable = heightsOf(target, range).length > 0 ? degrees : [];
-  const notes = playable.flatMap(degree =>
-    heightsOf(degree, range).map(height => ({ degree, height })),
+const RELAXING = [
+  { moves: TONAL, lines: SHAPE, endingWeight: ENDS.inACadence, effort: 150 },
+  { moves: TONAL, endingWeight: ENDS.inACadence, effort: 40 },
+  {
+    moves: [...HARMONY, ...LEAPS, ...REPEATS],
+    endingWeight: ENDS.inACadence,
+    effort: 40,
+  },
+  { moves: [...LEAPS, ...REPEATS], endingWeight: ENDS.anywhere, effort: 40 },
+  { moves: REPEATS, endingWeight: ENDS.anywhere, effort: 40 },
+  { moves: [], endingWeight: ENDS.onTheTarget, effort: 1 },
+];
+
+/** Rules that leave fewer melodies than this would have them learnt by heart. */
+const FEWEST_MELODIES = 10;
+
+/** @type {Map<string, Rules[]>} */
+const stepsByBrief = new Map();
+
+/**
+ * `RELAXING` from its first step that leaves enough melodies in a fixed sample.
+ * Two degrees may never do, and still keep the last two steps.
+ * @param {Brief} brief
+ */
+function sampleSteps(brief) {
+  const search = createSearch(brief, seededRandom(1));
+  const met = new Set();
+  /** @param {import('./melodyMoves').Note[]} line */
+  const makesEnough = line =>
+    met.add(`${line.map(note => note.degree)}`).size >= FEWEST_MELODIES;
+  const first = RELAXING.slice(0, -2).findIndex(rules =>
+    search(rules, makesEnough),
   );
-  return {
-    length,
-    optionsAfter(line) {
-      const moveWeight =
-        line.length === 0
-          ? () => 1
-          : moveWeigher(line.map(note => note.height));
-      const position =
-        line.length === 0
-          ? 'first'
-          : line.length === length - 1
-            ? 'last'
-            : 'middle';
-      return notes
-        .map(value => ({
-          value,
-          weight:
-            moveWeight(value.height) *
-            degreeWeight(pitchClassOf(value.height), THIRDS[quality], position),
-        }))
-        .filter(option => option.weight > 0);
-    },
-  };
+  return RELAXING.slice(first < 0 ? -2 : first);
+}
+
+/** @param {Brief} brief */
+function stepsFor(brief) {
+  const { degrees, range, quality, length, bars } = brief;
+  const id = `${degrees} ${range} ${quality} ${length} ${bars}`;
+  const steps = stepsByBrief.get(id) ?? sampleSteps(brief);
+  stepsByBrief.set(id, steps);
+  return steps;
+}
+
+/**
+ * The degrees that can be a melody's target, whatever its key and size.
+ * @param {Pick<Material, 'degrees' | 'range'>} material
+ */
+export const reachableDegrees = ({ degrees, range }) =>
+  new Set(notesOf(degrees, range).map(note => note.degree));
+
+/**
+ * A melody that holds its target. It is null only if the target is not reachable.
+ * @param {Brief} brief
+ * @param {import('../../base/random').Random} random
+ */
+export function drawMelody(brief, random) {
+  const search = createSearch(brief, random);
+  for (const rules of stepsFor(brief)) {
+    const melody = search(rules, line =>
+      line.some(note => note.degree === brief.target),
+    );
+    if (melody) {
+      return melody;
+    }
+  }
+  return null;
 }

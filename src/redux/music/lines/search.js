@@ -70,21 +70,11 @@ export function drawLine(rules, random) {
 }
 
 /**
- * Any line at all, the same each time. Trying a wanted value first keeps the search short.
+ * Any line at all, the same each time.
  * @template Value
  * @param {Rules<Value>} rules
- * @param {(value: Value) => boolean} [isWanted]
  */
-export function findLine(rules, isWanted = () => false) {
-  /** @param {Value[]} line */
-  function optionsAfter(line) {
-    const options = rules.optionsAfter(line);
-    return options
-      .filter(option => isWanted(option.value))
-      .concat(options.filter(option => !isWanted(option.value)));
-  }
-  return searchLine({ ...rules, optionsAfter }, () => 0);
-}
+export const findLine = rules => searchLine(rules, () => 0);
 
 /**
  * The line that costs least, of those that `optionsAfter` allows (Viterbi's method).
