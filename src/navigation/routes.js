@@ -12,7 +12,7 @@
  *   Insights: undefined,
  *   Settings: undefined,
  *   Paywall: undefined,
- *   Policy: {policy: 'terms' | 'privacy'},
+ *   Policy: {policy: keyof typeof import('../screens/Paywall/policies').POLICIES},
  * }} Routes
  */
 

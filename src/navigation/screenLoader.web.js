@@ -1,5 +1,6 @@
 import { Suspense, use } from 'react';
 import { NotLoaded } from '../screens/Crash/NotLoaded';
+import { loadVexFlow } from '../screens/shared/staff/vexflow';
 
 /** @typedef {typeof import('./laterScreens').LATER_SCREENS} Screens */
 
@@ -8,10 +9,13 @@ let loading;
 /** @type {Screens | undefined} */
 let loaded;
 
-/** Fetches every other screen in one go, after which the app needs no network. */
+/** Fetches every other screen in one go and then the staff's library, after which the app needs no network. */
 export const loadScreens = () =>
   (loading ??= import('./laterScreens').then(
-    ({ LATER_SCREENS }) => (loaded = LATER_SCREENS),
+    ({ LATER_SCREENS }) => {
+      loadVexFlow();
+      return (loaded = LATER_SCREENS);
+    },
     () => null,
   ));
 

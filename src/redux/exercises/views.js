@@ -6,8 +6,8 @@
 /** @typedef {import('./shapes').Explanation} Base */
 
 /**
- * The answer's notes, with those that a guess lacked and those that it added.
- * @typedef {{notes: Note[], lacked: Note[], added: Note[]}} Comparison
+ * The answer as it sounds, its notes and a guess's, and those that the guess lacked and added.
+ * @typedef {{passage: Passage, notes: Note[], guessed: Note[], lacked: Note[], added: Note[]}} Comparison
  */
 
 /**

@@ -24,6 +24,9 @@ export const NAMINGS = /** @type {const} */ ({
   inversions: ['figures', 'letters'],
 });
 
+/** What a result and a sound's page show notes on. */
+export const NOTE_VIEWS = /** @type {const} */ (['keys', 'staff']);
+
 export const LIMITS = {
   tempoBpm: { min: 60, max: 160, step: 5 },
   volume: { min: 0, max: 1, step: 0.05 },
@@ -41,6 +44,7 @@ export const SettingsSchema = v.object({
   noteNames: v.optional(v.picklist(NAMINGS.noteNames), 'letters'),
   minorStart: v.optional(v.picklist(NAMINGS.minorStart), 'do'),
   inversions: v.optional(v.picklist(NAMINGS.inversions), 'figures'),
+  noteView: v.optional(v.picklist(NOTE_VIEWS), 'keys'),
 });
 
 /** @typedef {v.InferOutput<typeof SettingsSchema>} Settings */
@@ -57,6 +61,7 @@ export const DEFAULT_SETTINGS = {
   noteNames: 'letters',
   minorStart: 'do',
   inversions: 'figures',
+  noteView: 'keys',
 };
 
 const settingsSlice = createSlice({

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Card } from '../../components/layout/Card';
@@ -17,8 +18,10 @@ import { exampleOf, explain } from '../../redux/exercises/exercises';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { playExample } from '../../redux/examples/examples';
 import { ExampleKeys } from '../shared/ExampleKeys';
+import { ExampleStaff } from '../shared/ExampleStaff';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { TuneButton } from '../shared/TuneButton';
+import { KeysOrStaff, useIsStaffChosen } from '../shared/staff/KeysOrStaff';
 import { useNames } from '../words/names';
 import { namesOf } from '../words/soundNames';
 import { TRACK_LOOKS } from '../words/tracks';
@@ -39,6 +42,9 @@ export function SoundScreen({ navigation, route }) {
   const solfege = names.solfege(item, example.lead?.key.quality);
   const isShort = useIsShort();
   const isLargeText = useIsLargeText();
+  const { isUnpitched } = example.passage;
+  const showsStaff = useIsStaffChosen() || isUnpitched;
+  const [played, setPlayed] = useState(shown.mode);
   useSilenceOnLeaving();
 
   const playButtons = (
@@ -50,7 +56,10 @@ export function SoundScreen({ navigation, route }) {
           label={modes.length > 1 ? `Play ${mode}` : 'Play'}
           icon="play"
           filled
-          onPress={() => dispatch(playExample({ itemId: item.id, mode }))}
+          onPress={() => {
+            dispatch(playExample({ itemId: item.id, mode }));
+            setPlayed(mode);
+          }}
         />
       ))}
     </ButtonRow>
@@ -91,7 +100,12 @@ export function SoundScreen({ navigation, route }) {
             </Text>
           )}
         </View>
-        <ExampleKeys example={shown} height={isShort ? 72 : 110} />
+        {!isUnpitched && <KeysOrStaff />}
+        {showsStaff ? (
+          <ExampleStaff example={{ ...shown, mode: played }} />
+        ) : (
+          <ExampleKeys example={shown} height={isShort ? 72 : 110} />
+        )}
         <Formula item={item} example={example} />
         {tunesOf(item.id).map(tune => (
           <TuneButton

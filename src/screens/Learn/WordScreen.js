@@ -6,7 +6,9 @@ import { Text } from '../../components/look/Text';
 import { playExample } from '../../redux/examples/examples';
 import { useAppDispatch } from '../../redux/app/hooks';
 import { ExampleKeys } from '../shared/ExampleKeys';
+import { ExampleStaff } from '../shared/ExampleStaff';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
+import { KeysOrStaff, useIsStaffChosen } from '../shared/staff/KeysOrStaff';
 import { namesOf } from '../words/soundNames';
 import { useSilenceOnLeaving } from '../shared/useSound';
 import { useNames } from '../words/names';
@@ -18,6 +20,7 @@ export function WordScreen({ navigation, route }) {
   const { title, text, syllables, examples } = route.params.word;
   const more = syllables?.[names.hasSyllables ? names.minorStart : 'none'];
   const [shown, setShown] = useState(examples[0]);
+  const isStaffChosen = useIsStaffChosen();
   useSilenceOnLeaving();
   return (
     <Screen header={<BackHeader title={title} onBack={navigation.goBack} />}>
@@ -30,8 +33,14 @@ export function WordScreen({ navigation, route }) {
         {more && <Text>{more}</Text>}
       </Card>
       <Card>
-        <Text variant="label">{namesOf(shown).shown}</Text>
-        <ExampleKeys example={shown} height={72} />
+        <KeysOrStaff>
+          <Text variant="label">{namesOf(shown).shown}</Text>
+        </KeysOrStaff>
+        {isStaffChosen ? (
+          <ExampleStaff example={shown} />
+        ) : (
+          <ExampleKeys example={shown} height={72} />
+        )}
         {examples.map(example => (
           <Button
             key={example.title}

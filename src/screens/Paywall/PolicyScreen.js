@@ -1,5 +1,6 @@
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { Fold } from '../../components/controls/Fold';
 import { Heading } from '../../components/look/Heading';
 import { BackHeader, Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/look/Text';
@@ -7,7 +8,8 @@ import { POLICIES, POLICY_LINKS } from './policies';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Policy'>} props */
 export function PolicyScreen({ navigation, route }) {
-  const { title, sections } = POLICIES[route.params.policy];
+  /** @type {{title: string, sections: Record<string, string>, licences?: Record<string, string[]>}} */
+  const { title, sections, licences = {} } = POLICIES[route.params.policy];
   const link = POLICY_LINKS[route.params.policy];
   return (
     <Screen header={<BackHeader title={title} onBack={navigation.goBack} />}>
@@ -16,6 +18,15 @@ export function PolicyScreen({ navigation, route }) {
           <Heading>{heading}</Heading>
           <Text tone="muted">{words}</Text>
         </View>
+      ))}
+      {Object.entries(licences).map(([name, paragraphs]) => (
+        <Fold key={name} title={name} icon="document-text-outline">
+          {paragraphs.map(paragraph => (
+            <Text key={paragraph} variant="caption" tone="muted">
+              {paragraph}
+            </Text>
+          ))}
+        </Fold>
       ))}
       {link && (
         <Button title="Read online" onPress={() => Linking.openURL(link)} />

@@ -3,11 +3,12 @@ import {
   PREMIUM_LESSONS,
   allOf,
 } from '../shared/premium/premiumCounts';
+import licences from './licences.json';
 
 /**
  * Where the owner publishes the policies. The app shows its own copies offline,
  * and links to these once they are filled in.
- * @type {Record<'terms' | 'privacy', string | null>}
+ * @type {Record<string, string | null>}
  */
 export const POLICY_LINKS = { terms: null, privacy: null };
 
@@ -44,6 +45,19 @@ export const POLICIES = {
         'The app asks the store for prices and for what you have bought, and makes no other network call. The store handles payment under its own privacy policy, and the app never sees your payment details.',
       'Deleting your data':
         'Reset all progress, in Settings, deletes your practice and presets. Deleting the app removes everything but the backups that you saved, which are yours to delete.',
+    },
+  },
+  credits: {
+    title: 'Credits',
+    sections: {
+      Bravura:
+        'The clefs, notes and other signs on the staff are from Bravura, a music font by Steinberg Media Technologies GmbH.',
+      VexFlow:
+        'The staff is drawn by VexFlow, by Mohit Muthanna Cheppudira and its contributors.',
+    },
+    licences: {
+      'Bravura’s licence': licences.bravura,
+      'VexFlow’s licence': licences.vexflow,
     },
   },
 };

@@ -22,7 +22,9 @@ function compare(answer, guess, span) {
   const without = (notes, others) =>
     notes.filter(a => !others.some(b => (a.midi - b.midi) % span === 0));
   return {
+    passage: answer,
     notes: right,
+    guessed: wrong,
     lacked: without(right, wrong),
     added: without(wrong, right),
   };

@@ -1,19 +1,33 @@
 import { useState } from 'react';
 import { EvenGrid } from '../../../components/layout/EvenGrid';
 import { Text } from '../../../components/look/Text';
+import { MIN_TARGET } from '../../../components/look/theme';
 import { useIsLargeText } from '../../../components/layout/useIsLargeText';
 import { useIsShort } from '../../../components/layout/useIsShort';
 import { QUESTION_TAG, playEvent } from '../../../redux/drill/listening';
 import { keyOf } from '../../../redux/exercises/keyFrame';
-import { notesIn } from '../../../redux/music/passage';
+import { notesIn, pitchesIn } from '../../../redux/music/passage';
 import { useAppDispatch } from '../../../redux/app/hooks';
 import { NamedKeys } from '../../shared/NamedKeys';
+import { KeysOrStaff, useIsStaffChosen } from '../../shared/staff/KeysOrStaff';
+import { Staff } from '../../shared/staff/Staff';
 import { useSoundingEvent } from '../../shared/useSound';
 import { useNames } from '../../words/names';
-import { columnsFor } from '../eventRows';
 import { EventChip } from './EventChip';
+import { useResultWidth } from './useResultWidth';
 
 /** @typedef {import('../../../redux/music/passage').Passage} Passage */
+
+const CHIP_GAP = 6;
+/** The most chips in a row, at ordinary and at large text. A chord's symbol is long. */
+const MOST_ACROSS = { note: [8, 3], chord: [5, 2] };
+
+/**
+ * The places of the events that are not rests.
+ * @param {Passage} passage
+ */
+const soundedIn = ({ events }) =>
+  events.flatMap(({ notes }, place) => (notes.length > 0 ? place : []));
 
 /**
  * @param {Passage} passage
@@ -21,59 +35,106 @@ import { EventChip } from './EventChip';
  */
 export function wordsInKey(passage, names) {
   const key = keyOf({ passage });
-  const symbols = passage.events.map(event => names.symbol(event, key));
+  const symbols = soundedIn(passage).map(place =>
+    names.symbol(passage.events[place], key),
+  );
   return { title: `In ${names.key(key)}`, notes: symbols.join(' · ') };
 }
 
 /**
- * Each chord or note of the answer, to tap and hear, over the keys of one of them.
- * @param {{passage: Passage, title: string, outcomes: import('./EventChip').Outcome[]}} props
+ * The columns that lay some chips out in the fewest rows, as even as they can be.
+ * @param {number} count
+ * @param {keyof typeof MOST_ACROSS} noun
  */
-export function EventByEvent({ passage, title, outcomes }) {
+function useColumns(count, noun) {
+  const fitting = (useResultWidth() + CHIP_GAP) / (MIN_TARGET + CHIP_GAP);
+  const most = MOST_ACROSS[noun][useIsLargeText() ? 1 : 0];
+  const rows = Math.ceil(count / Math.min(most, Math.floor(fitting)));
+  return Math.ceil(count / rows);
+}
+
+/**
+ * Each chord or note of the answer, to tap and hear. A line has a staff above
+ * them, and anything else has keys or a staff below.
+ * @param {object} props
+ * @param {Passage} props.passage
+ * @param {string} props.title
+ * @param {import('./EventChip').Outcome[]} props.outcomes By event, rests included.
+ * @param {boolean} [props.isLine]
+ * @param {(import('../../shared/staff/Staff').Mark | undefined)[]} [props.marks] For the staff.
+ */
+export function EventByEvent({ passage, title, outcomes, isLine, marks }) {
   const { events } = passage;
+  const places = soundedIn(passage);
+  const noun = events[places[0]].numeral ? 'chord' : 'note';
   const dispatch = useAppDispatch();
   const names = useNames();
   const isShort = useIsShort();
-  const columns = useIsLargeText() ? 2 : columnsFor(events.length);
+  const isStaffChosen = useIsStaffChosen();
+  const columns = useColumns(places.length, noun);
   const sounding = useSoundingEvent();
   const [tapped, setTapped] = useState(
-    Math.max(
-      0,
-      outcomes.findIndex(({ kind }) => kind === 'wrong'),
-    ),
+    places.find(place => outcomes[place].kind === 'wrong') ?? places[0],
   );
-  const shown =
-    sounding?.tag === QUESTION_TAG ? Math.max(0, sounding.index) : tapped;
+  const shown = sounding?.tag === QUESTION_TAG ? sounding.index : tapped;
+  // Nothing is lit under a key's chords, or under a guess's own notes.
+  const isLit =
+    shown >= 0 &&
+    (!sounding ||
+      String(sounding.pitches) === String(pitchesIn(events[shown])));
 
-  return (
+  const caption = (
+    <Text variant={isLine && !isShort ? 'body' : 'caption'} tone="muted">
+      {title}. Tap a {noun} to hear it.
+    </Text>
+  );
+  const staff = (
+    <Staff
+      passage={passage}
+      width={useResultWidth()}
+      marks={marks}
+      lit={isLit ? shown : undefined}
+    />
+  );
+  const chips = (
+    <EvenGrid columns={columns} gap={CHIP_GAP}>
+      {places.map((place, number) => (
+        <EventChip
+          key={place}
+          label={names.label(events[place])}
+          symbol={names.symbol(events[place], keyOf({ passage }))}
+          place={number}
+          outcome={outcomes[place]}
+          isShown={place === shown}
+          onPress={() => {
+            dispatch(playEvent(place));
+            setTapped(place);
+          }}
+        />
+      ))}
+    </EvenGrid>
+  );
+
+  return isLine ? (
     <>
-      <Text variant={isShort ? 'caption' : 'body'} tone="muted">
-        {title}. Tap a {events[0].numeral ? 'chord' : 'note'} to hear it.
-      </Text>
-      <EvenGrid columns={columns} gap={6}>
-        {events.map((event, place) => (
-          <EventChip
-            key={place}
-            label={names.label(event)}
-            symbol={names.symbol(event, keyOf({ passage }))}
-            place={place}
-            outcome={outcomes[place]}
-            isShown={place === shown}
-            onPress={() => {
-              dispatch(playEvent(place));
-              setTapped(place);
-            }}
-          />
-        ))}
-      </EvenGrid>
-      {!isShort && (
+      {caption}
+      {staff}
+      {chips}
+    </>
+  ) : (
+    <>
+      <KeysOrStaff>{caption}</KeysOrStaff>
+      {isStaffChosen ? (
+        staff
+      ) : (
         <NamedKeys
-          notes={sounding ? [] : events[shown].notes}
+          notes={sounding ? [] : events[tapped].notes}
           mark="resting"
           others={notesIn(passage)}
-          height={60}
+          height={isShort ? 42 : 60}
         />
       )}
+      {chips}
     </>
   );
 }

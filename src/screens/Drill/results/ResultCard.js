@@ -18,6 +18,7 @@ import { KeyButton } from '../KeyButton';
 import { Songs } from '../Songs';
 import { WordLinks } from '../WordLinks';
 import { Verdict } from './Verdict';
+import { SHORT_PADDING } from './useResultWidth';
 import { VIEWS } from './views';
 
 /**
@@ -82,6 +83,6 @@ export function ResultCard({ question, result }) {
 
 const styles = StyleSheet.create({
   tall: { paddingVertical: 12, gap: 8 },
-  short: { paddingHorizontal: 10, paddingVertical: 6, gap: 3 },
+  short: { paddingHorizontal: SHORT_PADDING, paddingVertical: 6, gap: 3 },
   hint: { marginTop: 'auto' },
 });

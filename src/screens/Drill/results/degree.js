@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { notesIn } from '../../../redux/music/passage';
 import { wayHomeOf } from '../../words/wayHome';
-import { ResultKeys } from './ResultKeys';
+import { ResultNotes } from './ResultNotes';
 
 /** @type {import('./views').View<import('../../../redux/exercises/views').Degree>} */
 export const degree = {
@@ -12,19 +13,20 @@ export const degree = {
         ? `It walks home: ${wayHomeOf(walk.events, key.quality, names)}.`
         : 'It is home already.',
   }),
-  Figure({ facts: { event, guess, walk, hasGuess }, words }) {
-    const [, ...way] = notesIn(walk);
-    return (
-      <ResultKeys
-        facts={{
-          notes: event.notes,
-          lacked: [],
-          added: hasGuess ? guess.notes : [],
-          beside: way.slice(-1),
-          passing: way,
-        }}
-        words={words}
-      />
-    );
+  Figure: function Degree({ facts, words }) {
+    const compared = useMemo(() => {
+      const { event, guess, walk, hasGuess } = facts;
+      const [, ...way] = notesIn(walk);
+      return {
+        passage: walk,
+        notes: event.notes,
+        guessed: guess.notes,
+        lacked: [],
+        added: hasGuess ? guess.notes : [],
+        beside: way.slice(-1),
+        passing: way,
+      };
+    }, [facts]);
+    return <ResultNotes facts={compared} words={words} />;
   },
 };

@@ -1,5 +1,6 @@
+import { useMemo } from 'react';
 import { plural } from '../../../components/look/format';
-import { ResultKeys } from './ResultKeys';
+import { ResultNotes } from './ResultNotes';
 
 const OCTAVE = 12;
 
@@ -38,8 +39,9 @@ export const distance = {
       difference: hasGuess ? differenceOf(guessed, guess.size - size) : '',
     };
   },
-  // Both notes are the answer, so neither is marked as lacking.
-  Figure: ({ facts, words }) => (
-    <ResultKeys facts={{ ...facts, lacked: [] }} words={words} />
-  ),
+  Figure: function Distance({ facts, words }) {
+    // Both notes are the answer, so neither is marked as lacking.
+    const compared = useMemo(() => ({ ...facts, lacked: [] }), [facts]);
+    return <ResultNotes facts={compared} words={words} />;
+  },
 };

@@ -31,6 +31,7 @@ export const line = {
       <EventByEvent
         passage={passage}
         title={words.title}
+        isLine
         outcomes={marks.map(mark => outcomeOf(mark, names))}
       />
     );

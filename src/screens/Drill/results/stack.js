@@ -1,5 +1,5 @@
 import { listed } from '../../../components/look/format';
-import { ResultKeys } from './ResultKeys';
+import { ResultNotes } from './ResultNotes';
 
 /**
  * @param {string} lacked
@@ -26,5 +26,5 @@ export const stack = {
       difference: differenceOf(listed(lacked), listed(added)),
     };
   },
-  Figure: ResultKeys,
+  Figure: ResultNotes,
 };
