@@ -4,6 +4,7 @@ import { FULL_FORMS } from './fullForms.mjs';
 import { tourKeys } from './inKey.mjs';
 import { button, takeInTheScreen, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
+import { tourStaff } from './staff.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
 
 async function tourScreens(page, url, visit) {
@@ -116,6 +117,7 @@ async function tourScreens(page, url, visit) {
 export const ROUTES = {
   'every screen': tourScreens,
   'every state of a key or a line': tourKeys,
+  'every kind of staff': tourStaff,
 };
 
 /** Follows one of the routes, and calls `look` with the name of each stop. */

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { midiOf } from '../../../testing/acoustics.mjs';
 import { identify } from '../../../testing/identify.mjs';
+import { readPaths } from '../../../testing/readPaths.mjs';
 import { readJson } from '../project.mjs';
 import { descendants } from './fabric.mjs';
 
@@ -129,6 +130,19 @@ export function createLearner(app, visited) {
         shown().some(node => node.type === type),
         `view ${type}`,
       ),
+
+    /** The notes on a staff of one line, read from its paths alone. */
+    readsStaff() {
+      const paths = descendants([control(/^Staff, \w+ clef/)]).filter(
+        node => node.type === 'RNSVGPath',
+      );
+      return readPaths([
+        paths.map(({ props }) => ({
+          d: props.d,
+          strokeWidth: props.stroke && props.strokeWidth,
+        })),
+      ]).events.flatMap(event => event.notes);
+    },
 
     /** Names what has played since the last tap, from its samples alone. */
     hears() {

@@ -37,6 +37,8 @@ async function browse(learner) {
   await learner.type('Search', 'minor sixth');
   await learner.tap('Minor sixth', 'Play descending');
   expectEqual('The example of an interval', learner.hears(), 'Minor sixth');
+  await learner.tap('Staff');
+  expectEqual('Its staff', learner.readsStaff(), ['Ab4', 'C4']);
   await learner.tap('Go back', 'Go back');
 
   await learner.tap('Settings', 'Guitar', 'Reset all progress', 'Cancel');
