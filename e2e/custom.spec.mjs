@@ -45,8 +45,8 @@ test('on a small phone, the reason that a melody is refused is in view', async (
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto('./');
   await button(page, 'Custom').click();
-  await tapUnhurried(page, /^Notes in a key/, 'radio');
-  await tapUnhurried(page, 'Melody', 'radio');
+  await tapUnhurried(page, /^Melodies/, 'radio');
+  await tapUnhurried(page, 'Increase length');
   await tapUnhurried(page, 'None');
   for (const name of ['Degree one', 'Degree sharp four']) {
     await tapUnhurried(page, name, 'checkbox');

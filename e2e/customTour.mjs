@@ -11,8 +11,13 @@ export async function tourCustom(page, visit) {
   await choose('Classical');
   await choose('Minor');
   await visit('Custom for hymns in minor', 'All sounds');
-  await choose('Notes in a key');
+  await choose('Melodies');
+  await choose('Real tune');
+  await visit('Custom for real tunes');
+  await choose('Bass line');
+  await visit('Custom for bass lines');
   await choose('Melody');
+  await tapUnhurried(page, 'Increase length');
   await tapUnhurried(page, 'None');
   for (const name of ['Degree one', 'Degree sharp four']) {
     await tapUnhurried(page, name, 'checkbox');

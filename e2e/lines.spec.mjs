@@ -108,10 +108,9 @@ test('Custom’s melody of eight, from all twelve notes, is entered with nothing
   await showSystemBars(page, BARS);
   await openReadyFor(page, baseURL, EIGHT_NOTES);
   await button(page, 'Custom').click();
-  await tapUnhurried(page, /^Notes in a key/, 'radio');
-  await tapUnhurried(page, 'Melody', 'radio');
+  await tapUnhurried(page, /^Melodies/, 'radio');
   await tapUnhurried(page, 'All sounds');
-  await button(page, 'Increase length').click({ clickCount: 4 });
+  await button(page, 'Increase length').click({ clickCount: 6 });
   await tapUnhurried(page, 'Start');
   for (const { spoken } of await hearAnswers(page)) {
     await button(page, spoken).click();

@@ -34,8 +34,7 @@ const heard = nameInterval(await hearPair(page));
 await tap(heard === 'Perfect fourth' ? 'Perfect fifth' : 'Perfect fourth');
 await shoot('light');
 await page.reload();
-await tap(/^Notes in a key, /);
-await page.getByRole('radio', { name: 'Melody' }).click();
+await tap(/^Melodies, /);
 for (const name of [/^Start$/, 'Replay', 'Degree one', 'Degree three']) {
   await tap(name);
 }

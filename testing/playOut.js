@@ -35,7 +35,14 @@ export function playOut(plan, random, options = {}) {
       random,
     );
     const previous = questions.at(-1);
-    const question = ask(target, { settings, previous, random, rootMidi });
+    const spent = questions.flatMap(each => each.source ?? []);
+    const question = ask(target, {
+      settings,
+      previous,
+      spent,
+      random,
+      rootMidi,
+    });
     const attempts = attemptsFor(question, mark(question, answer(question)), {
       sessionId: opening.id,
       round,

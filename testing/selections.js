@@ -1,26 +1,31 @@
 import fc from 'fast-check';
-import { TRACKS, TRAITS } from '../src/redux/catalogue/tracks';
+import { TASKS, taskOf } from '../src/redux/catalogue/areas';
+import { TRAITS } from '../src/redux/catalogue/tracks';
 import { menuOf, offeredSounds, optionsOf } from '../src/redux/presets/options';
 
 /** Every track under every mix of the options that Custom gives it. */
-export const SETTINGS = TRACKS.flatMap(track =>
-  TRAITS[track].exercises.flatMap(exercise =>
-    menuOf({ track, exercise })
-      .filter(([name]) => name !== 'exercise')
-      .reduce(
-        (settings, [name, values]) =>
-          settings.flatMap(setting =>
-            values.map(value => ({ ...setting, [name]: value })),
-          ),
-        [{ track, ...optionsOf({ track, exercise }) }],
-      ),
-  ),
+export const SETTINGS = TASKS.flatMap(({ track, exercise }) =>
+  menuOf({ track, exercise })
+    .filter(([name]) => name !== 'exercise')
+    .reduce(
+      (settings, [name, values]) =>
+        settings.flatMap(setting =>
+          values.map(value => ({ ...setting, [name]: value })),
+        ),
+      [{ track, ...optionsOf({ track, exercise }) }],
+    ),
 );
 
 /** Whatever can be ticked on a track. Few sounds come often, since they strain a line most. */
-export const selectionsOf = track =>
+export const selectionsOf = (track, exercise) =>
   fc
-    .constantFrom(...SETTINGS.filter(setting => setting.track === track))
+    .constantFrom(
+      ...SETTINGS.filter(
+        setting =>
+          setting.track === track &&
+          (!exercise || taskOf(setting).exercise === exercise),
+      ),
+    )
     .chain(setting =>
       fc
         .record({
@@ -31,5 +36,9 @@ export const selectionsOf = track =>
           modes: fc.subarray(TRAITS[track].modes, { minLength: 1 }),
           rounds: fc.integer({ min: 5, max: 100 }),
         })
-        .map(ticked => ({ ...setting, ...ticked })),
+        .map(ticked => ({
+          ...setting,
+          ...ticked,
+          ...(setting.level && { itemIds: offeredSounds(setting) }),
+        })),
     );

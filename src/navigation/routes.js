@@ -4,7 +4,7 @@
  *   LessonPath: undefined,
  *   Drill: undefined,
  *   Summary: {run: import('../redux/drill/drillSlice').Run},
- *   Custom: {track: import('../redux/catalogue/tracks').Track} | undefined,
+ *   Custom: {area: import('../redux/catalogue/areas').Area} | undefined,
  *   Learn: undefined,
  *   Sound: {itemId: string},
  *   Word: {word: import('../redux/catalogue/words').Word},

@@ -1,3 +1,4 @@
+import { pitchClassOf } from '../music/notes';
 import itemData from './items.json';
 import { TRACKS, TRAITS } from './tracks';
 
@@ -43,7 +44,7 @@ import { TRACKS, TRAITS } from './tracks';
  * What some rounds are drawn from. Its sounds are their answer buttons, so all
  * are of one track.
  * @typedef {object} Pool
- * @property {import('./tracks').ExerciseName} exercise
+ * @property {import('./areas').ExerciseName} exercise
  * @property {string[]} itemIds
  * @property {Mode[]} modes
  * @property {number} [rounds] Its share of a session of several pools.
@@ -52,6 +53,7 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {number} [keyRounds] How long a key is kept, if not five rounds.
  * @property {number} [length] Of a line, with the tonic chord that starts one.
  * @property {number[]} [range] The lowest and highest note of a melody or a degree, from the tonic.
+ * @property {number[]} [levels] Of the songbook's tunes.
  * @property {import('../music/lines/chordLine').Style} [style] Of a line of chords.
  */
 
@@ -90,3 +92,10 @@ export const trackOf = itemIds =>
  * @param {string} id
  */
 export const degreesOf = id => getItem(id).formula.split(' ');
+
+const DEGREES_BY_HEIGHT = idsOfTrack('degree')
+  .map(getItem)
+  .sort((a, b) => a.semitones[0] - b.semitones[0]);
+
+/** @param {number} height Semitones from the tonic. */
+export const degreeAt = height => DEGREES_BY_HEIGHT[pitchClassOf(height)];

@@ -6,7 +6,6 @@ export const MODES = /** @type {const} */ ([
 
 /** @typedef {typeof MODES[number]} Mode */
 /** @typedef {'interval' | 'chord' | 'scale' | 'progression' | 'cadence' | 'degree' | 'numeral'} Track */
-/** @typedef {'name' | 'inKey' | 'dictation'} ExerciseName */
 
 /**
  * All that sets one track apart from another.
@@ -14,48 +13,22 @@ export const MODES = /** @type {const} */ ([
  * @property {'distance' | 'stack' | 'sequence' | 'ending' | 'degree' | 'numeral'} form
  * Two notes, notes over a root or chords in turn; or in a key a phrase, one note or one chord.
  * @property {Mode[]} modes Those that it can play in.
- * @property {ExerciseName[]} exercises The first gives its examples.
  * @property {boolean} [isNumbered] Its symbols are bare numbers, which a search takes for other tracks' first.
  */
 
 /** @type {Record<Track, Traits>} */
 export const TRAITS = {
-  interval: {
-    form: 'distance',
-    modes: [...MODES],
-    exercises: ['name'],
-  },
-  chord: {
-    form: 'stack',
-    modes: [...MODES],
-    exercises: ['name'],
-  },
-  scale: {
-    form: 'stack',
-    modes: ['ascending', 'descending'],
-    exercises: ['name'],
-  },
-  progression: {
-    form: 'sequence',
-    modes: ['harmonic'],
-    exercises: ['name'],
-  },
-  cadence: {
-    form: 'ending',
-    modes: ['harmonic'],
-    exercises: ['inKey'],
-  },
+  interval: { form: 'distance', modes: [...MODES] },
+  chord: { form: 'stack', modes: [...MODES] },
+  scale: { form: 'stack', modes: ['ascending', 'descending'] },
+  progression: { form: 'sequence', modes: ['harmonic'] },
+  cadence: { form: 'ending', modes: ['harmonic'] },
   degree: {
     form: 'degree',
     isNumbered: true,
     modes: ['ascending'],
-    exercises: ['inKey', 'dictation'],
   },
-  numeral: {
-    form: 'numeral',
-    modes: ['harmonic'],
-    exercises: ['dictation'],
-  },
+  numeral: { form: 'numeral', modes: ['harmonic'] },
 };
 
 export const TRACKS = /** @type {Track[]} */ (Object.keys(TRAITS));

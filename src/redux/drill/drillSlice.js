@@ -24,6 +24,7 @@ import { emptySlots, entering } from './slots';
  * @property {import('../sessions/session').Session} session
  * @property {import('../progress/tally').Progress['lessons']} lessonsBefore Their results as it started.
  * @property {Target[]} asked The rounds so far, the current one last.
+ * @property {import('../exercises/shapes').Source[]} spent The phrases of the songbook among them.
  */
 
 /**
@@ -123,7 +124,11 @@ function hearQuestion(drill, now) {
  */
 const atRound = (run, { target, question }) => ({
   ...initialState,
-  run: { ...run, asked: [...run.asked, target] },
+  run: {
+    ...run,
+    asked: [...run.asked, target],
+    spent: run.spent.concat(question.source ?? []),
+  },
   question,
   slots: emptySlots(question.parts.length),
 });
@@ -179,7 +184,7 @@ const drillSlice = createSlice({
         sessionStarted,
         (_drill, { payload: { first, isMeeting, ...run } }) => ({
           ...atRound(
-            { ...run, session: newSession(run.opening), asked: [] },
+            { ...run, session: newSession(run.opening), asked: [], spent: [] },
             first,
           ),
           isMeeting,

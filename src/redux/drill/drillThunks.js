@@ -41,7 +41,7 @@ const KEY_LASTS_MS = 15_000;
  * @returns {Thunk<import('./drillSlice').Round>}
  */
 const drawRound =
-  ({ plan, asked, session }, previous) =>
+  ({ plan, asked, spent, session }, previous) =>
   (dispatch, getState, { random }) => {
     const { practice, today, settings } = getState();
     const { progress } = practice;
@@ -49,7 +49,7 @@ const drawRound =
       { plan, asked, attempts: session?.attempts, progress, today },
       random,
     );
-    const question = ask(target, { settings, previous, random });
+    const question = ask(target, { settings, previous, spent, random });
     return { target, question, timbre: dispatch(drawTimbre()) };
   };
 

@@ -20,7 +20,7 @@ import { lessonPlan } from './pickers/even';
 const wait = ms => jest.advanceTimersByTimeAsync(ms);
 
 /** Knows the lesson's buttons, and otherwise only what reaches the speaker. */
-async function listen({ itemIds }) {
+async function listen({ itemIds, exercise, style }) {
   await wait(0);
   const items = itemIds.map(getItem);
   const { key, steps, leadSeconds } = speaker.lastPhrases();
@@ -28,12 +28,16 @@ async function listen({ itemIds }) {
   speaker.sounds = [];
   const heard =
     key.length > 0
-      ? identifyInKey(steps, key.at(-1)[0], items)
+      ? identifyInKey(
+          exercise === 'bass' ? steps.map(([lowest]) => [lowest]) : steps,
+          key.at(-1)[0],
+          items,
+        )
       : [identify(steps, items)];
-  return heard.slice(items[0].track === 'numeral' ? 1 : 0).map(item => item.id);
+  return heard.slice(style ? 1 : 0).map(item => item.id);
 }
 
-test('there are 85 lessons', () => expect(LESSONS).toHaveLength(85));
+test('there are 94 lessons', () => expect(LESSONS).toHaveLength(94));
 
 test.each(LESSONS)('$id, $title, is passed by ear', async lesson => {
   const storage = createFakeStorage();

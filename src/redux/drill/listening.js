@@ -10,6 +10,7 @@ import { promptEnded } from './drillSlice';
 
 export const QUESTION_TAG = 'question';
 export const GUESS_TAG = 'guess';
+export const EXTRA_TAG = 'extra';
 
 /**
  * A question, after as much of its key as is asked for, if it has one.
@@ -108,3 +109,10 @@ export const playEvent = place =>
       passage: { ...passage, events: [passage.events[place]] },
     }),
   );
+
+/** A result's one more thing: the whole tune, or the bass alone. */
+export const playExtra = () =>
+  withQuestion((question, { drill }) => {
+    const { extra = question.passage } = explain(question, drill.response);
+    return playSound({ tag: EXTRA_TAG, passage: extra });
+  });

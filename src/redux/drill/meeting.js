@@ -1,3 +1,4 @@
+import { countedAs } from '../catalogue/areas';
 import { findLesson } from '../catalogue/lessons';
 
 /**
@@ -12,7 +13,7 @@ export function opensWithMeeting({ lessonId }, { tallies, lessons }) {
   return Boolean(
     (lesson && lessons[lesson.id]?.failsInARow) ||
     lesson?.itemIds.some(itemId => {
-      const tally = tallies[lesson.exercise]?.[itemId];
+      const tally = tallies[countedAs(lesson)]?.[itemId];
       return (
         !tally ||
         (!lessons[lesson.id] && lesson.modes.some(mode => !tally.modes[mode]))

@@ -1,4 +1,5 @@
 import { v4 as uuid } from 'uuid';
+import { countedAs } from '../catalogue/areas';
 import { trackOf } from '../catalogue/catalogue';
 import { MODES } from '../catalogue/tracks';
 import { localDate, timestamp } from '../base/dates';
@@ -31,7 +32,8 @@ export function openingOf({ kind, lessonId, pools, rounds }, now) {
  * @returns {import('../sessions/session').Attempt[]}
  */
 export function attemptsFor(question, marks, { now, ...occasion }) {
-  const { exercise, mode, rootMidi } = question;
+  const { mode, rootMidi } = question;
+  const exercise = countedAs(question);
   const [at, date] = [timestamp(now), localDate(now)];
   return marks.map(({ itemId, answerId, correct }) => ({
     id: uuid(),

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { chordsOf, passagesOf, pitchesOf } from '../../../testing/passages';
 import { rightAnswers } from '../../../testing/playOut';
 import { rightResponse, wrongResponse } from '../../../testing/responses';
-import { idsOfTrack } from '../catalogue/catalogue';
+import { selectionsOf } from '../../../testing/selections';
+import { TASKS } from '../catalogue/areas';
 import { LESSONS } from '../catalogue/lessons';
-import { TRAITS } from '../catalogue/tracks';
 import { seededRandom } from '../base/random';
+import { poolOf } from '../presets/selection';
 import { RANGES } from '../settings/settingsSlice';
 import {
   EXERCISES,
@@ -16,37 +17,15 @@ import {
   soundOfChoice,
 } from './exercises';
 
-const keys = fc.constantFrom(['major'], ['minor']);
-const OPTIONS = {
-  chord: { voicing: fc.constantFrom(undefined, 'open') },
-  cadence: { keys },
-  degree: { keys, length: fc.integer({ min: 3, max: 8 }) },
-  numeral: {
-    itemIds: fc
-      .constantFrom(...LESSONS.filter(each => each.style))
-      .chain(({ itemIds }) => fc.subarray(itemIds, { minLength: 2 })),
-    keys,
-    length: fc.integer({ min: 4, max: 6 }),
-    style: fc.constantFrom('pop', 'classical'),
-  },
-};
-
 /** Every lesson of an exercise, and any sounds that Custom could give it. */
 const poolsOf = exercise =>
   fc.oneof(
     fc.constantFrom(...LESSONS.filter(each => each.exercise === exercise)),
-    ...Object.entries(TRAITS)
-      .filter(([, traits]) => traits.exercises.includes(exercise))
-      .map(([track, { modes }]) =>
-        fc
-          .record({
-            exercise: fc.constant(exercise),
-            itemIds: fc.subarray(idsOfTrack(track), { minLength: 2 }),
-            modes: fc.subarray(modes, { minLength: 1 }),
-            ...OPTIONS[track],
-          })
-          .filter(pool => !EXERCISES[exercise].faultIn?.(pool)),
-      ),
+    ...TASKS.filter(task => task.exercise === exercise).map(({ track }) =>
+      selectionsOf(track, exercise)
+        .map(poolOf)
+        .filter(pool => !EXERCISES[exercise].faultIn?.(pool)),
+    ),
   );
 
 const roundsOf = exercise =>

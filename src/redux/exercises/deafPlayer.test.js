@@ -91,7 +91,7 @@ test('with two buttons he passes as often as a coin falls right 16 times in 20',
 });
 
 test('he would pass a lesson of lines that can go only one way', () => {
-  const lesson = LESSONS.find(({ style }) => style);
+  const lesson = LESSONS.find(({ id }) => id === 'lesson-69');
   const itemIds = ['num-1', 'num-5'];
   expect(deafPassRate({ ...lesson, itemIds })).toBeCloseTo(1);
 });

@@ -1,16 +1,18 @@
-import { traitsOf } from '../catalogue/catalogue';
+import { taskOfSound } from '../catalogue/areas';
+import { bass } from './bass/bass';
 import { dictation } from './dictation/dictation';
 import { inKey } from './inKey/inKey';
 import { name } from './name/name';
 import { markNames } from './naming';
+import { tune } from './tune/tune';
 
 /** @typedef {import('./shapes').Exercise} Exercise */
 /** @typedef {import('./shapes').Question} Question */
 
-/** @type {Record<import('../catalogue/tracks').ExerciseName, Exercise>} */
-export const EXERCISES = { name, inKey, dictation };
+/** @type {Record<import('../catalogue/areas').ExerciseName, Exercise>} */
+export const EXERCISES = { name, inKey, dictation, tune, bass };
 
-/** @param {{exercise: import('../catalogue/tracks').ExerciseName}} holder A pool, a question or a practised sound. */
+/** @param {{exercise: import('../catalogue/areas').ExerciseName}} holder A pool, a question or a practised sound. */
 export const exerciseOf = ({ exercise }) => EXERCISES[exercise];
 
 /** @type {Exercise['ask']} */
@@ -19,9 +21,7 @@ export const ask = (target, context) =>
 
 /** @type {Exercise['example']} */
 export const exampleOf = (example, settings) =>
-  EXERCISES[
-    example.pool?.exercise ?? traitsOf(example.itemId).exercises[0]
-  ].example(example, settings);
+  exerciseOf(example.pool ?? taskOfSound(example)).example(example, settings);
 
 /** @type {Exercise['soundOf']} */
 export const soundOf = (question, response) =>

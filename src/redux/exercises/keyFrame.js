@@ -25,6 +25,7 @@ function leadFor(pool, context) {
   if (
     previous?.lead &&
     previous.choices === itemIds &&
+    keys.includes(previous.lead.key.quality) &&
     previous.lead.age + 1 < keyRounds
   ) {
     return { ...previous.lead, age: previous.lead.age + 1 };

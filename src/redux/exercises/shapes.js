@@ -6,8 +6,13 @@
 /** @typedef {Pick<import('../settings/settingsSlice').Settings, 'range' | 'tempoBpm'>} Settings */
 
 /**
- * What a round practises.
- * @typedef {{pool: Pool, itemId: string, mode: Mode}} Target
+ * What a round practises. If it `isLoose`, any of the pool's sounds will do.
+ * @typedef {{pool: Pool, itemId: string, mode: Mode, isLoose?: boolean}} Target
+ */
+
+/**
+ * The phrase of the songbook that a question is, with the whole tune in its key.
+ * @typedef {{songId: string, phrase: number, whole: Passage}} Source
  */
 
 /**
@@ -15,6 +20,7 @@
  * @property {Settings} settings
  * @property {import('../base/random').Random} random
  * @property {Question} [previous]
+ * @property {Source[]} [spent] Those of the session's earlier questions.
  * @property {number} [rootMidi] In place of a drawn one.
  */
 
@@ -49,7 +55,7 @@
 /**
  * All of one round.
  * @typedef {object} Question
- * @property {import('../catalogue/tracks').ExerciseName} exercise
+ * @property {import('../catalogue/areas').ExerciseName} exercise
  * @property {Mode} mode
  * @property {number} rootMidi A tonic, or else the lowest note.
  * @property {Lead} [lead]
@@ -57,6 +63,7 @@
  * @property {Part[]} parts
  * @property {string[]} choices For every part.
  * @property {Input} input
+ * @property {Source} [source]
  * @property {boolean} [isOpen] Whether its chords are spread out.
  * @property {number[]} [range] From the tonic, where its degrees and a guess's may lie.
  */
@@ -78,6 +85,7 @@
  * @property {boolean} hasGuess Whether there is a wrong response to play.
  * @property {boolean} [isBrief] Short enough for a correction to play the guess before the answer.
  * @property {Passage} [walk] The answer moving home, which is played after a right one too.
+ * @property {Passage} [extra] One more thing to hear, which the view names.
  * @property {import('../music/notes').Note} [from] The note that every choice is played from.
  */
 
@@ -94,6 +102,7 @@
  * @property {boolean} traits.keepsButtons Its buttons belong to a lesson's key or style, and are never narrowed or pooled.
  * @property {boolean} traits.isLine A round holds several sounds.
  * @property {boolean} traits.isByButton One tap answers a round, so two of its sounds can be drilled as a pair.
+ * @property {boolean} [traits.isFromBook] Its questions are chosen and not made, so it can promise no sound.
  * @property {(target: Target, context: Context) => Question} ask
  * @property {(example: Example, settings: Settings) => Question} example One sound by itself, the same each time.
  * @property {(question: Question, response: Response, earlier: Retry[]) => Mark[] | Retry} mark

@@ -30,6 +30,7 @@ export const METRES = {
  * @property {import('./keys').Key} [key]
  * @property {Metre} [metre] Without one it has no bars.
  * @property {number} [pickup] The ticks before its first bar line, if it starts within a bar.
+ * @property {boolean} [isBassLed] Its lowest part is played over the others.
  * @property {boolean} [isUnpitched] Its one pitch means nothing, and is not shown.
  */
 

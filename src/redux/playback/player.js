@@ -25,12 +25,12 @@ export function createPlayer(audio) {
    */
   function cuesFor(steps, timbre) {
     const onsets = onsetsOf(steps);
-    return steps.flatMap(({ pitches, seconds, gain }, i) =>
-      pitches.map(midi => ({
+    return steps.flatMap(({ pitches, seconds, gain, bassGain = gain }, i) =>
+      pitches.map((midi, voice) => ({
         getClip: () => clipFor(timbre, { midi, seconds }),
         startSeconds: onsets[i],
         seconds,
-        gain,
+        gain: voice === 0 ? bassGain : gain,
       })),
     );
   }

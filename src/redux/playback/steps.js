@@ -6,6 +6,7 @@ import { QUARTER, pitchesIn } from '../music/passage';
  * @property {number[]} pitches MIDI numbers, low to high.
  * @property {number} seconds
  * @property {number} gain
+ * @property {number} [bassGain] Of the lowest pitch, if it has its own.
  */
 
 /**
@@ -20,14 +21,32 @@ export const stepOf = (pitches, seconds) => ({
   gain: 1 / Math.sqrt(pitches.length || 1),
 });
 
+/** Of a chord's power. A phone's speaker gives little of a bass but its overtones. */
+const BASS_SHARE = 0.7;
+
+/**
+ * @param {Step} step
+ * @returns {Step}
+ */
+const ledByBass = step =>
+  step.pitches.length < 2
+    ? step
+    : {
+        ...step,
+        bassGain: Math.sqrt(BASS_SHARE),
+        gain: Math.sqrt((1 - BASS_SHARE) / (step.pitches.length - 1)),
+      };
+
 /**
  * The one place where written music becomes seconds: a step for each event.
  * @param {import('../music/passage').Passage} passage
  */
-export const perform = ({ events, bpm }) =>
-  events.map(event =>
-    stepOf(pitchesIn(event), (60 * event.ticks) / (QUARTER * bpm)),
-  );
+export const perform = ({ events, bpm, isBassLed }) =>
+  events
+    .map(event =>
+      stepOf(pitchesIn(event), (60 * event.ticks) / (QUARTER * bpm)),
+    )
+    .map(step => (isBassLed ? ledByBass(step) : step));
 
 /**
  * When each step starts, in seconds from the first.

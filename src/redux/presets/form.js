@@ -1,4 +1,4 @@
-import { trackOf } from '../catalogue/catalogue';
+import { taskOfPool } from '../catalogue/areas';
 import { LESSONS } from '../catalogue/lessons';
 import { exerciseOf } from '../exercises/exercises';
 import { basicSounds, offeredSounds, optionsOf, twinsIn } from './options';
@@ -26,15 +26,15 @@ export function problemsOf(selection) {
 }
 
 /**
- * What a track's form holds until it is edited: the latest cleared of its lessons
- * that Custom can play, or else the first. Every track has one.
- * @param {import('../catalogue/tracks').Track} track
+ * What an area's form holds until it is edited: the latest cleared of its lessons
+ * that Custom can play, or else the first. Every area has one.
+ * @param {import('../catalogue/areas').Area} area
  * @param {import('../catalogue/lessons').Lesson[]} [cleared] The latest first.
  */
-export const firstSelection = (track, cleared = []) =>
+export const firstSelection = (area, cleared = []) =>
   /** @type {Selection} */ (
     [...cleared, ...LESSONS]
-      .filter(({ itemIds }) => trackOf(itemIds) === track)
+      .filter(lesson => taskOfPool(lesson).area === area)
       .map(selectionOf)
       .find(selection => selection && problemsOf(selection).length === 0)
   );
@@ -53,9 +53,13 @@ export function withOption(selection, name, value, earlier = []) {
   const { track, itemIds, modes, rounds } = selection;
   const options = optionsOf({ ...selection, [name]: value });
   const next = { track, ...options, itemIds, modes, rounds };
+  if (next.level) {
+    return { ...next, itemIds: offeredSounds(next) };
+  }
   const held = [selection, ...earlier].find(
     each =>
       each.track === track &&
+      each.exercise === next.exercise &&
       each.key === next.key &&
       each.style === next.style,
   );
@@ -69,6 +73,7 @@ export function withOption(selection, name, value, earlier = []) {
     itemIds: offeredSounds(next).filter(id => twins.includes(id)),
   };
   const carriesOver =
+    !selection.level &&
     String(itemIds) !== String(basicSounds(selection)) &&
     problemsOf(carried).length === 0;
   return carriesOver ? carried : { ...next, itemIds: basicSounds(next) };

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { pitchesOf } from '../../../testing/passages';
 import { playOut, rightAnswers } from '../../../testing/playOut';
 import { SETTINGS, selectionsOf } from '../../../testing/selections';
-import { ITEMS, trackOf } from '../catalogue/catalogue';
+import { taskOfPool } from '../catalogue/areas';
+import { ITEMS } from '../catalogue/catalogue';
 import { LESSONS, findLesson } from '../catalogue/lessons';
 import { TRACKS } from '../catalogue/tracks';
 import { customPlan } from '../drill/pickers/even';
@@ -27,7 +28,9 @@ const faultsIn = (selection, tempoBpm, seed) =>
         pitchesOf(passage).some(midi => !(midi >= 36 && midi <= 84)) ||
         parts.some(({ itemId }) => !selection.itemIds.includes(itemId)) ||
         passage.events.length !== (selection.length ?? passage.events.length) ||
-        ![lead?.key.quality, 'both'].includes(selection.key),
+        !(
+          selection.level || [lead?.key.quality, 'both'].includes(selection.key)
+        ),
     );
   });
 
@@ -141,10 +144,19 @@ test('the form can hold every lesson, with its sounds, directions and options', 
     [...itemIds].sort(),
     { exercise, modes, voicing, keys, style, length },
   ];
-  for (const lesson of LESSONS) {
-    const selection = firstSelection(trackOf(lesson.itemIds), [lesson]);
+  for (const lesson of LESSONS.filter(({ levels }) => !levels)) {
+    const selection = firstSelection(taskOfPool(lesson).area, [lesson]);
     expect(gist(poolOf(selection))).toEqual(gist(lesson));
   }
+});
+
+test('after a lesson of tunes the form has its level, with the buttons that the level needs', () => {
+  expect(poolOf(firstSelection('melody', [findLesson('lesson-87')]))).toEqual({
+    exercise: 'tune',
+    levels: [2],
+    modes: ['ascending'],
+    itemIds: '1 2 b3 3 4 5 6 b7 7'.split(' ').map(degree => `deg-${degree}`),
+  });
 });
 
 test('the form passes over a lesson that Custom cannot play', () => {

@@ -1,10 +1,12 @@
-import { idsOfTrack } from '../catalogue/catalogue';
-import { TRAITS } from '../catalogue/tracks';
+import { taskOf, tasksIn, tasksOn } from '../catalogue/areas';
+import { getItem, idsOfTrack } from '../catalogue/catalogue';
+import { idsInSongs } from '../catalogue/songbook';
 import { numeralOf } from '../exercises/inKey/forms';
+import { chordsOver } from '../music/lines/basses';
 import { isInStyle } from '../music/lines/chordLine';
 
 /** @typedef {import('../catalogue/tracks').Track} Track */
-/** @typedef {import('../catalogue/tracks').ExerciseName} ExerciseName */
+/** @typedef {import('../catalogue/areas').ExerciseName} ExerciseName */
 
 /**
  * How a track is asked. A selection holds only those that apply to it.
@@ -14,14 +16,25 @@ import { isInStyle } from '../music/lines/chordLine';
  * @property {'major' | 'minor' | 'both'} [key]
  * @property {'pop' | 'classical'} [style]
  * @property {number} [length]
+ * @property {number} [level] Of real tunes, which bring their own sounds.
  */
 
 /** @typedef {keyof Options} OptionName */
 /** @typedef {Partial<Record<OptionName, (string | number)[]>>} Menu */
 /** @typedef {{track: Track} & Partial<Record<OptionName, string | number>>} Wanted */
 
+/** @type {(first: number, last: number) => number[]} */
+const fromTo = (first, last) =>
+  Array.from({ length: last - first + 1 }, (_, i) => first + i);
+
 const ONE_KEY = ['major', 'minor'];
 const ANY_KEY = [...ONE_KEY, 'both'];
+
+const CHORD_LINE = {
+  key: ONE_KEY,
+  style: ['pop', 'classical'],
+  length: [4, 5, 6],
+};
 
 /** @type {Partial<Record<Track, Record<string, Menu>>>} By track and exercise. */
 const MENUS = {
@@ -29,20 +42,20 @@ const MENUS = {
   cadence: { inKey: { key: ANY_KEY } },
   degree: {
     inKey: { key: ANY_KEY },
-    dictation: { key: ONE_KEY, length: [3, 4, 5, 6, 7, 8] },
+    dictation: { key: ONE_KEY, length: fromTo(3, 12) },
+    tune: { level: fromTo(1, 5) },
+    bass: CHORD_LINE,
   },
-  numeral: {
-    dictation: { key: ONE_KEY, style: ['pop', 'classical'], length: [4, 5, 6] },
-  },
+  numeral: { dictation: CHORD_LINE },
 };
 
-/** @type {Required<Options>} */
+/** @type {Required<Omit<Options, 'exercise'>>} */
 const DEFAULTS = {
-  exercise: 'inKey',
   voicing: 'close',
   key: 'major',
   style: 'pop',
   length: 4,
+  level: 1,
 };
 
 /** @type {Partial<Record<Track, Record<string, string>>>} By key, the ids of a track's basic sounds, if not all are. */
@@ -62,13 +75,13 @@ const BASICS = {
  * The options that apply, each with the values that it can take.
  * @param {Wanted} wanted
  */
-export function menuOf({ track, exercise }) {
-  const { exercises } = TRAITS[track];
-  const chosen = exercises.find(each => each === exercise) ?? exercises[0];
+export function menuOf(wanted) {
+  const { area, track, exercise } = taskOf(wanted);
+  const exercises = tasksIn(area).map(task => task.exercise);
   return /** @type {[OptionName, (string | number)[]][]} */ (
     Object.entries({
       ...(exercises.length > 1 && { exercise: exercises }),
-      ...MENUS[track]?.[chosen],
+      ...MENUS[track]?.[exercise],
     })
   );
 }
@@ -78,24 +91,35 @@ export function menuOf({ track, exercise }) {
  * @param {Wanted} wanted
  * @returns {Options}
  */
-export const optionsOf = wanted =>
-  Object.fromEntries(
-    menuOf(wanted).map(([name, values]) => [
+export function optionsOf(wanted) {
+  const { track, exercise } = taskOf(wanted);
+  const defaults = { ...DEFAULTS, exercise };
+  return Object.fromEntries([
+    ...(tasksOn(track).length > 1 ? [['exercise', exercise]] : []),
+    ...menuOf(wanted).map(([name, values]) => [
       name,
-      values.find(value => value === wanted[name]) ?? DEFAULTS[name],
+      values.find(value => value === wanted[name]) ?? defaults[name],
     ]),
-  );
+  ]);
+}
 
 /**
- * The sounds to pick from. A style has only some chords in each key.
+ * The sounds to pick from. A style has only some chords, and basses, in each key.
  * @param {Options & {track: Track}} selection
  */
-export const offeredSounds = ({ track, style, key }) =>
-  idsOfTrack(track).filter(
+export function offeredSounds({ track, exercise, style, key, level }) {
+  const quality = key === 'minor' ? key : 'major';
+  if (level) {
+    return idsInSongs({ levels: [level] });
+  }
+  return idsOfTrack(track).filter(
     id =>
       !style ||
-      isInStyle(numeralOf(id), style, key === 'minor' ? key : 'major'),
+      (exercise === 'bass'
+        ? chordsOver(getItem(id).formula, style, quality).length > 0
+        : isInStyle(numeralOf(id), style, quality)),
   );
+}
 
 /**
  * The sounds that a key or style brings, when the learner's own do not play in it.

@@ -2,6 +2,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { backupMerged, progressReset } from '../base/events';
 import { CountSchema, IdSchema } from '../base/schemas';
+import { taskOf } from '../catalogue/areas';
 import { SelectionSchema, isComplete, knownPartOf } from './selection';
 
 export const PresetSchema = v.pipe(
@@ -14,7 +15,7 @@ export const PresetsSchema = v.object({
   generation: CountSchema,
   /** A damaged preset reads as null, so that it costs only itself. */
   list: v.array(v.fallback(v.nullable(PresetSchema), null)),
-  /** What the Custom form last held, by track. */
+  /** What the Custom form last held, by area. */
   lastUsed: v.fallback(v.record(IdSchema, SelectionSchema), {}),
 });
 
@@ -33,6 +34,16 @@ export const PresetsSchema = v.object({
  */
 const noPresets = generation => ({ generation, list: [], lastUsed: {} });
 
+/**
+ * Before 0.4.0 a melody was kept under its track.
+ * @param {[string, import('./selection').StoredSelection]} entry
+ * @returns {[string, import('./selection').StoredSelection]}
+ */
+const underItsArea = ([name, stored]) => [
+  name === 'degree' && stored.exercise === 'dictation' ? 'melody' : name,
+  stored,
+];
+
 const presetsSlice = createSlice({
   name: 'presets',
   initialState: noPresets(0),
@@ -48,7 +59,10 @@ const presetsSlice = createSlice({
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<Selection>} event */
     selectionChanged(state, event) {
-      state.lastUsed[event.payload.track] = event.payload;
+      state.lastUsed = Object.fromEntries([
+        ...Object.entries(state.lastUsed).map(underItsArea),
+        [taskOf(event.payload).area, event.payload],
+      ]);
     },
   },
   extraReducers: builder =>
@@ -75,6 +89,14 @@ export const selectPresets = createSelector(
   [(/** @type {{presets: Presets}} */ state) => state.presets.list],
   playable,
 );
+
+/**
+ * What an area's form last held.
+ * @param {Presets} presets
+ * @param {import('../catalogue/areas').Area} area
+ */
+export const lastUsedIn = ({ lastUsed }, area) =>
+  Object.fromEntries(Object.entries(lastUsed).map(underItsArea))[area];
 
 export const { presetSaved, presetDeleted, selectionChanged } =
   presetsSlice.actions;

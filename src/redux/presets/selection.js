@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { trackOf, traitsOf } from '../catalogue/catalogue';
+import { taskOfSound } from '../catalogue/areas';
+import { trackOf } from '../catalogue/catalogue';
 import { TRACKS, TRAITS } from '../catalogue/tracks';
 import { CountSchema, IdSchema, within } from '../base/schemas';
 import { offeredSounds, optionsOf } from './options';
@@ -34,6 +35,7 @@ export const SelectionSchema = v.object({
   key: v.optional(IdSchema),
   style: v.optional(IdSchema),
   length: v.optional(CountSchema),
+  level: v.optional(CountSchema),
 });
 
 /** @typedef {v.InferOutput<typeof SelectionSchema>} StoredSelection */
@@ -51,7 +53,9 @@ export function knownPartOf(stored) {
   const setting = { track, ...optionsOf({ ...stored, track }) };
   return {
     ...setting,
-    itemIds: offeredSounds(setting).filter(id => stored.itemIds.includes(id)),
+    itemIds: offeredSounds(setting).filter(
+      id => setting.level || stored.itemIds.includes(id),
+    ),
     modes: TRAITS[track].modes.filter(mode => stored.modes.includes(mode)),
     rounds: stored.rounds,
   };
@@ -61,11 +65,12 @@ export function knownPartOf(stored) {
  * As much of a lesson as the form can hold, which has no field for its range.
  * @param {import('../catalogue/catalogue').Pool} pool
  */
-export const selectionOf = ({ keys = [], ...pool }) =>
+export const selectionOf = ({ keys = [], levels, ...pool }) =>
   knownPartOf({
     ...pool,
     track: trackOf(pool.itemIds),
     key: keys.length > 1 ? 'both' : keys[0],
+    level: levels?.at(-1),
     rounds: DEFAULT_ROUNDS,
   });
 
@@ -81,14 +86,16 @@ export const poolOf = ({
   key,
   style,
   length,
+  level,
 }) => ({
-  exercise: exercise ?? traitsOf(itemIds[0]).exercises[0],
+  exercise: taskOfSound({ itemId: itemIds[0], exercise }).exercise,
   itemIds,
   modes,
   ...(voicing === 'open' && { voicing }),
   ...(key && { keys: key === 'both' ? ['major', 'minor'] : [key] }),
   ...(style && { style }),
   ...(length && { length }),
+  ...(level && { levels: [level] }),
 });
 
 /** @typedef {{kind: 'fewSounds' | 'noDirection'}} Gap */

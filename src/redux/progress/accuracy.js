@@ -1,4 +1,4 @@
-import { TRACKS } from '../catalogue/tracks';
+import { AREAS } from '../catalogue/areas';
 import { addDays } from '../base/dates';
 import { countOn } from './calendar';
 import { practisedIn } from './practised';
@@ -32,15 +32,15 @@ export const recentDays = (calendar, today) =>
   });
 
 /**
- * Every track's accuracy over all its answers.
+ * Every area's accuracy over all its answers.
  * @param {import('./tally').Tallies} tallies
  */
-export function accuracyByTrack(tallies) {
+export function accuracyByArea(tallies) {
   const practised = practisedIn(tallies);
-  return TRACKS.map(track => {
+  return AREAS.map(area => {
     const counts = practised
-      .filter(sound => sound.track === track)
+      .filter(sound => sound.area === area)
       .flatMap(sound => Object.values(sound.modes));
-    return { track, accuracy: accuracyOf(total(counts)) };
+    return { area, accuracy: accuracyOf(total(counts)) };
   });
 }

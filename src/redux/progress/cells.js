@@ -1,3 +1,5 @@
+import { countedAs } from '../catalogue/areas';
+
 /** @typedef {import('../catalogue/catalogue').Pool} Pool */
 
 /**
@@ -17,7 +19,8 @@ export function cellsOf(pools) {
   /** @type {Map<string, HeldCell>} */
   const cells = new Map();
   for (const pool of pools) {
-    const { exercise, itemIds, modes } = pool;
+    const { itemIds, modes } = pool;
+    const exercise = countedAs(pool);
     for (const itemId of itemIds) {
       for (const mode of modes) {
         const key = `${exercise} ${itemId} ${mode}`;

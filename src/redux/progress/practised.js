@@ -1,13 +1,9 @@
+import { tasksOn } from '../catalogue/areas';
 import { ITEMS } from '../catalogue/catalogue';
-import { TRAITS } from '../catalogue/tracks';
 
 /**
  * A sound in one exercise, with its tally.
- * @typedef {import('./tally').Tally & {
- *   exercise: import('../catalogue/tracks').ExerciseName,
- *   itemId: string,
- *   track: import('../catalogue/tracks').Track,
- * }} Practised
+ * @typedef {import('./tally').Tally & import('../catalogue/areas').Task & {itemId: string}} Practised
  */
 
 /**
@@ -17,9 +13,11 @@ import { TRAITS } from '../catalogue/tracks';
  * @returns {Practised[]}
  */
 export const practisedIn = tallies =>
-  ITEMS.flatMap(({ id: itemId, track }) =>
-    TRAITS[track].exercises.flatMap(exercise => {
-      const tally = tallies[exercise]?.[itemId];
-      return tally ? { ...tally, exercise, itemId, track } : [];
+  ITEMS.flatMap(item =>
+    tasksOn(item.track).flatMap(task => {
+      const tally = tallies[task.exercise]?.[item.id];
+      return tally && (task.asks?.(item) ?? true)
+        ? { ...tally, ...task, itemId: item.id }
+        : [];
     }),
   );

@@ -59,9 +59,8 @@ describe('against the path of 0.3.1', () => {
     fc.assert(fc.property(fc.shuffledSubarray(oldIds), expectAsBefore));
   });
 
-  test('whoever had passed it all has only the hymns in minor left', () => {
-    expect(nextAfter(oldIds).title).toBe('Hymn style in minor');
-    expect(nextAfter([...oldIds, 'lesson-85'])).toBeUndefined();
+  test('whoever had passed it all goes on with the real tunes', () => {
+    expect(nextAfter(oldIds).title).toBe('First tunes');
   });
 });
 

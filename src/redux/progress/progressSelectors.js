@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { accuracyByTrack, recentDays } from './accuracy';
+import { accuracyByArea, recentDays } from './accuracy';
 import { countOn } from './calendar';
 import { clearedLessons, latestCleared } from './cleared';
 import { lessonPath } from './path';
 import { practisedIn } from './practised';
-import { secureByTrack } from './secure';
+import { secureByArea } from './secure';
 import { streaksOf } from './streak';
 import { rankWeakest } from './weakSpots';
 
@@ -47,7 +47,7 @@ export const selectProgress = state => state.practice.progress;
 
 export const selectSecure = createSelector(
   [selectCleared, selectProgress],
-  secureByTrack,
+  secureByArea,
 );
 
 export const selectStreaks = createSelector(
@@ -60,9 +60,9 @@ export const selectRecentDays = createSelector(
   recentDays,
 );
 
-export const selectTrackAccuracy = createSelector(
+export const selectAreaAccuracy = createSelector(
   [selectTallies],
-  accuracyByTrack,
+  accuracyByArea,
 );
 
 export const selectWeakest = createSelector([selectPractised], rankWeakest);

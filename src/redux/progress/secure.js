@@ -1,5 +1,5 @@
-import { idsOfTrack } from '../catalogue/catalogue';
-import { TRACKS, TRAITS } from '../catalogue/tracks';
+import { AREAS, taskOfPool } from '../catalogue/areas';
+import { TRAITS } from '../catalogue/tracks';
 import { cellsOf } from './cells';
 import { traceOf } from './memory';
 import { isWeak, recentAccuracyOf } from './weakSpots';
@@ -32,23 +32,25 @@ export const isAnySecure = (evidence, sounds) =>
     ),
   );
 
+/** @param {{itemId: string}[]} cells */
+const soundsIn = cells => new Set(cells.map(cell => cell.itemId)).size;
+
 /**
- * For each track, how many sounds are open, and how many of those are secure in
+ * For each area, how many sounds are open, and how many of those are secure in
  * all their open cells.
  * @param {import('../catalogue/lessons').Lesson[]} cleared
  * @param {Evidence} evidence
  */
-export function secureByTrack(cleared, evidence) {
-  const cells = cellsOf(cleared);
-  const opened = new Set(cells.map(cell => cell.itemId));
-  const insecure = new Set(
-    cells.filter(cell => !isSecure(evidence, cell)).map(cell => cell.itemId),
-  );
-  return Object.fromEntries(
-    TRACKS.map(track => {
-      const open = idsOfTrack(track).filter(id => opened.has(id));
-      const secure = open.filter(id => !insecure.has(id));
-      return [track, { open: open.length, secure: secure.length }];
+export const secureByArea = (cleared, evidence) =>
+  Object.fromEntries(
+    AREAS.map(area => {
+      const cells = cellsOf(
+        cleared.filter(lesson => taskOfPool(lesson).area === area),
+      );
+      const open = soundsIn(cells);
+      const insecure = soundsIn(
+        cells.filter(cell => !isSecure(evidence, cell)),
+      );
+      return [area, { open, secure: open - insecure }];
     }),
   );
-}

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import moment from 'moment';
 import { seededRandom } from '../base/random';
+import { taskOf } from '../catalogue/areas';
 import { ITEMS, getItem, idsOfTrack } from '../catalogue/catalogue';
 import { TRAITS } from '../catalogue/tracks';
-import { accuracyByTrack, recentDays } from './accuracy';
+import { accuracyByArea, recentDays } from './accuracy';
 import { practisedIn } from './practised';
 import { noProgress, tallyAttempt } from './tally';
 import { rankWeakest } from './weakSpots';
@@ -29,7 +30,7 @@ const histories = fc
       const answerId = pick([id, id, null, pick(idsOfTrack(track))]);
       const [mode, date] = [pick(TRAITS[track].modes), pick(DATES)];
       return {
-        exercise: TRAITS[track].exercises[0],
+        exercise: taskOf({ track }).exercise,
         itemId: id,
         mode,
         date,
@@ -60,7 +61,7 @@ test('daily and track accuracy equal a plain recount, with gaps for no practice'
           accuracy: accuracy(history.filter(each => each.date === date)),
         })),
       );
-      for (const row of accuracyByTrack(tallies)) {
+      for (const row of accuracyByArea(tallies)) {
         expect(row.accuracy).toBe(
           accuracy(
             history.filter(each => getItem(each.itemId).track === row.track),

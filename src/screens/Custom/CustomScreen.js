@@ -10,7 +10,8 @@ import { BackHeader, Screen } from '../../components/layout/Screen';
 import { StepSlider } from '../../components/controls/StepSlider';
 import { capitalised } from '../../components/look/format';
 import { GAP } from '../../components/look/theme';
-import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
+import { AREAS, taskOf } from '../../redux/catalogue/areas';
+import { TRAITS } from '../../redux/catalogue/tracks';
 import {
   firstSelection,
   problemsOf,
@@ -21,40 +22,41 @@ import {
   knownPartOf,
   toggled,
 } from '../../redux/presets/selection';
-import { selectionChanged } from '../../redux/presets/presetsSlice';
+import { lastUsedIn, selectionChanged } from '../../redux/presets/presetsSlice';
 import { selectLatestCleared } from '../../redux/progress/progressSelectors';
 import { customPlan } from '../../redux/drill/pickers/even';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { useShownSelector } from '../shared/useShownSelector';
 import { useStartSession } from '../shared/useStartSession';
+import { LevelNote } from './LevelNote';
 import { OptionFields } from './OptionFields';
 import { PresetList } from './PresetList';
 import { SavePreset } from './SavePreset';
 import { SetList } from './SetList';
 import { SoundPicker } from './SoundPicker';
-import { TrackPicker } from './TrackPicker';
+import { AreaPicker } from './AreaPicker';
 import { describeProblem } from './problemWords';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Custom'>} props */
 export function CustomScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
-  const [track, setTrack] = useState(route.params?.track ?? TRACKS[0]);
+  const [area, setArea] = useState(route.params?.area ?? AREAS[0]);
   const [showsSets, setShowsSets] = useState(false);
   const [loads, setLoads] = useState(0);
   const [earlier, setEarlier] = useState(
     /** @type {import('../../redux/presets/selection').Selection[]} */ ([]),
   );
-  const remembered = useAppSelector(state => state.presets.lastUsed[track]);
+  const remembered = useAppSelector(state => lastUsedIn(state.presets, area));
   const cleared = useShownSelector(selectLatestCleared);
   const selection = useMemo(
     () =>
-      (remembered && knownPartOf(remembered)) ?? firstSelection(track, cleared),
-    [remembered, track, cleared],
+      (remembered && knownPartOf(remembered)) ?? firstSelection(area, cleared),
+    [remembered, area, cleared],
   );
   const needsPremium = useNeedsPremium();
   const start = useStartSession();
-  const { modes, rounds } = selection;
+  const { track, modes, rounds } = selection;
   const problems = useMemo(() => problemsOf(selection), [selection]);
   const isRefused = problems.length > 0;
   const legalModes = TRAITS[track].modes;
@@ -63,16 +65,16 @@ export function CustomScreen({ navigation, route }) {
   const change = changes =>
     dispatch(selectionChanged({ ...selection, ...changes }));
 
-  /** @param {typeof track} next */
+  /** @param {typeof area} next */
   function open(next) {
-    setTrack(next);
+    setArea(next);
     setShowsSets(false);
   }
 
   /** @param {typeof selection} saved */
   function load(saved) {
     dispatch(selectionChanged(saved));
-    open(saved.track);
+    open(taskOf(saved).area);
     setLoads(loads + 1);
     setEarlier([]);
   }
@@ -109,12 +111,16 @@ export function CustomScreen({ navigation, route }) {
           setEarlier([selection, ...earlier]);
         }}
       />
-      <SoundPicker
-        // Afresh, it unfolds the groups that hold the chosen sounds.
-        key={`${track} ${loads}`}
-        selection={selection}
-        onChange={itemIds => change({ itemIds })}
-      />
+      {selection.level ? (
+        <LevelNote level={selection.level} />
+      ) : (
+        <SoundPicker
+          // Afresh, it unfolds the groups that hold the chosen sounds.
+          key={`${area} ${loads}`}
+          selection={selection}
+          onChange={itemIds => change({ itemIds })}
+        />
+      )}
       {legalModes.length > 1 && (
         <View role="group" aria-label="Directions" style={styles.stack}>
           <Heading>Directions</Heading>
@@ -151,10 +157,10 @@ export function CustomScreen({ navigation, route }) {
       footer={!showsSets && footer}
     >
       <PresetList selection={selection} onLoad={load} />
-      <TrackPicker
-        track={showsSets ? null : track}
-        folds={route.params?.track !== undefined}
-        onTrack={open}
+      <AreaPicker
+        area={showsSets ? null : area}
+        folds={route.params?.area !== undefined}
+        onArea={open}
         onSets={() => setShowsSets(true)}
       />
       {showsSets ? <SetList /> : form}

@@ -2,7 +2,9 @@ import { Card } from '../../components/layout/Card';
 import { Choice } from '../../components/controls/Choice';
 import { StepSlider } from '../../components/controls/StepSlider';
 import { capitalised, plural } from '../../components/look/format';
+import { taskOf } from '../../redux/catalogue/areas';
 import { menuOf } from '../../redux/presets/options';
+import { wordsOfTask } from '../words/tasks';
 import { TRACK_LOOKS } from '../words/tracks';
 
 /** @typedef {import('../../redux/presets/options').OptionName} OptionName */
@@ -14,10 +16,18 @@ const TITLES = {
   key: 'Key',
   style: 'Style',
   length: 'Length',
+  level: 'Level',
 };
 
-/** @type {Record<string, string>} */
-const WORDS = { inKey: 'One note', dictation: 'Melody' };
+/**
+ * @param {import('../../redux/presets/selection').Selection} selection
+ * @param {OptionName} name
+ * @param {string} word
+ */
+const titleOf = ({ track }, name, word) =>
+  (name === 'exercise' &&
+    wordsOfTask(taskOf({ track, exercise: word })).choice) ||
+  capitalised(word);
 
 /**
  * A field for each option that applies: radio buttons for words, and a slider for a number.
@@ -36,7 +46,11 @@ export function OptionFields({ selection, onChange }) {
           max={Number(values.at(-1))}
           step={1}
           value={value}
-          format={count => plural(count, TRACK_LOOKS[selection.track].noun)}
+          format={count =>
+            name === 'length'
+              ? plural(count, TRACK_LOOKS[selection.track].noun)
+              : `${count} of ${values.length}`
+          }
           onChange={count => onChange(name, count)}
         />
       </Card>
@@ -46,7 +60,7 @@ export function OptionFields({ selection, onChange }) {
         title={TITLES[name]}
         options={values.map(String)}
         value={String(value)}
-        format={word => WORDS[word] ?? capitalised(word)}
+        format={word => titleOf(selection, name, word)}
         onChange={word => onChange(name, word)}
       />
     );

@@ -3,8 +3,8 @@ import { TRAITS } from '../../redux/catalogue/tracks';
 import { TRACK_LOOKS } from '../words/tracks';
 
 /** @param {import('../../redux/presets/selection').Selection} selection */
-export const lineNameOf = ({ style, length }) =>
-  `${style ? 'line' : 'melody'} of ${length}`;
+export const lineNameOf = ({ exercise, style, length }) =>
+  `${exercise === 'bass' ? 'bass line' : style ? 'line' : 'melody'} of ${length}`;
 
 /**
  * `'4 chords · harmonic · 20 rounds'`, `'7 notes · melody of 4 · minor key · 20 rounds'`
@@ -14,7 +14,9 @@ export function describeSelection(selection) {
   const { track, itemIds, modes, rounds, voicing, key, style, length } =
     selection;
   return [
-    plural(itemIds.length, TRACK_LOOKS[track].noun),
+    selection.level
+      ? `Real tunes of level ${selection.level}`
+      : plural(itemIds.length, TRACK_LOOKS[track].noun),
     TRAITS[track].modes.length > 1 && modes.join(', '),
     voicing === 'open' && 'open voicing',
     length && lineNameOf(selection),

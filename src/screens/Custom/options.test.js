@@ -45,7 +45,7 @@ test.each([
   [['Cadences'], 'cadence', 'major', 1],
   [['Cadences', 'Minor'], 'cadence', 'minor', 1],
   [['Notes in a key', 'Minor'], 'degree', 'minor', 1],
-  [['Notes in a key', 'Melody'], 'degree', 'major', 4],
+  [['Melodies'], 'degree', 'major', 3],
   [['Chords in a key'], 'numeral', 'major', 3],
   [['Chords in a key', 'Minor', 'Classical'], 'numeral', 'minor', 3],
 ])(
@@ -73,28 +73,26 @@ test.each([
   expect(notes.at(-1) - notes[0] > 12).toBe(isWide);
 });
 
-test('a melody takes one key, and up to eight notes', async () => {
+test('a melody takes one key, and up to twelve notes', async () => {
   await openWith('Notes in a key', 'Both');
   expect(ticked()).toHaveLength(4);
   expect(screen.queryByText('Length')).toBeNull();
-  await choose('Melody');
+  await choose('Melodies');
   expect(screen.queryByLabelText('Both')).toBeNull();
   expect(screen.getByRole('radio', { name: 'Major' })).toBeChecked();
-  expect(ticked()).toHaveLength(3);
-  for (let step = 0; step < 4; step++) {
+  for (let step = 0; step < 9; step++) {
     await tap('Increase length');
   }
   expect(button('Increase length')).toBeDisabled();
   await tap('Start');
-  expect(heardAnswers()).toHaveLength(8);
+  expect(heardAnswers()).toHaveLength(12);
 });
 
 test('sounds that make no melody are refused at once, until more are picked', async () => {
   const REFUSAL = 'These sounds cannot make a melody of 4. Pick more.';
-  await openWith('Notes in a key');
+  await openWith('Melodies');
+  await tap('Increase length');
   await pick('Degree one', 'Degree sharp four');
-  expect(button('Start')).toBeEnabled();
-  await choose('Melody');
   expect(screen.getByText(REFUSAL)).toBeVisible();
   expect(button('Start')).toBeDisabled();
   expect(button('Save preset')).toBeDisabled();

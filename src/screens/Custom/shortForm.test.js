@@ -61,7 +61,7 @@ test('the form follows the lessons until it is edited', async () => {
 
 test.each([
   ['lesson-45', /^Chords, /, ['Open'], '7 of 38'],
-  ['lesson-43', /^Notes in a key/, ['Melody', 'Minor'], '7 of 12'],
+  ['lesson-43', /^Melodies/, ['Melody', 'Minor'], '7 of 12'],
   ['lesson-85', /^Chords in a key/, ['Minor', 'Classical'], '9 of 9'],
 ])('after %s the form has its options', async (id, tile, options, share) => {
   await openWithPremium(storageAfter([], [id]));

@@ -8,6 +8,7 @@ import { Option } from '../../components/controls/Option';
 import { Text } from '../../components/look/Text';
 import { capitalised } from '../../components/look/format';
 import { useIsShort } from '../../components/layout/useIsShort';
+import { taskOfPool } from '../../redux/catalogue/areas';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { playExample } from '../../redux/examples/examples';
 import { exampleOf } from '../../redux/exercises/exercises';
@@ -16,7 +17,7 @@ import { ExampleKeys } from '../shared/ExampleKeys';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { fullNameOf } from '../words/soundNames';
 import { useSoundingEvent } from '../shared/useSound';
-import { TRACK_LOOKS } from '../words/tracks';
+import { wordsOfTask } from '../words/tasks';
 import { AnswerGrid } from './AnswerGrid';
 import { Songs } from './Songs';
 import { Stage } from './Stage';
@@ -70,8 +71,7 @@ export function Meeting({ lesson }) {
   const [chosen, setChosen] = useState(
     /** @type {string | undefined} */ (undefined),
   );
-  const task =
-    TRACK_LOOKS[getItem(lesson.itemIds[0]).track].tasks[lesson.exercise];
+  const { asks } = wordsOfTask(taskOfPool(lesson));
   const heard = useHeard(lesson.itemIds);
 
   /**
@@ -101,7 +101,7 @@ export function Meeting({ lesson }) {
         {!(isShort && chosen) && (
           <Text tone="muted">
             {lesson.follows === lesson.unit.after && `${lesson.unit.intro} `}
-            {task} First tap each one, until you can tell them apart.
+            {asks} First tap each one, until you can tell them apart.
           </Text>
         )}
         <MutedNote />

@@ -14,23 +14,18 @@ import {
 import { look, nameOf } from '../../../testing/monkey';
 import { pitchesOf } from '../../../testing/passages';
 import { rightResponse, wrongResponse } from '../../../testing/responses';
-import { getItem, trackOf } from '../../redux/catalogue/catalogue';
+import { TASKS, taskOfPool } from '../../redux/catalogue/areas';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { LESSONS } from '../../redux/catalogue/lessons';
-import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
 import { EXERCISES, soundOf } from '../../redux/exercises/exercises';
 import { namesOf } from '../words/soundNames';
 
 /** Every exercise, on each of its tracks, through every screen that shows one. */
 
-const CASES = TRACKS.flatMap(track =>
-  TRAITS[track].exercises.map(exercise => ({
-    track,
-    exercise,
-    lesson: LESSONS.find(
-      each => each.exercise === exercise && trackOf(each.itemIds) === track,
-    ),
-  })),
-);
+const CASES = TASKS.map(task => ({
+  ...task,
+  lesson: LESSONS.find(each => taskOfPool(each) === task),
+}));
 
 const questionNow = () => appStore.getState().drill.question;
 

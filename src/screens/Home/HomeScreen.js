@@ -12,7 +12,7 @@ import { warmUpSound } from '../../redux/sound/soundThunks';
 import { useAfterPaint } from '../shared/useAfterPaint';
 import { NextCards } from './NextCards';
 import { TodayCard } from './TodayCard';
-import { TrackTiles } from './TrackTiles';
+import { AreaTiles } from './AreaTiles';
 
 const PLACES = /** @type {const} */ ([
   ['Custom', 'options-outline'],
@@ -63,8 +63,8 @@ export function HomeScreen({ navigation }) {
         </Text>
         <Icon name="chevron-forward" tone="accent" />
       </Touchable>
-      <TrackTiles
-        onOpen={track => navigation.navigate('Custom', { track })}
+      <AreaTiles
+        onOpen={area => navigation.navigate('Custom', { area })}
         onLocked={() => navigation.navigate('Paywall')}
       />
     </Screen>

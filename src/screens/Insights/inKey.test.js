@@ -11,6 +11,7 @@ import {
   wait,
 } from '../../../testing/learner';
 import { storageAfter } from '../../../testing/practised';
+import { taskOf } from '../../redux/catalogue/areas';
 import { ITEMS, idsOfTrack } from '../../redux/catalogue/catalogue';
 import { TRAITS } from '../../redux/catalogue/tracks';
 
@@ -62,7 +63,8 @@ test('a degree alone and in melodies are told apart, in Progress and Insights', 
     'Plagal cadence, 80% right',
   ]);
   for (const bar of [
-    'Notes in a key: 30',
+    'Notes in a key: 20',
+    'Melodies: 40',
     'Chords in a key: 60',
     'Cadences: 80',
   ]) {
@@ -131,7 +133,7 @@ test('with all 153 practised, the grids start folded and confusions come twenty 
         .filter(id => id !== itemId)
         .slice(0, 3)
         .map(takenFor => ({
-          exercise: TRAITS[track].exercises[0],
+          exercise: taskOf({ track }).exercise,
           mode: TRAITS[track].modes[0],
           itemId,
           wrong: 1,

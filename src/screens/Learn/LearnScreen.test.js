@@ -11,6 +11,7 @@ import {
   wait,
 } from '../../../testing/learner';
 import { aloud } from '../../components/look/format';
+import { taskOf } from '../../redux/catalogue/areas';
 import { ITEMS } from '../../redux/catalogue/catalogue';
 import { WORDS } from '../../redux/catalogue/words';
 import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
@@ -56,7 +57,7 @@ test.each(TRACKS)(
   'a free learner hears every %s in each direction, in or from C, and nothing is recorded',
   async track => {
     const storage = await learn();
-    const { modes, exercises } = TRAITS[track];
+    const { modes } = TRAITS[track];
     for (const item of ITEMS.filter(each => each.track === track)) {
       type('Search', item.name);
       await tap(rowName(item));
@@ -79,7 +80,7 @@ test.each(TRACKS)(
       for (const mode of modes) {
         await tap(modes.length > 1 ? `Play ${mode}` : 'Play');
         expect(heardItem()).toBe(item);
-        if (!exercises.includes('name')) {
+        if (taskOf({ track }).exercise !== 'name') {
           expect(speaker.lastPhrases().key.at(-1)[0]).toBe(48);
         } else if (track === 'progression') {
           expect(formula()).toContain('Chords in C:');

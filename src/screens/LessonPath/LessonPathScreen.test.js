@@ -118,7 +118,7 @@ test('passing a lesson clears its two-sound lessons, which can still be played',
 });
 
 test.each([
-  ['a free learner', openApp, 9],
+  ['a free learner', openApp, 11],
   ['a buyer', openWithPremium, 0],
 ])('folded units show %s their locks', async (_, open, count) => {
   await open();

@@ -5,6 +5,7 @@ import { Text } from '../../components/look/Text';
 import { RADIUS, themedStyles } from '../../components/look/theme';
 import { useIsShort } from '../../components/layout/useIsShort';
 import { LESSONS } from '../../redux/catalogue/lessons';
+import { SONGBOOK } from '../../redux/catalogue/songbook';
 import { allOf } from '../shared/premium/premiumCounts';
 
 export function Benefits() {
@@ -15,7 +16,8 @@ export function Benefits() {
       'layers',
       `${allOf('chord')}, ${allOf('scale')} and ${allOf('progression')}`,
     ],
-    ['musical-notes', 'Notes, chords, melodies and cadences in a key'],
+    ['musical-note', 'Notes, chords and cadences in a key'],
+    ['musical-notes', `Melodies, ${SONGBOOK.length} real tunes and bass lines`],
     ['trail-sign', `All ${LESSONS.length} lessons, and ready-made sets`],
     ['analytics', 'Insights, and drills of your weak spots'],
   ]);

@@ -10,15 +10,15 @@ test('Settings, the Paywall and the Terms say what is free and what Premium open
   await tap('See plans');
   for (const line of [
     '38 chords, 24 scales and 29 progressions',
-    /melodies and cadences in a key/,
-    /^All 85 lessons/,
+    /Melodies, 105 real tunes and bass lines/,
+    /^All 94 lessons/,
   ]) {
     expect(screen.getByText(line)).toBeVisible();
   }
   await tap('Terms');
   expect(
     screen.getByText(
-      /4 cadences, 12 notes in a key and 22 chords in a key.*their 64 lessons/,
+      /4 cadences, 12 notes in a key and 22 chords in a key.*105 real tunes.*bass lines.*their 73 lessons/,
     ),
   ).toBeVisible();
 });

@@ -16,7 +16,7 @@ import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { useStartSession } from '../shared/useStartSession';
 import { useShownSelector } from '../shared/useShownSelector';
 import { AccuracyLine } from './AccuracyLine';
-import { TrackBars } from './TrackBars';
+import { AreaBars } from './AreaBars';
 import { WeakestList } from './WeakestList';
 
 /** @param {{title: string, days: number}} props */
@@ -65,7 +65,7 @@ export function ProgressScreen({ navigation }) {
             <Streak title="Longest streak" days={longest} />
           </ButtonRow>
           <AccuracyLine />
-          <TrackBars />
+          <AreaBars />
           <WeakestList
             onOpen={itemId => navigation.navigate('Sound', { itemId })}
           />

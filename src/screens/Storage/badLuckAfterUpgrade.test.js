@@ -62,9 +62,10 @@ const DOINGS = {
   'a preset with options, and its melodies': {
     async live() {
       await tap('Custom');
-      for (const name of ['Notes in a key', 'Melody', 'Minor']) {
+      for (const name of ['Melodies', 'Minor']) {
         await choose(name);
       }
+      await tap('Increase length');
       await tap('Save preset');
       type('Preset name', 'Tunes');
       await tap('Save');
@@ -74,7 +75,7 @@ const DOINGS = {
       const { list, lastUsed } = JSON.parse(values.presets);
       const options = { exercise: 'dictation', key: 'minor' };
       expect(list.at(-1)).toMatchObject({ name: 'Tunes', ...options });
-      expect(lastUsed.degree).toMatchObject(options);
+      expect(lastUsed.melody).toMatchObject(options);
       expect(sessionsIn(values).at(-1).attempts).toHaveLength(2 * MELODY_NOTES);
     },
   },

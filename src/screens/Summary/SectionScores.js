@@ -1,8 +1,9 @@
 import { Card } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
+import { taskOfPool } from '../../redux/catalogue/areas';
 import { scoreOf } from '../../redux/sessions/session';
-import { titleOfPool } from '../words/tracks';
+import { wordsOfTask } from '../words/tasks';
 
 /**
  * The score of each section of a ready-made set.
@@ -18,7 +19,7 @@ export function SectionScores({ run: { plan, asked, session } }) {
         const { correct, answered } = scoreOf({ attempts });
         return (
           <Row key={place} spread accessible>
-            <Text variant="label">{titleOfPool(pool)}</Text>
+            <Text variant="label">{wordsOfTask(taskOfPool(pool)).title}</Text>
             <Text tone="muted">
               {correct} of {answered}
             </Text>

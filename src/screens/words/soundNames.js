@@ -1,5 +1,7 @@
 import { capitalised } from '../../components/look/format';
+import { taskOfSound } from '../../redux/catalogue/areas';
 import { getItem, traitsOf } from '../../redux/catalogue/catalogue';
+import { wordsOfTask } from './tasks';
 import { TRACK_LOOKS } from './tracks';
 
 /** @typedef {import('../../redux/catalogue/catalogue').Item} Item */
@@ -31,12 +33,12 @@ export function inList(itemId) {
 /**
  * What a sound is called among those of all tracks, where a degree may stand
  * twice: alone, and in melodies.
- * @param {{itemId: string, exercise?: import('../../redux/catalogue/tracks').ExerciseName}} sound
+ * @param {{itemId: string, exercise?: import('../../redux/catalogue/areas').ExerciseName}} sound
  * @returns {{shown: string, spoken: string}}
  */
 export function namesOf({ itemId, exercise }) {
-  const { track, name, spoken } = getItem(itemId);
-  const where = (exercise && TRACK_LOOKS[track].apart?.[exercise]?.where) ?? '';
+  const { name, spoken } = getItem(itemId);
+  const { where } = wordsOfTask(taskOfSound({ itemId, exercise }));
   return traitsOf(itemId).form === 'numeral'
     ? {
         shown: capitalised(inList(itemId)),

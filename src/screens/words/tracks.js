@@ -1,5 +1,3 @@
-import { getItem } from '../../redux/catalogue/catalogue';
-
 /**
  * How a track is named and drawn.
  * @typedef {object} TrackLook
@@ -13,9 +11,6 @@ import { getItem } from '../../redux/catalogue/catalogue';
  * @property {number} columns The most answer buttons in a row.
  * @property {number} largeTextColumns
  * @property {boolean} [isCounted] Its names take “a”, and not “the”, in a sentence.
- * @property {Partial<Record<import('../../redux/catalogue/tracks').ExerciseName, string>>} tasks What Meet the sounds says that each of its exercises asks.
- * @property {boolean} [isUntiled] Home has no tile for it.
- * @property {Partial<Record<import('../../redux/catalogue/tracks').ExerciseName, {title: string, where: string}>>} [apart] An exercise whose figures stand apart.
  */
 
 /** @type {Record<import('../../redux/catalogue/tracks').Track, TrackLook>} */
@@ -25,9 +20,6 @@ export const TRACK_LOOKS = {
     noun: 'interval',
     icon: 'swap-vertical',
     isCounted: true,
-    tasks: {
-      name: 'Each round plays two notes, and you tap how far apart they are.',
-    },
     headline: 'abbrev',
     caption: 'name',
     length: 'symbol',
@@ -39,9 +31,6 @@ export const TRACK_LOOKS = {
     noun: 'chord',
     icon: 'layers',
     isCounted: true,
-    tasks: {
-      name: 'Each round plays a chord, and you tap its name.',
-    },
     headline: 'abbrev',
     caption: 'name',
     length: 'symbol',
@@ -52,9 +41,6 @@ export const TRACK_LOOKS = {
     title: 'Scales',
     noun: 'scale',
     icon: 'trending-up',
-    tasks: {
-      name: 'Each round plays a scale, and you tap its name.',
-    },
     headline: 'name',
     length: 'words',
     columns: 2,
@@ -64,9 +50,6 @@ export const TRACK_LOOKS = {
     title: 'Progressions',
     noun: 'progression',
     icon: 'git-commit',
-    tasks: {
-      name: 'Each round plays a few chords, and you tap which progression they make.',
-    },
     headline: 'abbrev',
     caption: 'name',
     length: 'phrase',
@@ -78,11 +61,6 @@ export const TRACK_LOOKS = {
     noun: 'cadence',
     icon: 'flag',
     isCounted: true,
-    tasks: {
-      inKey:
-        'Each round plays the home chord and then a phrase, and you tap how it ended.',
-    },
-    isUntiled: true,
     headline: 'bothNames',
     length: 'words',
     columns: 2,
@@ -91,14 +69,7 @@ export const TRACK_LOOKS = {
   degree: {
     title: 'Notes in a key',
     noun: 'note',
-    icon: 'musical-notes',
-    tasks: {
-      inKey:
-        'Each round sets a key and then plays one note, and you tap its degree.',
-      dictation:
-        'Each round sets a key and then plays a melody. You tap each note’s degree in turn, and then Check.',
-    },
-    apart: { dictation: { title: 'Melodies', where: ' in melodies' } },
+    icon: 'musical-note',
     headline: 'abbrev',
     caption: 'solfege',
     length: 'symbol',
@@ -109,10 +80,6 @@ export const TRACK_LOOKS = {
     title: 'Chords in a key',
     noun: 'chord',
     icon: 'albums',
-    tasks: {
-      dictation:
-        'Each round sets a key and then plays a line of chords. The first is given: you tap the others in turn, and then Check.',
-    },
     headline: 'abbrev',
     caption: 'name',
     captionsUpTo: 6,
@@ -121,9 +88,3 @@ export const TRACK_LOOKS = {
     largeTextColumns: 2,
   },
 };
-
-/** @param {import('../../redux/catalogue/catalogue').Pool} pool */
-export function titleOfPool({ itemIds, exercise }) {
-  const { title, apart } = TRACK_LOOKS[getItem(itemIds[0]).track];
-  return apart?.[exercise]?.title ?? title;
-}

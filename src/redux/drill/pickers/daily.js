@@ -1,5 +1,6 @@
-import { getItem, idsOfTrack } from '../../catalogue/catalogue';
-import { TRACKS, TRAITS } from '../../catalogue/tracks';
+import { TASKS, countedAs, taskOfPool } from '../../catalogue/areas';
+import { idsOfTrack } from '../../catalogue/catalogue';
+import { TRAITS } from '../../catalogue/tracks';
 import { exerciseOf } from '../../exercises/exercises';
 import { cellsOf } from '../../progress/cells';
 import { isLatelyMissed, needOf } from '../../progress/memory';
@@ -23,27 +24,21 @@ const LEAST_WEIGHT = 0.02;
 const PROMISED_WEIGHT = 50;
 
 /**
- * The pools of one deck, which is a track in one exercise and direction. It is
+ * The pools of one deck, which is a task in one direction. It is
  * asked whole, unless it has too many buttons or needs a lesson's key.
  * @param {Pool[]} lessons
- * @param {import('../../catalogue/tracks').Track} track
- * @param {Pool['exercise']} exercise
+ * @param {import('../../catalogue/areas').Task} task
  * @param {import('../../catalogue/tracks').Mode} mode
  * @returns {Pool[]}
  */
-function poolsOfDeck(lessons, track, exercise, mode) {
+function poolsOfDeck(lessons, task, mode) {
+  const { track, exercise } = task;
   const holders = lessons.filter(
-    lesson =>
-      getItem(lesson.itemIds[0]).track === track &&
-      lesson.exercise === exercise &&
-      lesson.modes.includes(mode),
+    lesson => taskOfPool(lesson) === task && lesson.modes.includes(mode),
   );
   const open = new Set(holders.flatMap(lesson => lesson.itemIds));
   const modes = [mode];
-  if (
-    exerciseOf({ exercise }).traits.keepsButtons ||
-    open.size > MOST_BUTTONS
-  ) {
+  if (exerciseOf(task).traits.keepsButtons || open.size > MOST_BUTTONS) {
     return holders.map(lesson => ({ ...lesson, modes, keyRounds: RUN_ROUNDS }));
   }
   const itemIds = idsOfTrack(track).filter(id => open.has(id));
@@ -58,12 +53,8 @@ export const dailyPlan = lessons => ({
   kind: 'daily',
   lessonId: null,
   picker: 'daily',
-  pools: TRACKS.flatMap(track =>
-    TRAITS[track].exercises.flatMap(exercise =>
-      TRAITS[track].modes.flatMap(mode =>
-        poolsOfDeck(lessons, track, exercise, mode),
-      ),
-    ),
+  pools: TASKS.flatMap(task =>
+    TRAITS[task.track].modes.flatMap(mode => poolsOfDeck(lessons, task, mode)),
   ),
   rounds: ROUNDS,
 });
@@ -117,7 +108,7 @@ export function pickDaily(situation, random) {
       ({ itemId, mode }) =>
         isPromised(plan, itemId)
           ? PROMISED_WEIGHT
-          : weightOf(situation, { exercise: pool.exercise, itemId, mode }),
+          : weightOf(situation, { exercise: countedAs(pool), itemId, mode }),
       random,
     )
   );

@@ -62,7 +62,10 @@ test('20 rounds come in runs of four, under their deck’s open sounds, and give
         if (asked.every(each => each.pool.itemIds.length > 3)) {
           expect(pool).toBe(first.pool);
           const { lead } = questions[round - (round % 4)];
-          expect(questions[round].lead?.key).toEqual(lead?.key);
+          // A tune in minor cannot keep a major key.
+          if (!pool.levels || pool.keys.length === 1) {
+            expect(questions[round].lead?.key).toEqual(lead?.key);
+          }
         }
       });
     }),

@@ -63,11 +63,15 @@ function sectionAt({ pools, rounds }, round) {
  * Every sound and direction as often as any other.
  * Each sound comes at least once if there are more rounds than sounds: with just
  * as many, the last would be known. A line holds several, so it can catch up.
+ * Real tunes come as often as each other, whatever sounds they hold.
  * @type {import('./pickers').Picker}
  */
 export function pickEvenly(situation, random) {
   const { plan, asked, attempts = [] } = situation;
   const { pool, from, to } = sectionAt(plan, asked.length);
+  if (exerciseOf(pool).traits.isFromBook) {
+    return { ...targetsOf(pool)[0], isLoose: true };
+  }
   const heard = [
     ...asked.slice(from),
     ...attempts.filter(({ round }) => round >= from),

@@ -1,4 +1,5 @@
 /** The sounds that Home names, and that Daily practice then owes. */
+import { exerciseOf } from '../../exercises/exercises';
 import { cellsOf } from '../../progress/cells';
 import { isLatelyMissed, needOf } from '../../progress/memory';
 import { mayFollow } from './draw';
@@ -22,7 +23,11 @@ const FEWEST_BUTTONS = 3;
  */
 export function withPromise(plan, evidence, today) {
   const widestFirst = plan.pools
-    .filter(({ itemIds }) => itemIds.length >= FEWEST_BUTTONS)
+    .filter(
+      pool =>
+        pool.itemIds.length >= FEWEST_BUTTONS &&
+        !exerciseOf(pool).traits.isFromBook,
+    )
     .sort((a, b) => b.itemIds.length - a.itemIds.length);
   const [first, ...rest] = cellsOf(widestFirst)
     .filter(cell => isLatelyMissed(evidence, cell))

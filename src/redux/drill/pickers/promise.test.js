@@ -275,7 +275,7 @@ test('after a Skip ahead, a second missed sound under other buttons is not named
 });
 
 test('a sound named for a line is heard in three lines', () => {
-  const inLines = cellsOf(LESSONS).filter(
+  const inLines = cellsOf(LESSONS.filter(({ levels }) => !levels)).filter(
     cell => exerciseOf(cell).traits.isLine,
   );
   inLines.forEach((cell, seed) => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { unplayableIn } from '../../../../testing/unplayable';
+import { taskOf, tasksOn } from '../../catalogue/areas';
 import { ITEMS } from '../../catalogue/catalogue';
 import { findLesson } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
@@ -20,7 +21,7 @@ function drill(runs, random) {
 }
 
 const KEYLESS = ITEMS.filter(
-  ({ track }) => TRAITS[track].exercises[0] === 'name',
+  ({ track }) => taskOf({ track }).exercise === 'name',
 );
 
 const historiesOf = items =>
@@ -28,7 +29,9 @@ const historiesOf = items =>
     fc.tuple(
       ...chosen.map(({ id, track }) =>
         fc.record({
-          exercise: fc.constantFrom(...TRAITS[track].exercises),
+          exercise: fc.constantFrom(
+            ...tasksOn(track).map(task => task.exercise),
+          ),
           itemId: fc.constant(id),
           mode: fc.constantFrom(...TRAITS[track].modes),
           right: fc.integer({ min: 5, max: 20 }),

@@ -18,9 +18,10 @@ const MOST_GUESSABLE = 0.8;
 /**
  * A line of chords whose first, the tonic, is given.
  * @param {(pool: Pool, quality: Quality) => Map<string, string>} answersIn The chords that a pool may play, each with the sound that answers it.
+ * @param {(itemId: string, quality: Quality) => string} chordFor What a wrong answer is played as.
  * @returns {import('./lineForm').LineForm}
  */
-export function lineOfChords(answersIn) {
+export function lineOfChords(answersIn, chordFor) {
   /**
    * The rules of a line that asks a sound, and can be played from each of some tonics.
    * @param {Pool} pool
@@ -110,11 +111,12 @@ export function lineOfChords(answersIn) {
     },
 
     instead(answerIds, question) {
+      const key = keyOf(question);
       const [first, ...asked] = question.passage.events;
       const guessed = answerIds.map((id, part) =>
         id === question.parts[part].itemId
           ? asked[part]
-          : chordNear(keyOf(question), numeralOf(id), asked[part]),
+          : chordNear(key, chordFor(id, key.quality), asked[part]),
       );
       return [first, ...guessed];
     },
@@ -138,4 +140,5 @@ export function lineOfChords(answersIn) {
 /** Answered by numeral. */
 export const chordLine = lineOfChords(
   ({ itemIds }) => new Map(itemIds.map(id => [numeralOf(id), id])),
+  numeralOf,
 );

@@ -2,6 +2,9 @@ import { inKey } from '../inKey/inKey';
 import { frameInKey, keyOf } from '../keyFrame';
 import { markNames, wrongGuessIn } from '../naming';
 
+/** @type {import('../shapes').Input} */
+export const SLOTS = { kind: 'slots', opens: 'withSound' };
+
 /**
  * An exercise of taking down a line in a key, part by part.
  * @param {(itemId: string) => import('./lineForm').LineForm} formOf
@@ -15,7 +18,7 @@ export const takingDown = formOf => ({
     return {
       ...frame,
       ...formOf(target.itemId).draw(target, frame.lead.key, context),
-      input: { kind: 'slots', opens: 'withSound' },
+      input: SLOTS,
     };
   },
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { chordsOf, pitchesOf, secondsOf } from '../../../../testing/passages';
 import { identify } from '../../../../testing/identify.mjs';
+import { taskOf } from '../../catalogue/areas';
 import { ITEMS, getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { MODES, TRAITS } from '../../catalogue/tracks';
 import { exampleOf, soundOf } from '../exercises';
@@ -38,7 +39,7 @@ test('a progression plays its chords, two beats each', () => {
 
 test('every sound is heard as itself, in each of its directions', () => {
   for (const item of ITEMS.filter(
-    ({ track }) => TRAITS[track].exercises[0] === 'name',
+    ({ track }) => taskOf({ track }).exercise === 'name',
   )) {
     for (const mode of TRAITS[item.track].modes) {
       const { passage } = exampleOf({ itemId: item.id, mode }, at(100));

@@ -1,4 +1,5 @@
 import { chordsOf, pitchesOf } from '../../../../testing/passages';
+import { taskOf } from '../../catalogue/areas';
 import { idsOfTrack } from '../../catalogue/catalogue';
 import { LESSONS } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
@@ -58,7 +59,7 @@ test.each(RANGES)('in the %s range, no notes together are mud', range => {
   const setups = [
     ...NAMING,
     ...Object.entries(TRAITS)
-      .filter(([, traits]) => traits.exercises[0] === 'name')
+      .filter(([track]) => taskOf({ track }).exercise === 'name')
       .map(([track, { modes }]) => ({
         itemIds: idsOfTrack(track),
         modes,

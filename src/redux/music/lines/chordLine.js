@@ -39,6 +39,10 @@ const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0);
 export const isInStyle = (numeral, style, quality) =>
   numeral in MOVES[style][quality];
 
+/** @type {(style: Style, quality: Quality) => string[]} */
+export const numeralsOfStyle = (style, quality) =>
+  Object.keys(MOVES[style][quality]);
+
 /**
  * A line of numerals from the tonic chord, that holds one of some targets after its first.
  * Each chord is weighed by its chance of leading to such a line. That gives the

@@ -9,8 +9,10 @@ import { getItem } from '../../../redux/catalogue/catalogue';
 import { slotChosen } from '../../../redux/drill/drillSlice';
 import { useAppDispatch, useAppSelector } from '../../../redux/app/hooks';
 import { useNames } from '../../words/names';
-import { columnsFor } from '../eventRows';
 import { nounOf } from './askWords';
+
+/** Targets of 48 dp, edge to edge, across the smallest phone. */
+const MOST_IN_A_ROW = 6;
 
 /**
  * A slot for each part of a line, after any chord that is given.
@@ -27,25 +29,27 @@ export function SlotRow({ question }) {
     parts,
   } = question;
   const noun = capitalised(nounOf(question));
+  const given = events.slice(0, parts[0].event);
+  const count = given.length + parts.length;
+  const rows = Math.ceil(count / MOST_IN_A_ROW);
 
   return (
-    <EvenGrid columns={columnsFor(events.length)} gap={6}>
-      {events
-        .slice(0, parts[0].event)
-        .map(names.label)
-        .map((label, event) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${noun} ${event + 1} is given: the tonic`}
-            style={styles.slot}
-          >
+    <EvenGrid columns={Math.ceil(count / rows)} gap={0}>
+      {given.map(names.label).map((label, event) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${noun} ${event + 1} is given: the tonic`}
+          style={styles.target}
+        >
+          <View style={styles.slot}>
             <Text variant="label" tone="muted">
               {label}
             </Text>
           </View>
-        ))}
+        </View>
+      ))}
       {parts.map(({ event }, part) => {
         const answerId = answerIds[part];
         const item = answerId === null ? undefined : getItem(answerId);
@@ -54,18 +58,26 @@ export function SlotRow({ question }) {
         return (
           <Touchable
             key={event}
-            label={`${noun} ${event + 1}: ${item?.spoken ?? 'empty'}${isNext ? ', chosen' : ''}`}
+            label={`${noun} ${given.length + part + 1}: ${item?.spoken ?? 'empty'}${isNext ? ', chosen' : ''}`}
             onPress={() => dispatch(slotChosen(part))}
-            style={[styles.slot, item && styles.filled, isNext && styles.next]}
+            style={styles.target}
           >
-            <Text variant="label" tone={isNext ? 'ink' : 'accent'}>
-              {item ? names.abbrev(item) : isNext ? '?' : ' '}
-            </Text>
-            {solfege && !isLargeText && (
-              <Text variant="caption" tone={isNext ? 'ink' : 'muted'}>
-                {solfege}
+            <View
+              style={[
+                styles.slot,
+                item && styles.filled,
+                isNext && styles.next,
+              ]}
+            >
+              <Text variant="label" tone={isNext ? 'ink' : 'accent'}>
+                {item ? names.abbrev(item) : isNext ? '?' : ' '}
               </Text>
-            )}
+              {solfege && !isLargeText && (
+                <Text variant="caption" tone={isNext ? 'ink' : 'muted'}>
+                  {solfege}
+                </Text>
+              )}
+            </View>
           </Touchable>
         );
       })}
@@ -74,6 +86,7 @@ export function SlotRow({ question }) {
 }
 
 const useStyles = themedStyles(colors => ({
+  target: { flexGrow: 1, padding: 2 },
   slot: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,14 +1,15 @@
 import { capitalised } from '../../../components/look/format';
+import { taskOfSound } from '../../../redux/catalogue/areas';
 import { getItem } from '../../../redux/catalogue/catalogue';
 import { TRAITS } from '../../../redux/catalogue/tracks';
-import { TRACK_LOOKS } from '../../words/tracks';
+import { wordsOfTask } from '../../words/tasks';
 import { MOST_IN_VIEW } from '../Stage';
 
 /** @typedef {import('../../../redux/exercises/shapes').Question} Question */
 
 /** @param {Question} question */
-export const nounOf = ({ choices }) =>
-  TRACK_LOOKS[getItem(choices[0]).track].noun;
+export const nounOf = ({ choices: [itemId], exercise }) =>
+  wordsOfTask(taskOfSound({ itemId, exercise })).noun;
 
 /** @param {Question} question */
 function mannerOf({ choices, mode, passage: { events } }) {

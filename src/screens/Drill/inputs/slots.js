@@ -17,7 +17,10 @@ import { SlotRow } from './SlotRow';
 import { nounOf, settingOf } from './askWords';
 import { useNames } from '../../words/names';
 
-const COUNTS = 'zero one two three four five six seven eight'.split(' ');
+const COUNTS =
+  'zero one two three four five six seven eight nine ten eleven twelve'.split(
+    ' ',
+  );
 
 const useIsBegun = () =>
   useAppSelector(state => state.drill.slots.before !== null);

@@ -3,6 +3,7 @@ import { degree } from './degree';
 import { distance } from './distance';
 import { line } from './line';
 import { stack } from './stack';
+import { tune } from './tune';
 
 /**
  * A result in words, for the card and for a screen reader alike.
@@ -22,4 +23,13 @@ import { stack } from './stack';
  */
 
 /** @type {Record<string, View>} By the name that an exercise's `explain` gives. */
-export const VIEWS = { distance, stack, degree, sequence, ending, line };
+export const VIEWS = {
+  distance,
+  stack,
+  degree,
+  sequence,
+  ending,
+  line,
+  tune,
+  bass: line,
+};

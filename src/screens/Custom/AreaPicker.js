@@ -2,12 +2,11 @@ import { View, useWindowDimensions } from 'react-native';
 import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Fold } from '../../components/controls/Fold';
 import { Option } from '../../components/controls/Option';
-import { idsOfTrack } from '../../redux/catalogue/catalogue';
-import { TRACKS } from '../../redux/catalogue/tracks';
-import { TRACK_LOOKS } from '../words/tracks';
+import { AREAS, idsOfArea } from '../../redux/catalogue/areas';
+import { AREA_LOOKS } from '../words/areas';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 
-/** @typedef {import('../../redux/catalogue/tracks').Track} Track */
+/** @typedef {import('../../redux/catalogue/areas').Area} Area */
 
 const ROOMY_WIDTH = 375;
 
@@ -18,34 +17,34 @@ const SETS_LOOK = /** @type {const} */ ({
 
 /**
  * @param {object} props
- * @param {Track | null} props.track None while the sets show.
- * @param {boolean} props.folds Into one row, for a learner who came by a track's tile.
- * @param {(track: Track) => void} props.onTrack
+ * @param {Area | null} props.area None while the sets show.
+ * @param {boolean} props.folds Into one row, for a learner who came by an area's tile.
+ * @param {(area: Area) => void} props.onArea
  * @param {() => void} props.onSets
  */
-export function TrackPicker({ track, folds, onTrack, onSets }) {
+export function AreaPicker({ area, folds, onArea, onSets }) {
   const needsPremium = useNeedsPremium();
   const compact = useWindowDimensions().width < ROOMY_WIDTH || folds;
-  const { title, icon } = track ? TRACK_LOOKS[track] : SETS_LOOK;
+  const { title, icon } = area ? AREA_LOOKS[area] : SETS_LOOK;
   const radios = (
     <View role="radiogroup" aria-label="Track">
       <ButtonRow minWidth={folds ? 120 : 132} columns={2}>
-        {TRACKS.map(each => (
+        {AREAS.map(each => (
           <Option
             key={each}
             role="radio"
             compact={compact}
-            title={TRACK_LOOKS[each].title}
-            checked={each === track}
-            locked={needsPremium({ itemIds: idsOfTrack(each) })}
-            onPress={() => onTrack(each)}
+            title={AREA_LOOKS[each].title}
+            checked={each === area}
+            locked={needsPremium({ itemIds: idsOfArea(each) })}
+            onPress={() => onArea(each)}
           />
         ))}
         <Option
           role="radio"
           compact={compact}
           title={SETS_LOOK.title}
-          checked={track === null}
+          checked={area === null}
           onPress={onSets}
         />
       </ButtonRow>

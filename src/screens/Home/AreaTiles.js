@@ -1,34 +1,35 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Card } from '../../components/layout/Card';
+import { EvenGrid } from '../../components/layout/EvenGrid';
+import { GAP } from '../../components/look/theme';
 import { Icon } from '../../components/look/Icon';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { percent, plural } from '../../components/look/format';
 import { useIsShort } from '../../components/layout/useIsShort';
-import { idsOfTrack } from '../../redux/catalogue/catalogue';
-import { TRACKS } from '../../redux/catalogue/tracks';
-import { selectTrackAccuracy } from '../../redux/progress/progressSelectors';
-import { TRACK_LOOKS } from '../words/tracks';
+import { AREAS, idsOfArea } from '../../redux/catalogue/areas';
+import { selectAreaAccuracy } from '../../redux/progress/progressSelectors';
+import { AREA_LOOKS } from '../words/areas';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { useShownSelector } from '../shared/useShownSelector';
 
-/** @typedef {import('../../redux/catalogue/tracks').Track} Track */
-/** @typedef {{onOpen: (track: Track) => void, onLocked: () => void}} Ways */
+/** @typedef {import('../../redux/catalogue/areas').Area} Area */
+/** @typedef {{onOpen: (area: Area) => void, onLocked: () => void}} Ways */
 
 /** The narrowest screen on which Progressions fits a third of a row. */
 const THREE_TILES_WIDTH = 360;
+const TWO_TILES_WIDTH = 264;
 
-/** @param {Ways & {track: Track, isNarrow: boolean}} props */
-function Tile({ track, isNarrow, onOpen, onLocked }) {
-  const { title, icon } = TRACK_LOOKS[track];
-  const itemIds = idsOfTrack(track);
+/** @param {Ways & {area: Area, isNarrow: boolean}} props */
+function Tile({ area, isNarrow, onOpen, onLocked }) {
+  const { title, icon, holds } = AREA_LOOKS[area];
+  const itemIds = idsOfArea(area);
   const isPremiumOnly = useNeedsPremium()({ itemIds });
   const standing = useShownSelector(state => {
-    const { accuracy } = selectTrackAccuracy(state)[TRACKS.indexOf(track)];
+    const { accuracy } = selectAreaAccuracy(state)[AREAS.indexOf(area)];
     return accuracy === undefined
-      ? plural(itemIds.length, 'sound')
+      ? (holds ?? plural(itemIds.length, 'sound'))
       : `${percent(accuracy)} right`;
   });
   const isShort = useIsShort();
@@ -36,7 +37,7 @@ function Tile({ track, isNarrow, onOpen, onLocked }) {
   return (
     <Touchable
       label={`${title}, ${note}`}
-      onPress={() => (isPremiumOnly ? onLocked() : onOpen(track))}
+      onPress={() => (isPremiumOnly ? onLocked() : onOpen(area))}
       style={styles.tile}
     >
       <Card style={[styles.card, isShort && styles.short]}>
@@ -55,18 +56,21 @@ function Tile({ track, isNarrow, onOpen, onLocked }) {
   );
 }
 
-const TILED = TRACKS.filter(track => !TRACK_LOOKS[track].isUntiled);
+/** Cadences are a tap further, in Custom, so that the tiles fill their rows. */
+const TILED = AREAS.filter(area => area !== 'cadence');
 
 /** @param {Ways} props */
-export function TrackTiles(props) {
+export function AreaTiles(props) {
   const { width, fontScale } = useWindowDimensions();
-  const columns = width >= THREE_TILES_WIDTH * fontScale ? 3 : 2;
+  const room = width / fontScale;
+  const columns =
+    room >= THREE_TILES_WIDTH ? 3 : room >= TWO_TILES_WIDTH ? 2 : 1;
   return (
-    <ButtonRow minWidth={columns === 3 ? 96 : 132} columns={columns}>
-      {TILED.map(track => (
-        <Tile key={track} track={track} isNarrow={columns === 3} {...props} />
+    <EvenGrid columns={columns} gap={GAP}>
+      {TILED.map(area => (
+        <Tile key={area} area={area} isNarrow={columns === 3} {...props} />
       ))}
-    </ButtonRow>
+    </EvenGrid>
   );
 }
 

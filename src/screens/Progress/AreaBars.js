@@ -10,9 +10,9 @@ import { useWidth } from '../../components/layout/useWidth';
 import { SECURE_DAYS } from '../../redux/progress/memory';
 import {
   selectSecure,
-  selectTrackAccuracy,
+  selectAreaAccuracy,
 } from '../../redux/progress/progressSelectors';
-import { TRACK_LOOKS } from '../words/tracks';
+import { AREA_LOOKS } from '../words/areas';
 import { useShownSelector } from '../shared/useShownSelector';
 import { BarRow } from './BarRow';
 
@@ -63,10 +63,10 @@ function Bar({ accuracy }) {
   );
 }
 
-export function TrackBars() {
-  const tracks = useShownSelector(selectTrackAccuracy);
-  const secureByTrack = useShownSelector(selectSecure);
-  const isAnySecure = Object.values(secureByTrack).some(
+export function AreaBars() {
+  const areas = useShownSelector(selectAreaAccuracy);
+  const secureByArea = useShownSelector(selectSecure);
+  const isAnySecure = Object.values(secureByArea).some(
     ({ secure }) => secure > 0,
   );
   return (
@@ -77,14 +77,14 @@ export function TrackBars() {
           Over all answers
         </Text>
       </Row>
-      {tracks.map(({ track, accuracy }) => {
-        const { title } = TRACK_LOOKS[track];
-        const { open, secure } = secureByTrack[track];
+      {areas.map(({ area, accuracy }) => {
+        const { title } = AREA_LOOKS[area];
+        const { open, secure } = secureByArea[area];
         const note = secure > 0 ? `${secure} of ${open} secure` : undefined;
         return (
           accuracy !== undefined && (
             <View
-              key={track}
+              key={area}
               accessible
               role="img"
               aria-label={`${title}: ${percent(accuracy)} right${note ? `, ${note}` : ''}`}

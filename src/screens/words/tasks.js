@@ -1,0 +1,57 @@
+import { AREA_LOOKS } from './areas';
+import { TRACK_LOOKS } from './tracks';
+
+/**
+ * @typedef {object} TaskWords
+ * @property {string} asks What Meet the sounds says of its rounds.
+ * @property {string} [title] If not its area's.
+ * @property {string} [noun] For one of its answers, if not its track's.
+ * @property {string} [choice] Its button in Custom, among its area's other tasks.
+ * @property {string} [where] What follows a sound's name, where the track has other tasks.
+ */
+
+/** @type {Record<string, TaskWords>} By track and exercise. */
+const WORDS = {
+  'interval name': {
+    asks: 'Each round plays two notes, and you tap how far apart they are.',
+  },
+  'chord name': { asks: 'Each round plays a chord, and you tap its name.' },
+  'scale name': { asks: 'Each round plays a scale, and you tap its name.' },
+  'progression name': {
+    asks: 'Each round plays a few chords, and you tap which progression they make.',
+  },
+  'cadence inKey': {
+    asks: 'Each round plays the home chord and then a phrase, and you tap how it ended.',
+  },
+  'degree inKey': {
+    asks: 'Each round sets a key and then plays one note, and you tap its degree.',
+  },
+  'numeral dictation': {
+    asks: 'Each round sets a key and then plays a line of chords. The first is given: you tap the others in turn, and then Check.',
+  },
+  'degree dictation': {
+    asks: 'Each round sets a key and then plays a melody. You tap each note’s degree in turn, and then Check.',
+    choice: 'Melody',
+    where: ' in melodies',
+  },
+  'degree tune': {
+    asks: 'Each round sets a key and then plays a phrase of a real tune. You tap each note’s degree in turn, and Check names the tune.',
+    title: 'Real tunes',
+    choice: 'Real tune',
+  },
+  'degree bass': {
+    asks: 'Each round sets a key and then plays a line of chords. The first one’s lowest note is given: you tap the others’ in turn, and then Check.',
+    title: 'Bass lines',
+    noun: 'bass note',
+    choice: 'Bass line',
+    where: ' in the bass',
+  },
+};
+
+/** @param {import('../../redux/catalogue/areas').Task} task */
+export const wordsOfTask = ({ area, track, exercise }) => ({
+  title: AREA_LOOKS[area].title,
+  noun: TRACK_LOOKS[track].noun,
+  where: '',
+  ...WORDS[`${track} ${exercise}`],
+});
