@@ -6,6 +6,7 @@ import wordData from './words.json';
  * @typedef {object} Word
  * @property {string} title
  * @property {string} [brief] For a link, where the title is long.
+ * @property {string[]} [aliases] What else a search finds it by.
  * @property {string[]} text Its paragraphs, with notes in braces.
  * @property {Record<'do' | 'la' | 'none', string>} [syllables] One more, by where minor starts, or for a learner with no syllables.
  * @property {string[]} units Those whose first lessons use it.
@@ -20,8 +21,8 @@ export const WORDS = /** @type {Word[]} */ (wordData);
  */
 export function searchWords(query) {
   const typed = fold(query);
-  return WORDS.filter(({ title }) =>
-    [title, ...title.split(/, | and /)].some(each =>
+  return WORDS.filter(({ title, aliases = [] }) =>
+    [title, ...title.split(/, | and /), ...aliases].some(each =>
       `${fold(each)}s`.startsWith(typed),
     ),
   );

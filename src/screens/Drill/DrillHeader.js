@@ -70,7 +70,7 @@ export function DrillHeader({ session, round, onQuit }) {
 
 const useStyles = themedStyles(colors => ({
   header: { marginLeft: -12 },
-  marks: { flex: 1, minWidth: 80 },
+  marks: { flex: 1, minWidth: 56 },
   mark: { flex: 1, borderRadius: 3 },
   ahead: { height: 7, backgroundColor: colors.line },
   right: { height: 11, backgroundColor: colors.right },

@@ -79,8 +79,8 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     gap: 2,
-    paddingLeft: 9,
-    paddingRight: 2,
+    paddingLeft: 8,
+    paddingRight: 0,
     paddingVertical: 12,
   },
   icons: { paddingRight: 8 },

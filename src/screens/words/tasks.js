@@ -40,7 +40,7 @@ const WORDS = {
     choice: 'Real tune',
   },
   'degree bass': {
-    asks: 'Each round sets a key and then plays a line of chords. The first one’s lowest note is given: you tap the others’ in turn, and then Check.',
+    asks: 'Each round sets a key and then plays a few chords. The first bass note is given: you tap the others in turn, and then Check.',
     title: 'Bass lines',
     noun: 'bass note',
     choice: 'Bass line',
