@@ -78,7 +78,7 @@ export async function playRounds(page, { right, skipped }) {
     if (round < right) {
       await giveAnswers(page, await hearAnswers(page));
       await expect(page.getByRole('alert')).toContainText(
-        /Correct|(\d) of \1 right/,
+        /Correct|(\d+) of \1 right/,
       );
     } else {
       await button(page, 'Skip').click();

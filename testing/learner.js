@@ -152,6 +152,11 @@ export async function hearOutTheKey() {
 /** The right answer to each part of the round. A line of chords starts on a given tonic. */
 export function heardAnswers() {
   const isLine = screen.queryByLabelText('Check') !== null;
+  if (isLine && screen.queryByLabelText(/^Bass note 1 is given/)) {
+    const { key, steps } = speaker.lastPhrases();
+    const bass = steps.slice(1).map(([lowest]) => [lowest]);
+    return identifyInKey(bass, key.at(-1)[0], ITEMS);
+  }
   const heard = heardItems(
     isLine ? ITEMS.filter(item => item.track !== 'cadence') : ITEMS,
   );

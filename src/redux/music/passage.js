@@ -48,3 +48,17 @@ export const notesIn = ({ events }) => events.flatMap(event => event.notes);
 
 /** @param {{notes: import('./notes').Note[]}} event */
 export const pitchesIn = ({ notes }) => notes.map(note => note.midi);
+
+const MOST_NOTES_A_SECOND = 4;
+
+/**
+ * The tempo, slowed if the shortest note would be too quick to follow.
+ * @param {Event[]} events
+ * @param {number} bpm
+ */
+export function unhurried(events, bpm) {
+  const shortest = Math.min(
+    ...events.flatMap(({ notes, ticks }) => (notes.length > 0 ? ticks : [])),
+  );
+  return Math.min(bpm, (60 * MOST_NOTES_A_SECOND * shortest) / QUARTER);
+}

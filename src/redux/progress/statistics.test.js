@@ -64,7 +64,7 @@ test('daily and track accuracy equal a plain recount, with gaps for no practice'
       for (const row of accuracyByArea(tallies)) {
         expect(row.accuracy).toBe(
           accuracy(
-            history.filter(each => getItem(each.itemId).track === row.track),
+            history.filter(each => getItem(each.itemId).track === row.area),
           ),
         );
       }

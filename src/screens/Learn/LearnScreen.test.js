@@ -230,7 +230,7 @@ test('each of the words has a page with something to play', async () => {
   await learn();
   await tap('What the words mean');
   expect(WORDS.map(word => word.title.toLowerCase()).join(' ')).toBe(
-    'interval semitone octave sharp and flat major, minor and perfect direction root triad inversion scale mode key degree numeral cadence',
+    'interval semitone octave sharp and flat major, minor and perfect direction root triad inversion scale mode key degree numeral cadence bass line melody and phrase',
   );
   for (const { title, text, examples } of WORDS) {
     await tap(title);

@@ -2,12 +2,11 @@ import { getItem } from '../../catalogue/catalogue';
 import { degreeEvent } from '../../music/keys';
 import { degreesLike } from '../../music/lines/degreesLike';
 import { drawMelody, reachableDegrees } from '../../music/lines/melody';
-import { QUARTER } from '../../music/passage';
+import { unhurried } from '../../music/passage';
 import { keyOf } from '../keyFrame';
 
 const USUAL_LENGTH = 4;
 const USUAL_RANGE = [-5, 12];
-const MOST_NOTES_A_SECOND = 4;
 
 /** @param {string} itemId */
 export const degreeOf = itemId => getItem(itemId).formula;
@@ -17,16 +16,6 @@ const materialOf = ({ itemIds, range = USUAL_RANGE }) => ({
   degrees: itemIds.map(degreeOf),
   range,
 });
-
-/**
- * The tempo, slowed if the shortest note would be too quick to take down.
- * @param {import('../../music/passage').Event[]} events
- * @param {number} bpm
- */
-function unhurried(events, bpm) {
-  const shortest = Math.min(...events.map(event => event.ticks));
-  return Math.min(bpm, (60 * MOST_NOTES_A_SECOND * shortest) / QUARTER);
-}
 
 /**
  * A part for each note of a passage in a key.

@@ -1,30 +1,11 @@
 import { degreeAt } from '../../catalogue/catalogue';
 import { degreeEvent } from '../../music/keys';
-import { METRES, QUARTER, restOf } from '../../music/passage';
+import { METRES, QUARTER, restOf, unhurried } from '../../music/passage';
 
 /** @typedef {import('../../catalogue/songbook').Song} Song */
 
 /** The tempo setting at which a tune has its own pace. */
 const OWN_PACE_BPM = 100;
-const MOST_NOTES_A_MINUTE = 240;
-
-/**
- * One pace for both phrases, slowed until its shortest note can be followed.
- * @param {Song} song
- * @param {number} tempoBpm
- */
-function paceOf({ metre, bpm, phrases }, tempoBpm) {
-  const shortest = Math.min(
-    ...phrases.flatMap(({ notes, ticks }) =>
-      ticks.filter((_, place) => notes[place] !== null),
-    ),
-  );
-  const ticksAMinute = Math.min(
-    (METRES[metre].beat * bpm * tempoBpm) / OWN_PACE_BPM,
-    shortest * MOST_NOTES_A_MINUTE,
-  );
-  return ticksAMinute / QUARTER;
-}
 
 /**
  * A whole tune, in a key of its own quality.
@@ -33,8 +14,8 @@ function paceOf({ metre, bpm, phrases }, tempoBpm) {
  * @param {number} tempoBpm The learner's setting.
  * @returns {import('../../music/passage').Passage}
  */
-export const songPassage = (song, key, tempoBpm) => ({
-  events: song.phrases.flatMap(({ notes, ticks }) =>
+export function songPassage({ phrases, metre, pickup, bpm }, key, tempoBpm) {
+  const events = phrases.flatMap(({ notes, ticks }) =>
     notes.map((height, place) =>
       height === null
         ? restOf(ticks[place])
@@ -44,12 +25,16 @@ export const songPassage = (song, key, tempoBpm) => ({
             ticks[place],
           ),
     ),
-  ),
-  bpm: paceOf(song, tempoBpm),
-  key,
-  metre: song.metre,
-  pickup: song.pickup,
-});
+  );
+  const ownBpm = (bpm * METRES[metre].beat) / QUARTER;
+  return {
+    events,
+    bpm: unhurried(events, (ownBpm * tempoBpm) / OWN_PACE_BPM),
+    key,
+    metre,
+    pickup,
+  };
+}
 
 /**
  * One phrase of a tune's passage. The second often starts within a bar.
