@@ -34,3 +34,13 @@ for (const [kind, id, right, skipped, score, next] of [
     ).toBeVisible();
   });
 }
+
+test('a lesson of real tunes is passed by ear', async ({ page, baseURL }) => {
+  await openReadyFor(page, baseURL, 'lesson-86');
+  await startLesson(page);
+  await playRounds(page, { right: 6 });
+  await expect(page.getByText(/^(\d+) of \1$/).last()).toBeVisible();
+  await takeInTheScreen(page);
+  await button(page, 'Home').click();
+  await expect(button(page, /^Continue path.*Tunes with skips/)).toBeVisible();
+});

@@ -30,6 +30,16 @@ export async function tourKeys(page, url, visit) {
   await page.getByText('8 of 8 right').waitFor();
   await visit('a melody, right');
 
+  for (const [lessonId, name] of [
+    ['lesson-91', 'a real tune'],
+    ['lesson-93', 'a bass line'],
+  ]) {
+    await open(lessonId);
+    await hearOutTheKey();
+    await visit(`${name}, asked`);
+    await visit(`${name}, skipped`, 'Skip');
+  }
+
   await open('lesson-76');
   await hearOutTheKey();
   const guess = page.locator('[role=button]:visible').nth(-4);

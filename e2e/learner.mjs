@@ -73,7 +73,7 @@ export async function giveAnswers(page, items) {
 }
 
 /** Answers rounds by ear and skips the rest: last, since a miss brings back the whole cadence. */
-export async function playRounds(page, { right, skipped }) {
+export async function playRounds(page, { right, skipped = 0 }) {
   for (let round = 0; round < right + skipped; round++) {
     if (round < right) {
       await giveAnswers(page, await hearAnswers(page));

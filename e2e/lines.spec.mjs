@@ -5,14 +5,12 @@ import { doubleTheText } from './largeText.mjs';
 import {
   button,
   openReadyFor,
-  startLesson,
   tabTo,
   takeInTheScreen,
   tapUnhurried,
   test,
 } from './learner.mjs';
 
-const EIGHT_NOTES = 'lesson-44';
 const BARS = { top: 20, bottom: 0 };
 
 test.describe.configure({ mode: 'parallel' });
@@ -20,21 +18,32 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 const expectAllRight = page =>
   expect(
-    page.getByRole('alert').getByText('8 of 8 right', { exact: true }),
+    page.getByRole('alert').getByText('12 of 12 right', { exact: true }),
   ).toBeInViewport({ ratio: 1 });
 
-for (const [size, prepare] of [
-  ['ordinary', () => {}],
-  ['200%', doubleTheText],
+/** Custom's longest melody, from the notes of the whole major key or from all twelve. */
+async function openForm(page, url, sounds = 'seven') {
+  await openReadyFor(page, url, 'lesson-43');
+  await tapUnhurried(page, /^Melodies/);
+  if (sounds === 'twelve') {
+    await tapUnhurried(page, 'All sounds');
+  }
+  await page.waitForTimeout(350);
+  await button(page, 'Increase length').click({ clickCount: 6 });
+}
+
+for (const [size, sounds, prepare] of [
+  ['ordinary', 'twelve', () => {}],
+  ['200%', 'seven', doubleTheText],
 ]) {
-  test(`a line of eight is entered in ${size} text, with nothing to scroll to`, async ({
+  test(`a line of twelve is entered in ${size} text, with nothing to scroll to`, async ({
     page,
     baseURL,
   }) => {
     await prepare(page);
     await showSystemBars(page, BARS);
-    await openReadyFor(page, baseURL, EIGHT_NOTES);
-    await startLesson(page);
+    await openForm(page, baseURL, sounds);
+    await tapUnhurried(page, 'Start');
     const line = await hearAnswers(page);
     for (const { spoken } of line) {
       expect(await hiddenControls(page, BARS)).toEqual([]);
@@ -46,7 +55,7 @@ for (const [size, prepare] of [
   });
 }
 
-test('a line of eight is entered and corrected from the keyboard alone', async ({
+test('a line of twelve is entered and corrected from the keyboard alone', async ({
   page,
   baseURL,
 }) => {
@@ -54,11 +63,8 @@ test('a line of eight is entered and corrected from the keyboard alone', async (
     await tabTo(page, button(page, name));
     await page.keyboard.press('Enter');
   }
-  await openReadyFor(page, baseURL, EIGHT_NOTES);
-  await press(/^Continue path/);
-  await expect(button(page, 'Start')).toBeFocused();
-  await takeInTheScreen(page);
-  await page.keyboard.press('Enter');
+  await openForm(page, baseURL);
+  await press('Start');
   const line = await hearAnswers(page);
   await expect(button(page, 'Degree one')).toBeFocused();
 
@@ -78,15 +84,15 @@ test('a line of eight is entered and corrected from the keyboard alone', async (
   await expect(button(page, 'Next')).toBeFocused();
   await takeInTheScreen(page);
   await page.keyboard.press('Enter');
-  await expect(page.getByText('Round 2 of 5')).toBeVisible();
+  await expect(page.getByText(/^Round 2 of/)).toBeVisible();
 });
 
-test('a line of eight is entered and read back by a screen reader’s names', async ({
+test('a line of twelve is entered and read back by a screen reader’s names', async ({
   page,
   baseURL,
 }) => {
-  await openReadyFor(page, baseURL, EIGHT_NOTES);
-  await startLesson(page);
+  await openForm(page, baseURL);
+  await tapUnhurried(page, 'Start');
   const line = await hearAnswers(page);
   for (const [place, { spoken }] of line.entries()) {
     const slot = `Note ${place + 1}`;
@@ -97,25 +103,6 @@ test('a line of eight is entered and read back by a screen reader’s names', as
   await button(page, 'Check').dispatchEvent('click');
   await expectAllRight(page);
   await expect(
-    page.getByRole('button', { name: /^Play \d: .+, right$/ }),
-  ).toHaveCount(8);
-});
-
-test('Custom’s melody of eight, from all twelve notes, is entered with nothing to scroll to', async ({
-  page,
-  baseURL,
-}) => {
-  await showSystemBars(page, BARS);
-  await openReadyFor(page, baseURL, EIGHT_NOTES);
-  await button(page, 'Custom').click();
-  await tapUnhurried(page, /^Melodies/, 'radio');
-  await tapUnhurried(page, 'All sounds');
-  await button(page, 'Increase length').click({ clickCount: 6 });
-  await tapUnhurried(page, 'Start');
-  for (const { spoken } of await hearAnswers(page)) {
-    await button(page, spoken).click();
-    expect(await hiddenControls(page, BARS)).toEqual([]);
-  }
-  await button(page, 'Check').click();
-  await expectAllRight(page);
+    page.getByRole('button', { name: /^Play \d+: .+, right$/ }),
+  ).toHaveCount(12);
 });

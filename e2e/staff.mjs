@@ -52,6 +52,9 @@ export async function tourStaff(page, url, visit) {
     await tapUnhurried(page, name);
   }
   await visitStaff('a word on the staff');
+  await visit('the real tunes', /back$/, /^Real tunes, 105/);
+  await tapUnhurried(page, /^Greensleeves, real/);
+  await visitStaff('a real tune’s page');
   await visit(
     'Credits',
     /back$/,

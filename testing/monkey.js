@@ -13,7 +13,15 @@ import {
   wait,
 } from './learner';
 
-const MAY_SOUND = ['Drill', 'Sound', 'Word', 'Settings', 'Insights', 'Summary'];
+const MAY_SOUND = [
+  'Drill',
+  'Sound',
+  'Song',
+  'Word',
+  'Settings',
+  'Insights',
+  'Summary',
+];
 const TYPED = ['', 'reset', 'm3', 'Set A', '🎷(', 'x'.repeat(40)];
 
 export const nameOf = node => node.props.accessibilityLabel;

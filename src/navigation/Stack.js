@@ -25,6 +25,7 @@ const LATER_ROUTES = [
   'Custom',
   'Learn',
   'Sound',
+  'Song',
   'Word',
   'Settings',
   'Paywall',

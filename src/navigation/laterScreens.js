@@ -2,6 +2,7 @@ import { CustomScreen } from '../screens/Custom/CustomScreen';
 import { DrillScreen } from '../screens/Drill/DrillScreen';
 import { InsightsScreen } from '../screens/Insights/InsightsScreen';
 import { LearnScreen } from '../screens/Learn/LearnScreen';
+import { SongScreen } from '../screens/Learn/SongScreen';
 import { SoundScreen } from '../screens/Learn/SoundScreen';
 import { WordScreen } from '../screens/Learn/WordScreen';
 import { LessonPathScreen } from '../screens/LessonPath/LessonPathScreen';
@@ -23,6 +24,7 @@ export const LATER_SCREENS = {
   Custom: () => CustomScreen,
   Learn: () => LearnScreen,
   Sound: () => SoundScreen,
+  Song: () => SongScreen,
   Word: () => WordScreen,
   Settings: () => SettingsScreen,
   Paywall: () => PaywallScreen,

@@ -7,6 +7,7 @@
  *   Custom: {area: import('../redux/catalogue/areas').Area} | undefined,
  *   Learn: undefined,
  *   Sound: {itemId: string},
+ *   Song: {songId: string},
  *   Word: {word: import('../redux/catalogue/words').Word},
  *   Progress: undefined,
  *   Insights: undefined,

@@ -1,5 +1,7 @@
 import { awaitsAnswer, isRunning } from '../drill/drillSlice';
 import { exampleOf, soundOfChoice } from '../exercises/exercises';
+import { songPassage } from '../exercises/tune/songPassage';
+import { keyOn } from '../music/keys';
 import { playSound, releaseSound, stopSound } from '../sound/soundThunks';
 import { SHORT_REST } from '../music/passage';
 import { drawTimbre, takeUpTimbre } from '../sound/timbre';
@@ -10,6 +12,9 @@ import { tuneSound } from './tuneSound';
 
 /** @typedef {import('../exercises/shapes').Example} Example */
 /** @typedef {import('../app/store').Thunk} Thunk */
+
+/** F major and E minor keep most tunes on the treble staff, under one sign. */
+const SONG_TONICS = { major: 65, minor: 64 };
 
 /**
  * Plays sounds one after another, then hands the speaker back to other apps.
@@ -45,6 +50,23 @@ export const playExample =
  */
 export const playTune = (tune, rootMidi) =>
   playInTurn([tuneSound(tune, rootMidi)]);
+
+/**
+ * A real tune as its page shows and plays it.
+ * @param {import('../catalogue/songbook').Song} song
+ * @param {number} tempoBpm
+ */
+export const songExample = (song, tempoBpm) =>
+  songPassage(song, keyOn(SONG_TONICS[song.key], song.key), tempoBpm);
+
+/**
+ * @param {import('../catalogue/songbook').Song} song
+ * @returns {Thunk}
+ */
+export const playSong = song => (dispatch, getState) => {
+  const passage = songExample(song, getState().settings.tempoBpm);
+  dispatch(playInTurn([{ tag: song.id, passage }]));
+};
 
 /**
  * Plays a sound, after its key if it has one, and then the one that it was taken for.

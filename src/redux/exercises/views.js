@@ -32,7 +32,9 @@
 
 /**
  * A line, with a mark for each event that was asked.
- * @typedef {Base & {view: 'line', passage: Passage, marks: (import('./shapes').Mark | undefined)[]}} Line
+ * @typedef {Base & {passage: Passage, marks: (import('./shapes').Mark | undefined)[]}} Line
  */
+
+/** @typedef {Line & {songId: string}} Tune A phrase of a real tune. */
 
 export {};

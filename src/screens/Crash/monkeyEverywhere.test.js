@@ -30,6 +30,7 @@ const WAYS = {
   Custom: [taps(/^Intervals, /, /Other tracks and sets$/)],
   Learn: [taps('Learn')],
   Sound: [taps('Learn', /^Intervals, \d+ sounds/, 'Minor sixth')],
+  Song: [taps('Learn', /^Real tunes/, /^Ode to Joy/)],
   Word: [taps('Learn', 'What the words mean', 'Triad')],
   Progress: [taps('Progress')],
   Insights: [taps('Progress', 'Insights'), openWithPremium],

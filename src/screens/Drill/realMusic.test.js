@@ -12,12 +12,12 @@ import {
   openWithPremium,
   otherThan,
   quit,
-  storageAfter,
   storageReadyFor,
   tap,
   type,
 } from '../../../testing/learner';
 import { look, nameOf } from '../../../testing/monkey';
+import { storageAfter } from '../../../testing/practised';
 import { SONGBOOK } from '../../redux/catalogue/songbook';
 
 const notesOf = phrase => phrase.notes.filter(note => note !== null);
@@ -112,7 +112,7 @@ describe('a real tune', () => {
 
     await killAndReopen(storage);
     await tap('Custom');
-    await tap(/^Load Songs|^Songs/);
+    await tap('Load Songs');
     await tap('Start');
     expect(tunesHeard().songs.map(song => song.level)).toContain(3);
   });
@@ -185,7 +185,7 @@ test('Daily practice asks tunes and bass lines once their lessons are passed', a
       ['lesson-92'],
     ),
   );
-  await tap(/^Daily practice.*degree 6/);
+  await tap(/^Daily practice.*Degree six/);
   expect(screen.getByText('Which three bass notes?')).toBeVisible();
 });
 

@@ -80,7 +80,7 @@ test('a degree alone and in melodies are told apart, in Progress and Insights', 
     expect(screen.getByText(chip)).toBeVisible();
   }
   expect(namesLike(/practised$/)).toEqual(
-    ['Cadences', 'Notes in a key', 'Melodies', 'Chords in a key'].map(
+    ['Cadences', 'Notes in a key', 'Chords in a key', 'Melodies'].map(
       title => `${title}, 1 sound practised`,
     ),
   );

@@ -5,6 +5,7 @@ import { BackHeader, Screen } from '../../components/layout/Screen';
 import { GAP } from '../../components/look/theme';
 import { useIsLargeText } from '../../components/layout/useIsLargeText';
 import { prepareSearch } from '../../redux/catalogue/search';
+import { prepareSongSearch } from '../../redux/catalogue/searchSongs';
 import { asTyped } from '../../redux/catalogue/searchTerms';
 import { useAfterPaint } from '../shared/useAfterPaint';
 import { Contents } from './Contents';
@@ -15,10 +16,12 @@ export function LearnScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const isLargeText = useIsLargeText();
   useAfterPaint(prepareSearch);
+  useAfterPaint(prepareSongSearch);
   const ways = useMemo(
     /** @returns {import('./Contents').Ways} */
     () => ({
       onSound: itemId => navigation.navigate('Sound', { itemId }),
+      onSong: songId => navigation.navigate('Song', { songId }),
       onWord: word => navigation.navigate('Word', { word }),
     }),
     [navigation],

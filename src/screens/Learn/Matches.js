@@ -5,7 +5,9 @@ import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Link } from '../../components/controls/Link';
 import { searchItems } from '../../redux/catalogue/search';
+import { searchSongs } from '../../redux/catalogue/searchSongs';
 import { searchWords } from '../../redux/catalogue/words';
+import { SongRow } from './SongRow';
 import { SoundRow } from './SoundRow';
 import { WordList } from './WordList';
 
@@ -17,9 +19,9 @@ const SHOWN_AT_FIRST = 10;
  * What a search finds, the closest first.
  * @param {import('./Contents').Ways & {query: string, onClear: () => void}} props
  */
-export function Matches({ query, onSound, onWord, onClear }) {
+export function Matches({ query, onSound, onSong, onWord, onClear }) {
   const [shownInFull, setShownInFull] = useState('');
-  const found = searchItems(query);
+  const found = [...searchItems(query), ...searchSongs(query)];
   const words = searchWords(query);
   const shown = shownInFull === query ? found : found.slice(0, SHOWN_AT_FIRST);
 
@@ -40,9 +42,13 @@ export function Matches({ query, onSound, onWord, onClear }) {
     <>
       {words.length > 0 && <WordList words={words} isFound onOpen={onWord} />}
       <View>
-        {shown.map(item => (
-          <SoundRow key={item.id} item={item} isFound onOpen={onSound} />
-        ))}
+        {shown.map(each =>
+          'phrases' in each ? (
+            <SongRow key={each.id} song={each} isFound onOpen={onSong} />
+          ) : (
+            <SoundRow key={each.id} item={each} isFound onOpen={onSound} />
+          ),
+        )}
       </View>
       {shown.length < found.length && (
         <Link

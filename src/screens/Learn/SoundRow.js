@@ -1,12 +1,10 @@
 import { memo } from 'react';
-import { Text } from '../../components/look/Text';
-import { Touchable } from '../../components/controls/Touchable';
-import { themedStyles } from '../../components/look/theme';
 import { lessonHolding } from '../../redux/catalogue/lessons';
 import { songsOf } from '../../redux/catalogue/tunes';
 import { fullNameOf, namesOf } from '../words/soundNames';
 import { TRACK_LOOKS } from '../words/tracks';
 import { useNames } from '../words/names';
+import { ListRow } from './ListRow';
 
 /**
  * @param {object} props
@@ -15,7 +13,6 @@ import { useNames } from '../words/names';
  * @param {(itemId: string) => void} props.onOpen
  */
 function Row({ item, isFound, onOpen }) {
-  const styles = useStyles();
   const { id, track, name, abbrev, hooks } = item;
   const names = useNames();
   // Its page plays it in the key of the lesson that brings it in.
@@ -27,41 +24,17 @@ function Row({ item, isFound, onOpen }) {
     ...(isFound ? songsOf(item) : hooks).map(song => song.title),
   ].join(' · ');
   return (
-    <Touchable
+    <ListRow
       label={namesOf({ itemId: id }).spoken}
-      accessibilityHint={caption}
+      title={fullNameOf(item, names, quality)}
+      symbol={
+        abbrev === name || item.bothNames ? undefined : names.abbrev(item)
+      }
+      caption={caption}
       onPress={() => onOpen(id)}
-      style={styles.row}
-    >
-      <Text variant="label">{fullNameOf(item, names, quality)}</Text>
-      {abbrev !== name && !item.bothNames && (
-        <Text variant="label" tone="accent">
-          {names.abbrev(item)}
-        </Text>
-      )}
-      {caption !== '' && (
-        <Text variant="caption" tone="muted" style={styles.caption}>
-          {caption}
-        </Text>
-      )}
-    </Touchable>
+    />
   );
 }
 
 /** Drawn once, so that a keystroke pays only for the rows that it brings back. */
 export const SoundRow = memo(Row);
-
-const useStyles = themedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    alignContent: 'center',
-    columnGap: 12,
-    rowGap: 2,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
-  caption: { width: '100%' },
-}));

@@ -59,11 +59,19 @@ function useColumns(count, noun) {
  * @param {object} props
  * @param {Passage} props.passage
  * @param {string} props.title
+ * @param {import('react').ReactNode} [props.heading] In place of the title.
  * @param {import('./EventChip').Outcome[]} props.outcomes By event, rests included.
  * @param {boolean} [props.isLine]
  * @param {(import('../../shared/staff/Staff').Mark | undefined)[]} [props.marks] For the staff.
  */
-export function EventByEvent({ passage, title, outcomes, isLine, marks }) {
+export function EventByEvent({
+  passage,
+  title,
+  heading,
+  outcomes,
+  isLine,
+  marks,
+}) {
   const { events } = passage;
   const places = soundedIn(passage);
   const noun = events[places[0]].numeral ? 'chord' : 'note';
@@ -83,7 +91,7 @@ export function EventByEvent({ passage, title, outcomes, isLine, marks }) {
     (!sounding ||
       String(sounding.pitches) === String(pitchesIn(events[shown])));
 
-  const caption = (
+  const caption = heading ?? (
     <Text variant={isLine && !isShort ? 'body' : 'caption'} tone="muted">
       {title}. Tap a {noun} to hear it.
     </Text>

@@ -6,9 +6,11 @@ import { Text } from '../../../components/look/Text';
 import { useAppDispatch, useAppSelector } from '../../../redux/app/hooks';
 import { getItem } from '../../../redux/catalogue/catalogue';
 import {
+  EXTRA_TAG,
   GUESS_TAG,
   QUESTION_TAG,
   playAnswer,
+  playExtra,
   playGuess,
 } from '../../../redux/drill/listening';
 import { selectExplanation } from '../../../redux/drill/sequel';
@@ -34,7 +36,7 @@ export function ResultCard({ question, result }) {
   if (!facts) {
     return null;
   }
-  const { wordsOf, Figure } = VIEWS[facts.view];
+  const { wordsOf, Figure, extra } = VIEWS[facts.view];
   const words = wordsOf(facts, names);
   const difference = words.difference !== '' && (
     <Text variant={isShort ? 'caption' : 'body'}>{words.difference}</Text>
@@ -68,7 +70,18 @@ export function ResultCard({ question, result }) {
         </ButtonRow>
         {/* After the buttons, so that those stay in view. */}
         {isShort && difference}
-        {question.lead && <KeyButton />}
+        {question.lead && (
+          <ButtonRow>
+            {extra && (
+              <PlayButton
+                {...extra}
+                tag={EXTRA_TAG}
+                onPress={() => dispatch(playExtra())}
+              />
+            )}
+            <KeyButton />
+          </ButtonRow>
+        )}
         <Songs item={getItem(result[0].itemId)} question={question} />
       </Card>
       <WordLinks />

@@ -25,12 +25,13 @@ export const line = {
       difference: '',
     };
   },
-  Figure: function Line({ facts: { passage, marks }, words }) {
+  Figure: function Line({ facts: { passage, marks }, words, heading }) {
     const names = useNames();
     return (
       <EventByEvent
         passage={passage}
         title={words.title}
+        heading={heading}
         isLine
         outcomes={marks.map(mark => outcomeOf(mark, names))}
       />

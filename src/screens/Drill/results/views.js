@@ -19,7 +19,8 @@ import { tune } from './tune';
  * @template [Facts=any]
  * @typedef {object} View
  * @property {(facts: Facts, names: import('../../words/names').Names) => Words} wordsOf
- * @property {import('react').ComponentType<{facts: Facts, words: Words}>} Figure
+ * @property {import('react').ComponentType<{facts: Facts, words: Words, heading?: import('react').ReactNode}>} Figure
+ * @property {{title: string, label: string}} [extra] The button for its explanation's `extra`.
  */
 
 /** @type {Record<string, View>} By the name that an exercise's `explain` gives. */
@@ -31,5 +32,8 @@ export const VIEWS = {
   ending,
   line,
   tune,
-  bass: line,
+  bass: {
+    ...line,
+    extra: { title: 'Bass alone', label: 'Play the bass alone' },
+  },
 };

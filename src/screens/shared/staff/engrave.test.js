@@ -2,10 +2,16 @@ import fc from 'fast-check';
 import { Note } from 'tonal';
 import { misreadingsOf, readStaff } from '../../../../testing/readStaff';
 import { seededRandom } from '../../../redux/base/random';
+import { taskOf } from '../../../redux/catalogue/areas';
 import { ITEMS, traitsOf } from '../../../redux/catalogue/catalogue';
 import { LESSONS } from '../../../redux/catalogue/lessons';
+import { SONGBOOK } from '../../../redux/catalogue/songbook';
 import { TRACKS } from '../../../redux/catalogue/tracks';
 import { ask, exampleOf } from '../../../redux/exercises/exercises';
+import {
+  phraseIn,
+  songPassage,
+} from '../../../redux/exercises/tune/songPassage';
 import { TONICS, keyOn } from '../../../redux/music/keys';
 import { HIGHEST_MIDI } from '../../../redux/music/notes';
 import { METRES } from '../../../redux/music/passage';
@@ -38,9 +44,9 @@ const faultsOfAll = passages =>
 test.each(TRACKS)('every %s reads back from every root', track => {
   const passages = ITEMS.filter(item => item.track === track).flatMap(
     ({ id, semitones, numerals }) => {
-      const { modes, exercises } = traitsOf(id);
+      const { modes } = traitsOf(id);
       const roots =
-        exercises[0] === 'name' && !numerals
+        taskOf({ track }).exercise === 'name' && !numerals
           ? ROOTS.filter(root => root + semitones.at(-1) <= HIGHEST_MIDI)
           : TONICS;
       return modes.flatMap(mode =>
@@ -68,6 +74,18 @@ test('what every lesson asks reads back', () => {
   );
   expect(faultsOfAll(passages)).toEqual([]);
 });
+
+test.each(TONICS)(
+  'every tune and phrase of the songbook reads back on %i',
+  tonic => {
+    const passages = SONGBOOK.flatMap(song => {
+      const whole = songPassage(song, keyOn(tonic, song.key), 100);
+      return [whole, phraseIn(whole, song, 0), phraseIn(whole, song, 1)];
+    });
+    expect(passages).toHaveLength(315);
+    expect(faultsOfAll(passages)).toEqual([]);
+  },
+);
 
 const anyNote = fc
   .tuple(
