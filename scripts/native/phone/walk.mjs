@@ -34,6 +34,9 @@ async function browse(learner) {
   await learner.tap('Learn', 'What the words mean', 'Triad', 'Play Minor');
   expectEqual('The example of a triad', learner.hears(), 'Minor triad');
   await learner.goBack();
+  await learner.type('Search', 'ode to joy');
+  await learner.tap('Ode to Joy, real tune', 'Play');
+  await learner.goBack();
   await learner.type('Search', 'minor sixth');
   await learner.tap('Minor sixth', 'Play descending');
   expectEqual('The example of an interval', learner.hears(), 'Minor sixth');
