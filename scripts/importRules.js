@@ -4,6 +4,7 @@
 const REDUX_FOLDERS = [
   'base',
   'music',
+  'voice',
   'catalogue',
   'playback',
   'settings',
