@@ -62,6 +62,7 @@ const BY_PLATFORM = [
   /\b(pressSystemBack|recreateScreens)\b/,
   /\b(appShop|shopWith)\b/,
   /\bspeaker\.(emit|changeRoute|startingMs)\b/,
+  /\broom\.(answer|changeDevice|fail|stall|trouble|zero)\b/,
   /\bslidingComplete\b/,
   /\btesting\/(backups|fakeFiles)\b/,
 ];

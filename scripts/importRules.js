@@ -7,6 +7,7 @@ const REDUX_FOLDERS = [
   'voice',
   'catalogue',
   'playback',
+  'microphone',
   'settings',
   'sound',
   'exercises',
@@ -21,10 +22,14 @@ const REDUX_FOLDERS = [
   'app',
 ];
 
+/** The file, or files, that may import each. */
 const DEVICE_LIBRARIES = {
   'react-native-iap': 'src/redux/entitlement/iap.js',
   '@react-native-community/netinfo': 'src/redux/entitlement/billing.js',
-  'react-native-audio-api': 'src/redux/playback/audio.js',
+  'react-native-audio-api': [
+    'src/redux/playback/audio.js',
+    'src/redux/microphone/input.js',
+  ],
   '@react-native-async-storage/async-storage':
     'src/redux/persistence/storage.js',
   '@react-native-documents/picker': 'src/redux/backup/files.js',
@@ -43,10 +48,10 @@ function forbid(files, names) {
       'error',
       {
         paths: Object.entries(DEVICE_LIBRARIES)
-          .filter(([, owner]) => owner !== file)
+          .filter(([, owner]) => ![owner].flat().includes(file))
           .map(([name, owner]) => ({
             name,
-            message: `Only ${owner} touches this library.`,
+            message: `Only ${[owner].flat().join(' or ')} touches this library.`,
           })),
         patterns: [
           {
@@ -64,7 +69,7 @@ function forbid(files, names) {
       ignores: ['**/*.test.js'],
       rules: rulesFor(),
     },
-    ...[...new Set(Object.values(DEVICE_LIBRARIES))]
+    ...[...new Set(Object.values(DEVICE_LIBRARIES).flat())]
       .filter(owner => owner.startsWith(files))
       .map(owner => ({ files: [owner], rules: rulesFor(owner) })),
   ];

@@ -1,6 +1,9 @@
+import { Platform } from 'react-native';
+import { AudioRecorder, closeStream, permissions } from './fakeRecorder';
+import { room } from './room';
 import { speaker } from './speaker';
 
-export { speaker };
+export { AudioRecorder, speaker };
 
 /**
  * A stand-in for react-native-audio-api as it behaves on a phone.
@@ -230,11 +233,20 @@ export class AudioContext {
 }
 
 export const AudioManager = {
+  ...permissions,
   /** iOS is handed nil for whatever is left out. */
   setAudioSessionOptions({ iosCategory = null, iosMode = null }) {
     speaker.sessionOptions = { iosCategory, iosMode };
   },
-  async setAudioSessionActivity() {},
+  async setAudioSessionActivity(isActive) {
+    if (Platform.OS === 'ios' && isActive && room.trouble === 'busy') {
+      throw new Error('Failed to set audio session active state');
+    }
+    if (Platform.OS === 'ios' && !isActive) {
+      closeStream();
+    }
+    speaker.isSessionActive = isActive;
+  },
   observeAudioInterruptions(focus) {
     speaker.hasFocus = Boolean(focus);
   },

@@ -5,11 +5,13 @@ import { ITEMS } from '../src/redux/catalogue/catalogue';
 import { createBilling } from '../src/redux/entitlement/billing';
 import { createTestShop } from '../src/redux/entitlement/testShop';
 import { launch } from '../src/redux/app/launch';
+import { createMicrophone } from '../src/redux/microphone/microphone';
 import { createAudio } from '../src/redux/playback/audio';
 import { speaker } from './fakeAudioApi';
 import { createFakeStorage } from './fakeStorage';
 import { identify, identifyInKey } from './identify.mjs';
 import { passedLessons, readyFor } from './passedLessons.mjs';
+import { room } from './room';
 import { lastByRole } from './shown';
 import { seededRandom } from '../src/redux/base/random';
 
@@ -44,8 +46,10 @@ export async function openApp(
 ) {
   appShop = shop;
   jest.spyOn(BackHandler, 'addEventListener');
+  const audio = createAudio();
   const device = {
-    audio: createAudio(),
+    audio,
+    microphone: createMicrophone(audio),
     billing: createBilling(shop.iap),
     storage,
     clock: Date,
@@ -74,6 +78,7 @@ export function kill() {
   jest.setSystemTime(now);
   jest.clearAllMocks();
   speaker.reset();
+  room.reset(room.permission);
 }
 
 /** Kills the app, and opens it again on what had been written. */

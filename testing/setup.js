@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { speaker } from './fakeAudioApi';
 import { disk } from './fakeFiles';
 import { network } from './fakeNetwork';
+import { room } from './room';
 
 jest.mock('react-native-audio-api', () => require('./fakeAudioApi'));
 jest.mock(
@@ -29,6 +30,7 @@ beforeEach(() => {
   jest.spyOn(console, 'error');
   jest.spyOn(console, 'warn');
   speaker.reset();
+  room.reset();
   network.reset();
   disk.reset();
   global.fetch = jest.fn();

@@ -31,6 +31,9 @@ export const speaker = {
       listeners: [],
       hasFocus: false,
       sessionOptions: null,
+      isSessionActive: false,
+      /** How often iOS has stopped the engine, and any recorder with it. */
+      interruptions: 0,
     });
   },
 
@@ -125,6 +128,7 @@ export const speaker = {
       event.type === 'began'
     ) {
       speaker.contexts.forEach(context => context.halt());
+      speaker.interruptions++;
     }
     if (name !== 'interruption' || speaker.hasFocus) {
       speaker.listeners

@@ -17,6 +17,8 @@ test.each([
   ['redux/playback/audio.js', '../../screens/tracks'],
   ['redux/playback/audio.js', '../drill/record'],
   ['redux/playback/audio.js', 'react-native-iap'],
+  ['redux/playback/player.js', '../microphone/microphone'],
+  ['redux/microphone/microphone.js', 'react-native-audio-api'],
   ['navigation/Stack.js', 'react-native-audio-api'],
   ['components/Button.js', '../redux/hooks'],
   ['screens/Home/HomeScreen.js', '../../navigation/Stack'],
@@ -27,6 +29,7 @@ test.each([
 test.each([
   ['redux/drill/drillSlice.js', '../sound/soundSlice'],
   ['redux/playback/audio.js', 'react-native-audio-api'],
+  ['redux/microphone/input.js', 'react-native-audio-api'],
   ['redux/app/store.js', '../drill/drillSlice'],
 ])('%s may import %s', (file, source) => {
   expect(isRefused(file, source)).toBe(false);

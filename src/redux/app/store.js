@@ -14,6 +14,7 @@ import { createRootReducer } from './rootReducer';
  * All that the app takes from the device.
  * @typedef {object} Device
  * @property {import('../playback/audio').Audio} audio
+ * @property {import('../microphone/microphone').Microphone} microphone
  * @property {import('../entitlement/billing').Billing} billing
  * @property {import('../persistence/storage').Storage} storage
  * @property {{now: () => number}} clock

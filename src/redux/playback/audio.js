@@ -10,7 +10,19 @@ const WAKE_TIMEOUT_MS = 2000;
 /** Longer than the fade and the output buffer together. */
 const RELEASE_DELAY_MS = 200;
 
-/** The device's sound output: the one file that touches react-native-audio-api. */
+/** @typedef {import('react-native-audio-api').SessionOptions} SessionOptions */
+
+/** @type {SessionOptions} It sounds through the silent switch, which no API reports. */
+const PLAYBACK = { iosCategory: 'playback', iosMode: 'default' };
+
+/** @type {SessionOptions} With no `allowBluetoothHFP`, which gives a call's quality. */
+const RECORDING = {
+  iosCategory: 'playAndRecord',
+  iosMode: 'default',
+  iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'],
+};
+
+/** The device's sound output, and the audio session that the microphone shares. */
 export function createAudio() {
   /** @type {AudioContext | undefined} */
   let context;
@@ -27,14 +39,20 @@ export function createAudio() {
   let releaseTimer;
   /** @type {Promise<void> | undefined} */
   let releasing;
+  let session = PLAYBACK;
+  let isRecording = false;
+  /** @type {Promise<void> | undefined} Until the recorder has stopped, which restarts the output on iOS. */
+  let endingRecording;
+
+  /** @param {SessionOptions} options */
+  function setSession(options) {
+    session = options;
+    AudioManager.setAudioSessionOptions(options);
+  }
 
   function open() {
     if (!context) {
-      // This category sounds through the silent switch, which no API reports.
-      AudioManager.setAudioSessionOptions({
-        iosCategory: 'playback',
-        iosMode: 'default',
-      });
+      setSession(session);
       // A phone plays buffers at the context's rate, whatever their own.
       context = new AudioContext({ sampleRate: SAMPLE_RATE });
     }
@@ -87,11 +105,22 @@ export function createAudio() {
     }
   }
 
+  async function resumeAfterRecording() {
+    await endingRecording;
+    if (!hasFocus) {
+      throw new Error('The output was released');
+    }
+    await resume();
+  }
+
   /** @param {Promise<void> | undefined} stopping */
   function endSessionAfter(stopping) {
     clearTimeout(releaseTimer);
-    releasing = Promise.resolve(stopping)
-      .then(() => AudioManager.setAudioSessionActivity(false))
+    releasing = Promise.all([stopping, endingRecording])
+      // On iOS this would stop the recorder, with no event.
+      .then(() =>
+        isRecording ? undefined : AudioManager.setAudioSessionActivity(false),
+      )
       .catch(discardContext)
       .finally(() => {
         releasing = undefined;
@@ -103,14 +132,27 @@ export function createAudio() {
     endSessionAfter(context?.suspend());
   }
 
+  /** Stops the sound, then hands the speaker back to other apps, once nothing records. */
+  function release() {
+    stop();
+    // Not on the timer, which Android holds back in the background.
+    hasFocus = false;
+    if (!isRecording) {
+      AudioManager.observeAudioInterruptions(false);
+    }
+    clearTimeout(releaseTimer);
+    releaseTimer = setTimeout(sleep, RELEASE_DELAY_MS);
+  }
+
   return {
     stop,
+    release,
 
     /** Closes the output now, without waiting for a release's fade. Clips outlive it. */
     close: () => endSessionAfter(discardContext()),
 
     /** Whether `play` would sound now, with no `wake` first. */
-    isAwake: () => hasFocus && context?.state === 'running',
+    isAwake: () => hasFocus && !endingRecording && context?.state === 'running',
 
     /** Takes audio focus and starts the output. Rejects if nothing can sound. */
     async wake() {
@@ -123,9 +165,11 @@ export function createAudio() {
       }
       AudioManager.observeAudioInterruptions('gainTransient');
       hasFocus = true;
-      waking ??= resume().finally(() => {
-        waking = undefined;
-      });
+      waking ??= (endingRecording ? resumeAfterRecording() : resume()).finally(
+        () => {
+          waking = undefined;
+        },
+      );
       await waking;
     },
 
@@ -165,14 +209,32 @@ export function createAudio() {
       });
     },
 
-    /** Stops the sound, then hands the speaker back to other apps. */
-    release() {
-      stop();
-      // Not on the timer, which Android holds back in the background.
-      hasFocus = false;
-      AudioManager.observeAudioInterruptions(false);
+    /** Holds audio focus and a session that can record, until `endRecording`. Rejects if the system refuses. */
+    async beginRecording() {
+      isRecording = true;
       clearTimeout(releaseTimer);
-      releaseTimer = setTimeout(sleep, RELEASE_DELAY_MS);
+      AudioManager.observeAudioInterruptions('gainTransient');
+      await Promise.all([releasing, endingRecording]);
+      setSession(RECORDING);
+      await AudioManager.setAudioSessionActivity(true);
+    },
+
+    /**
+     * Goes back to playback, without which all later sound is quiet on iOS.
+     * @param {Promise<unknown>} stopping Resolves once the recorder has stopped.
+     */
+    endRecording(stopping) {
+      isRecording = false;
+      const ending = stopping.then(() => {
+        setSession(PLAYBACK);
+        if (endingRecording === ending) {
+          endingRecording = undefined;
+        }
+      });
+      endingRecording = ending;
+      if (!hasFocus) {
+        release();
+      }
     },
 
     /**
