@@ -25,7 +25,7 @@ export function installMicrophone() {
 
   const { connect } = window.AudioNode.prototype;
   window.AudioNode.prototype.connect = function (target) {
-    if (target === this.context.destination) {
+    if (target === microphone.context?.destination) {
       connect.call(this, input);
     }
     return connect.call(this, target);
@@ -41,6 +41,10 @@ export function installMicrophone() {
   window.AudioContext = class extends window.AudioContext {
     constructor(options) {
       super(options);
+      // The app captures at this rate, as `microphone.mjs` sings, and plays at another.
+      if (this.sampleRate === 48000) {
+        return;
+      }
       microphone.context = this;
       input = this.createGain();
       const blob = new Blob([recorder], { type: 'text/javascript' });

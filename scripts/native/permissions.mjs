@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { expectEqual } from './expect.mjs';
 import {
   INFO_PLIST,
@@ -11,6 +12,7 @@ import {
 const BILLING = 'com.android.vending.BILLING';
 const INTERNET = 'android.permission.INTERNET';
 const NETWORK_STATE = 'android.permission.ACCESS_NETWORK_STATE';
+const RECORD_AUDIO = 'android.permission.RECORD_AUDIO';
 
 /** Asked for by OpenIAP and Play Billing, which Gradle fetches and so cannot be read here. */
 const FROM_MAVEN = [BILLING, INTERNET, NETWORK_STATE];
@@ -41,13 +43,23 @@ function checkAndroid() {
   expectEqual(
     "Android's release permissions",
     merge([...shared, 'android/app/src/release/AndroidManifest.xml']),
-    [NETWORK_STATE, BILLING],
+    [NETWORK_STATE, RECORD_AUDIO, BILLING],
   );
   expectEqual("Android's debug permissions", merge(shared), [
     NETWORK_STATE,
     INTERNET,
+    RECORD_AUDIO,
     BILLING,
   ]);
+  // Otherwise RECORD_AUDIO hides the app from devices with no microphone.
+  expectEqual(
+    "Android's features, and whether each is required",
+    (readXml(MANIFEST).manifest[0]['uses-feature'] ?? []).map(entry => [
+      entry['android:name'],
+      entry['android:required'],
+    ]),
+    [['android.hardware.microphone', 'false']],
+  );
 }
 
 function checkIos() {
@@ -58,6 +70,11 @@ function checkIos() {
       /UsageDescription$|^UIBackgroundModes$|^UIFileSharingEnabled$/.test(key),
     ),
     ['NSMicrophoneUsageDescription'],
+  );
+  assert.match(
+    info.NSMicrophoneUsageDescription,
+    /\bsing/,
+    'NSMicrophoneUsageDescription does not say what the microphone is for',
   );
   expectEqual('App Transport Security', info.NSAppTransportSecurity, {
     NSAllowsArbitraryLoads: false,
@@ -73,5 +90,5 @@ function checkIos() {
 export function checkPermissions() {
   checkAndroid();
   checkIos();
-  return 'an Android release has billing and network state only';
+  return 'an Android release has billing, network state and an optional microphone only';
 }

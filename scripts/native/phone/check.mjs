@@ -51,5 +51,5 @@ export async function checkPhone(scratch) {
   for (const platform of PLATFORMS) {
     await checkPlatform(platform, scratch);
   }
-  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, draw a staff, buy Premium, relaunch and restore a backup, with nothing logged`;
+  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, draw a staff, buy Premium, relaunch and restore a backup, with nothing logged and the microphone untouched`;
 }

@@ -1,6 +1,7 @@
 /** A phone, which keeps its data, and the runs of the app on it. */
 import { createFabric } from './fabric.mjs';
 import { createRealm } from './hermes.mjs';
+import { createRoom } from './modules/recorder.mjs';
 import { createModuleProxy } from './registry.mjs';
 import { createTimers } from './timers.mjs';
 import { readJson } from '../project.mjs';
@@ -20,6 +21,7 @@ export const createPhone = (platform, bundle, complain) => ({
   clock: { now: new Date(2027, 0, 5, 10).getTime() },
   databases: {},
   purchases: [],
+  microphone: { permission: 'undetermined', timesAsked: 0, recordersMade: 0 },
   cache: new Map(),
   documents: new Map(),
 });
@@ -38,6 +40,7 @@ export function launch(phone) {
     fabric,
     complain,
     speaker: [],
+    room: createRoom({ phone, timers }),
     isKeptAwake: false,
     /** Sends an event from a native module. */
     emit: (...event) =>

@@ -116,6 +116,14 @@ async function restoreBackup(learner) {
   await learner.goBack();
 }
 
+function expectMicrophoneUntouched({ microphone }) {
+  expectEqual('The microphone of a learner who never sang', microphone, {
+    permission: 'undetermined',
+    timesAsked: 0,
+    recordersMade: 0,
+  });
+}
+
 export async function walk(newPhone, open) {
   const oldPhone = newPhone();
   let learner = await open(oldPhone);
@@ -144,4 +152,5 @@ export async function walk(newPhone, open) {
     await readHistory(learner),
     history,
   );
+  [oldPhone, phone].forEach(expectMicrophoneUntouched);
 }

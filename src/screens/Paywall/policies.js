@@ -37,7 +37,9 @@ export const POLICIES = {
     title: 'Privacy',
     sections: {
       'What is collected':
-        'Nothing. Ear Training has no account, no analytics, no advertising and no server. It never records sound.',
+        'Nothing. Ear Training has no account, no analytics, no advertising and no server.',
+      'The microphone':
+        'It is used only in singing drills, and only if you allow it. Your voice is analysed on this device as you sing, and the sound is never stored or sent. Only your answers are kept, as in any other drill. You can withdraw the permission in your device’s settings, and all but singing still works.',
       'What stays on this device':
         'Your answers, lesson scores, presets and settings, and which plan you hold. They are left out of the phone’s automatic backups.',
       'Backups that you save':

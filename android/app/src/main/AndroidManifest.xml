@@ -3,10 +3,15 @@
 
     <uses-permission android:name="com.android.vending.BILLING" />
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <!-- Asked for only when a learner chooses to sing. -->
+    <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <!-- For Metro. The release manifest removes it. -->
     <uses-permission android:name="android.permission.INTERNET" />
     <!-- NetInfo asks for this to name the Wi-Fi network, and checks for it before each use. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+
+    <!-- RECORD_AUDIO would otherwise hide the app from devices with no microphone. -->
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <application
       android:name=".MainApplication"

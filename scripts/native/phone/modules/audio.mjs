@@ -3,11 +3,11 @@
  * Nothing is mixed: a buffer that starts on a running context, with a path to the output, goes to `app.speaker`.
  */
 import { unseen } from './reactNative.mjs';
+import { closeStream, createRecorder, permissionCalls } from './recorder.mjs';
 
 /** The library looks for these before it believes that it is installed. */
 const UNUSED_FACTORIES = [
   'createOfflineAudioContext',
-  'createAudioRecorder',
   'createAudioDecoder',
   'createAudioFileUtils',
 ];
@@ -110,6 +110,7 @@ function install(app) {
   Object.assign(app.realm, {
     ...unseen(...UNUSED_FACTORIES),
     createAudioContext: sampleRate => createContext(app, sampleRate, listeners),
+    createAudioRecorder: () => createRecorder(app, listeners),
     createAudioBuffer(numberOfChannels, length, sampleRate) {
       const samples = new app.realm.Float32Array(length);
       return {
@@ -127,6 +128,8 @@ function install(app) {
         listeners.set(id, listener);
         return id;
       },
+      // The entry stays, so that no id is given twice.
+      removeAudioEventListener: (_name, id) => listeners.set(id, undefined),
     },
   });
   return true;
@@ -137,7 +140,15 @@ export const audio = {
   spec: 'react-native-audio-api/src/specs/NativeAudioAPIModule.ts',
   create: app => ({
     install: () => install(app),
-    setAudioSessionActivity: app.timers.deferred(() => {}),
-    ...unseen('setAudioSessionOptions', 'observeAudioInterruptions'),
+    setAudioSessionActivity: app.timers.deferred(isActive => {
+      if (!isActive && app.phone.platform === 'ios') {
+        closeStream(app.room);
+      }
+    }),
+    setAudioSessionOptions(category) {
+      app.room.category = category;
+    },
+    ...permissionCalls(app),
+    ...unseen('observeAudioInterruptions'),
   }),
 };
