@@ -1,8 +1,7 @@
 import { countMarked } from './marks';
-import { countPitched, distance, sum } from './measures';
+import { distance } from './measures';
 import { readAs } from './reading';
-import { isHeld } from './steps';
-import { framesIn } from './tracker';
+import { isMostlyLevel, isSteady } from './songlike';
 
 /** @import { Reading } from './reading' */
 /** @import { Verdict } from './shapes' */
@@ -11,30 +10,6 @@ import { framesIn } from './tracker';
 const SHIFTS = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5, 6];
 /** In semitones: close, from a tuning that is itself off. */
 const PASSABLE_WITHIN = 1.2;
-const STEADY_WITHIN = 0.3;
-const LEAST_STEADY_SHARE = 0.7;
-const LEAST_SUNG_FRAMES = framesIn(0.3);
-
-/**
- * Whether the sound rests on its pitches. A held note counts whole, so that vibrato is not speech.
- * @param {FoundStep[]} steps
- * @param {number[]} frames
- */
-function isSinging(steps, frames) {
-  const steady = sum(
-    steps.map(step =>
-      isHeld(step)
-        ? step.pitches.length
-        : step.pitches.filter(
-            pitch => Math.abs(pitch - step.pitch) <= STEADY_WITHIN,
-          ).length,
-    ),
-  );
-  return (
-    steady >= LEAST_SUNG_FRAMES &&
-    steady >= LEAST_STEADY_SHARE * countPitched(frames)
-  );
-}
 
 /** @param {Reading} reading */
 const hasTooMany = ({ marks, extras }) =>
@@ -84,18 +59,18 @@ const readShifted = (steps, notes) =>
  * @returns {Omit<Verdict, 'steps'>}
  */
 export function markMelody(notes, steps, frames) {
+  if (!isMostlyLevel(steps, frames)) {
+    return { kind: 'noise', notes: [] };
+  }
   const reading = readAs(steps, notes);
   const { marks } = reading;
   const good = countMarked(marks, 'right', 'close');
-  if (isPass(reading)) {
-    return { kind: 'marked', notes: marks };
-  }
-  const isDoubtful = 2 * good <= notes.length || hasTooMany(reading);
-  if (isDoubtful && !isSinging(steps, frames)) {
+  const isUnlike = 2 * good <= notes.length || hasTooMany(reading);
+  if (isUnlike && !isSteady(steps, frames)) {
     return { kind: 'noise', notes: [] };
   }
   const shifted = good < notes.length && readShifted(steps, notes);
-  if (shifted && shifted.cost < reading.cost) {
+  if (shifted) {
     return { kind: 'otherStart', notes: shifted.marks, shift: shifted.shift };
   }
   if (hasTooMany(reading)) {

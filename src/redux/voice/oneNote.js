@@ -1,5 +1,6 @@
 import { CLOSE_WITHIN, markStep } from './marks';
-import { countPitched, distance, sum } from './measures';
+import { countPitched, distance } from './measures';
+import { isMostlyLevel } from './songlike';
 import { STEP_COST, findSteps, isHeld, isLevel } from './steps';
 import { framesIn } from './tracker';
 
@@ -8,6 +9,24 @@ import { framesIn } from './tracker';
 
 /** Speech and a siren are never level for this long. */
 const SURELY_SUNG_FRAMES = framesIn(1);
+/** Anything shorter is the voice falling away. */
+const LEAST_NOTE_FRAMES = framesIn(0.16);
+
+/**
+ * Whether the singer went on from a held note, which was then not their answer.
+ * @param {FoundStep} held
+ * @param {FoundStep[]} steps
+ * @param {number[]} frames
+ */
+const wasLeft = (held, steps, frames) =>
+  countPitched(frames.slice(held.to)) >= held.pitches.length ||
+  steps.some(
+    step =>
+      step.from >= held.to &&
+      step.pitches.length >= LEAST_NOTE_FRAMES &&
+      isLevel(step) &&
+      distance(step.pitch, held.pitch) > CLOSE_WITHIN,
+  );
 
 /**
  * The last note held, unless it is a chance plateau in other sound.
@@ -19,14 +38,9 @@ function answerAmong(steps, frames) {
   if (!last) {
     return null;
   }
-  const { length } = last.pitches;
-  const levelFrames = sum(
-    steps.filter(isLevel).map(step => step.pitches.length),
-  );
   const isSung =
-    length >= SURELY_SUNG_FRAMES || 2 * levelFrames >= countPitched(frames);
-  const isLast = countPitched(frames.slice(last.to)) < length;
-  return isSung && isLast ? last : null;
+    last.pitches.length >= SURELY_SUNG_FRAMES || isMostlyLevel(steps, frames);
+  return isSung && !wasLeft(last, steps, frames) ? last : null;
 }
 
 /**

@@ -17,7 +17,7 @@ const MOST_SLOPE = 0.5;
  * The stretches of sound, each with its pitches and their places among the frames.
  * @param {number[]} frames
  */
-function runsIn(frames) {
+export function runsIn(frames) {
   /** @type {{pitches: number[], places: number[]}[]} */
   const runs = [];
   let lastPlace = -Infinity;
