@@ -19,7 +19,9 @@ module.exports = [
   },
   {
     files: ['**/*.test.js'],
-    rules: { 'jest/expect-expect': 'error' },
+    rules: {
+      'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }],
+    },
   },
   {
     files: ['testing/**'],

@@ -228,7 +228,7 @@ test('answers are one width, with their words clear of the edges, and a key’s 
   expect(words.x - answer.x).toBeGreaterThanOrEqual(8);
 
   await page.reload();
-  for (const name of ['Learn', /^Intervals, 24/, 'Minor third']) {
+  for (const name of ['Learn', /^Intervals, 25/, 'Minor third']) {
     await tapUnhurried(page, name);
   }
   await expect(page.getByText('E♭', { exact: true })).toHaveCSS(

@@ -50,7 +50,7 @@ async function tourScreens(page, url, visit) {
   await visit('Learn', 'Learn');
   await visit('the words', 'What the words mean');
   await visit('a word', 'Triad', 'Play Minor');
-  await visit('a track unfolded', /back$/, /^Intervals, 24 sounds/);
+  await visit('a track unfolded', /back$/, /^Intervals, 25 sounds/);
   await visit('an interval', 'Minor sixth', 'Play descending');
   await visit('a scale', /back$/, /^Scales, 24 sounds/, 'Chromatic scale');
   await visit(

@@ -1,5 +1,7 @@
+import { screen } from '@testing-library/react-native';
 import { getItem } from '../src/redux/catalogue/catalogue';
 import { tap } from './learner';
+import { sing, untilListening } from './singer';
 
 async function tapEach(itemIds) {
   for (const id of itemIds) {
@@ -7,10 +9,20 @@ async function tapEach(itemIds) {
   }
 }
 
+/** A near miss is sung again, until it stands. */
+async function singOut({ frames }) {
+  const pitches = frames.filter((pitch, i) => pitch && !frames[i - 1]);
+  do {
+    await untilListening();
+    await sing(pitches);
+  } while (!screen.queryByLabelText('Play the answer'));
+}
+
 /** For each kind of input, how a learner gives a response on the Drill screen. */
 const WAYS = {
   choice: tapEach,
   slots: itemIds => tapEach(itemIds).then(() => tap('Check')),
+  voice: singOut,
 };
 
 export const give = (question, response) =>

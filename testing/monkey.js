@@ -12,6 +12,7 @@ import {
   tap,
   wait,
 } from './learner';
+import { room } from './room';
 
 const MAY_SOUND = [
   'Drill',
@@ -144,6 +145,7 @@ export function createMonkey(seed) {
     expect(speaker.sounding()).toBeLessThanOrEqual(
       MAY_SOUND.includes(after.place) ? 1 : 0,
     );
+    expect(room.isOpen && after.place !== 'Drill').toBe(false);
     return after;
   };
 }

@@ -13,3 +13,13 @@ export async function onPath(name) {
   await unfoldUnits();
   return button(name);
 }
+
+/** From Home, taps a lesson on the path. */
+export async function openFromPath({ title, unit }) {
+  await tap('Lesson path');
+  const card = screen.getByLabelText(unit.title);
+  if (!card.props.accessibilityState.expanded) {
+    await tap(card);
+  }
+  await tap(RegExp(`(^|: |, )${title}, `));
+}

@@ -2,6 +2,7 @@ import { pick } from '../src/redux/drill/pickers/pickers';
 import { attemptsFor, openingOf } from '../src/redux/drill/record';
 import { localDate } from '../src/redux/base/dates';
 import { ask, mark } from '../src/redux/exercises/exercises';
+import { markNames } from '../src/redux/exercises/naming';
 import {
   noProgress,
   tallyAttempt,
@@ -9,7 +10,7 @@ import {
 } from '../src/redux/progress/tally';
 import { newSession, withRound } from '../src/redux/sessions/session';
 import { DEFAULT_SETTINGS } from '../src/redux/settings/settingsSlice';
-import { rightAnswers, rightResponse } from './responses';
+import { rightAnswers } from './responses';
 
 export { rightAnswers };
 
@@ -19,7 +20,7 @@ export { rightAnswers };
  */
 export function playOut(plan, random, options = {}) {
   const {
-    answer = rightResponse,
+    answer = rightAnswers,
     progress = noProgress(),
     settings = DEFAULT_SETTINGS,
     now = Date.now(),
@@ -43,7 +44,13 @@ export function playOut(plan, random, options = {}) {
       random,
       rootMidi,
     });
-    const attempts = attemptsFor(question, mark(question, answer(question)), {
+    const response = answer(question);
+    // Names stand in for any way of answering.
+    const marks = (Array.isArray(response) ? markNames : mark)(
+      question,
+      response,
+    );
+    const attempts = attemptsFor(question, marks, {
       sessionId: opening.id,
       round,
       responseMs: 1500,

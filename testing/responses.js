@@ -1,3 +1,6 @@
+import { aimOf } from '../src/redux/exercises/sing/tries';
+import { held } from './takes.mjs';
+
 export const rightAnswers = ({ parts }) => parts.map(part => part.itemId);
 
 function firstWrong(question) {
@@ -5,10 +8,28 @@ function firstWrong(question) {
   return [question.choices.find(id => id !== first), ...rest];
 }
 
+/** Each pitch held for half a second, after a breath. */
+export const takeOf = pitches => ({
+  frames: pitches.flatMap(pitch => [...held(0, 0.1), ...held(pitch, 0.5)]),
+});
+
+function firstOffKey(question) {
+  const {
+    notes: [first, ...rest],
+    start,
+  } = aimOf(question);
+  const isStart = (first + 3 - start) % 12 === 0;
+  return takeOf([first + (isStart ? 2 : 3), ...rest]);
+}
+
 /** For each kind of input, a right response to a question and a wrong one. */
 const RESPONSES = {
   choice: { right: rightAnswers, wrong: firstWrong },
   slots: { right: rightAnswers, wrong: firstWrong },
+  voice: {
+    right: question => takeOf(aimOf(question).notes),
+    wrong: firstOffKey,
+  },
 };
 
 export const rightResponse = question =>

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { TASKS, taskOf } from '../src/redux/catalogue/areas';
-import { TRAITS } from '../src/redux/catalogue/tracks';
+import { TASKS, modesOfTask, taskOf } from '../src/redux/catalogue/areas';
 import { menuOf, offeredSounds, optionsOf } from '../src/redux/presets/options';
 
 /** Every track under every mix of the options that Custom gives it. */
@@ -33,7 +32,7 @@ export const selectionsOf = (track, exercise) =>
             fc.subarray(offeredSounds(setting), { minLength: 2, maxLength: 3 }),
             fc.subarray(offeredSounds(setting), { minLength: 2 }),
           ),
-          modes: fc.subarray(TRAITS[track].modes, { minLength: 1 }),
+          modes: fc.subarray(modesOfTask(taskOf(setting)), { minLength: 1 }),
           rounds: fc.integer({ min: 5, max: 100 }),
         })
         .map(ticked => ({

@@ -27,6 +27,7 @@ const LATER_ROUTES = [
   'Sound',
   'Song',
   'Word',
+  'BeforeSinging',
   'Settings',
   'Paywall',
   'Policy',

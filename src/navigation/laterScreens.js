@@ -1,3 +1,4 @@
+import { BeforeSingingScreen } from '../screens/BeforeSinging/BeforeSingingScreen';
 import { CustomScreen } from '../screens/Custom/CustomScreen';
 import { DrillScreen } from '../screens/Drill/DrillScreen';
 import { InsightsScreen } from '../screens/Insights/InsightsScreen';
@@ -26,6 +27,7 @@ export const LATER_SCREENS = {
   Sound: () => SoundScreen,
   Song: () => SongScreen,
   Word: () => WordScreen,
+  BeforeSinging: () => BeforeSingingScreen,
   Settings: () => SettingsScreen,
   Paywall: () => PaywallScreen,
   Policy: () => PolicyScreen,

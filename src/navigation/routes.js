@@ -3,6 +3,7 @@
  *   Home: undefined,
  *   LessonPath: undefined,
  *   Drill: undefined,
+ *   BeforeSinging: {plan: import('../redux/drill/pickers/pickers').Plan},
  *   Summary: {run: import('../redux/drill/drillSlice').Run},
  *   Custom: {area: import('../redux/catalogue/areas').Area} | undefined,
  *   Learn: undefined,

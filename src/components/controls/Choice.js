@@ -17,6 +17,8 @@ import { useIsLargeText } from '../layout/useIsLargeText';
  * @param {Value} props.value
  * @param {(option: Value) => void} props.onChange
  * @param {(option: Value) => string} [props.format]
+ * @param {(option: Value) => boolean} [props.isLocked] Marks it as Premium.
+ * @param {number} [props.columns] If its words are too long for three.
  * @param {() => void} [props.onSettle] Called after each tap, on the chosen option too.
  */
 export function Choice({
@@ -26,21 +28,24 @@ export function Choice({
   value,
   onChange,
   format = capitalised,
+  isLocked,
+  columns = 3,
   onSettle,
 }) {
-  const columns = useIsLargeText() ? 2 : 3;
+  const most = useIsLargeText() ? 2 : 3;
   return (
     <View role="radiogroup" aria-label={title} style={styles.group}>
       <Row spread>
         <Text variant="label">{title}</Text>
         {note && <Text tone="muted">{note}</Text>}
       </Row>
-      <EvenGrid columns={columns} gap={GAP}>
+      <EvenGrid columns={Math.min(columns, most)} gap={GAP}>
         {options.map(option => (
           <Option
             key={option}
             role="radio"
             title={format(option)}
+            locked={isLocked?.(option)}
             checked={option === value}
             onPress={() => {
               onChange(option);

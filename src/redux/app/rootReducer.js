@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { drillReducer } from '../drill/drillSlice';
+import { singingReducer } from '../drill/singing/singingSlice';
 import { entitlementReducer } from '../entitlement/entitlementSlice';
 import { shopReducer } from '../entitlement/shopSlice';
 import {
@@ -26,6 +27,7 @@ export function createRootReducer(keep) {
     entitlement: keep(ENTITLEMENT_KEY, entitlementReducer),
     shop: shopReducer,
     drill: drillReducer,
+    singing: singingReducer,
     sound: soundReducer,
     storage: storageReducer,
     today: todayReducer,

@@ -4,6 +4,8 @@ import {
   isAnyOf,
 } from '@reduxjs/toolkit';
 import { roundAnswered, sessionAbandoned } from '../base/events';
+import { createEar } from '../drill/singing/ear';
+import { followTurns } from '../drill/singing/takes';
 import { archiveSessions } from '../persistence/archive';
 import { createPersistence } from '../persistence/persistence';
 import { createPlayer } from '../playback/player';
@@ -24,6 +26,7 @@ import { createRootReducer } from './rootReducer';
 /**
  * @typedef {Device & {
  *   player: import('../playback/player').Player,
+ *   ear: import('../drill/singing/ear').Ear,
  *   persistence: import('../persistence/persistence').Persistence,
  * }} Services
  */
@@ -44,7 +47,12 @@ import { createRootReducer } from './rootReducer';
  */
 export function createStore(device) {
   const persistence = createPersistence(device.storage, () => store);
-  const player = createPlayer(device.audio);
+  const services = {
+    ...device,
+    player: createPlayer(device.audio),
+    ear: createEar(),
+    persistence,
+  };
 
   const listeners = createListenerMiddleware();
   listeners.startListening({
@@ -52,12 +60,14 @@ export function createStore(device) {
     effect: () => store.dispatch(archiveSessions()),
   });
 
+  listeners.startListening(followTurns(services));
+
   /** @type {Store} */
   const store = configureStore({
     reducer: createRootReducer(persistence.keep),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { ...device, player, persistence } },
+        thunk: { extraArgument: services },
         // Both checks walk years of history on every tap, in development.
         immutableCheck: false,
         serializableCheck: false,

@@ -90,7 +90,7 @@ const amountsIn = ({ lessons, calendar, tallies }) => ({
 });
 
 test('a round trip keeps every figure of every lesson, and so does a recount after it', async () => {
-  const old = await openPhone(history(2500));
+  const old = await openPhone(history(4000));
   expect(Object.keys(old.progress().lessons)).toHaveLength(LESSONS.length);
   const fresh = await openPhone();
   await fresh.restore(await old.save());

@@ -1,12 +1,13 @@
 import { getItem, idsOfTrack } from './catalogue';
+import { TRAITS } from './tracks';
 
 /** @typedef {import('./tracks').Track} Track */
-/** @typedef {'name' | 'inKey' | 'dictation' | 'tune' | 'bass'} ExerciseName */
+/** @typedef {'name' | 'inKey' | 'dictation' | 'tune' | 'bass' | 'singInterval' | 'singDegree' | 'singBack' | 'singTune' | 'sightSing'} ExerciseName */
 
 /**
  * What a learner sees as one subject, with its own tile, form and bar.
  * Presets are stored under these names.
- * @typedef {Track | 'melody'} Area
+ * @typedef {Track | 'melody' | 'singing'} Area
  */
 
 /**
@@ -16,6 +17,7 @@ import { getItem, idsOfTrack } from './catalogue';
  * @property {Track} track
  * @property {ExerciseName} exercise
  * @property {ExerciseName} [countsAs] The exercise that its answers are stored under, if not its own.
+ * @property {import('./tracks').Mode[]} [onlyModes] If not all its track's.
  * @property {(item: import('./catalogue').Item) => boolean} [asks] Which of the track's sounds, if not all.
  */
 
@@ -36,6 +38,23 @@ export const TASKS = [
     exercise: 'bass',
     asks: ({ formula }) => !['♭2', '♯4'].includes(formula),
   },
+  {
+    area: 'singing',
+    track: 'interval',
+    exercise: 'singInterval',
+    onlyModes: ['ascending', 'descending'],
+    // Any octave will do, so an octave could not be told from a unison.
+    asks: ({ semitones: [, size] }) => size < 12,
+  },
+  { area: 'singing', track: 'degree', exercise: 'singDegree' },
+  { area: 'singing', track: 'degree', exercise: 'singBack' },
+  {
+    area: 'singing',
+    track: 'degree',
+    exercise: 'singTune',
+    countsAs: 'singBack',
+  },
+  { area: 'singing', track: 'degree', exercise: 'sightSing' },
 ];
 
 export const AREAS = [...new Set(TASKS.map(task => task.area))];
@@ -65,11 +84,20 @@ export const taskOfPool = ({ itemIds: [itemId], exercise }) =>
 export const idsOfTask = ({ track, asks }) =>
   idsOfTrack(track).filter(id => asks?.(getItem(id)) ?? true);
 
+/** @param {Task} task */
+export const modesOfTask = ({ track, onlyModes }) =>
+  onlyModes ?? TRAITS[track].modes;
+
 /**
- * All the sounds that an area may ask.
+ * The sounds of an area's first task, which is free if any of it is.
  * @param {Area} area
  */
-export const idsOfArea = area => [...new Set(tasksIn(area).flatMap(idsOfTask))];
+export const idsOfArea = area => idsOfTask(tasksIn(area)[0]);
+
+const SUNG = tasksIn('singing').map(task => task.exercise);
+
+/** @param {{exercise: ExerciseName}} holder A pool, a question or a practised sound. */
+export const isSung = ({ exercise }) => SUNG.includes(exercise);
 
 /**
  * The exercise whose tallies and memory hold the answers of a pool or a question.

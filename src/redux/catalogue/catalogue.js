@@ -37,6 +37,7 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {string} [solfege] A degree's syllable.
  * @property {string} description
  * @property {Hook[]} hooks
+ * @property {boolean} [isSungOnly] It is never a button.
  * @property {boolean} premium
  */
 
@@ -52,6 +53,8 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {Quality[]} [keys]
  * @property {number} [keyRounds] How long a key is kept, if not five rounds.
  * @property {number} [length] Of a line, with the tonic chord that starts one.
+ * @property {2 | 4} [bars] Of a melody, in place of its length.
+ * @property {boolean} [isEchoed] Both notes of a sung interval are heard first.
  * @property {number[]} [range] The lowest and highest note of a melody or a degree, from the tonic.
  * @property {number[]} [levels] Of the songbook's tunes.
  * @property {import('../music/lines/chordLine').Style} [style] Of a line of chords.
@@ -70,11 +73,16 @@ export const traitsOf = id => TRAITS[getItem(id).track];
 const idsByTrack = Object.fromEntries(
   TRACKS.map(track => [
     track,
-    ITEMS.filter(item => item.track === track).map(item => item.id),
+    ITEMS.filter(item => item.track === track && !item.isSungOnly).map(
+      item => item.id,
+    ),
   ]),
 );
 
-/** @param {Track} track */
+/**
+ * Those that have a button.
+ * @param {Track} track
+ */
 export const idsOfTrack = track => idsByTrack[track];
 
 /**

@@ -1,4 +1,4 @@
-import { idsOfTrack } from './catalogue';
+import { ITEMS } from './catalogue';
 import { familiesOf } from './groups';
 import { TRACKS } from './tracks';
 
@@ -7,7 +7,9 @@ test.each(TRACKS)(
   track => {
     const groups = familiesOf(track);
     expect(groups.flatMap(group => group.itemIds).sort()).toEqual(
-      [...idsOfTrack(track)].sort(),
+      ITEMS.filter(item => item.track === track)
+        .map(item => item.id)
+        .sort(),
     );
     expect(groups.filter(group => group.itemIds.length > 12)).toEqual([]);
     expect(new Set(groups.map(group => group.title)).size).toBe(groups.length);

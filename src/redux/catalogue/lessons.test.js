@@ -1,3 +1,4 @@
+import { isSung } from './areas';
 import { getItem } from './catalogue';
 import { LESSONS, findLesson, leadingUpTo, newSoundsOf } from './lessons';
 
@@ -25,7 +26,9 @@ test('no lesson adds over four sounds to those of the lessons above it', () => {
 test('no lesson adds over four sounds, or four choices, to those that lead up to it', () => {
   const steep = LESSONS.map(lesson => {
     const counts = leadingUpTo(lesson).map(({ itemIds }) => itemIds.length);
-    const choices = lesson.itemIds.length - Math.max(0, ...counts);
+    const choices = isSung(lesson)
+      ? 0
+      : lesson.itemIds.length - Math.max(0, ...counts);
     return [lesson.id, newSoundsOf(lesson).length, choices];
   }).filter(([, sounds, choices]) => sounds > 4 || choices > 4);
   expect(steep).toEqual([]);

@@ -23,6 +23,7 @@ import { emptySlots, entering } from './slots';
  * @property {import('../sessions/session').Opening} opening
  * @property {import('../sessions/session').Session} session
  * @property {import('../progress/tally').Progress['lessons']} lessonsBefore Their results as it started.
+ * @property {number} [hummed] The note that a singer chose in Meet the sounds.
  * @property {Target[]} asked The rounds so far, the current one last.
  * @property {import('../exercises/shapes').Source[]} spent The phrases of the songbook among them.
  */
@@ -34,6 +35,7 @@ import { emptySlots, entering } from './slots';
  * @property {Round['question'] | null} question
  * @property {import('../sessions/session').Attempt[] | null} result The question's parts, once answered.
  * @property {unknown} response What the input gave for them, or null for a skip.
+ * @property {boolean} isPractised That response is a later one, which scored nothing.
  * @property {import('../exercises/shapes').Retry[]} retries Why this round's responses so far could not be marked.
  * @property {import('./slots').Slots} slots A line's answers so far.
  * @property {Round | null} next Drawn while the result shows.
@@ -51,6 +53,7 @@ const initialState = {
   question: null,
   result: null,
   response: null,
+  isPractised: false,
   retries: [],
   slots: emptySlots(0),
   next: null,
@@ -162,8 +165,18 @@ const drillSlice = createSlice({
     responseDeclined(drill, event) {
       drill.retries.push(event.payload);
     },
-    meetingEnded(drill) {
-      drill.isMeeting = false;
+    /** @param {import('@reduxjs/toolkit').PayloadAction<unknown>} event */
+    roundPractised(drill, event) {
+      drill.response = event.payload;
+      drill.isPractised = true;
+    },
+    /** @param {import('@reduxjs/toolkit').PayloadAction<{hummed?: number, first?: Round}>} event */
+    meetingEnded(drill, event) {
+      const { hummed, first } = event.payload;
+      const { run } = original(drill) ?? drill;
+      return run && first
+        ? atRound({ ...run, hummed, asked: [], spent: [] }, first)
+        : { ...drill, isMeeting: false };
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<Round>} event */
     roundAdvanced(drill, event) {
@@ -238,6 +251,7 @@ export const {
   slotChosen,
   promptEnded,
   responseDeclined,
+  roundPractised,
   meetingEnded,
   nextRoundDrawn,
   roundAdvanced,

@@ -1,4 +1,5 @@
 import { timestamp } from '../base/dates';
+import { isSung } from '../catalogue/areas';
 import { needsPremium } from '../entitlement/access';
 import {
   roundAnswered,
@@ -20,10 +21,11 @@ import {
   responseDeclined,
   roundAdvanced,
 } from './drillSlice';
-import { playQuestion, playWithKey } from './listening';
+import { poseQuestion } from './listening';
 import { opensWithMeeting } from './meeting';
 import { pick } from './pickers/pickers';
 import { attemptsFor, openingOf } from './record';
+import { closeMicrophone, openMicrophone } from './singing/microphoneThunks';
 
 /**
  * @template [Result=void]
@@ -34,6 +36,20 @@ import { attemptsFor, openingOf } from './record';
 
 /** A key outlasts 15 to 20 s in another (Farbood, 2016), so it surely outlasts this much silence. */
 const KEY_LASTS_MS = 15_000;
+const ROUNDS_NEAR_HUM = 3;
+/** For a screen reader to say what is to be sung. */
+const TASK_MS = 3000;
+
+/**
+ * A round's first sound.
+ * @param {import('../exercises/shapes').Question} question
+ * @param {'cadence' | 'reminder'} keySetBy
+ * @returns {Thunk}
+ */
+const beginRound = (question, keySetBy) => (dispatch, getState) => {
+  const waitMs = getState().drill.run?.plan.isSpoken ? TASK_MS : 0;
+  dispatch(poseQuestion(question, keySetBy, waitMs));
+};
 
 /**
  * @param {Pick<Run, 'plan' | 'asked'> & Partial<Run>} run
@@ -41,7 +57,7 @@ const KEY_LASTS_MS = 15_000;
  * @returns {Thunk<import('./drillSlice').Round>}
  */
 const drawRound =
-  ({ plan, asked, spent, session }, previous) =>
+  ({ plan, asked, spent, session, hummed }, previous) =>
   (dispatch, getState, { random }) => {
     const { practice, today, settings } = getState();
     const { progress } = practice;
@@ -49,7 +65,13 @@ const drawRound =
       { plan, asked, attempts: session?.attempts, progress, today },
       random,
     );
-    const question = ask(target, { settings, previous, spent, random });
+    const question = ask(target, {
+      settings,
+      previous,
+      spent,
+      random,
+      hummed: asked.length < ROUNDS_NEAR_HUM ? hummed : undefined,
+    });
     return { target, question, timbre: dispatch(drawTimbre()) };
   };
 
@@ -78,7 +100,11 @@ export const startSession =
     dispatch(
       sessionStarted({ plan, opening, lessonsBefore, first, isMeeting }),
     );
-    dispatch(isMeeting ? stopSound() : playWithKey());
+    if (isMeeting) {
+      dispatch(isSung(first.question) ? openMicrophone() : stopSound());
+    } else {
+      dispatch(beginRound(first.question, 'cadence'));
+    }
     return 'started';
   };
 
@@ -86,12 +112,19 @@ export const startSession =
  * Leaves Meet the sounds for the first round.
  * @returns {Thunk}
  */
-export const startRounds = () => (dispatch, getState) => {
-  if (getState().drill.isMeeting) {
-    dispatch(meetingEnded());
-    dispatch(playWithKey());
-  }
-};
+export const startRounds =
+  () =>
+  (dispatch, getState, { ear }) => {
+    const { isMeeting, run, question } = getState().drill;
+    if (isMeeting && run && question) {
+      const hummed = isSung(question) ? ear.takeHummed() : undefined;
+      const first = hummed
+        ? dispatch(drawRound({ plan: run.plan, asked: [], hummed }))
+        : undefined;
+      dispatch(meetingEnded({ hummed, first }));
+      dispatch(beginRound(first?.question ?? question, 'cadence'));
+    }
+  };
 
 /**
  * The first response that can be marked wins.
@@ -147,9 +180,9 @@ export const prepareNextRound = () => (dispatch, getState) => {
   }
   const coming = isMeeting ? question : next?.question;
   if (coming) {
-    const { lead, passage } = coming;
+    const { lead, passage, prompt = passage } = coming;
     dispatch(
-      warmUpSound(lead ? [lead.cadence, passage] : [passage], next?.timbre),
+      warmUpSound(lead ? [lead.cadence, prompt] : [prompt], next?.timbre),
     );
   }
 };
@@ -171,9 +204,7 @@ export const nextRound =
       );
       dispatch(takeUpTimbre(next.timbre));
       // The sound need not wait for the store, which hears that it started only after this tap.
-      dispatch(
-        playQuestion(next.question, isKeyFresh ? 'reminder' : 'cadence'),
-      );
+      dispatch(beginRound(next.question, isKeyFresh ? 'reminder' : 'cadence'));
       dispatch(roundAdvanced(next));
     }
   };
@@ -186,6 +217,7 @@ export const pauseDrill =
   () =>
   (dispatch, _getState, { clock, player }) => {
     player.release();
+    dispatch(closeMicrophone());
     dispatch(soundEnded({ at: clock.now() }));
     dispatch(drillPaused({ at: clock.now() }));
   };
@@ -198,6 +230,7 @@ export const leaveDrill =
   () =>
   (dispatch, getState, { clock }) => {
     dispatch(releaseSound());
+    dispatch(closeMicrophone());
     if (isRunning(getState().drill)) {
       dispatch(sessionAbandoned({ at: timestamp(clock.now()) }));
     }

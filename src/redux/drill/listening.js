@@ -1,7 +1,9 @@
+import { isSung } from '../catalogue/areas';
 import { explain, soundOf, soundOfChoice } from '../exercises/exercises';
 import { SHORT_REST } from '../music/passage';
 import { playSound } from '../sound/soundThunks';
 import { promptEnded } from './drillSlice';
+import { onceHearing } from './singing/microphoneThunks';
 
 /** The ways to hear a round. */
 
@@ -9,6 +11,7 @@ import { promptEnded } from './drillSlice';
 /** @typedef {import('../exercises/shapes').Question} Question */
 
 export const QUESTION_TAG = 'question';
+export const PROMPT_TAG = 'prompt';
 export const GUESS_TAG = 'guess';
 export const EXTRA_TAG = 'extra';
 
@@ -16,21 +19,36 @@ export const EXTRA_TAG = 'extra';
  * A question, after as much of its key as is asked for, if it has one.
  * @param {Question} question
  * @param {'cadence' | 'reminder' | null} keySetBy
+ * @param {() => void} [onEnd]
  * @returns {Thunk}
  */
 export const playQuestion =
-  ({ lead, passage }, keySetBy) =>
+  ({ lead, passage, prompt }, keySetBy, onEnd) =>
   (dispatch, _getState, { clock }) =>
     dispatch(
       playSound(
         {
-          tag: QUESTION_TAG,
+          tag: prompt ? PROMPT_TAG : QUESTION_TAG,
           lead: keySetBy ? lead?.[keySetBy] : undefined,
-          passage,
+          passage: prompt ?? passage,
         },
-        () => dispatch(promptEnded({ at: clock.now() })),
+        onEnd ?? (() => dispatch(promptEnded({ at: clock.now() }))),
       ),
     );
+
+/**
+ * A question that is yet to be answered. One to sing waits for the microphone.
+ * @param {Question} question
+ * @param {'cadence' | 'reminder' | null} keySetBy
+ * @param {number} [waitMs] Before one to sing.
+ */
+export function poseQuestion(question, keySetBy, waitMs) {
+  const play = playQuestion(question, keySetBy);
+  return isSung(question) ? onceHearing(play, waitMs) : play;
+}
+
+/** @param {import('./drillSlice').Drill} drill */
+const repeaterIn = drill => (drill.result ? playQuestion : poseQuestion);
 
 /**
  * @param {(question: Question, state: import('../app/store').RootState) => Thunk} thunkFor
@@ -44,14 +62,16 @@ const withQuestion = thunkFor => (dispatch, getState) => {
 };
 
 export const playWithKey = () =>
-  withQuestion(question => playQuestion(question, 'cadence'));
+  withQuestion((question, { drill }) => repeaterIn(drill)(question, 'cadence'));
 
-/** The question alone, unless its key was cut short, paused or failed to sound. */
+/** The question alone, unless it is read, or its key was cut short, paused or failed to sound. */
 export const playPrompt = () =>
   withQuestion((question, { drill, sound }) =>
-    playQuestion(
+    repeaterIn(drill)(
       question,
-      drill.isKeySet && !sound.unavailable ? null : 'cadence',
+      drill.isKeySet && !sound.unavailable && !question.input.isRead
+        ? null
+        : 'cadence',
     ),
   );
 

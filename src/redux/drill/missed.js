@@ -56,6 +56,7 @@ export const missedSounds = run =>
     .map(parts => ({
       key: parts[0].sound,
       itemId: parts[0].target.itemId,
+      exercise: parts[0].target.pool.exercise,
       asked: parts.length,
       missed: parts.filter(part => !part.correct).length,
       /** @type {Confusion[]} */

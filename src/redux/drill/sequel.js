@@ -9,8 +9,10 @@ export const selectExplanation = createSelector(
     (/** @type {RootState} */ { drill }) =>
       drill.result ? drill.question : null,
     (/** @type {RootState} */ { drill }) => drill.response,
+    (/** @type {RootState} */ { drill }) => drill.retries,
   ],
-  (question, response) => question && explain(question, response),
+  (question, response, retries) =>
+    question && explain(question, response, retries),
 );
 
 /**

@@ -28,6 +28,8 @@ const poolsOf = exercise =>
     ),
   );
 
+const TRIES_USED = Array(2).fill({ reason: 'nearMiss' });
+
 const roundsOf = exercise =>
   poolsOf(exercise).chain(pool =>
     fc.record({
@@ -105,7 +107,7 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
     holds(question => {
       const [right, wrong] = [rightResponse(question), wrongResponse(question)];
       const isAllRight = response =>
-        mark(question, response).every(each => each.correct);
+        mark(question, response, TRIES_USED).every(each => each.correct);
       expect([right, wrong, null].map(isAllRight)).toEqual([
         true,
         false,
@@ -114,7 +116,9 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
       expect(soundOf(question, right)).toEqual(question.passage);
       expect(soundOf(question, wrong)).not.toEqual(question.passage);
       expect(
-        [right, wrong, null].map(each => explain(question, each).hasGuess),
+        [right, wrong, null].map(
+          each => explain(question, each, TRIES_USED).hasGuess,
+        ),
       ).toEqual([false, true, false]);
     }));
 });

@@ -4,13 +4,26 @@ import { dictation } from './dictation/dictation';
 import { inKey } from './inKey/inKey';
 import { name } from './name/name';
 import { markNames } from './naming';
+import { sightSing, singBack, singDegree, singTune } from './sing/singInKey';
+import { singInterval } from './sing/singInterval';
 import { tune } from './tune/tune';
 
 /** @typedef {import('./shapes').Exercise} Exercise */
 /** @typedef {import('./shapes').Question} Question */
 
 /** @type {Record<import('../catalogue/areas').ExerciseName, Exercise>} */
-export const EXERCISES = { name, inKey, dictation, tune, bass };
+export const EXERCISES = {
+  name,
+  inKey,
+  dictation,
+  tune,
+  bass,
+  singInterval,
+  singDegree,
+  singBack,
+  singTune,
+  sightSing,
+};
 
 /** @param {{exercise: import('../catalogue/areas').ExerciseName}} holder A pool, a question or a practised sound. */
 export const exerciseOf = ({ exercise }) => EXERCISES[exercise];
@@ -32,8 +45,8 @@ export const soundOfChoice = (question, itemId) =>
   exerciseOf(question).soundOfChoice(question, itemId);
 
 /** @type {Exercise['explain']} */
-export const explain = (question, response) =>
-  exerciseOf(question).explain(question, response);
+export const explain = (question, response, earlier) =>
+  exerciseOf(question).explain(question, response, earlier);
 
 /**
  * A skip misses every part, in any exercise.

@@ -3,7 +3,7 @@
 /** @typedef {import('../catalogue/catalogue').Pool} Pool */
 /** @typedef {import('../catalogue/tracks').Mode} Mode */
 /** @typedef {import('../music/passage').Passage} Passage */
-/** @typedef {Pick<import('../settings/settingsSlice').Settings, 'range' | 'tempoBpm'>} Settings */
+/** @typedef {Pick<import('../settings/settingsSlice').Settings, 'range' | 'tempoBpm'> & {voice?: 'high' | 'low' | null}} Settings */
 
 /**
  * What a round practises. If it `isLoose`, any of the pool's sounds will do.
@@ -22,6 +22,7 @@
  * @property {Question} [previous]
  * @property {Source[]} [spent] Those of the session's earlier questions.
  * @property {number} [rootMidi] In place of a drawn one.
+ * @property {number} [hummed] A pitch that the singer chose, for the first rounds to lie near.
  */
 
 /**
@@ -48,8 +49,8 @@
  */
 
 /**
- * How a question is answered, and from when.
- * @typedef {{kind: 'choice' | 'slots', opens: 'withSound' | 'afterSound'}} Input
+ * How a question is answered, and from when. One that `isRead` shows its passage.
+ * @typedef {{kind: 'choice' | 'slots' | 'voice', opens: 'withSound' | 'afterSound', isRead?: boolean}} Input
  */
 
 /**
@@ -60,6 +61,7 @@
  * @property {number} rootMidi A tonic, or else the lowest note.
  * @property {Lead} [lead]
  * @property {Passage} passage
+ * @property {Passage} [prompt] What is played to ask it, if the passage is the learner's to make.
  * @property {Part[]} parts
  * @property {string[]} choices For every part.
  * @property {Input} input
@@ -108,7 +110,7 @@
  * @property {(question: Question, response: Response, earlier: Retry[]) => Mark[] | Retry} mark
  * @property {(question: Question, response: Response) => Passage} soundOf What the question would have been, were the response right.
  * @property {(question: Question, itemId: string) => Passage} soundOfChoice One sound, from the question's root.
- * @property {(question: Question, response: Response | null) => Explanation} explain
+ * @property {(question: Question, response: Response | null, earlier?: Retry[]) => Explanation} explain
  * @property {(pool: Pool) => Fault | null} [faultIn] If not every pool can be played.
  */
 

@@ -37,4 +37,18 @@
 
 /** @typedef {Line & {songId: string}} Tune A phrase of a real tune. */
 
+/**
+ * One note that was to be sung, how it scored, and how it was heard, if the take could be marked.
+ * @typedef {import('./shapes').Part & Partial<import('../voice/shapes').Verdict['notes'][number]> & {
+ *   score: import('./shapes').Mark | undefined, instead?: Event,
+ * }} SungNote
+ */
+
+/**
+ * @typedef {Base & {
+ *   passage: Passage, mode: import('./shapes').Mode, notes: SungNote[], frames: number[],
+ *   kind: import('../voice/shapes').Verdict['kind'] | 'skipped', songId?: string,
+ * }} Sung
+ */
+
 export {};

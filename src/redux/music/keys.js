@@ -33,6 +33,13 @@ export function keyOn(midi, quality, numerals) {
 }
 
 /**
+ * Sharps less flats.
+ * @param {Key} key
+ */
+export const signatureOf = ({ tonic, quality }) =>
+  tonic.fifths - (quality === 'minor' ? 3 : 0);
+
+/**
  * One note of a key.
  * @param {Key} key
  * @param {{degree: string, height: number}} note Its height is in semitones from the tonic.

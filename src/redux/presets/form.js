@@ -1,4 +1,4 @@
-import { taskOfPool } from '../catalogue/areas';
+import { modesOfTask, taskOf, taskOfPool, tasksIn } from '../catalogue/areas';
 import { LESSONS } from '../catalogue/lessons';
 import { exerciseOf } from '../exercises/exercises';
 import { basicSounds, offeredSounds, optionsOf, twinsIn } from './options';
@@ -50,8 +50,13 @@ export const firstSelection = (area, cleared = []) =>
  * @returns {Selection}
  */
 export function withOption(selection, name, value, earlier = []) {
-  const { track, itemIds, modes, rounds } = selection;
-  const options = optionsOf({ ...selection, [name]: value });
+  const { itemIds, rounds } = selection;
+  const was = taskOf(selection);
+  const task = tasksIn(was.area).find(each => each.exercise === value) ?? was;
+  const { track } = task;
+  const modes =
+    track === was.track ? selection.modes : modesOfTask(task).slice(0, 1);
+  const options = optionsOf({ ...selection, track, [name]: value });
   const next = { track, ...options, itemIds, modes, rounds };
   if (next.level) {
     return { ...next, itemIds: offeredSounds(next) };
@@ -64,7 +69,11 @@ export function withOption(selection, name, value, earlier = []) {
       each.style === next.style,
   );
   if (held) {
-    return { ...next, itemIds: held.itemIds };
+    return {
+      ...next,
+      itemIds: held.itemIds,
+      modes: track === was.track ? modes : held.modes,
+    };
   }
   const twins =
     next.key === selection.key ? itemIds : twinsIn(next.key, itemIds);

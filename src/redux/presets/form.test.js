@@ -62,9 +62,9 @@ test('under every option, the basic sounds and all sounds are accepted and play'
   }
 });
 
-test('every sound is offered under some option', () => {
+test('every sound with a button is offered under some option', () => {
   expect(new Set(SETTINGS.flatMap(offeredSounds))).toEqual(
-    new Set(ITEMS.map(item => item.id)),
+    new Set(ITEMS.filter(item => !item.isSungOnly).map(item => item.id)),
   );
 });
 
@@ -144,7 +144,9 @@ test('the form can hold every lesson, with its sounds, directions and options', 
     [...itemIds].sort(),
     { exercise, modes, voicing, keys, style, length },
   ];
-  for (const lesson of LESSONS.filter(({ levels }) => !levels)) {
+  for (const lesson of LESSONS.filter(
+    ({ levels, bars, itemIds }) => !levels && !bars && itemIds.length > 1,
+  )) {
     const selection = firstSelection(taskOfPool(lesson).area, [lesson]);
     expect(gist(poolOf(selection))).toEqual(gist(lesson));
   }

@@ -1,5 +1,5 @@
-import { taskOf, tasksIn, tasksOn } from '../catalogue/areas';
-import { getItem, idsOfTrack } from '../catalogue/catalogue';
+import { idsOfTask, taskOf, tasksIn, tasksOn } from '../catalogue/areas';
+import { getItem } from '../catalogue/catalogue';
 import { idsInSongs } from '../catalogue/songbook';
 import { numeralOf } from '../exercises/inKey/forms';
 import { chordsOver } from '../music/lines/basses';
@@ -36,15 +36,22 @@ const CHORD_LINE = {
   length: [4, 5, 6],
 };
 
+const MELODY = { key: ONE_KEY, length: fromTo(3, 12) };
+
 /** @type {Partial<Record<Track, Record<string, Menu>>>} By track and exercise. */
 const MENUS = {
   chord: { name: { voicing: ['close', 'open'] } },
   cadence: { inKey: { key: ANY_KEY } },
   degree: {
     inKey: { key: ANY_KEY },
-    dictation: { key: ONE_KEY, length: fromTo(3, 12) },
+    dictation: MELODY,
     tune: { level: fromTo(1, 5) },
     bass: CHORD_LINE,
+    singDegree: { key: ANY_KEY },
+    singBack: MELODY,
+    // The later levels go past an octave, which few can sing back.
+    singTune: { level: fromTo(1, 3) },
+    sightSing: MELODY,
   },
   numeral: { dictation: CHORD_LINE },
 };
@@ -112,7 +119,7 @@ export function offeredSounds({ track, exercise, style, key, level }) {
   if (level) {
     return idsInSongs({ levels: [level] });
   }
-  return idsOfTrack(track).filter(
+  return idsOfTask(taskOf({ track, exercise })).filter(
     id =>
       !style ||
       (exercise === 'bass'

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { taskOfSound } from '../catalogue/areas';
+import { modesOfTask, taskOf, taskOfSound } from '../catalogue/areas';
 import { trackOf } from '../catalogue/catalogue';
-import { TRACKS, TRAITS } from '../catalogue/tracks';
+import { TRACKS } from '../catalogue/tracks';
 import { CountSchema, IdSchema, within } from '../base/schemas';
 import { offeredSounds, optionsOf } from './options';
 
@@ -9,6 +9,7 @@ import { offeredSounds, optionsOf } from './options';
 
 export const ROUND_LIMITS = { min: 5, max: 100, step: 5 };
 const DEFAULT_ROUNDS = 20;
+const NOTES_IN_A_BAR = 3;
 export const MIN_ITEMS = 2;
 
 /**
@@ -56,7 +57,9 @@ export function knownPartOf(stored) {
     itemIds: offeredSounds(setting).filter(
       id => setting.level || stored.itemIds.includes(id),
     ),
-    modes: TRAITS[track].modes.filter(mode => stored.modes.includes(mode)),
+    modes: modesOfTask(taskOf(setting)).filter(mode =>
+      stored.modes.includes(mode),
+    ),
     rounds: stored.rounds,
   };
 }
@@ -65,12 +68,13 @@ export function knownPartOf(stored) {
  * As much of a lesson as the form can hold, which has no field for its range.
  * @param {import('../catalogue/catalogue').Pool} pool
  */
-export const selectionOf = ({ keys = [], levels, ...pool }) =>
+export const selectionOf = ({ keys = [], levels, bars, ...pool }) =>
   knownPartOf({
     ...pool,
     track: trackOf(pool.itemIds),
     key: keys.length > 1 ? 'both' : keys[0],
     level: levels?.at(-1),
+    length: bars ? NOTES_IN_A_BAR * bars : pool.length,
     rounds: DEFAULT_ROUNDS,
   });
 

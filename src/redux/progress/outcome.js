@@ -1,6 +1,6 @@
 import { findLesson } from '../catalogue/lessons';
 import { scoreOf } from '../sessions/session';
-import { lessonPath, starsFor } from './path';
+import { lessonPath, starsFor, withoutSinging } from './path';
 import { PASS_ACCURACY, passes, tallyLesson } from './tally';
 
 /** @typedef {NonNullable<ReturnType<typeof lessonOutcome>>} LessonOutcome */
@@ -35,6 +35,7 @@ export function lessonOutcome(before, session) {
     /** The lessons ahead that it opened, and not those that it skipped. */
     unlocked: opened.filter(step => !step.isCleared).map(step => step.lesson),
     completedPath:
-      is.every(step => step.isDone) && was.some(step => !step.isDone),
+      withoutSinging(is).every(step => step.isDone) &&
+      withoutSinging(was).some(step => !step.isDone),
   };
 }

@@ -1,3 +1,4 @@
+import { isSung } from '../catalogue/areas';
 import { LESSONS } from '../catalogue/lessons';
 import { localDate } from '../base/dates';
 import { clearedIds } from './cleared';
@@ -48,13 +49,21 @@ export const starsFor = accuracy =>
 export const countDone = steps => steps.filter(step => step.isDone).length;
 
 /**
+ * Singing is a choice, so nothing waits on it.
+ * @param {PathStep[]} path
+ */
+export const withoutSinging = path => path.filter(step => !isSung(step.lesson));
+
+/**
  * The lesson to offer next: a new one before a skipped one, a playable one
  * before one that needs Premium, and in the unit last played before path order.
  * There is none once all are done.
- * @param {PathStep[]} path
+ * @param {PathStep[]} whole
  * @param {(lesson: PathStep['lesson']) => boolean} needsPremium
+ * @param {{sings?: boolean}} [learner] One who has just sung may be offered more of it.
  */
-export function nextLesson(path, needsPremium) {
+export function nextLesson(whole, needsPremium, { sings = false } = {}) {
+  const path = sings ? whole : withoutSinging(whole);
   const { unit } = path.reduce((last, step) =>
     (step.playedAt ?? '') >= (last.playedAt ?? '') ? step : last,
   ).lesson;

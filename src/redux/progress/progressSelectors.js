@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isSung } from '../catalogue/areas';
 import { accuracyByArea, recentDays } from './accuracy';
 import { countOn } from './calendar';
 import { clearedLessons, latestCleared } from './cleared';
@@ -20,6 +21,11 @@ const selectToday = state => state.today;
 const selectTallies = state => state.practice.progress.tallies;
 
 export const selectPractised = createSelector([selectTallies], practisedIn);
+
+/** A note sung wrongly may have been heard rightly, so it ranks no sound as weak or confused. */
+export const selectUnsung = createSelector([selectPractised], practised =>
+  practised.filter(sound => !isSung(sound)),
+);
 
 /** @param {RootState} state */
 const selectLessonResults = state => state.practice.progress.lessons;
@@ -65,7 +71,7 @@ export const selectAreaAccuracy = createSelector(
   accuracyByArea,
 );
 
-export const selectWeakest = createSelector([selectPractised], rankWeakest);
+export const selectWeakest = createSelector([selectUnsung], rankWeakest);
 
 /** @param {RootState} state */
 export const selectHasPractised = state =>

@@ -15,6 +15,13 @@ export const RANGES = /** @type {(keyof typeof ROOT_RANGES)[]} */ (
   Object.keys(ROOT_RANGES)
 );
 
+/** The MIDI note that each voice's singing centres on: F♯4 and D3. */
+export const VOICE_CENTRES = { high: 66, low: 50 };
+
+export const VOICES = /** @type {(keyof typeof VOICE_CENTRES)[]} */ (
+  Object.keys(VOICE_CENTRES)
+);
+
 export const TIMBRE_CHOICES = [...TIMBRES, /** @type {const} */ ('mixed')];
 
 /** How things are named, the default first. */
@@ -45,6 +52,8 @@ export const SettingsSchema = v.object({
   minorStart: v.optional(v.picklist(NAMINGS.minorStart), 'do'),
   inversions: v.optional(v.picklist(NAMINGS.inversions), 'figures'),
   noteView: v.optional(v.picklist(NOTE_VIEWS), 'keys'),
+  /** null until the learner first sings. */
+  voice: v.optional(v.nullable(v.picklist(VOICES)), null),
 });
 
 /** @typedef {v.InferOutput<typeof SettingsSchema>} Settings */
@@ -62,6 +71,7 @@ export const DEFAULT_SETTINGS = {
   minorStart: 'do',
   inversions: 'figures',
   noteView: 'keys',
+  voice: null,
 };
 
 const settingsSlice = createSlice({

@@ -26,6 +26,7 @@ const WAYS = {
   LessonPath: [taps('Lesson path')],
   Drill: [startLesson, openWithPremium],
   Summary: [() => finishLesson(17), openWithPremium],
+  BeforeSinging: [taps(/^Singing/, 'Start')],
   Settings: [taps('Settings')],
   Custom: [taps(/^Intervals, /, /Other tracks and sets$/)],
   Learn: [taps('Learn')],

@@ -10,8 +10,7 @@ import { BackHeader, Screen } from '../../components/layout/Screen';
 import { StepSlider } from '../../components/controls/StepSlider';
 import { capitalised } from '../../components/look/format';
 import { GAP } from '../../components/look/theme';
-import { AREAS, taskOf } from '../../redux/catalogue/areas';
-import { TRAITS } from '../../redux/catalogue/tracks';
+import { AREAS, modesOfTask, taskOf } from '../../redux/catalogue/areas';
 import {
   firstSelection,
   problemsOf,
@@ -56,10 +55,10 @@ export function CustomScreen({ navigation, route }) {
   );
   const needsPremium = useNeedsPremium();
   const start = useStartSession();
-  const { track, modes, rounds } = selection;
+  const { modes, rounds } = selection;
   const problems = useMemo(() => problemsOf(selection), [selection]);
   const isRefused = problems.length > 0;
-  const legalModes = TRAITS[track].modes;
+  const legalModes = modesOfTask(taskOf(selection));
 
   /** @param {Partial<typeof selection>} changes */
   const change = changes =>

@@ -2,8 +2,14 @@ import { Card } from '../../components/layout/Card';
 import { Choice } from '../../components/controls/Choice';
 import { StepSlider } from '../../components/controls/StepSlider';
 import { capitalised, plural } from '../../components/look/format';
-import { taskOf } from '../../redux/catalogue/areas';
+import {
+  idsOfArea,
+  idsOfTask,
+  taskOf,
+  tasksIn,
+} from '../../redux/catalogue/areas';
 import { menuOf } from '../../redux/presets/options';
+import { useNeedsPremium } from '../shared/useNeedsPremium';
 import { wordsOfTask } from '../words/tasks';
 import { TRACK_LOOKS } from '../words/tracks';
 
@@ -20,22 +26,18 @@ const TITLES = {
 };
 
 /**
- * @param {import('../../redux/presets/selection').Selection} selection
- * @param {OptionName} name
- * @param {string} word
- */
-const titleOf = ({ track }, name, word) =>
-  (name === 'exercise' &&
-    wordsOfTask(taskOf({ track, exercise: word })).choice) ||
-  capitalised(word);
-
-/**
  * A field for each option that applies: radio buttons for words, and a slider for a number.
  * @param {object} props
  * @param {import('../../redux/presets/selection').Selection} props.selection
  * @param {(name: OptionName, value: string | number) => void} props.onChange
  */
 export function OptionFields({ selection, onChange }) {
+  const needsPremium = useNeedsPremium();
+  const { area } = taskOf(selection);
+  const isAreaFree = !needsPremium({ itemIds: idsOfArea(area) });
+  /** @param {string} word */
+  const taskNamed = word => tasksIn(area).find(task => task.exercise === word);
+
   return menuOf(selection).map(([name, values]) => {
     const value = selection[name];
     return typeof value === 'number' ? (
@@ -57,10 +59,19 @@ export function OptionFields({ selection, onChange }) {
     ) : (
       <Choice
         key={name}
-        title={TITLES[name]}
+        title={
+          name === 'exercise' && area === 'singing' ? 'Sing' : TITLES[name]
+        }
         options={values.map(String)}
         value={String(value)}
-        format={word => titleOf(selection, name, word)}
+        format={word => {
+          const task = taskNamed(word);
+          return (task && wordsOfTask(task).choice) ?? capitalised(word);
+        }}
+        isLocked={word => {
+          const task = isAreaFree && taskNamed(word);
+          return task ? needsPremium({ itemIds: idsOfTask(task) }) : false;
+        }}
         onChange={word => onChange(name, word)}
       />
     );

@@ -48,19 +48,21 @@ export function SoundPicker({ selection, onChange }) {
           onTick={tick}
         />
       ) : (
-        familiesOf(track).map((group, place) => (
-          <SoundGroup
-            key={group.title}
-            {...group}
-            startsOpen={
-              chosen.length > 0
-                ? group.itemIds.some(id => chosen.includes(id))
-                : place === 0
-            }
-            chosen={chosen}
-            onTick={tick}
-          />
-        ))
+        familiesOf(track)
+          .filter(group => all.includes(group.itemIds[0]))
+          .map((group, place) => (
+            <SoundGroup
+              key={group.title}
+              {...group}
+              startsOpen={
+                chosen.length > 0
+                  ? group.itemIds.some(id => chosen.includes(id))
+                  : place === 0
+              }
+              chosen={chosen}
+              onTick={tick}
+            />
+          ))
       )}
     </Card>
   );

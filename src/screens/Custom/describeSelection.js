@@ -1,5 +1,7 @@
 import { plural } from '../../components/look/format';
+import { isSung, taskOf } from '../../redux/catalogue/areas';
 import { TRAITS } from '../../redux/catalogue/tracks';
+import { wordsOfTask } from '../words/tasks';
 import { TRACK_LOOKS } from '../words/tracks';
 
 /** @param {import('../../redux/presets/selection').Selection} selection */
@@ -13,9 +15,11 @@ export const lineNameOf = ({ exercise, style, length }) =>
 export function describeSelection(selection) {
   const { track, itemIds, modes, rounds, voicing, key, style, length } =
     selection;
+  const task = taskOf(selection);
   return [
+    isSung(task) && wordsOfTask(task).title,
     selection.level
-      ? `Real tunes of level ${selection.level}`
+      ? `${isSung(task) ? '' : 'Real tunes of '}level ${selection.level}`
       : plural(itemIds.length, TRACK_LOOKS[track].noun),
     TRAITS[track].modes.length > 1 && modes.join(', '),
     voicing === 'open' && 'open voicing',

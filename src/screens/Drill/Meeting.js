@@ -8,7 +8,7 @@ import { Option } from '../../components/controls/Option';
 import { Text } from '../../components/look/Text';
 import { capitalised } from '../../components/look/format';
 import { useIsShort } from '../../components/layout/useIsShort';
-import { taskOfPool } from '../../redux/catalogue/areas';
+import { isSung, taskOfPool } from '../../redux/catalogue/areas';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { playExample } from '../../redux/examples/examples';
 import { exampleOf } from '../../redux/exercises/exercises';
@@ -23,6 +23,11 @@ import { Songs } from './Songs';
 import { Stage } from './Stage';
 import { useNames } from '../words/names';
 import { WordLinks } from './WordLinks';
+import { Humming } from './singing/Humming';
+import { MicrophoneTrouble } from './singing/Listening';
+
+const TAP_FIRST = 'First tap each one, until you can tell them apart.';
+const HUM_FIRST = 'First hum any easy note, and see it drawn.';
 
 /** @param {{example: import('../../redux/exercises/shapes').Example}} props */
 function SoundCard({ example }) {
@@ -71,6 +76,8 @@ export function Meeting({ lesson }) {
   const [chosen, setChosen] = useState(
     /** @type {string | undefined} */ (undefined),
   );
+  const sings = isSung(lesson);
+  const buttons = lesson.itemIds.filter(id => !getItem(id).isSungOnly);
   const { asks } = wordsOfTask(taskOfPool(lesson));
   const heard = useHeard(lesson.itemIds);
 
@@ -95,13 +102,14 @@ export function Meeting({ lesson }) {
     <>
       <Stage answers={lesson.itemIds.length}>
         <SoundNotice retry="Tap a sound to try again." />
+        {sings && <MicrophoneTrouble />}
         <Text variant={isShort ? 'label' : 'title'} role="heading">
           Meet the sounds
         </Text>
         {!(isShort && chosen) && (
           <Text tone="muted">
             {lesson.follows === lesson.unit.after && `${lesson.unit.intro} `}
-            {asks} First tap each one, until you can tell them apart.
+            {asks} {sings ? HUM_FIRST : TAP_FIRST}
           </Text>
         )}
         <MutedNote />
@@ -121,9 +129,11 @@ export function Meeting({ lesson }) {
             </ButtonRow>
           </View>
         )}
-        {chosen ? (
+        {sings && <Humming />}
+        {chosen && (
           <SoundCard example={{ itemId: chosen, mode, pool: lesson }} />
-        ) : (
+        )}
+        {!chosen && !sings && (
           <View style={styles.waiting}>
             <Disc
               icon="ear"
@@ -135,14 +145,16 @@ export function Meeting({ lesson }) {
         )}
         <WordLinks />
       </Stage>
-      <AnswerGrid
-        itemIds={lesson.itemIds}
-        quality={lesson.keys?.[0]}
-        stateOf={id =>
-          id === chosen ? 'chosen' : heard.includes(id) ? 'heard' : 'open'
-        }
-        onPress={id => meet(id, mode)}
-      />
+      {buttons.length > 0 && (
+        <AnswerGrid
+          itemIds={buttons}
+          quality={lesson.keys?.[0]}
+          stateOf={id =>
+            id === chosen ? 'chosen' : heard.includes(id) ? 'heard' : 'open'
+          }
+          onPress={id => meet(id, mode)}
+        />
+      )}
     </>
   );
 }

@@ -15,8 +15,9 @@ import { Speaker } from './Speaker';
  * @param {string} props.title
  * @param {string} props.detail
  * @param {boolean} [props.sharesStage] With what the learner enters, which shows what is asked too.
+ * @param {boolean} [props.isPlain] Words alone, with no speaker.
  */
-export function Prompt({ title, detail, sharesStage }) {
+export function Prompt({ title, detail, sharesStage, isPlain }) {
   const dispatch = useAppDispatch();
   const isUnavailable = useAppSelector(state => state.sound.unavailable);
   const isPaused = useAppSelector(state => state.drill.paused);
@@ -38,7 +39,7 @@ export function Prompt({ title, detail, sharesStage }) {
     </View>
   ) : (
     <View style={[styles.centre, isCramped && styles.cramped]}>
-      {!isUnavailable && !isCramped && (
+      {!isUnavailable && !isCramped && !isPlain && (
         <Speaker
           size={isShort || sharesStage ? 84 : 172}
           muted={isMuted}

@@ -6,9 +6,9 @@ import { StartCard } from './StartCard';
 /**
  * @param {object} props
  * @param {import('../../redux/drill/pickers/promise').DailyPlan} props.plan
- * @param {boolean} props.isPathComplete It then takes the Continue card's place.
+ * @param {string} [props.pathEnd] Says that the path has no more to offer. It then takes the Continue card's place.
  */
-export function DailyCard({ plan, isPathComplete }) {
+export function DailyCard({ plan, pathEnd }) {
   const start = useStartSession();
   const { rounds, promised = [] } = plan;
   const plain = `${rounds} rounds from your lessons so far`;
@@ -23,9 +23,9 @@ export function DailyCard({ plan, isPathComplete }) {
       : [plain, plain];
   return (
     <StartCard
-      isMain={isPathComplete}
-      label={`Daily practice, ${spoken}${isPathComplete ? '. Path complete' : ''}`}
-      lead={isPathComplete ? 'Path complete' : undefined}
+      isMain={Boolean(pathEnd)}
+      label={`Daily practice, ${spoken}${pathEnd ? `. ${pathEnd}` : ''}`}
+      lead={pathEnd}
       title="Daily practice"
       detail={detail}
       onPress={() => start(plan)}

@@ -4,8 +4,8 @@ import { Text } from '../../components/look/Text';
 import { percent } from '../../components/look/format';
 import { themedStyles } from '../../components/look/theme';
 import { useIsLargeText } from '../../components/layout/useIsLargeText';
+import { modesOfTask } from '../../redux/catalogue/areas';
 import { familiesOf } from '../../redux/catalogue/groups';
-import { TRAITS } from '../../redux/catalogue/tracks';
 import { accuracyOf } from '../../redux/progress/accuracy';
 import { isSecure as isCellSecure } from '../../redux/progress/secure';
 import { PASS_ACCURACY } from '../../redux/progress/tally';
@@ -47,7 +47,7 @@ const inkOn = band =>
 export function AccuracyGrid({ sounds, evidence }) {
   const styles = useStyles();
   const [{ track }] = sounds;
-  const modes = TRAITS[track].modes;
+  const modes = modesOfTask(sounds[0]);
   // With large text, the cells go under the name.
   const isStacked = useIsLargeText();
   const nameStyle = isStacked ? styles.stackedName : styles.name;

@@ -6,6 +6,7 @@ import {
   selectProgress,
   selectCleared,
   selectPractised,
+  selectUnsung,
   selectWeakest,
 } from '../../redux/progress/progressSelectors';
 import { isAnySecure } from '../../redux/progress/secure';
@@ -21,6 +22,7 @@ import { WeakSpots } from './WeakSpots';
 /** @param {import('../../navigation/routes').ScreenProps<'Insights'>} props */
 export function InsightsScreen({ navigation }) {
   const practised = useShownSelector(selectPractised);
+  const unsung = useShownSelector(selectUnsung);
   const weakest = useShownSelector(selectWeakest);
   const progress = useShownSelector(selectProgress);
   const cleared = useShownSelector(selectCleared);
@@ -61,7 +63,7 @@ export function InsightsScreen({ navigation }) {
       }
     >
       <WeakSpots ranked={weakest} />
-      <Confusions practised={practised} />
+      <Confusions practised={unsung} />
       {isAnySecure(progress, practised) && <SecureNote />}
       <Grids practised={practised} evidence={progress} />
     </Screen>

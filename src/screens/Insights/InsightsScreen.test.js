@@ -152,7 +152,7 @@ test('a sound at 90% is not painted as weak, and when none is weak a line says s
 });
 
 test('"Show all confusions" shows them all', async () => {
-  const others = ITEMS.slice(0, 6).map(item => item.id);
+  const others = ITEMS.slice(1, 7).map(item => item.id);
   await openInsights(
     others.map(takenFor => ({ itemId: 'int-octave', wrong: 1, takenFor })),
   );

@@ -128,7 +128,7 @@ test('"Drill weak spots" asks each sound in a key at least twice, in its own exe
 
 test('with all 153 practised, the grids start folded and confusions come twenty at a time', async () => {
   await openInsights(
-    ITEMS.flatMap(({ id: itemId, track }) =>
+    ITEMS.filter(item => !item.isSungOnly).flatMap(({ id: itemId, track }) =>
       idsOfTrack(track)
         .filter(id => id !== itemId)
         .slice(0, 3)

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Fold } from '../../components/controls/Fold';
 import { Text } from '../../components/look/Text';
 import { plural } from '../../components/look/format';
-import { getItem, idsOfTrack } from '../../redux/catalogue/catalogue';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { familiesOf } from '../../redux/catalogue/groups';
 import { SONGBOOK, songsIn } from '../../redux/catalogue/songbook';
 import { TRACKS } from '../../redux/catalogue/tracks';
@@ -66,7 +66,10 @@ export function Contents({ onSound, onSong, onWord }) {
         <Fold
           key={track}
           title={TRACK_LOOKS[track].title}
-          note={plural(idsOfTrack(track).length, 'sound')}
+          note={plural(
+            familiesOf(track).flatMap(family => family.itemIds).length,
+            'sound',
+          )}
           icon={TRACK_LOOKS[track].icon}
         >
           <Families track={track} onSound={onSound} />

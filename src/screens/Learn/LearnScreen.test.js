@@ -42,13 +42,13 @@ async function learn(name) {
   return storage;
 }
 
-test('the tracks unfold to all 153 sounds, no two of one name', async () => {
+test('the tracks unfold to all 154 sounds, no two of one name', async () => {
   await learn();
   expect(rows()).toEqual([]);
   for (const track of TRACKS) {
     await unfold(track);
   }
-  expect(new Set(rows()).size).toBe(153);
+  expect(new Set(rows()).size).toBe(154);
   expect(rows().sort()).toEqual(ITEMS.map(rowName).sort());
   expect(screen.getByRole('heading', { name: 'Inversions' })).toBeVisible();
 });
@@ -77,8 +77,10 @@ test.each(TRACKS)(
           ),
         );
       }
-      for (const mode of modes) {
-        await tap(modes.length > 1 ? `Play ${mode}` : 'Play');
+      for (const mode of item.isSungOnly ? ['ascending'] : modes) {
+        await tap(
+          modes.length > 1 && !item.isSungOnly ? `Play ${mode}` : 'Play',
+        );
         expect(heardItem()).toBe(item);
         if (taskOf({ track }).exercise !== 'name') {
           expect(speaker.lastPhrases().key.at(-1)[0]).toBe(48);
@@ -89,7 +91,9 @@ test.each(TRACKS)(
             tonesOf(item.numerals[0]).bass,
           );
         } else {
-          expect(speaker.lastHeard().mode).toBe(mode);
+          expect(item.isSungOnly || speaker.lastHeard().mode === mode).toBe(
+            true,
+          );
           expect(speaker.lastHeard().pitches).toContain(60);
         }
       }
@@ -159,7 +163,7 @@ test('search puts an exact abbreviation first, across tracks, and says when noth
   expect(screen.getByText('No sound matches')).toBeVisible();
   await tap('Clear search');
   await unfold('interval');
-  expect(rows()).toHaveLength(24);
+  expect(rows()).toHaveLength(25);
 });
 
 test('keys light as they sound, and the speaker is handed back at the end', async () => {

@@ -34,7 +34,10 @@ import { Formula } from './Formula';
 export function SoundScreen({ navigation, route }) {
   const dispatch = useAppDispatch();
   const item = getItem(route.params.itemId);
-  const modes = TRAITS[item.track].modes;
+  const modes = TRAITS[item.track].modes.slice(
+    0,
+    item.isSungOnly ? 1 : undefined,
+  );
   const settings = useAppSelector(state => state.settings);
   const shown = { itemId: item.id, mode: modes[0] };
   const example = exampleOf(shown, settings);

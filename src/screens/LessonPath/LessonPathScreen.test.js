@@ -13,6 +13,7 @@ import {
   tap,
 } from '../../../testing/learner';
 import { onPath, unfoldUnits } from '../../../testing/path';
+import { isSung } from '../../redux/catalogue/areas';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { LESSONS, UNITS } from '../../redux/catalogue/lessons';
 import { UNIT_ICONS } from './unitIcons';
@@ -53,6 +54,7 @@ test('check 4: 16 of 20 passes the lesson and opens the next', async () => {
     button('The two thirds, available'),
     button('Half step, whole step, available'),
     button('Seconds and thirds, available'),
+    button('Match a note, available'),
   ]);
 });
 
@@ -118,7 +120,7 @@ test('passing a lesson clears its two-sound lessons, which can still be played',
 });
 
 test.each([
-  ['a free learner', openApp, 11],
+  ['a free learner', openApp, 12],
   ['a buyer', openWithPremium, 0],
 ])('folded units show %s their locks', async (_, open, count) => {
   await open();
@@ -185,7 +187,7 @@ describe('Skip ahead', () => {
     },
   );
 
-  test.each(LESSONS)(
+  test.each(LESSONS.filter(lesson => !isSung(lesson)))(
     'takes a buyer from a new install to $title within five taps',
     async ({ id, unit, title, follows }) => {
       const storage = await openWithPremium();

@@ -2,6 +2,8 @@
 export const UNIT_ICONS = {
   'unit-basics': 'footsteps',
   'unit-intervals': 'swap-vertical',
+  'unit-sing-intervals': 'mic',
+  'unit-sing-key': 'mic-circle',
   'unit-chords': 'layers',
   'unit-notes': 'musical-note',
   'unit-scales': 'trending-up',

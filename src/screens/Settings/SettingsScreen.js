@@ -18,6 +18,7 @@ import {
   settingsChanged,
 } from '../../redux/settings/settingsSlice';
 import { playSample, playTimbreSample } from '../../redux/examples/examples';
+import { VoiceChoice } from '../shared/VoiceChoice';
 import { PolicyLinks } from '../shared/premium/PolicyLinks';
 import { SoundNotice } from '../shared/SoundNotice';
 import { useSilenceOnLeaving } from '../shared/useSound';
@@ -69,6 +70,12 @@ export function SettingsScreen({ navigation }) {
           For intervals, chords and scales. Progressions and all that is in a
           key keep to the middle.
         </Text>
+        {settings.voice && (
+          <VoiceChoice
+            value={settings.voice}
+            onChange={voice => change({ voice })}
+          />
+        )}
       </Card>
       <Card>
         <StepSlider

@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
+import { isSung } from '../../redux/catalogue/areas';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { playComparison } from '../../redux/examples/examples';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
@@ -22,59 +23,64 @@ export function MissedList({ missed }) {
   return (
     <>
       <MutedNote />
-      {missed.map(({ key, itemId, asked, missed: misses, confusions }) => (
-        <View key={key} style={styles.sound}>
-          <Row spread accessible>
-            <Text
-              variant="label"
-              tone={
-                tapped.startsWith(`${key} `) && soundingId === itemId
-                  ? 'accent'
-                  : 'ink'
-              }
-            >
-              {namesOf({ itemId }).shown}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {confusions.length > 0 ? 'Missed' : 'Skipped'} {misses} of {asked}
-            </Text>
-          </Row>
-          {confusions.map(({ target, answerId, times }) => {
-            const pair = `${key} ${answerId}`;
-            const heardId = pair === tapped ? soundingId : undefined;
-            return (
-              <View key={pair} style={styles.sound}>
-                <Row spread style={styles.confusion}>
-                  <Text
-                    variant="caption"
-                    tone={heardId === answerId ? 'accent' : 'muted'}
-                    style={[styles.words, { flexBasis }]}
-                  >
-                    Taken for {namesOf({ itemId: answerId }).shown}{' '}
-                    {howOften(times)}
-                  </Text>
-                  <View style={styles.compare}>
-                    <Button
-                      title="Compare"
-                      label={`Compare ${getItem(itemId).spoken} with ${getItem(answerId).spoken}`}
-                      icon={heardId ? 'volume-high' : 'play'}
-                      tone="accent"
-                      wary
-                      onPress={() => {
-                        dispatch(playComparison(target, answerId));
-                        setTapped(pair);
-                      }}
-                    />
-                  </View>
-                </Row>
-                {pair === tapped && (
-                  <SoundNotice retry="Tap Compare to try again." />
-                )}
-              </View>
-            );
-          })}
-        </View>
-      ))}
+      {missed.map(
+        ({ key, itemId, exercise, asked, missed: misses, confusions }) => (
+          <View key={key} style={styles.sound}>
+            <Row spread accessible>
+              <Text
+                variant="label"
+                tone={
+                  tapped.startsWith(`${key} `) && soundingId === itemId
+                    ? 'accent'
+                    : 'ink'
+                }
+              >
+                {namesOf({ itemId }).shown}
+              </Text>
+              <Text variant="caption" tone="muted">
+                {confusions.length > 0 || isSung({ exercise })
+                  ? 'Missed'
+                  : 'Skipped'}{' '}
+                {misses} of {asked}
+              </Text>
+            </Row>
+            {confusions.map(({ target, answerId, times }) => {
+              const pair = `${key} ${answerId}`;
+              const heardId = pair === tapped ? soundingId : undefined;
+              return (
+                <View key={pair} style={styles.sound}>
+                  <Row spread style={styles.confusion}>
+                    <Text
+                      variant="caption"
+                      tone={heardId === answerId ? 'accent' : 'muted'}
+                      style={[styles.words, { flexBasis }]}
+                    >
+                      {isSung({ exercise }) ? 'Sung as' : 'Taken for'}{' '}
+                      {namesOf({ itemId: answerId }).shown} {howOften(times)}
+                    </Text>
+                    <View style={styles.compare}>
+                      <Button
+                        title="Compare"
+                        label={`Compare ${getItem(itemId).spoken} with ${getItem(answerId).spoken}`}
+                        icon={heardId ? 'volume-high' : 'play'}
+                        tone="accent"
+                        wary
+                        onPress={() => {
+                          dispatch(playComparison(target, answerId));
+                          setTapped(pair);
+                        }}
+                      />
+                    </View>
+                  </Row>
+                  {pair === tapped && (
+                    <SoundNotice retry="Tap Compare to try again." />
+                  )}
+                </View>
+              );
+            })}
+          </View>
+        ),
+      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function PathNotice({ outcome: { unlocked, completedPath } }) {
     return (
       <Notice
         title="Path complete"
-        detail="Every lesson is done. Daily practice keeps your ear in shape."
+        detail="Daily practice keeps your ear in shape, and the singing lessons are there if you want them."
         icon="trophy"
         tone="accent"
       />

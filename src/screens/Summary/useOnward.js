@@ -1,4 +1,5 @@
 import { useAppSelector } from '../../redux/app/hooks';
+import { isSung } from '../../redux/catalogue/areas';
 import { findLesson } from '../../redux/catalogue/lessons';
 import { selectDailyPlan } from '../../redux/drill/dailySelectors';
 import { pairPlan } from '../../redux/drill/missed';
@@ -15,7 +16,9 @@ import { useNeedsPremium } from '../shared/useNeedsPremium';
  * @returns {{title: string, plan: import('../../redux/drill/pickers/pickers').Plan} | null}
  */
 export function useOnward(plan, outcome, pair) {
-  const next = nextLesson(useAppSelector(selectPath), useNeedsPremium());
+  const next = nextLesson(useAppSelector(selectPath), useNeedsPremium(), {
+    sings: plan.pools.some(isSung),
+  });
   const daily = useAppSelector(selectDailyPlan);
   if (!outcome) {
     const lesson = findLesson(plan.backTo ?? null);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/look/Text';
 import { percent, plural } from '../../components/look/format';
-import { selectPractised } from '../../redux/progress/progressSelectors';
+import { selectUnsung } from '../../redux/progress/progressSelectors';
 import { RECENT_RESULTS } from '../../redux/progress/tally';
 import {
   MIN_ATTEMPTS,
@@ -16,7 +16,7 @@ import { useShownSelector } from './useShownSelector';
  * @param {{weakest: {accuracy: number}[]}} props
  */
 export function WeakestNote({ weakest }) {
-  const untold = useShownSelector(selectPractised).filter(
+  const untold = useShownSelector(selectUnsung).filter(
     ({ recent }) => recent.length < MIN_ATTEMPTS,
   ).length;
   if (weakest.length === 0) {

@@ -11,4 +11,5 @@ import { TRACK_LOOKS } from './tracks';
 export const AREA_LOOKS = {
   ...TRACK_LOOKS,
   melody: { title: 'Melodies', icon: 'musical-notes', holds: 'Real tunes' },
+  singing: { title: 'Singing', icon: 'mic', holds: 'Your voice' },
 };

@@ -46,6 +46,35 @@ const WORDS = {
     choice: 'Bass line',
     where: ' in the bass',
   },
+  'interval singInterval': {
+    asks: 'Each round plays where to start, and you sing the note that it asks for.',
+    title: 'Sung intervals',
+    choice: 'Interval',
+    where: ', sung',
+  },
+  'degree singDegree': {
+    asks: 'Each round sets a key, plays its home note and names a degree, which you sing.',
+    title: 'Sung degrees',
+    choice: 'Degree',
+    where: ', sung',
+  },
+  'degree singBack': {
+    asks: 'Each round sets a key and then plays a melody, which you sing back.',
+    title: 'Singing back',
+    choice: 'Melody',
+    where: ', sung back',
+  },
+  'degree singTune': {
+    asks: 'Each round sets a key and then plays a phrase of a real tune, which you sing back.',
+    title: 'Tunes sung back',
+    choice: 'Real tune',
+  },
+  'degree sightSing': {
+    asks: 'Each round shows a melody, and plays its key and first note. You tap Ready, and sing it.',
+    title: 'Sight-singing',
+    choice: 'At sight',
+    where: ', sung at sight',
+  },
 };
 
 /** @param {import('../../redux/catalogue/areas').Task} task */

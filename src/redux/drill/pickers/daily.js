@@ -1,4 +1,4 @@
-import { TASKS, countedAs, taskOfPool } from '../../catalogue/areas';
+import { TASKS, countedAs, isSung, taskOfPool } from '../../catalogue/areas';
 import { idsOfTrack } from '../../catalogue/catalogue';
 import { TRAITS } from '../../catalogue/tracks';
 import { exerciseOf } from '../../exercises/exercises';
@@ -53,7 +53,7 @@ export const dailyPlan = lessons => ({
   kind: 'daily',
   lessonId: null,
   picker: 'daily',
-  pools: TASKS.flatMap(task =>
+  pools: TASKS.filter(task => !isSung(task)).flatMap(task =>
     TRAITS[task.track].modes.flatMap(mode => poolsOfDeck(lessons, task, mode)),
   ),
   rounds: ROUNDS,

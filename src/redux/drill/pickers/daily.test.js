@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { knowing, playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
+import { isSung } from '../../catalogue/areas';
 import { getItem, idsOfTrack } from '../../catalogue/catalogue';
 import { LESSONS } from '../../catalogue/lessons';
 import { seededRandom } from '../../base/random';
@@ -19,7 +20,10 @@ const lessonOf = (itemIds, modes = ['ascending']) => ({
   modes,
 });
 const someLessons = fc.subarray(
-  [...LESSONS, lessonOf([A, B], ['descending', 'harmonic'])],
+  [
+    ...LESSONS.filter(lesson => !isSung(lesson)),
+    lessonOf([A, B], ['descending', 'harmonic']),
+  ],
   { minLength: 1 },
 );
 

@@ -15,6 +15,7 @@ import { pickWeak } from './weak';
  * @property {number} rounds
  * @property {Target[]} [missed] For a retry.
  * @property {string} [backTo] The id of a failed lesson that it prepares for.
+ * @property {boolean} [isSpoken] A screen reader says what is to be sung, so each sound waits for it.
  * @property {string} [title] Of a ready-made set.
  * @property {import('./weak').Spot[]} [spots] For weak spots.
  */

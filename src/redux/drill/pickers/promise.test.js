@@ -3,6 +3,7 @@ import { knowing, playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { addDays } from '../../base/dates';
 import { drawOne, seededRandom } from '../../base/random';
+import { isSung } from '../../catalogue/areas';
 import { LESSONS, findLesson } from '../../catalogue/lessons';
 import { exerciseOf } from '../../exercises/exercises';
 import { cellsOf } from '../../progress/cells';
@@ -10,6 +11,7 @@ import { tallyAttempt } from '../../progress/tally';
 import { dailyPlan, pickDaily } from './daily';
 import { withPromise } from './promise';
 
+const LESSONS = ALL.filter(lesson => !isSung(lesson));
 /** What Daily practice promises a learner, counted as a learner would count it. */
 
 const TODAY = '2027-01-05';

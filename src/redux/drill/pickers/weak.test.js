@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { playOut, repeatsIn } from '../../../../testing/playOut';
 import { progressAfter } from '../../../../testing/practised';
 import { unplayableIn } from '../../../../testing/unplayable';
-import { taskOf, tasksOn } from '../../catalogue/areas';
+import { isSung, taskOf, tasksOn } from '../../catalogue/areas';
 import { ITEMS } from '../../catalogue/catalogue';
 import { findLesson } from '../../catalogue/lessons';
 import { TRAITS } from '../../catalogue/tracks';
@@ -25,21 +25,28 @@ const KEYLESS = ITEMS.filter(
 );
 
 const historiesOf = items =>
-  fc.subarray(items, { minLength: 3, maxLength: 10 }).chain(chosen =>
-    fc.tuple(
-      ...chosen.map(({ id, track }) =>
-        fc.record({
-          exercise: fc.constantFrom(
-            ...tasksOn(track).map(task => task.exercise),
-          ),
-          itemId: fc.constant(id),
-          mode: fc.constantFrom(...TRAITS[track].modes),
-          right: fc.integer({ min: 5, max: 20 }),
-          wrong: fc.nat(20),
-        }),
+  fc
+    .subarray(
+      items.filter(item => !item.isSungOnly),
+      { minLength: 3, maxLength: 10 },
+    )
+    .chain(chosen =>
+      fc.tuple(
+        ...chosen.map(({ id, track }) =>
+          fc.record({
+            exercise: fc.constantFrom(
+              ...tasksOn(track)
+                .filter(task => !isSung(task))
+                .map(task => task.exercise),
+            ),
+            itemId: fc.constant(id),
+            mode: fc.constantFrom(...TRAITS[track].modes),
+            right: fc.integer({ min: 5, max: 20 }),
+            wrong: fc.nat(20),
+          }),
+        ),
       ),
-    ),
-  );
+    );
 
 test('the six weakest each come at least twice, with a partner only for one alone in its track, and no repeat', () => {
   fc.assert(

@@ -39,7 +39,9 @@ export const melody = {
         ...material,
         quality: key.quality,
         target: degreeOf(itemId),
-        length: pool.length ?? USUAL_LENGTH,
+        ...(pool.bars
+          ? { bars: pool.bars }
+          : { length: pool.length ?? USUAL_LENGTH }),
       },
       random,
     );

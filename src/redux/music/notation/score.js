@@ -1,3 +1,4 @@
+import { signatureOf } from '../keys';
 import { alterationOf } from '../notes';
 import { positionOf, stavesFor } from './clefs';
 import { piecesOf } from './rhythm';
@@ -33,10 +34,8 @@ import { piecesOf } from './rhythm';
 /** @typedef {import('../passage').Passage} Passage */
 
 /** @param {Passage} passage */
-const signatureOf = ({ key, isUnpitched }) =>
-  key && !isUnpitched
-    ? key.tonic.fifths - (key.quality === 'minor' ? 3 : 0)
-    : 0;
+const signatureIn = ({ key, isUnpitched }) =>
+  key && !isUnpitched ? signatureOf(key) : 0;
 
 /**
  * Gives a function that is told each note of a staff in turn, and gives its sign.
@@ -67,7 +66,7 @@ function createSigner(signature, hasBars) {
  * @returns {Head[][]}
  */
 function headsOn(passage, pieces, { clef, from, to }) {
-  const signOf = createSigner(signatureOf(passage), Boolean(passage.metre));
+  const signOf = createSigner(signatureIn(passage), Boolean(passage.metre));
   return pieces.map(({ event, bar }, place) => {
     const isTiedTo = pieces[place - 1]?.event === event;
     return passage.events[event].notes.slice(from, to).map((note, i, all) => {
@@ -148,7 +147,7 @@ export function scoreOf(passage) {
   }
   return {
     clefs: staves.map(({ clef }) => clef),
-    signature: signatureOf(passage),
+    signature: signatureIn(passage),
     metre: passage.metre,
     columns,
     beams,

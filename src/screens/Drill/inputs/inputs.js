@@ -1,5 +1,6 @@
 import { choice } from './choice';
 import { slots } from './slots';
+import { voice } from './voice';
 
 /** @typedef {import('../../../redux/exercises/shapes').Question} Question */
 
@@ -19,4 +20,4 @@ import { slots } from './slots';
  */
 
 /** @type {Record<Question['input']['kind'], Input>} */
-export const INPUTS = { choice, slots };
+export const INPUTS = { choice, slots, voice };

@@ -23,6 +23,8 @@ import { Verdict } from './Verdict';
 import { SHORT_PADDING } from './useResultWidth';
 import { VIEWS } from './views';
 
+const GUESS = { title: 'Your guess', label: 'Play your guess' };
+
 /**
  * @param {object} props
  * @param {import('../../../redux/exercises/shapes').Question} props.question
@@ -36,7 +38,7 @@ export function ResultCard({ question, result }) {
   if (!facts) {
     return null;
   }
-  const { wordsOf, Figure, extra } = VIEWS[facts.view];
+  const { wordsOf, Figure, guess = GUESS, extra } = VIEWS[facts.view];
   const words = wordsOf(facts, names);
   const difference = words.difference !== '' && (
     <Text variant={isShort ? 'caption' : 'body'}>{words.difference}</Text>
@@ -55,8 +57,7 @@ export function ResultCard({ question, result }) {
         <ButtonRow>
           {facts.hasGuess && (
             <PlayButton
-              title="Your guess"
-              label="Play your guess"
+              {...guess}
               tag={GUESS_TAG}
               onPress={() => dispatch(playGuess())}
             />
@@ -72,7 +73,7 @@ export function ResultCard({ question, result }) {
         {isShort && difference}
         {question.lead && (
           <ButtonRow>
-            {extra && (
+            {facts.extra && extra && (
               <PlayButton
                 {...extra}
                 tag={EXTRA_TAG}

@@ -20,7 +20,7 @@ export function Verdict({ result, words, quality }) {
   const isShort = useIsShort();
   const names = useNames();
   const [{ itemId, answerId }] = result;
-  const isRight = result.every(attempt => attempt.correct);
+  const isRight = words.isRight ?? result.every(attempt => attempt.correct);
   const named = isRight
     ? `Correct: ${fullNameOf(getItem(itemId), names, quality)}`
     : `It was ${phraseOf(getItem(itemId), names, quality)}`;
@@ -29,7 +29,12 @@ export function Verdict({ result, words, quality }) {
     !isRight && !words.verdict && answerId
       ? `You said ${phraseOf(getItem(answerId), names, quality)}`
       : '';
-  const message = [verdict, said, `${title}: ${notes}`, difference]
+  const message = [
+    verdict,
+    said,
+    notes ? `${title}: ${notes}` : title,
+    difference,
+  ]
     .filter(Boolean)
     .join('. ');
   return (

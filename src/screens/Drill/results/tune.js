@@ -1,12 +1,10 @@
-import { Text } from '../../../components/look/Text';
 import { getSong } from '../../../redux/catalogue/songbook';
-import { keyOf } from '../../../redux/exercises/keyFrame';
-import { useNames } from '../../words/names';
+import { SongHeading, WHOLE_TUNE } from './SongHeading';
 import { line } from './line';
 
 /** @type {import('./views').View<import('../../../redux/exercises/views').Tune>} */
 export const tune = {
-  extra: { title: 'Whole tune', label: 'Play the whole tune' },
+  extra: WHOLE_TUNE,
   wordsOf(facts, names) {
     const words = line.wordsOf(facts, names);
     return {
@@ -15,12 +13,8 @@ export const tune = {
     };
   },
   Figure: function Tune({ facts, words }) {
-    const { title, by } = getSong(facts.songId);
-    const key = useNames().key(keyOf(facts));
     const heading = (
-      <Text variant="caption" tone="muted">
-        <Text variant="label">{title}</Text> {by} · {key}
-      </Text>
+      <SongHeading songId={facts.songId} passage={facts.passage} />
     );
     return <line.Figure facts={facts} words={words} heading={heading} />;
   },

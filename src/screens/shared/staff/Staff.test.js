@@ -65,7 +65,7 @@ test('its labels and its words follow the learner’s names for notes', async ()
   await openApp();
   await tap('Settings');
   await choose('German');
-  await tapAll(/back$/, 'Learn', /^Intervals, 24/, 'Major seventh');
+  await tapAll(/back$/, 'Learn', /^Intervals, 25/, 'Major seventh');
   await choose('Staff');
   expect(queryStaff()).toHaveAccessibleName('Staff, treble clef: C4; H4');
   expect(screen.getByText('H')).toBeVisible();

@@ -1,0 +1,58 @@
+import { Text } from '../../../components/look/Text';
+import { useAppSelector } from '../../../redux/app/hooks';
+import { QUESTION_TAG } from '../../../redux/drill/listening';
+import { Staff } from '../../shared/staff/Staff';
+import { useSoundingEvent } from '../../shared/useSound';
+import { useNames } from '../../words/names';
+import { AimedLine } from '../singing/AimedLine';
+import { SungNotes } from '../singing/SungNotes';
+import { calledIn, sungWords } from '../singing/sungWords';
+import { SongHeading, WHOLE_TUNE } from './SongHeading';
+import { useResultWidth } from './useResultWidth';
+
+/** @type {import('./views').View<import('../../../redux/exercises/views').Sung>} */
+export const sung = {
+  guess: { title: 'Your notes', label: 'Play your notes' },
+  extra: WHOLE_TUNE,
+  wordsOf: sungWords,
+  Figure: function Sung({ facts, words }) {
+    const { passage, notes, songId, kind } = facts;
+    const names = useNames();
+    const sounding = useSoundingEvent();
+    const isPractising = useAppSelector(
+      state => state.singing.stance === 'practising',
+    );
+    const isPractised = useAppSelector(state => state.drill.isPractised);
+    return (
+      <>
+        {songId ? (
+          <SongHeading songId={songId} passage={passage} />
+        ) : (
+          passage.events.length > 1 && (
+            <Text variant="caption" tone="muted">
+              {words.title}
+            </Text>
+          )
+        )}
+        <Staff
+          passage={passage}
+          width={useResultWidth()}
+          marks={passage.events.map(event => ({
+            label: calledIn(event, passage, names),
+          }))}
+          lit={sounding?.tag === QUESTION_TAG ? sounding.index : undefined}
+        />
+        {isPractising ? (
+          <AimedLine passage={passage} isSingle={notes.length === 1} />
+        ) : (
+          kind !== 'skipped' && <SungNotes facts={facts} />
+        )}
+        {isPractised && (
+          <Text variant="caption" tone="muted">
+            That was practice. Your score is unchanged.
+          </Text>
+        )}
+      </>
+    );
+  },
+};
