@@ -29,7 +29,7 @@ function Trail({ width, height, middle, guide }) {
   const [trail, setTrail] = useState(/** @type {number[]} */ ([]));
   useEffect(() => dispatch(watchVoice(setTrail)), [dispatch]);
 
-  const room = width - 2 * MARGIN;
+  const room = Math.max(0, width - 2 * MARGIN);
   /** @param {number} frame */
   const xOf = frame => MARGIN + (room * frame) / TRAIL_FRAMES;
   /** @param {number} pitch */
