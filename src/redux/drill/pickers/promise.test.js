@@ -4,7 +4,7 @@ import { progressAfter } from '../../../../testing/practised';
 import { addDays } from '../../base/dates';
 import { drawOne, seededRandom } from '../../base/random';
 import { isSung } from '../../catalogue/areas';
-import { \1LESSONS as ALL\2 } from '../../catalogue/lessons';
+import { LESSONS as ALL, findLesson } from '../../catalogue/lessons';
 import { exerciseOf } from '../../exercises/exercises';
 import { cellsOf } from '../../progress/cells';
 import { tallyAttempt } from '../../progress/tally';
