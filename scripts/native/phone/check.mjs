@@ -6,6 +6,7 @@ import { expectEqual } from '../expect.mjs';
 import { PLATFORMS, captures, read } from '../project.mjs';
 import { createLearner } from './learner.mjs';
 import { createPhone, launch } from './phone.mjs';
+import { singingWalk } from './singingWalk.mjs';
 import { walk } from './walk.mjs';
 
 const ROUTES = captures(read('src/navigation/routes.js'), /^ \* {3}(\w+):/gm);
@@ -20,6 +21,7 @@ async function checkPlatform(platform, scratch) {
   const complain = problem =>
     complaints.add(firstLines(String(problem?.stack ?? problem)));
   const visited = new Set();
+  const newPhone = () => createPhone(platform, bundle, complain);
 
   async function open(phone) {
     const learner = createLearner(launch(phone), visited);
@@ -29,9 +31,10 @@ async function checkPlatform(platform, scratch) {
   }
 
   process.on('unhandledRejection', complain);
-  await walk(() => createPhone(platform, bundle, complain), open).catch(
-    complain,
-  );
+  await walk(newPhone, open).catch(complain);
+  // Before any singing, so that every screen has been seen to leave the microphone alone.
+  const unvisited = ROUTES.filter(route => !visited.has(route));
+  await singingWalk(newPhone, open).catch(complain);
   process.off('unhandledRejection', complain);
 
   // All of them in order, since the first is usually the cause of the rest.
@@ -40,16 +43,12 @@ async function checkPlatform(platform, scratch) {
     `On ${platform}:\n${[...complaints].join('\n')}`,
   );
   assert.ok(ROUTES.includes('Home'), 'The routes could not be read');
-  expectEqual(
-    `Screens not visited on ${platform}`,
-    ROUTES.filter(route => !visited.has(route)),
-    [],
-  );
+  expectEqual(`Screens not visited on ${platform}`, unvisited, []);
 }
 
 export async function checkPhone(scratch) {
   for (const platform of PLATFORMS) {
     await checkPlatform(platform, scratch);
   }
-  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, draw a staff, buy Premium, relaunch and restore a backup, with nothing logged and the microphone untouched`;
+  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, draw a staff, buy Premium, relaunch and restore a backup, with the microphone untouched, and then sing through its mishaps, with nothing logged`;
 }

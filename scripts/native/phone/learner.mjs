@@ -82,10 +82,23 @@ export function createLearner(app, visited) {
     await wait();
   }
 
+  /** The pitches of each step that has played since the last tap, from its samples alone. */
+  function hearsPitches() {
+    const onsets = [...new Set(speaker.map(note => note.when))];
+    const steps = onsets.map(onset =>
+      speaker
+        .filter(note => note.when === onset)
+        .map(note => midiOf(note.samples, note.sampleRate)),
+    );
+    assert.ok(steps.length > 0, `Nothing sounded on ${route()}`);
+    return steps;
+  }
+
   return {
     app,
     wait,
     texts,
+    hearsPitches,
 
     /** Taps controls in turn, by their accessible names. */
     async tap(...names) {
@@ -125,6 +138,8 @@ export function createLearner(app, visited) {
         `text "${wanted}"`,
       ),
 
+    seesLabel: control,
+
     seesView: type =>
       expectShown(
         shown().some(node => node.type === type),
@@ -146,13 +161,7 @@ export function createLearner(app, visited) {
 
     /** Names what has played since the last tap, from its samples alone. */
     hears() {
-      const onsets = [...new Set(speaker.map(note => note.when))];
-      const steps = onsets.map(onset =>
-        speaker
-          .filter(note => note.when === onset)
-          .map(note => midiOf(note.samples, note.sampleRate)),
-      );
-      assert.ok(steps.length > 0, `Nothing sounded on ${route()}`);
+      const steps = hearsPitches();
       const item = identify(steps, ITEMS);
       assert.ok(item, `No sound is made of ${JSON.stringify(steps)}`);
       return item.spoken;

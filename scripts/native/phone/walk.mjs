@@ -44,6 +44,10 @@ async function browse(learner) {
   expectEqual('Its staff', learner.readsStaff(), ['Ab4', 'C4']);
   await learner.tap('Go back', 'Go back');
 
+  await learner.tap(/^Singing/, 'Start');
+  learner.isOn('BeforeSinging');
+  await learner.tap('Go back', 'Go back');
+
   await learner.tap('Settings', 'Guitar', 'Reset all progress', 'Cancel');
   await learner.goBack();
   learner.isOn('Home');

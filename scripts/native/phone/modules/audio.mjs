@@ -107,6 +107,12 @@ function createContext(app, sampleRate, listeners) {
 
 function install(app) {
   const listeners = new Map();
+  const interruptionIds = [];
+  /** A phone call comes in. */
+  app.ring = () =>
+    interruptionIds.forEach(id =>
+      listeners.get(id)?.({ type: 'began', shouldResume: false }),
+    );
   Object.assign(app.realm, {
     ...unseen(...UNUSED_FACTORIES),
     createAudioContext: sampleRate => createContext(app, sampleRate, listeners),
@@ -122,10 +128,13 @@ function install(app) {
       };
     },
     AudioEventEmitter: {
-      addAudioEventListener(_name, listener) {
+      addAudioEventListener(name, listener) {
         // '0' stands for no listener.
         const id = String(listeners.size + 1);
         listeners.set(id, listener);
+        if (name === 'interruption') {
+          interruptionIds.push(id);
+        }
         return id;
       },
       // The entry stays, so that no id is given twice.

@@ -40,6 +40,8 @@ export function createRoom({ phone, timers }) {
     },
     fail: () => room.stream?.fail(),
     stall: () => room.stream?.stall(),
+    /** Buffers go on, of exact zeros, as when another Android app takes the microphone. */
+    zero: () => room.stream?.zero(),
 
     /** Fills a buffer with what has just sounded, over faint noise. */
     fill(out) {
@@ -64,6 +66,7 @@ export function closeStream(room) {
 export function createRecorder({ phone, realm, room, timers }, listeners) {
   let format = null;
   let errorId = null;
+  let isZeroed = false;
   phone.microphone.recordersMade++;
 
   const canRecord = () =>
@@ -74,7 +77,9 @@ export function createRecorder({ phone, realm, room, timers }, listeners) {
     if (format && canRecord()) {
       const { bufferLength: numFrames, sampleRate, callbackId } = format;
       const buffer = realm.createAudioBuffer(1, numFrames, sampleRate);
-      room.fill(buffer.getChannelData(0));
+      if (!isZeroed) {
+        room.fill(buffer.getChannelData(0));
+      }
       listeners.get(callbackId)?.({ buffer, numFrames });
     }
   }
@@ -99,7 +104,11 @@ export function createRecorder({ phone, realm, room, timers }, listeners) {
       }
       const bufferMs = (1000 * format.bufferLength) / RATE;
       const timer = timers.schedule(deliver, bufferMs, true);
+      isZeroed = false;
       room.stream = {
+        zero() {
+          isZeroed = true;
+        },
         stall: () => timers.cancel(timer),
         fail() {
           timers.cancel(timer);
