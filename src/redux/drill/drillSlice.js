@@ -35,7 +35,7 @@ import { emptySlots, entering } from './slots';
  * @property {Round['question'] | null} question
  * @property {import('../sessions/session').Attempt[] | null} result The question's parts, once answered.
  * @property {unknown} response What the input gave for them, or null for a skip.
- * @property {boolean} isPractised That response is a later one, which scored nothing.
+ * @property {'marked' | 'unheard' | null} practice How a later response went, which scores nothing. One that is marked is shown.
  * @property {import('../exercises/shapes').Retry[]} retries Why this round's responses so far could not be marked.
  * @property {import('./slots').Slots} slots A line's answers so far.
  * @property {Round | null} next Drawn while the result shows.
@@ -53,7 +53,7 @@ const initialState = {
   question: null,
   result: null,
   response: null,
-  isPractised: false,
+  practice: null,
   retries: [],
   slots: emptySlots(0),
   next: null,
@@ -167,8 +167,8 @@ const drillSlice = createSlice({
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<unknown>} event */
     roundPractised(drill, event) {
-      drill.response = event.payload;
-      drill.isPractised = true;
+      drill.response = event.payload ?? drill.response;
+      drill.practice = event.payload ? 'marked' : 'unheard';
     },
     /** @param {import('@reduxjs/toolkit').PayloadAction<{hummed?: number, first?: Round}>} event */
     meetingEnded(drill, event) {

@@ -79,6 +79,10 @@ export function Meeting({ lesson }) {
   const sings = isSung(lesson);
   const buttons = lesson.itemIds.filter(id => !getItem(id).isSungOnly);
   const { asks } = wordsOfTask(taskOfPool(lesson));
+  // On iOS, opening restarts the engine that plays.
+  const isOpening = useAppSelector(
+    state => state.singing.microphone === 'opening',
+  );
   const heard = useHeard(lesson.itemIds);
 
   /**
@@ -87,7 +91,7 @@ export function Meeting({ lesson }) {
    */
   function meet(itemId, direction) {
     setMode(direction);
-    if (itemId) {
+    if (itemId && !isOpening) {
       dispatch(
         playExample(
           { itemId, mode: direction, pool: lesson },

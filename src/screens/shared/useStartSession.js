@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { AppState } from 'react-native';
 import { isScreenReaderOn } from '../../components/feedback/screenReader';
 import { isSung } from '../../redux/catalogue/areas';
 import { leaveDrill, startSession } from '../../redux/drill/drillThunks';
@@ -48,7 +49,7 @@ export function useStartSession(move = 'navigate') {
     }
     const isReady = known?.isAllowed ?? (await dispatch(isReadyToSing()));
     const isSpoken = await isScreenReaderOn();
-    if (navigation.isFocused()) {
+    if (navigation.isFocused() && AppState.currentState !== 'background') {
       return isReady
         ? start({ ...plan, isSpoken })
         : go('BeforeSinging', { plan });

@@ -40,7 +40,10 @@ export const openMicrophone =
     dispatch(microphoneOpening());
     const outcome = await microphone.open({
       onSamples: ear.hear,
-      onFault: fault => dispatch(microphoneClosed(fault)),
+      onFault(fault) {
+        dispatch(stopSound());
+        dispatch(microphoneClosed(fault));
+      },
     });
     if (outcome !== 'superseded') {
       dispatch(

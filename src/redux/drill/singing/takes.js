@@ -1,4 +1,5 @@
 import { NOT_HEARD, aimOf } from '../../exercises/sing/tries';
+import { markTake } from '../../voice/markTake';
 import { acceptsAnswer, roundPractised } from '../drillSlice';
 import { answerRound } from '../drillThunks';
 import { playQuestion, poseQuestion } from '../listening';
@@ -42,6 +43,13 @@ const answerWith = take => (dispatch, getState) => {
 };
 
 /**
+ * @param {import('../../voice/shapes').Take} take
+ * @param {import('../../voice/shapes').Aim} aim
+ */
+const practiseWith = (take, aim) =>
+  roundPractised(NOT_HEARD.includes(markTake(aim, take).kind) ? null : take);
+
+/**
  * The answered question once more, with a take that is marked and not scored.
  * @returns {Thunk}
  */
@@ -49,7 +57,15 @@ export const singAgain = () => (dispatch, getState) => {
   const { question } = getState().drill;
   const listen = () => dispatch(stanceTaken('practising'));
   if (question) {
-    dispatch(onceHearing(playQuestion(question, null, listen)));
+    dispatch(
+      onceHearing(
+        playQuestion(
+          question,
+          question.input.isRead ? 'cadence' : null,
+          listen,
+        ),
+      ),
+    );
   }
 };
 
@@ -87,8 +103,11 @@ export const followTurns = ({ ear, microphone, clock }) => ({
       ear.hearHumming();
     } else {
       await pause(microphone.renew());
-      ear.hearAnswer(aimOf(drill.question), take =>
-        dispatch(turn === 'answer' ? answerWith(take) : roundPractised(take)),
+      const aim = aimOf(drill.question);
+      ear.hearAnswer(aim, take =>
+        dispatch(
+          turn === 'answer' ? answerWith(take) : practiseWith(take, aim),
+        ),
       );
     }
     dispatch(listeningChanged(true));

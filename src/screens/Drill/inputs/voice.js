@@ -36,7 +36,7 @@ function Ask({ question }) {
     <>
       <MicrophoneTrouble />
       <Prompt title={title} detail={detail} isPlain />
-      {retries.length > 0 && !isPaused && (
+      {retries.length > 0 && (
         <Announced key={retries.length} message={retryWords(retries)}>
           <Text tone="warm" centered>
             {retryWords(retries)}

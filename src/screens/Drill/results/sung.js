@@ -10,6 +10,11 @@ import { calledIn, sungWords } from '../singing/sungWords';
 import { SongHeading, WHOLE_TUNE } from './SongHeading';
 import { useResultWidth } from './useResultWidth';
 
+const PRACTICE = {
+  marked: 'That was practice. Your score is unchanged.',
+  unheard: 'No new note was heard, so this is your earlier try.',
+};
+
 /** @type {import('./views').View<import('../../../redux/exercises/views').Sung>} */
 export const sung = {
   guess: { title: 'Your notes', label: 'Play your notes' },
@@ -22,7 +27,7 @@ export const sung = {
     const isPractising = useAppSelector(
       state => state.singing.stance === 'practising',
     );
-    const isPractised = useAppSelector(state => state.drill.isPractised);
+    const practice = useAppSelector(state => state.drill.practice);
     return (
       <>
         {songId ? (
@@ -47,9 +52,9 @@ export const sung = {
         ) : (
           kind !== 'skipped' && <SungNotes facts={facts} />
         )}
-        {isPractised && (
+        {practice && !isPractising && (
           <Text variant="caption" tone="muted">
-            That was practice. Your score is unchanged.
+            {PRACTICE[practice]}
           </Text>
         )}
       </>

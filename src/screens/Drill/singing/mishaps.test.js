@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import { speaker } from '../../../../testing/fakeAudioApi';
 import {
   answerRight,
@@ -150,6 +150,28 @@ test.each([
   expectClosed();
   expect(today(storage)).toMatchObject({ answered: 1, correct: 1 });
   await expectToPlayAsBefore();
+});
+
+test('leaving the app in the instant after Start opens no microphone', async () => {
+  await startSinging('lesson-97');
+  await findTheWayHome();
+  await tap(/^Singing/);
+  fireEvent.press(button('Start'));
+  AppState.currentState = 'background';
+  await wait(3000);
+  AppState.currentState = 'active';
+  expectClosed();
+  expect(look().place).toBe('Custom');
+});
+
+test('Resume does not have a screen reader speak over the listening', async () => {
+  await startSinging('lesson-97');
+  await wait(6200);
+  await leaveAndReturn();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await tap('Resume');
+  await wait(3000);
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 test('a change of device does not put the next answer out of tune', async () => {

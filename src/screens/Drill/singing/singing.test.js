@@ -151,6 +151,17 @@ describe('one note', () => {
     });
   });
 
+  test('Sing it again leaves the result as it was if nothing is heard', async () => {
+    await startSinging(INTERVALS);
+    await singRight();
+    await wait(700);
+    await tap(/^Sing it again/);
+    await untilListening();
+    await wait(6200);
+    expectShown(/^Correct/);
+    expectShown(/^No new note was heard/);
+  });
+
   test('Replay drops what was heard', async () => {
     const storage = await startSinging(INTERVALS);
     room.play(voiceOf([notesAsked()[0] + 1]));

@@ -9,9 +9,6 @@ import { fullNameOf, phraseOf } from '../../words/soundNames';
 
 /** @type {Partial<Record<Sung['kind'], string>>} */
 const UNMARKED = {
-  silence: 'Nothing was heard.',
-  noise: 'No clear note was heard.',
-  startOnly: 'That was the starting note.',
   otherStart: 'It was the right tune, but from another starting note.',
   tooMany: 'There were too many notes to mark.',
   otherMelody: 'That sounded like another melody.',
