@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { partialAt } from '../testing/acoustics.mjs';
 import { identify, identifyInKey, keyLengthIn } from '../testing/identify.mjs';
 
-const ITEMS = JSON.parse(
+export const ITEMS = JSON.parse(
   readFileSync('src/redux/catalogue/items.json', 'utf8'),
 );
 
@@ -58,6 +58,11 @@ export function installMicrophone() {
     }
   };
 
+  microphone.erase = () => {
+    chunks.length = 0;
+    Object.assign(microphone, { noteStarts: [], endsByStart: {} });
+  };
+
   /** The output between two audio-clock times, once it has been played. */
   microphone.record = async (from, to) => {
     const { context } = microphone;
@@ -87,15 +92,15 @@ export const record = (page, from, to) =>
 export const forgetNotes = page =>
   page.evaluate(() => window.microphone.noteStarts.splice(0));
 
+/** Frees all that was recorded. */
+export const eraseRecording = page =>
+  page.evaluate(() => window.microphone.erase());
+
 export const audioTime = page =>
   page.evaluate(() => window.microphone.context.currentTime);
 
-/** Waits for the next melodic pair of notes, and gives their pitches as MIDI numbers. */
-export async function hearPair(page) {
-  await page.waitForFunction(() => window.microphone.noteStarts.length >= 2);
-  const starts = await page.evaluate(() =>
-    window.microphone.noteStarts.splice(0).slice(-2),
-  );
+/** The pitches of the single notes that start at these times, as MIDI numbers. */
+async function pitchesAt(page, starts) {
   const pitches = [];
   for (const start of starts) {
     const samples = await record(page, start + 0.15, start + 0.25);
@@ -104,6 +109,21 @@ export async function hearPair(page) {
     pitches.push(69 + 12 * Math.log2(hz / 440));
   }
   return pitches;
+}
+
+/** Waits for the next melodic pair of notes, and gives their pitches. */
+export async function hearPair(page) {
+  await page.waitForFunction(() => window.microphone.noteStarts.length >= 2);
+  const starts = await page.evaluate(() =>
+    window.microphone.noteStarts.splice(0).slice(-2),
+  );
+  return pitchesAt(page, starts);
+}
+
+/** The pitches of the last few notes that were played, one at a time. */
+export async function recallNotes(page, count) {
+  const starts = await page.evaluate(() => window.microphone.noteStarts);
+  return (await pitchesAt(page, starts.slice(-count))).map(Math.round);
 }
 
 export const nameInterval = pitches =>

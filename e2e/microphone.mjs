@@ -24,6 +24,10 @@ export function installSinger() {
   }
 
   navigator.mediaDevices.getUserMedia = async () => {
+    window.singer.timesAsked++;
+    if (window.singer.refuses) {
+      throw new window.DOMException('Permission denied', 'NotAllowedError');
+    }
     if (!room) {
       room = new AudioContext({
         sampleRate: RATE,
@@ -44,6 +48,9 @@ export function installSinger() {
       : query(asked);
 
   window.singer = {
+    timesAsked: 0,
+    refuses: false,
+    mute: () => tracks.at(-1).dispatchEvent(new window.Event('mute')),
     isCapturing: () => tracks.some(track => track.readyState === 'live'),
     sing(base64) {
       const text = window.atob(base64);
@@ -65,3 +72,11 @@ export const singInto = (page, samples) =>
 
 export const isCapturing = page =>
   page.evaluate(() => window.singer.isCapturing());
+
+export const timesAsked = page => page.evaluate(() => window.singer.timesAsked);
+
+export const setRefusing = (page, refuses) =>
+  page.evaluate(value => (window.singer.refuses = value), refuses);
+
+/** As when the system takes the microphone from the page. */
+export const muteMicrophone = page => page.evaluate(() => window.singer.mute());

@@ -4,6 +4,7 @@ import { FULL_FORMS } from './fullForms.mjs';
 import { tourKeys } from './inKey.mjs';
 import { button, takeInTheScreen, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
+import { tourSinging } from './singingTour.mjs';
 import { tourStaff } from './staff.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
 
@@ -118,6 +119,7 @@ export const ROUTES = {
   'every screen': tourScreens,
   'every state of a key or a line': tourKeys,
   'every kind of staff': tourStaff,
+  'every state of singing': tourSinging,
 };
 
 /** Follows one of the routes, and calls `look` with the name of each stop. */
