@@ -5,6 +5,7 @@ const REDUX_FOLDERS = [
   'base',
   'music',
   'voice',
+  'taps',
   'catalogue',
   'playback',
   'microphone',
