@@ -1,4 +1,4 @@
-import { gapErrors, slackAt } from './timing';
+import { gapErrors, misfitOf, slackAt } from './timing';
 
 /** @import { Marked, Pair, Pairing, PlacedTap, Rhythm } from './shapes' */
 
@@ -22,10 +22,6 @@ const placeTaps = (taps, { pairs, beatMs }) =>
       isExtra: !pairs.some(({ tap }) => tap === place),
     };
   });
-
-/** @type {(pairs: Pair[], beatMs: number) => number} */
-const misfitOf = (pairs, beatMs) =>
-  gapErrors(pairs, beatMs).reduce((sum, error) => sum + error * error, 0);
 
 /**
  * Whether another pattern of as many notes fits a beat's taps clearly better.

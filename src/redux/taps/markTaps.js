@@ -1,6 +1,6 @@
 import { markBeats } from './markBeats';
+import { otherSpeedOf } from './otherSpeed';
 import { pairTaps } from './pairing';
-import { allowedBeats } from './timing';
 
 /** @import { Verdict } from './shapes' */
 /** @typedef {import('./shapes').Rhythm} Rhythm */
@@ -11,40 +11,6 @@ const BEATS_AFTER_RIGHT_ANSWER = 0.75;
 /** @type {(rhythm: Rhythm, taps: number[]) => import('./shapes').Marked} */
 const markAtAllowedSpeed = (rhythm, taps) =>
   markBeats(rhythm, taps, pairTaps(rhythm, taps));
-
-/** @param {number[]} values */
-const spanOf = values => values[values.length - 1] - values[0];
-
-/**
- * Whether the taps are the right rhythm, a tap to a note, at a speed that is not allowed.
- * @param {Rhythm} rhythm
- * @param {number[]} taps
- */
-function otherSpeedOf(rhythm, taps) {
-  const { onsets } = rhythm;
-  const keptMs = spanOf(taps) / spanOf(onsets);
-  const allowed = allowedBeats(rhythm.beatMs).map(({ beatMs }) => beatMs);
-  const nearestMs = Math.min(
-    Math.max(keptMs, Math.min(...allowed)),
-    Math.max(...allowed),
-  );
-  if (taps.length !== onsets.length || keptMs === nearestMs || keptMs <= 0) {
-    return null;
-  }
-  // Brought to the nearest allowed speed, since any flurry is within the slack of its own.
-  const stretched = taps.map(ms => ((ms - taps[0]) * nearestMs) / keptMs);
-  const pairs = onsets.map((onset, place) => ({
-    note: place,
-    tap: place,
-    onset,
-    ms: stretched[place],
-  }));
-  const { beats } = markBeats(rhythm, stretched, { pairs, beatMs: nearestMs });
-  if (!beats.every(Boolean)) {
-    return null;
-  }
-  return keptMs < nearestMs ? 'tooFast' : 'tooSlow';
-}
 
 /**
  * @param {Rhythm} rhythm

@@ -31,3 +31,10 @@ export const gapErrors = (pairs, beatMs) =>
     const previous = pairs[place];
     return ms - previous.ms - (onset - previous.onset) * beatMs;
   });
+
+/**
+ * The summed squares of the gap errors.
+ * @type {(pairs: Pair[], beatMs: number) => number}
+ */
+export const misfitOf = (pairs, beatMs) =>
+  gapErrors(pairs, beatMs).reduce((sum, error) => sum + error * error, 0);
