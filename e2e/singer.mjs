@@ -21,6 +21,17 @@ export const BREATH_MS = 250;
 export const listeningSign = page =>
   page.getByText('Listening', { exact: true });
 
+/** Waits for any of these words to show, or all to go. A locator would look only twice a second. */
+const untilShown = (page, words, isShown = true) =>
+  page.waitForFunction(
+    ([wanted, expected]) =>
+      [...document.querySelectorAll('[dir=auto]')].some(
+        text => wanted.includes(text.textContent) && text.checkVisibility(),
+      ) === expected,
+    [words, isShown],
+    { polling: 30 },
+  );
+
 /** Opens the app with Premium, and taps a singing lesson on the path. */
 export async function openSingingLesson(page, url, lessonId) {
   const { title } = LESSONS.find(({ id }) => id === lessonId);
@@ -59,7 +70,7 @@ export async function startSingingLesson(page, url, lessonId) {
 /** Waits out the question, and taps to be heard if the app waits for that. */
 export async function untilListening(page) {
   const tapToSing = button(page, /^(Ready|Listen again)$/);
-  await listeningSign(page).or(tapToSing).waitFor();
+  await untilShown(page, ['Listening', 'Ready', 'Listen again']);
   if (await tapToSing.isVisible()) {
     await tapUnhurried(page, /^(Ready|Listen again)$/);
     await listeningSign(page).waitFor();
@@ -87,7 +98,7 @@ export const voiceOf = (pitches, seconds = 0.6) =>
 export async function sing(page, pitches) {
   await page.waitForTimeout(BREATH_MS);
   await singInto(page, voiceOf(pitches));
-  await listeningSign(page).waitFor({ state: 'hidden' });
+  await untilShown(page, ['Listening'], false);
 }
 
 /** Sings until the round has a result, since a busy machine can break up a take. */

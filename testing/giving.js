@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { getItem } from '../src/redux/catalogue/catalogue';
-import { tap } from './learner';
+import { tap, wait } from './learner';
 import { sing, untilListening } from './singer';
+import { tapOut } from './tapper';
 
 async function tapEach(itemIds) {
   for (const id of itemIds) {
@@ -22,7 +23,9 @@ async function singOut({ frames }) {
 const WAYS = {
   choice: tapEach,
   slots: itemIds => tapEach(itemIds).then(() => tap('Check')),
+  beats: itemIds => tapEach(itemIds.filter(Boolean)).then(() => tap('Check')),
   voice: singOut,
+  taps: ({ taps }) => tapOut(taps).then(() => wait(700)),
 };
 
 export const give = (question, response) =>

@@ -115,3 +115,33 @@ export function identifyInKey(steps, tonic, items, overtones = []) {
         ),
       );
 }
+
+/**
+ * The patterns, of those offered, whose notes start when these do: every list of them that fills four beats.
+ * @param rhythm In ms, with a click on each beat, and the first note on a beat.
+ */
+export function patternsHeard({ clicks, notes }, items) {
+  const beat = items[0].pattern.metre === '6/8' ? 18 : 12;
+  const heard = notes.map(ms =>
+    Math.round((beat * (ms - notes[0])) / (clicks[1] - clicks[0])),
+  );
+  const from = tick =>
+    tick === 4 * beat
+      ? [[]]
+      : items.flatMap(item => {
+          const onsets = [];
+          let end = tick;
+          for (const ticks of item.pattern.ticks) {
+            onsets.push(...(ticks > 0 ? [end] : []));
+            end += Math.abs(ticks);
+          }
+          const fits =
+            end <= 4 * beat &&
+            same(
+              onsets,
+              heard.filter(at => at >= tick && at < end),
+            );
+          return fits ? from(end).map(rest => [item, ...rest]) : [];
+        });
+  return from(0);
+}

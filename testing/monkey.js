@@ -48,7 +48,7 @@ export function look() {
     controls: reachable(
       ({ props }) =>
         ['button', 'radio', 'checkbox', 'switch'].includes(props.role) &&
-        !props.accessibilityState.disabled,
+        !(props.accessibilityState?.disabled ?? props['aria-disabled']),
     ),
   };
 }

@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 import { midiOf } from './acoustics.mjs';
 import { keyLengthIn } from './identify.mjs';
 
+/** It is too short to be a note. */
+const isClick = ({ samples }) => samples.length < 2000;
+
 const pitchesFound = new WeakMap();
 
 function pitchOf(samples, sampleRate) {
@@ -39,7 +42,10 @@ export const speaker = {
 
   /** The latest sound's pitches and direction, told from its samples. */
   lastHeard() {
-    const { sources, context } = speaker.sounds.at(-1);
+    const { context } = speaker.sounds.at(-1);
+    const sources = speaker.sounds
+      .at(-1)
+      .sources.filter(source => !isClick(source));
     const pitches = sources.map(source =>
       pitchOf(source.samples, context.sampleRate),
     );
@@ -48,7 +54,7 @@ export const speaker = {
     const melodic = rises ? 'ascending' : 'descending';
     return {
       pitches,
-      mode: first.startsAt === second?.startsAt ? 'harmonic' : melodic,
+      mode: first?.startsAt === second?.startsAt ? 'harmonic' : melodic,
     };
   },
 
@@ -79,6 +85,19 @@ export const speaker = {
       key: all.slice(0, split),
       steps: all.slice(split),
       leadSeconds: onsets[split] - onsets[0],
+    };
+  },
+
+  /** When the latest sound's clicks and notes start, in ms from its first. */
+  lastRhythm() {
+    const { sources } = speaker.sounds.at(-1);
+    const startsOf = isWanted =>
+      sources
+        .filter(isWanted)
+        .map(({ startsAt }) => 1000 * (startsAt - sources[0].startsAt));
+    return {
+      clicks: startsOf(isClick),
+      notes: startsOf(source => !isClick(source)),
     };
   },
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { EvenGrid } from '../layout/EvenGrid';
 import { Row } from '../layout/Row';
 import { Option } from './Option';
@@ -6,6 +6,8 @@ import { Text } from '../look/Text';
 import { capitalised } from '../look/format';
 import { GAP } from '../look/theme';
 import { useIsLargeText } from '../layout/useIsLargeText';
+
+const ROOMY_WIDTH = 375;
 
 /**
  * A row of radio buttons.
@@ -32,6 +34,7 @@ export function Choice({
   columns = 3,
   onSettle,
 }) {
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const most = useIsLargeText() ? 2 : 3;
   return (
     <View role="radiogroup" aria-label={title} style={styles.group}>
@@ -45,6 +48,7 @@ export function Choice({
             key={option}
             role="radio"
             title={format(option)}
+            compact={isNarrow && columns > 1 && options.length > 2}
             locked={isLocked?.(option)}
             checked={option === value}
             onPress={() => {

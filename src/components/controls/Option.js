@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Icon } from '../look/Icon';
 import { Text } from '../look/Text';
 import { Touchable } from './Touchable';
@@ -10,7 +11,7 @@ import { themedStyles } from '../look/theme';
  * @param {string} props.title
  * @param {boolean} props.checked
  * @param {boolean} [props.locked] Marks it as Premium.
- * @param {boolean} [props.compact] Smaller words, so that three fit across a small phone.
+ * @param {boolean} [props.compact] Smaller words, and its signs in the corners, so that three fit across a small phone.
  * @param {() => void} props.onPress
  */
 export function Option({ role, title, checked, locked, compact, onPress }) {
@@ -24,7 +25,11 @@ export function Option({ role, title, checked, locked, compact, onPress }) {
       onPress={onPress}
       style={[styles.option, checked && styles.chosen]}
     >
-      {checked && <Icon name="checkmark" size={16} tone={tone} />}
+      {checked && (
+        <View style={compact && styles.check}>
+          <Icon name="checkmark" size={compact ? 13 : 16} tone={tone} />
+        </View>
+      )}
       <Text
         variant={compact ? 'captionBold' : 'label'}
         tone={tone}
@@ -34,7 +39,13 @@ export function Option({ role, title, checked, locked, compact, onPress }) {
         {title}
       </Text>
       {locked && (
-        <Icon name="lock-closed" size={13} tone={checked ? tone : 'muted'} />
+        <View style={compact && styles.lock}>
+          <Icon
+            name="lock-closed"
+            size={compact ? 10 : 13}
+            tone={checked ? tone : 'muted'}
+          />
+        </View>
       )}
     </Touchable>
   );
@@ -53,6 +64,8 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  check: { position: 'absolute', top: 2, left: 5 },
+  lock: { position: 'absolute', top: 3, right: 6 },
   title: { flexShrink: 1 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -11,11 +11,17 @@ const REACTION_MS = 700;
 export function createPressGuard() {
   let last = { control: '', at: -Infinity, x: NaN, y: NaN };
   let changedAt = -Infinity;
+  let ignoredFrom = -Infinity;
 
   return {
     /** Call it when a timer, and not a press, changes the screen. */
     noteUnbiddenChange() {
       changedAt = Date.now();
+    },
+
+    /** For a moment no control takes a press, wary or not. */
+    ignoreAll() {
+      ignoredFrom = Date.now();
     },
 
     /**
@@ -28,6 +34,9 @@ export function createPressGuard() {
      * @param {boolean} [isWary]
      */
     isStray(control, event, isWary) {
+      if (Math.abs(Date.now() - ignoredFrom) < REACTION_MS) {
+        return true;
+      }
       // A key press has no place, or reports 0.
       const press = {
         control,

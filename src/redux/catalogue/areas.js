@@ -2,7 +2,7 @@ import { getItem, idsOfTrack } from './catalogue';
 import { TRAITS } from './tracks';
 
 /** @typedef {import('./tracks').Track} Track */
-/** @typedef {'name' | 'inKey' | 'dictation' | 'tune' | 'bass' | 'singInterval' | 'singDegree' | 'singBack' | 'singTune' | 'sightSing'} ExerciseName */
+/** @typedef {'name' | 'inKey' | 'dictation' | 'tune' | 'bass' | 'singInterval' | 'singDegree' | 'singBack' | 'singTune' | 'sightSing' | 'tapBack' | 'tapRead' | 'rhythmDictation'} ExerciseName */
 
 /**
  * What a learner sees as one subject, with its own tile, form and bar.
@@ -55,6 +55,9 @@ export const TASKS = [
     countsAs: 'singBack',
   },
   { area: 'singing', track: 'degree', exercise: 'sightSing' },
+  { area: 'rhythm', track: 'rhythm', exercise: 'tapBack' },
+  { area: 'rhythm', track: 'rhythm', exercise: 'tapRead' },
+  { area: 'rhythm', track: 'rhythm', exercise: 'rhythmDictation' },
 ];
 
 export const AREAS = [...new Set(TASKS.map(task => task.area))];

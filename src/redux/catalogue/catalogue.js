@@ -17,6 +17,16 @@ import { TRACKS, TRAITS } from './tracks';
  */
 
 /**
+ * One or two beats of rhythm.
+ * @typedef {object} Pattern
+ * @property {number[]} ticks Of each note. A rest's are negative.
+ * @property {'4/4' | '6/8'} metre
+ * @property {number} bpm In beats, of the lesson that brings it in.
+ * @property {boolean} [isTriplet]
+ * @property {string[]} [soundsLike] Two patterns of one beat whose notes start just when its own do.
+ */
+
+/**
  * A sound that the learner names.
  * @typedef {object} Item
  * @property {string} id
@@ -35,6 +45,7 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {boolean} [closes] Whether a cadence ends with do on top.
  * @property {string} [bothNames] A cadence's, as in Perfect (authentic).
  * @property {string} [solfege] A degree's syllable.
+ * @property {Pattern} [pattern] A rhythm's.
  * @property {string} description
  * @property {Hook[]} hooks
  * @property {boolean} [isSungOnly] It is never a button.
@@ -54,6 +65,8 @@ import { TRACKS, TRAITS } from './tracks';
  * @property {number} [keyRounds] How long a key is kept, if not five rounds.
  * @property {number} [length] Of a line, with the tonic chord that starts one.
  * @property {2 | 4} [bars] Of a melody, in place of its length.
+ * @property {number} [bpm] Of a rhythm, in beats.
+ * @property {number} [beats] Of a rhythm, if not as many as its patterns allow.
  * @property {boolean} [isEchoed] Both notes of a sung interval are heard first.
  * @property {number[]} [range] The lowest and highest note of a melody or a degree, from the tonic.
  * @property {number[]} [levels] Of the songbook's tunes.
@@ -100,6 +113,9 @@ export const trackOf = itemIds =>
  * @param {string} id
  */
 export const degreesOf = id => getItem(id).formula.split(' ');
+
+/** @param {string} id Of a rhythm. */
+export const patternOf = id => /** @type {Pattern} */ (getItem(id).pattern);
 
 const DEGREES_BY_HEIGHT = idsOfTrack('degree')
   .map(getItem)

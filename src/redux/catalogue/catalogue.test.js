@@ -28,11 +28,11 @@ function tonalName(name) {
   );
 }
 
-test('there are 154 sounds', () => {
+test('there are 176 sounds', () => {
   expect(TRACKS.map(track => idsOfTrack(track).length)).toEqual([
-    24, 38, 24, 29, 4, 12, 22,
+    24, 38, 24, 29, 4, 12, 22, 22,
   ]);
-  expect(new Set(ITEMS.map(item => item.id)).size).toBe(154);
+  expect(new Set(ITEMS.map(item => item.id)).size).toBe(176);
 });
 
 test.each(INTERVALS)('tonal agrees on $name', item => {

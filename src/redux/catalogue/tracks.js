@@ -5,13 +5,13 @@ export const MODES = /** @type {const} */ ([
 ]);
 
 /** @typedef {typeof MODES[number]} Mode */
-/** @typedef {'interval' | 'chord' | 'scale' | 'progression' | 'cadence' | 'degree' | 'numeral'} Track */
+/** @typedef {'interval' | 'chord' | 'scale' | 'progression' | 'cadence' | 'degree' | 'numeral' | 'rhythm'} Track */
 
 /**
  * All that sets one track apart from another.
  * @typedef {object} Traits
- * @property {'distance' | 'stack' | 'sequence' | 'ending' | 'degree' | 'numeral'} form
- * Two notes, notes over a root or chords in turn; or in a key a phrase, one note or one chord.
+ * @property {'distance' | 'stack' | 'sequence' | 'ending' | 'degree' | 'numeral' | 'pattern'} form
+ * Two notes, notes over a root or chords in turn; or in a key a phrase, one note or one chord; or a beat or two of rhythm.
  * @property {Mode[]} modes Those that it can play in.
  * @property {boolean} [isNumbered] Its symbols are bare numbers, which a search takes for other tracks' first.
  */
@@ -29,6 +29,7 @@ export const TRAITS = {
     modes: ['ascending'],
   },
   numeral: { form: 'numeral', modes: ['harmonic'] },
+  rhythm: { form: 'pattern', modes: ['ascending'] },
 };
 
 export const TRACKS = /** @type {Track[]} */ (Object.keys(TRAITS));

@@ -133,7 +133,7 @@ const atRound = (run, { target, question }) => ({
     spent: run.spent.concat(question.source ?? []),
   },
   question,
-  slots: emptySlots(question.parts.length),
+  slots: emptySlots(question.input.slots ?? question.parts.length),
 });
 
 const drillSlice = createSlice({

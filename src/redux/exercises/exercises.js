@@ -4,6 +4,8 @@ import { dictation } from './dictation/dictation';
 import { inKey } from './inKey/inKey';
 import { name } from './name/name';
 import { markNames } from './naming';
+import { rhythmDictation } from './rhythm/rhythmDictation';
+import { tapBack, tapRead } from './rhythm/tapping';
 import { sightSing, singBack, singDegree, singTune } from './sing/singInKey';
 import { singInterval } from './sing/singInterval';
 import { tune } from './tune/tune';
@@ -23,6 +25,9 @@ export const EXERCISES = {
   singBack,
   singTune,
   sightSing,
+  tapBack,
+  tapRead,
+  rhythmDictation,
 };
 
 /** @param {{exercise: import('../catalogue/areas').ExerciseName}} holder A pool, a question or a practised sound. */

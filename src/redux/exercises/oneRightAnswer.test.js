@@ -7,6 +7,8 @@ import { seededRandom } from '../base/random';
 import { ask, soundOf } from './exercises';
 
 const SETTINGS = { range: 'mid', tempoBpm: 100 };
+/** Rhythms have their own test of this. */
+const PITCHED = TRACKS.filter(track => track !== 'rhythm');
 const KEYLESS = ['chord', 'progression'];
 
 function writtenChords(numerals) {
@@ -42,7 +44,7 @@ function heard(track, passage, tonic) {
 }
 
 test('none of the 1,964 pairs of sounds in one track shares a fingerprint', () => {
-  const pairs = TRACKS.flatMap(track =>
+  const pairs = PITCHED.flatMap(track =>
     idsOfTrack(track)
       .map(id => ({ id, prints: fingerprintsOf(getItem(id)) }))
       .flatMap((a, i, all) => all.slice(i + 1).map(b => [a, b])),
@@ -75,7 +77,7 @@ function canBeHeardAs(item, print) {
   });
 }
 
-test.each(TRACKS)(
+test.each(PITCHED)(
   'a %s, asked or guessed, can be heard as itself and as no other',
   track => {
     const random = seededRandom(3);

@@ -49,8 +49,9 @@
  */
 
 /**
- * How a question is answered, and from when. One that `isRead` shows its passage.
- * @typedef {{kind: 'choice' | 'slots' | 'voice', opens: 'withSound' | 'afterSound', isRead?: boolean}} Input
+ * How a question is answered, and from when. One that `isRead` shows its passage, and one with
+ * so many `slots` hides how many parts it has.
+ * @typedef {{kind: 'choice' | 'slots' | 'beats' | 'voice' | 'taps', opens: 'withSound' | 'afterSound', isRead?: boolean, slots?: number}} Input
  */
 
 /**
@@ -93,7 +94,7 @@
 
 /**
  * What keeps some sounds from making a session.
- * @typedef {{kind: 'unreachable', itemIds: string[]} | {kind: 'guessable'}} Fault
+ * @typedef {{kind: 'unreachable' | 'soundAlike' | 'tappedAlike', itemIds: string[]} | {kind: 'guessable' | 'mixedMetres' | 'fewRhythms'}} Fault
  */
 
 /**

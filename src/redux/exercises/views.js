@@ -51,4 +51,18 @@
  * }} Sung
  */
 
+/** @typedef {import('./shapes').Part & import('./shapes').Mark & {beat: number}} MarkedPattern */
+
+/**
+ * A rhythm that was taken down. A guess says of each of its events whether it is wrong.
+ * @typedef {Base & {passage: Passage, parts: MarkedPattern[], guess?: {passage: Passage, isWrong: boolean[]}}} Patterns
+ */
+
+/**
+ * A rhythm that was tapped, with its taps and its missed notes in beats.
+ * @typedef {Base & {
+ *   passage: Passage, parts: MarkedPattern[], beats: boolean[], taps: {at: number, isExtra: boolean}[], missed: number[],
+ * }} Tapped
+ */
+
 export {};

@@ -31,6 +31,7 @@ export const METRES = {
  * @property {Metre} [metre] Without one it has no bars.
  * @property {number} [pickup] The ticks before its first bar line, if it starts within a bar.
  * @property {boolean} [isBassLed] Its lowest part is played over the others.
+ * @property {'under' | 'countedIn'} [click] On each beat of its metre, and for a bar before it too if it is counted in.
  * @property {boolean} [isUnpitched] Its one pitch means nothing, and is not shown.
  */
 
@@ -62,3 +63,22 @@ export function unhurried(events, bpm) {
   );
   return Math.min(bpm, (60 * MOST_NOTES_A_SECOND * shortest) / QUARTER);
 }
+
+/**
+ * The tick at which each event starts, and then the one at which the last ends.
+ * @param {{ticks: number}[]} events
+ */
+export const startsOf = events =>
+  events.reduce((starts, { ticks }, i) => [...starts, starts[i] + ticks], [0]);
+
+/**
+ * A bar of clicks alone.
+ * @param {Passage} passage
+ * @returns {Passage}
+ */
+export const countInTo = ({ bpm, metre = '4/4' }) => ({
+  events: [restOf(METRES[metre].bar)],
+  bpm,
+  metre,
+  click: 'under',
+});

@@ -1,3 +1,4 @@
+import { renderClick } from './synthesis/click';
 import { renderNote } from './synthesis/renderNote';
 
 /** 16 MB of 32-bit samples. */
@@ -14,7 +15,7 @@ export function createClipCache(createClip) {
   let cachedSamples = 0;
 
   /**
-   * @param {import('./synthesis/renderNote').Timbre} timbre
+   * @param {import('./synthesis/renderNote').Timbre | 'click'} timbre
    * @param {{midi: number, seconds: number}} note
    */
   return function clipFor(timbre, { midi, seconds }) {
@@ -26,7 +27,11 @@ export function createClipCache(createClip) {
       clips.set(key, cached);
       return cached;
     }
-    const clip = createClip(renderNote(timbre, midi, seconds));
+    const clip = createClip(
+      timbre === 'click'
+        ? renderClick(midi)
+        : renderNote(timbre, midi, seconds),
+    );
     clips.set(key, clip);
     cachedSamples += clip.length;
     for (const [oldKey, old] of clips) {

@@ -1,5 +1,6 @@
 import { createClipCache } from './clipCache';
 import { onsetsOf } from './steps';
+import { CLICK_MIDI, CLICK_SECONDS } from './synthesis/click';
 import { createWarmUp } from './warmUp';
 
 /** @typedef {import('./steps').Step} Step */
@@ -25,14 +26,27 @@ export function createPlayer(audio) {
    */
   function cuesFor(steps, timbre) {
     const onsets = onsetsOf(steps);
-    return steps.flatMap(({ pitches, seconds, gain, bassGain = gain }, i) =>
-      pitches.map((midi, voice) => ({
-        getClip: () => clipFor(timbre, { midi, seconds }),
-        startSeconds: onsets[i],
-        seconds,
-        gain: voice === 0 ? bassGain : gain,
-      })),
-    );
+    return steps.flatMap((step, i) => {
+      const { pitches, seconds, gain, bassGain = gain, clicks = [] } = step;
+      return [
+        ...pitches.map((midi, voice) => ({
+          getClip: () => clipFor(timbre, { midi, seconds }),
+          startSeconds: onsets[i],
+          seconds,
+          gain: voice === 0 ? bassGain : gain,
+        })),
+        ...clicks.map(({ after, isStrong }) => ({
+          getClip: () =>
+            clipFor('click', {
+              midi: CLICK_MIDI[isStrong ? 'strong' : 'weak'],
+              seconds: CLICK_SECONDS,
+            }),
+          startSeconds: onsets[i] + after,
+          seconds: CLICK_SECONDS,
+          gain: 1,
+        })),
+      ];
+    });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { QUARTER, pitchesIn } from '../music/passage';
+import { METRES, QUARTER, pitchesIn, startsOf } from '../music/passage';
 
 /**
  * Pitches that sound together for some seconds. One with none is a rest.
@@ -7,6 +7,7 @@ import { QUARTER, pitchesIn } from '../music/passage';
  * @property {number} seconds
  * @property {number} gain
  * @property {number} [bassGain] Of the lowest pitch, if it has its own.
+ * @property {{after: number, isStrong: boolean}[]} [clicks] Each so many seconds into it.
  */
 
 /**
@@ -38,15 +39,39 @@ const ledByBass = step =>
       };
 
 /**
+ * The beats that fall within some ticks.
+ * @param {number} from
+ * @param {number} to
+ * @param {import('../music/passage').Metre} metre
+ */
+function beatsWithin(from, to, metre) {
+  const { bar, beat } = METRES[metre];
+  const first = Math.ceil(from / beat);
+  return Array.from({ length: Math.ceil(to / beat) - first }, (_, i) => {
+    const at = (first + i) * beat;
+    return { ticks: at - from, isStrong: at % bar === 0 };
+  });
+}
+
+/**
  * The one place where written music becomes seconds: a step for each event.
  * @param {import('../music/passage').Passage} passage
+ * @returns {Step[]}
  */
-export const perform = ({ events, bpm, isBassLed }) =>
-  events
-    .map(event =>
-      stepOf(pitchesIn(event), (60 * event.ticks) / (QUARTER * bpm)),
-    )
-    .map(step => (isBassLed ? ledByBass(step) : step));
+export function perform({ events, bpm, isBassLed, click, metre }) {
+  /** @param {number} ticks */
+  const secondsIn = ticks => (60 * ticks) / (QUARTER * bpm);
+  const starts = startsOf(events);
+  return events.map((event, i) => {
+    const step = stepOf(pitchesIn(event), secondsIn(event.ticks));
+    if (click && metre) {
+      step.clicks = beatsWithin(starts[i], starts[i + 1], metre).map(
+        ({ ticks, isStrong }) => ({ after: secondsIn(ticks), isStrong }),
+      );
+    }
+    return isBassLed ? ledByBass(step) : step;
+  });
+}
 
 /**
  * When each step starts, in seconds from the first.

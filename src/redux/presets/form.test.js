@@ -54,7 +54,9 @@ test.each(TRACKS)(
 
 test('under every option, the basic sounds and all sounds are accepted and play', () => {
   for (const setting of SETTINGS) {
-    for (const itemIds of [basicSounds(setting), offeredSounds(setting)]) {
+    // All the patterns at once would mix metres.
+    const all = setting.track === 'rhythm' ? [] : [offeredSounds(setting)];
+    for (const itemIds of [basicSounds(setting), ...all]) {
       const selection = holding(setting, itemIds);
       expect(problemsOf(selection)).toEqual([]);
       expect(faultsIn(selection, 100, 1)).toEqual([]);

@@ -72,6 +72,7 @@ const BASICS = {
     minor: 'deg-1 deg-2 deg-b3 deg-4 deg-5 deg-b6 deg-b7',
     both: 'deg-1 deg-2 deg-b3 deg-3 deg-4 deg-5 deg-b6 deg-6 deg-b7 deg-7',
   },
+  rhythm: { major: 'rhy-q rhy-ee rhy-rq' },
   numeral: {
     major: 'num-1 num-2m num-3m num-4 num-5 num-6m',
     minor: 'num-1m num-b3 num-4m num-5m num-5 num-b6 num-b7',

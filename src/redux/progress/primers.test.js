@@ -59,8 +59,8 @@ describe('against the path of 0.3.1', () => {
     fc.assert(fc.property(fc.shuffledSubarray(oldIds), expectAsBefore));
   });
 
-  test('whoever had passed it all goes on with the real tunes', () => {
-    expect(nextAfter(oldIds).title).toBe('First tunes');
+  test('whoever had passed it all goes on with the first new unit', () => {
+    expect(nextAfter(oldIds).title).toBe('Beats, halves of beats and rests');
   });
 });
 

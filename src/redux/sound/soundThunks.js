@@ -1,3 +1,4 @@
+import { countInTo } from '../music/passage';
 import {
   leadEnded,
   soundEnded,
@@ -11,13 +12,17 @@ import { timbreOf } from './timbre';
 /** @typedef {import('../app/store').Thunk} Thunk */
 
 /**
- * @param {import('./soundSlice').Sound} sound
+ * @param {import('./soundSlice').Sound} given A count-in takes the place of its lead.
  * @param {() => void} [onEnd] Called if the sound runs to its end.
  * @returns {Thunk}
  */
 export const playSound =
-  (sound, onEnd) =>
+  (given, onEnd) =>
   async (dispatch, getState, { player, clock }) => {
+    const sound =
+      given.passage.click === 'countedIn'
+        ? { ...given, lead: countInTo(given.passage) }
+        : given;
     const lead = sound.lead ? perform(sound.lead) : [];
     const steps = perform(sound.passage);
     const { volume } = getState().settings;

@@ -1,4 +1,4 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Fold } from '../../components/controls/Fold';
 import { Option } from '../../components/controls/Option';
@@ -7,8 +7,6 @@ import { AREA_LOOKS } from '../words/areas';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
 
 /** @typedef {import('../../redux/catalogue/areas').Area} Area */
-
-const ROOMY_WIDTH = 375;
 
 const SETS_LOOK = /** @type {const} */ ({
   title: 'Ready-made sets',
@@ -24,16 +22,15 @@ const SETS_LOOK = /** @type {const} */ ({
  */
 export function AreaPicker({ area, folds, onArea, onSets }) {
   const needsPremium = useNeedsPremium();
-  const compact = useWindowDimensions().width < ROOMY_WIDTH || folds;
   const { title, icon } = area ? AREA_LOOKS[area] : SETS_LOOK;
   const radios = (
     <View role="radiogroup" aria-label="Track">
-      <ButtonRow minWidth={folds ? 120 : 132} columns={2}>
+      <ButtonRow minWidth={folds ? 104 : 90} columns={3}>
         {AREAS.map(each => (
           <Option
             key={each}
             role="radio"
-            compact={compact}
+            compact
             title={AREA_LOOKS[each].title}
             checked={each === area}
             locked={needsPremium({ itemIds: idsOfArea(each) })}
@@ -42,7 +39,7 @@ export function AreaPicker({ area, folds, onArea, onSets }) {
         ))}
         <Option
           role="radio"
-          compact={compact}
+          compact
           title={SETS_LOOK.title}
           checked={area === null}
           onPress={onSets}

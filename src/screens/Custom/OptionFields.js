@@ -10,6 +10,7 @@ import {
 } from '../../redux/catalogue/areas';
 import { menuOf } from '../../redux/presets/options';
 import { useNeedsPremium } from '../shared/useNeedsPremium';
+import { AREA_LOOKS } from '../words/areas';
 import { wordsOfTask } from '../words/tasks';
 import { TRACK_LOOKS } from '../words/tracks';
 
@@ -60,7 +61,7 @@ export function OptionFields({ selection, onChange }) {
       <Choice
         key={name}
         title={
-          name === 'exercise' && area === 'singing' ? 'Sing' : TITLES[name]
+          (name === 'exercise' && AREA_LOOKS[area].choosing) || TITLES[name]
         }
         options={values.map(String)}
         value={String(value)}

@@ -17,7 +17,7 @@ export function describeSelection(selection) {
     selection;
   const task = taskOf(selection);
   return [
-    isSung(task) && wordsOfTask(task).title,
+    (isSung(task) || track === 'rhythm') && wordsOfTask(task).title,
     selection.level
       ? `${isSung(task) ? '' : 'Real tunes of '}level ${selection.level}`
       : plural(itemIds.length, TRACK_LOOKS[track].noun),

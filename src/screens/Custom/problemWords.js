@@ -1,8 +1,8 @@
-import { listed } from '../../components/look/format';
+import { capitalised, listed } from '../../components/look/format';
 import { getItem } from '../../redux/catalogue/catalogue';
 import { MAX_NAME_LENGTH, MAX_PRESETS } from '../../redux/presets/savePreset';
 import { MIN_ITEMS } from '../../redux/presets/selection';
-import { theNameOf } from '../words/soundNames';
+import { inList, theNameOf } from '../words/soundNames';
 import { lineNameOf } from './describeSelection';
 
 /**
@@ -18,6 +18,18 @@ export function describeProblem(problem, selection) {
       return 'Pick at least 1 direction';
     case 'guessable':
       return `These sounds keep making the same ${line}, which needs no listening. Pick more.`;
+    case 'mixedMetres':
+      return 'These patterns mix four-four and six-eight. Keep to one metre.';
+    case 'fewRhythms':
+      return 'These patterns make too few rhythms. Pick more.';
+    case 'soundAlike': {
+      const [long, first, second] = problem.itemIds.map(inList);
+      return `“${capitalised(long)}” sounds like “${first}” and then “${second}”. Untick one of the three.`;
+    }
+    case 'tappedAlike': {
+      const [first, second] = problem.itemIds.map(inList);
+      return `“${capitalised(first)}” and “${second}” are too close to tell apart. Untick one.`;
+    }
     case 'unreachable': {
       const { itemIds } = problem;
       if (itemIds.length === selection.itemIds.length) {

@@ -7,6 +7,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { RADIUS, useColors } from '../../components/look/theme';
 import { useIsShort } from '../../components/layout/useIsShort';
 import { getItem } from '../../redux/catalogue/catalogue';
+import { PatternSign } from '../shared/staff/PatternSign';
 import { TRACK_LOOKS } from '../words/tracks';
 import { useNames } from '../words/names';
 
@@ -133,21 +134,25 @@ function AnswerButton({
         { backgroundColor: colors[look.fill], borderColor: colors[look.edge] },
       ]}
     >
-      <Row
-        gap={4}
-        style={[styles.headline, length === 'words' && styles.words]}
-      >
-        <Text
-          variant={HEADLINES[length][isShort ? 'short' : 'tall']}
-          tone={look.headline}
-          centered
+      {item.pattern ? (
+        <PatternSign itemId={item.id} tone={look.headline} />
+      ) : (
+        <Row
+          gap={4}
+          style={[styles.headline, length === 'words' && styles.words]}
         >
-          {headline}
-        </Text>
-        {look.icon && length === 'symbol' && (
-          <Icon name={look.icon} size={18} tone={look.name} />
-        )}
-      </Row>
+          <Text
+            variant={HEADLINES[length][isShort ? 'short' : 'tall']}
+            tone={look.headline}
+            centered
+          >
+            {headline}
+          </Text>
+          {look.icon && length === 'symbol' && (
+            <Icon name={look.icon} size={18} tone={look.name} />
+          )}
+        </Row>
+      )}
       {caption && !isBare && (
         <Text
           variant="caption"

@@ -14,6 +14,7 @@ import { playExample } from '../../redux/examples/examples';
 import { exampleOf } from '../../redux/exercises/exercises';
 import { useAppDispatch, useAppSelector } from '../../redux/app/hooks';
 import { ExampleKeys } from '../shared/ExampleKeys';
+import { ExampleStaff } from '../shared/ExampleStaff';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { fullNameOf } from '../words/soundNames';
 import { useSoundingEvent } from '../shared/useSound';
@@ -40,7 +41,11 @@ function SoundCard({ example }) {
       <Text variant={isShort ? 'label' : 'title'}>
         {fullNameOf(item, names, example.pool?.keys?.[0])}
       </Text>
-      <ExampleKeys example={example} height={isShort ? 42 : 76} />
+      {item.pattern ? (
+        <ExampleStaff example={example} />
+      ) : (
+        <ExampleKeys example={example} height={isShort ? 42 : 76} />
+      )}
       <Text variant={isShort ? 'caption' : 'body'}>{item.description}</Text>
       <Songs item={item} question={exampleOf(example, settings)} />
     </Card>

@@ -15,9 +15,10 @@ import { Speaker } from './Speaker';
  * @param {string} props.title
  * @param {string} props.detail
  * @param {boolean} [props.sharesStage] With what the learner enters, which shows what is asked too.
+ * @param {boolean} [props.isSmall] Its speaker leaves room for something large below.
  * @param {boolean} [props.isPlain] Words alone, with no speaker.
  */
-export function Prompt({ title, detail, sharesStage, isPlain }) {
+export function Prompt({ title, detail, sharesStage, isSmall, isPlain }) {
   const dispatch = useAppDispatch();
   const isUnavailable = useAppSelector(state => state.sound.unavailable);
   const isPaused = useAppSelector(state => state.drill.paused);
@@ -28,6 +29,7 @@ export function Prompt({ title, detail, sharesStage, isPlain }) {
     ? isShort || isLargeText
     : isShort && isLargeText;
   const lacksRoomForTitle = sharesStage && isShort && isLargeText;
+  const lacksRoomForDetail = isPlain && isShort && isLargeText;
   const replay = () => dispatch(playPrompt());
 
   return isPaused ? (
@@ -41,7 +43,7 @@ export function Prompt({ title, detail, sharesStage, isPlain }) {
     <View style={[styles.centre, isCramped && styles.cramped]}>
       {!isUnavailable && !isCramped && !isPlain && (
         <Speaker
-          size={isShort || sharesStage ? 84 : 172}
+          size={isShort || sharesStage || isSmall ? 84 : 172}
           muted={isMuted}
           onPress={replay}
         />
@@ -54,9 +56,11 @@ export function Prompt({ title, detail, sharesStage, isPlain }) {
           {title}
         </Text>
       )}
-      <Text variant="caption" tone="muted" centered>
-        {detail}
-      </Text>
+      {!lacksRoomForDetail && (
+        <Text variant="caption" tone="muted" centered>
+          {detail}
+        </Text>
+      )}
       <MutedNote />
     </View>
   );

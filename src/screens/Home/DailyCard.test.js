@@ -10,6 +10,7 @@ import {
   playRounds,
   storageWithPassed,
   tap,
+  wait,
 } from '../../../testing/learner';
 import { storageAfter } from '../../../testing/practised';
 import { LESSONS, lessonHolding } from '../../redux/catalogue/lessons';
@@ -20,8 +21,13 @@ const EVERY_LESSON = LESSONS.map(({ id }) => id);
 async function answersHeard() {
   const heard = [];
   for (let round = 0; round < 20; round++) {
-    heard.push(...heardAnswers());
-    await answerRight();
+    if (screen.queryByText(/^(Tap it back|Tap this rhythm|Which rhythm\?)$/)) {
+      await wait(12_000);
+      await tap('Skip');
+    } else {
+      heard.push(...heardAnswers());
+      await answerRight();
+    }
     await tap('Next');
   }
   return heard;

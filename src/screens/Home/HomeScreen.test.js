@@ -115,7 +115,7 @@ test('practice dated after today waits for its day', async () => {
 });
 
 test('after the last lesson the path is complete, and Daily practice takes its place', async () => {
-  await openWithPremium(storageWithPassed(94, 'lesson-80'));
+  await openWithPremium(storageWithPassed(134, 'lesson-80'));
   await finishLesson(20);
   expect(screen.getByText(/^Daily practice keeps your ear/)).toBeVisible();
   await tap('Home');

@@ -126,19 +126,20 @@ test('"Drill weak spots" asks each sound in a key at least twice, in its own exe
   expect(screen.getByText(`${asked.length} of ${asked.length}`)).toBeVisible();
 });
 
-test('with all 153 practised, the grids start folded and confusions come twenty at a time', async () => {
+test('with 153 sounds practised, the grids start folded and confusions come twenty at a time', async () => {
   await openInsights(
-    ITEMS.filter(item => !item.isSungOnly).flatMap(({ id: itemId, track }) =>
-      idsOfTrack(track)
-        .filter(id => id !== itemId)
-        .slice(0, 3)
-        .map(takenFor => ({
-          exercise: taskOf({ track }).exercise,
-          mode: TRAITS[track].modes[0],
-          itemId,
-          wrong: 1,
-          takenFor,
-        })),
+    ITEMS.filter(item => !item.isSungOnly && !item.pattern).flatMap(
+      ({ id: itemId, track }) =>
+        idsOfTrack(track)
+          .filter(id => id !== itemId)
+          .slice(0, 3)
+          .map(takenFor => ({
+            exercise: taskOf({ track }).exercise,
+            mode: TRAITS[track].modes[0],
+            itemId,
+            wrong: 1,
+            takenFor,
+          })),
     ),
   );
   expect(namesLike(/practised$/)).toHaveLength(7);

@@ -12,7 +12,7 @@ import {
 } from '../../../testing/learner';
 import { aloud } from '../../components/look/format';
 import { taskOf } from '../../redux/catalogue/areas';
-import { ITEMS } from '../../redux/catalogue/catalogue';
+import { ITEMS, getItem } from '../../redux/catalogue/catalogue';
 import { WORDS } from '../../redux/catalogue/words';
 import { TRACKS, TRAITS } from '../../redux/catalogue/tracks';
 import { TRACK_LOOKS } from '../words/tracks';
@@ -42,18 +42,18 @@ async function learn(name) {
   return storage;
 }
 
-test('the tracks unfold to all 154 sounds, no two of one name', async () => {
+test('the tracks unfold to all 176 sounds, no two of one name', async () => {
   await learn();
   expect(rows()).toEqual([]);
   for (const track of TRACKS) {
     await unfold(track);
   }
-  expect(new Set(rows()).size).toBe(154);
+  expect(new Set(rows()).size).toBe(176);
   expect(rows().sort()).toEqual(ITEMS.map(rowName).sort());
   expect(screen.getByRole('heading', { name: 'Inversions' })).toBeVisible();
 });
 
-test.each(TRACKS)(
+test.each(TRACKS.filter(track => track !== 'rhythm'))(
   'a free learner hears every %s in each direction, in or from C, and nothing is recorded',
   async track => {
     const storage = await learn();
@@ -234,14 +234,18 @@ test('each of the words has a page with something to play', async () => {
   await learn();
   await tap('What the words mean');
   expect(WORDS.map(word => word.title.toLowerCase()).join(' ')).toBe(
-    'interval semitone octave sharp and flat major, minor and perfect direction root triad inversion scale mode key degree numeral cadence bass line melody and phrase',
+    'interval semitone octave sharp and flat major, minor and perfect direction root triad inversion scale mode key degree numeral cadence bass line melody and phrase beat bar metre',
   );
   for (const { title, text, examples } of WORDS) {
     await tap(title);
     expect(screen.getByText(text[0].replace(/[{}]/g, ''))).toBeVisible();
     for (const example of examples) {
       await tap(`Play ${example.title.replace(/[{}]/g, '')}`);
-      expect(heardItem().id).toBe(example.itemId);
+      if (getItem(example.itemId).pattern) {
+        expect(speaker.lastRhythm().clicks).toHaveLength(4);
+      } else {
+        expect(heardItem().id).toBe(example.itemId);
+      }
     }
     await tap(/back/);
   }

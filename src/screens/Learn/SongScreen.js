@@ -10,7 +10,7 @@ import { playSong, songExample } from '../../redux/examples/examples';
 import { keyOf } from '../../redux/exercises/keyFrame';
 import { MutedNote, SoundNotice } from '../shared/SoundNotice';
 import { Staff } from '../shared/staff/Staff';
-import { useSilenceOnLeaving, useSoundingEvent } from '../shared/useSound';
+import { useLitEvent, useSilenceOnLeaving } from '../shared/useSound';
 import { useNames } from '../words/names';
 
 /** @param {import('../../navigation/routes').ScreenProps<'Song'>} props */
@@ -20,7 +20,6 @@ export function SongScreen({ navigation, route }) {
   const song = getSong(route.params.songId);
   const tempoBpm = useAppSelector(state => state.settings.tempoBpm);
   const passage = useMemo(() => songExample(song, tempoBpm), [song, tempoBpm]);
-  const sounding = useSoundingEvent();
   const key = keyOf({ passage });
   useSilenceOnLeaving();
   return (
@@ -50,7 +49,7 @@ export function SongScreen({ navigation, route }) {
           marks={passage.events.map(event =>
             event.degree ? { label: names.label(event) } : undefined,
           )}
-          lit={sounding?.tag === song.id ? sounding.index : undefined}
+          lit={useLitEvent(song.id)}
         />
       </Card>
     </Screen>

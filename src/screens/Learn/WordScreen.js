@@ -3,6 +3,7 @@ import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { BackHeader, Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/look/Text';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { playExample } from '../../redux/examples/examples';
 import { useAppDispatch } from '../../redux/app/hooks';
 import { ExampleKeys } from '../shared/ExampleKeys';
@@ -20,7 +21,9 @@ export function WordScreen({ navigation, route }) {
   const { title, text, syllables, examples } = route.params.word;
   const more = syllables?.[names.hasSyllables ? names.minorStart : 'none'];
   const [shown, setShown] = useState(examples[0]);
+  const isRhythm = Boolean(getItem(shown.itemId).pattern);
   const isStaffChosen = useIsStaffChosen();
+  const name = <Text variant="label">{namesOf(shown).shown}</Text>;
   useSilenceOnLeaving();
   return (
     <Screen header={<BackHeader title={title} onBack={navigation.goBack} />}>
@@ -33,10 +36,8 @@ export function WordScreen({ navigation, route }) {
         {more && <Text>{more}</Text>}
       </Card>
       <Card>
-        <KeysOrStaff>
-          <Text variant="label">{namesOf(shown).shown}</Text>
-        </KeysOrStaff>
-        {isStaffChosen ? (
+        {isRhythm ? name : <KeysOrStaff>{name}</KeysOrStaff>}
+        {isStaffChosen || isRhythm ? (
           <ExampleStaff example={shown} />
         ) : (
           <ExampleKeys example={shown} height={72} />

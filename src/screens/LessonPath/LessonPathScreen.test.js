@@ -11,6 +11,7 @@ import {
   startLesson,
   storageWithPassed,
   tap,
+  wait,
 } from '../../../testing/learner';
 import { onPath, unfoldUnits } from '../../../testing/path';
 import { isSung } from '../../redux/catalogue/areas';
@@ -55,6 +56,7 @@ test('check 4: 16 of 20 passes the lesson and opens the next', async () => {
     button('Half step, whole step, available'),
     button('Seconds and thirds, available'),
     button('Match a note, available'),
+    button('Beats, halves of beats and rests, available, Premium'),
   ]);
 });
 
@@ -120,7 +122,7 @@ test('passing a lesson clears its two-sound lessons, which can still be played',
 });
 
 test.each([
-  ['a free learner', openApp, 12],
+  ['a free learner', openApp, 14],
   ['a buyer', openWithPremium, 0],
 ])('folded units show %s their locks', async (_, open, count) => {
   await open();
@@ -189,7 +191,7 @@ describe('Skip ahead', () => {
 
   test.each(LESSONS.filter(lesson => !isSung(lesson)))(
     'takes a buyer from a new install to $title within five taps',
-    async ({ id, unit, title, follows }) => {
+    async ({ id, unit, title, follows, bpm }) => {
       const storage = await openWithPremium();
       const taps = [
         'Lesson path',
@@ -204,7 +206,7 @@ describe('Skip ahead', () => {
       // Its Start, on Meet the sounds, is one more.
       await startLesson(taps.at(-1));
       expect(taps.length + 1).toBeLessThanOrEqual(5);
-      await hearOutTheKey();
+      await (bpm ? wait(12_000) : hearOutTheKey());
       await tap('Skip');
       expect(storage.read('practice').sessions.active.lessonId).toBe(id);
     },

@@ -6,6 +6,8 @@ export const UNIT_ICONS = {
   'unit-sing-key': 'mic-circle',
   'unit-chords': 'layers',
   'unit-notes': 'musical-note',
+  'unit-tap': 'finger-print',
+  'unit-rhythms': 'pulse',
   'unit-scales': 'trending-up',
   'unit-melodies': 'musical-notes',
   'unit-tunes': 'radio',

@@ -19,6 +19,7 @@ export function Benefits() {
     ['musical-note', 'Notes, chords and cadences in a key'],
     ['musical-notes', `Melodies, ${SONGBOOK.length} real tunes and bass lines`],
     ['mic', 'Singing in a key, singing back and sight-singing'],
+    ['pulse', 'Rhythms to tap back, read and take down'],
     ['trail-sign', `All ${LESSONS.length} lessons, and ready-made sets`],
     ['analytics', 'Insights, and drills of your weak spots'],
   ]);

@@ -11,14 +11,14 @@ test('Settings, the Paywall and the Terms say what is free and what Premium open
   for (const line of [
     '38 chords, 24 scales and 29 progressions',
     /Melodies, 105 real tunes and bass lines/,
-    /^All 112 lessons/,
+    /^All 134 lessons/,
   ]) {
     expect(screen.getByText(line)).toBeVisible();
   }
   await tap('Terms');
   expect(
     screen.getByText(
-      /4 cadences, 12 notes in a key and 22 chords in a key.*105 real tunes.*bass lines.*their 83 lessons/,
+      /4 cadences, 12 notes in a key and 22 chords in a key.*105 real tunes.*bass lines.*their 105 lessons/,
     ),
   ).toBeVisible();
 });

@@ -23,7 +23,7 @@ export const POLICIES = {
     sections: {
       'Using the app':
         'You may use Ear Training on the devices that your store account allows, for your own practice or teaching. The standard terms of the store that you got it from apply too.',
-      Premium: `Premium opens the drills of ${allOf('chord')}, ${allOf('scale')}, ${allOf('progression')}, ${allOf('cadence')}, ${allOf('degree')} and ${allOf('numeral')}, with melodies, ${SONGBOOK.length} real tunes, bass lines and lines of chords to take down, and singing in a key. It opens their ${PREMIUM_LESSONS} lessons and their ready-made sets, and Insights with its weak-spot drill. All ${allOf('interval')}, named or sung, their ${FREE_LESSONS} lessons and Learn are free. The store shows the price before you pay, and takes the payment.`,
+      Premium: `Premium opens the drills of ${allOf('chord')}, ${allOf('scale')}, ${allOf('progression')}, ${allOf('cadence')}, ${allOf('degree')} and ${allOf('numeral')}, with melodies, ${SONGBOOK.length} real tunes, bass lines and lines of chords to take down, singing in a key, and rhythms to tap and take down. It opens their ${PREMIUM_LESSONS} lessons and their ready-made sets, and Insights with its weak-spot drill. All ${allOf('interval')}, named or sung, their ${FREE_LESSONS} lessons and Learn are free. The store shows the price before you pay, and takes the payment.`,
       Renewal: RENEWAL_TERMS,
       'Cancelling and refunds':
         'Cancel in your store account, which Manage subscription in Settings opens. Premium lasts to the end of the period that you paid for. Deleting the app or buying Lifetime cancels nothing. Refunds are the store’s to give, and end Premium.',

@@ -18,7 +18,7 @@ import { useErrand } from '../shared/premium/useErrand';
 function describe({ plan, active, subscription, expiresAt }) {
   if (!active) {
     return plan === 'none'
-      ? `All ${allOf('interval')}, their ${FREE_LESSONS} lessons and Learn. Premium adds chords, scales, progressions, hearing in a key and Insights.`
+      ? `All ${allOf('interval')}, their ${FREE_LESSONS} lessons and Learn. Premium adds chords, scales, progressions, hearing and singing in a key, rhythm and Insights.`
       : `Your ${plan} plan has ended. Your history stays.`;
   }
   if (plan === 'lifetime') {

@@ -38,7 +38,9 @@ export function MissedList({ missed }) {
                 {namesOf({ itemId }).shown}
               </Text>
               <Text variant="caption" tone="muted">
-                {confusions.length > 0 || isSung({ exercise })
+                {confusions.length > 0 ||
+                isSung({ exercise }) ||
+                getItem(itemId).pattern
                   ? 'Missed'
                   : 'Skipped'}{' '}
                 {misses} of {asked}

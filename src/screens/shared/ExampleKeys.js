@@ -12,16 +12,14 @@ export function ExampleKeys({ example, height }) {
   const settings = useAppSelector(state => state.settings);
   const isSounding = useSoundingEvent() !== null;
   const { lead, passage } = exampleOf(example, settings);
-  const { events, key, isUnpitched } = passage;
+  const { events, key } = passage;
   const chord = isSounding && events.length > 1 ? [] : events[0].notes;
   return (
-    !isUnpitched && (
-      <NamedKeys
-        notes={key ? chord : notesIn(passage)}
-        mark="resting"
-        others={[...(lead ? [lead.key.tonic] : []), ...notesIn(passage)]}
-        height={height}
-      />
-    )
+    <NamedKeys
+      notes={key ? chord : notesIn(passage)}
+      mark="resting"
+      others={[...(lead ? [lead.key.tonic] : []), ...notesIn(passage)]}
+      height={height}
+    />
   );
 }

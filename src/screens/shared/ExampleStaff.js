@@ -3,7 +3,7 @@ import { useAppSelector } from '../../redux/app/hooks';
 import { exampleOf } from '../../redux/exercises/exercises';
 import { useNames } from '../words/names';
 import { Staff } from './staff/Staff';
-import { useSoundingEvent } from './useSound';
+import { useLitEvent } from './useSound';
 
 /**
  * A sound on the staff as it plays outside a round, with its notes or chords named.
@@ -12,7 +12,6 @@ import { useSoundingEvent } from './useSound';
 export function ExampleStaff({ example: { itemId, mode, rootMidi, pool } }) {
   const settings = useAppSelector(state => state.settings);
   const names = useNames();
-  const sounding = useSoundingEvent();
   const { passage } = useMemo(
     () => exampleOf({ itemId, mode, rootMidi, pool }, settings),
     [itemId, mode, rootMidi, pool, settings],
@@ -28,11 +27,7 @@ export function ExampleStaff({ example: { itemId, mode, rootMidi, pool } }) {
           ? []
           : passage.events.map(event => ({ label: labelOf(event) }))
       }
-      lit={
-        sounding?.tag === itemId && sounding.index >= 0
-          ? sounding.index
-          : undefined
-      }
+      lit={useLitEvent(itemId)}
     />
   );
 }

@@ -44,3 +44,14 @@ export function useSoundingEvent() {
     index < 0 ? [] : (lit?.[index] ?? pitchesIn(passage.events[index]));
   return { tag, index, pitches };
 }
+
+/**
+ * The event that is sounding, if the sound has this tag and is past its lead.
+ * @param {string} tag
+ */
+export function useLitEvent(tag) {
+  const sounding = useSoundingEvent();
+  return sounding?.tag === tag && sounding.index >= 0
+    ? sounding.index
+    : undefined;
+}

@@ -21,6 +21,9 @@ const uncapitalised = name =>
  * @param {string} itemId
  */
 export function inList(itemId) {
+  if (getItem(itemId).pattern) {
+    return uncapitalised(getItem(itemId).name).replaceAll(', ', '–');
+  }
   const words = uncapitalised(getItem(itemId).name)
     .replace(/, (?=\w+ inversion)/, ' in ')
     .replace(', ', ' with ')

@@ -75,6 +75,23 @@ const WORDS = {
     choice: 'At sight',
     where: ', sung at sight',
   },
+  'rhythm tapBack': {
+    asks: 'Each round counts in a rhythm and plays it, and you tap it back on a pad.',
+    title: 'Rhythms tapped back',
+    choice: 'Tap back',
+  },
+  'rhythm tapRead': {
+    asks: 'Each round shows a rhythm and counts a bar, and you tap it on a pad.',
+    title: 'Rhythms read',
+    choice: 'Read',
+    where: ', read',
+  },
+  'rhythm rhythmDictation': {
+    asks: 'Each round counts in a rhythm and plays it. You tap each beat’s pattern in turn, and then Check.',
+    title: 'Rhythms taken down',
+    choice: 'Take down',
+    where: ', taken down',
+  },
 };
 
 /** @param {import('../../redux/catalogue/areas').Task} task */

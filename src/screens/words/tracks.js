@@ -5,7 +5,7 @@
  * @property {string} noun
  * @property {import('../../components/look/Icon').IconName} icon
  * @property {'abbrev' | 'name' | 'bothNames'} headline What an answer button leads with.
- * @property {'name' | 'solfege'} [caption] What stands under that.
+ * @property {'name' | 'solfege' | 'abbrev'} [caption] What stands under that.
  * @property {number} [captionsUpTo] With more buttons they lose their captions, to leave room for a line.
  * @property {'symbol' | 'words' | 'phrase'} length Of the headline.
  * @property {number} columns The most answer buttons in a row.
@@ -86,5 +86,15 @@ export const TRACK_LOOKS = {
     length: 'symbol',
     columns: 3,
     largeTextColumns: 2,
+  },
+  rhythm: {
+    title: 'Rhythm',
+    noun: 'pattern',
+    icon: 'pulse',
+    headline: 'name',
+    caption: 'abbrev',
+    length: 'words',
+    columns: 3,
+    largeTextColumns: 3,
   },
 };

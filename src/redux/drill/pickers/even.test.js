@@ -38,6 +38,7 @@ test('rounds come from the selection, change root, and neither repeat nor give a
           !selection.modes.includes(mode) ||
           // A key is kept for some rounds.
           (!questions[round].lead?.age &&
+            !questions[round].passage.isUnpitched &&
             questions[round].rootMidi === questions[round - 1]?.rootMidi),
       );
       expect(asked).toHaveLength(selection.rounds);

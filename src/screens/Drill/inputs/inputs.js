@@ -1,5 +1,7 @@
+import { beats } from './beats';
 import { choice } from './choice';
 import { slots } from './slots';
+import { taps } from './taps';
 import { voice } from './voice';
 
 /** @typedef {import('../../../redux/exercises/shapes').Question} Question */
@@ -20,4 +22,4 @@ import { voice } from './voice';
  */
 
 /** @type {Record<Question['input']['kind'], Input>} */
-export const INPUTS = { choice, slots, voice };
+export const INPUTS = { choice, slots, beats, voice, taps };

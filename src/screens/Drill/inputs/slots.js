@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/controls/Button';
 import { ButtonRow } from '../../../components/layout/ButtonRow';
@@ -9,7 +10,7 @@ import {
 } from '../../../redux/drill/drillSlice';
 import { answerRound } from '../../../redux/drill/drillThunks';
 import { playChoice } from '../../../redux/drill/listening';
-import { isFull } from '../../../redux/drill/slots';
+import { fits, isFull } from '../../../redux/drill/slots';
 import { AnswerGrid } from '../AnswerGrid';
 import { KeyButton } from '../KeyButton';
 import { Prompt } from '../Prompt';
@@ -25,11 +26,21 @@ const COUNTS =
 const useIsBegun = () =>
   useAppSelector(state => state.drill.slots.before !== null);
 
+export function Undo() {
+  const dispatch = useAppDispatch();
+  return (
+    <Button
+      title="Undo"
+      icon="backspace-outline"
+      disabled={!useIsBegun()}
+      onPress={() => dispatch(partUndone())}
+    />
+  );
+}
+
 /** @param {{question: import('./inputs').Question}} props */
 function Ask({ question }) {
   const names = useNames();
-  const dispatch = useAppDispatch();
-  const isBegun = useIsBegun();
   return (
     <>
       <Prompt
@@ -40,12 +51,7 @@ function Ask({ question }) {
       <SlotRow question={question} />
       <ButtonRow minWidth={84}>
         {question.lead && <KeyButton sharesRow />}
-        <Button
-          title="Undo"
-          icon="backspace-outline"
-          disabled={!isBegun}
-          onPress={() => dispatch(partUndone())}
-        />
+        <Undo />
       </ButtonRow>
     </>
   );
@@ -55,6 +61,10 @@ function Ask({ question }) {
 function Controls({ question, result, isOpen }) {
   const dispatch = useAppDispatch();
   const isBegun = useIsBegun();
+  const tooLong = useAppSelector(
+    ({ drill }) => question.choices.filter(id => !fits(drill.slots, id)),
+    shallowEqual,
+  );
   const press = useLatestCallback((/** @type {string} */ id) =>
     result ? dispatch(playChoice(id)) : dispatch(partEntered(id)),
   );
@@ -63,7 +73,9 @@ function Controls({ question, result, isOpen }) {
     <AnswerGrid
       itemIds={question.choices}
       quality={question.lead?.key.quality}
-      stateOf={() => (result || isOpen ? 'open' : 'closed')}
+      stateOf={id =>
+        result || (isOpen && !tooLong.includes(id)) ? 'open' : 'closed'
+      }
       isLine
       // Also from Undo, once that has nothing left to undo.
       takesFocus={isOpen && !isBegun}

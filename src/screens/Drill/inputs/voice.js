@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Announced } from '../../../components/feedback/Announced';
 import { Card } from '../../../components/layout/Card';
-import { Text } from '../../../components/look/Text';
 import { aloud } from '../../../components/look/format';
 import { useAppDispatch, useAppSelector } from '../../../redux/app/hooks';
 import { playPrompt } from '../../../redux/drill/listening';
@@ -18,11 +16,12 @@ import { Prompt } from '../Prompt';
 import { AimedLine } from '../singing/AimedLine';
 import { Listening, MicrophoneTrouble } from '../singing/Listening';
 import { retryWords, taskWords } from '../singing/singWords';
+import { AskedAgain } from './AskedAgain';
 
 /** @param {{question: import('./inputs').Question}} props */
 function Ask({ question }) {
   const { title, detail } = taskWords(question, useNames());
-  const retries = useAppSelector(state => state.drill.retries);
+  const hasFault = useAppSelector(state => state.singing.fault !== null);
   const isPaused = useAppSelector(state => state.drill.paused);
   const sayTask = useEffectEvent(() =>
     AccessibilityInfo.announceForAccessibility(aloud(title)),
@@ -36,13 +35,7 @@ function Ask({ question }) {
     <>
       <MicrophoneTrouble />
       <Prompt title={title} detail={detail} isPlain />
-      {retries.length > 0 && (
-        <Announced key={retries.length} message={retryWords(retries)}>
-          <Text tone="warm" centered>
-            {retryWords(retries)}
-          </Text>
-        </Announced>
-      )}
+      {!hasFault && <AskedAgain wordsOf={retryWords} />}
       {input.isRead && !isPaused && (
         <Card>
           <Staff passage={passage} />

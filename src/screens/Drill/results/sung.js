@@ -2,7 +2,7 @@ import { Text } from '../../../components/look/Text';
 import { useAppSelector } from '../../../redux/app/hooks';
 import { QUESTION_TAG } from '../../../redux/drill/listening';
 import { Staff } from '../../shared/staff/Staff';
-import { useSoundingEvent } from '../../shared/useSound';
+import { useLitEvent } from '../../shared/useSound';
 import { useNames } from '../../words/names';
 import { AimedLine } from '../singing/AimedLine';
 import { SungNotes } from '../singing/SungNotes';
@@ -23,7 +23,6 @@ export const sung = {
   Figure: function Sung({ facts, words }) {
     const { passage, notes, songId, kind } = facts;
     const names = useNames();
-    const sounding = useSoundingEvent();
     const isPractising = useAppSelector(
       state => state.singing.stance === 'practising',
     );
@@ -45,7 +44,7 @@ export const sung = {
           marks={passage.events.map(event => ({
             label: calledIn(event, passage, names),
           }))}
-          lit={sounding?.tag === QUESTION_TAG ? sounding.index : undefined}
+          lit={useLitEvent(QUESTION_TAG)}
         />
         {isPractising ? (
           <AimedLine passage={passage} isSingle={notes.length === 1} />

@@ -2,8 +2,10 @@ import { ending, sequence } from './chords';
 import { degree } from './degree';
 import { distance } from './distance';
 import { line } from './line';
+import { patterns } from './patterns';
 import { stack } from './stack';
 import { sung } from './sung';
+import { tapped } from './tapped';
 import { tune } from './tune';
 
 /**
@@ -36,6 +38,8 @@ export const VIEWS = {
   line,
   tune,
   sung,
+  tapped,
+  patterns,
   bass: {
     ...line,
     extra: { title: 'Bass alone', label: 'Play the bass alone' },
