@@ -8,7 +8,7 @@ const formOf = (track, count, mode) => [
   track,
   {
     track,
-    itemIds: ITEMS.filter(item => item.track === track)
+    itemIds: ITEMS.filter(item => item.track === track && !item.isSungOnly)
       .slice(0, count)
       .map(item => item.id),
     modes: [mode],

@@ -1,8 +1,23 @@
 /** Photographs the production build for the README. */
 import { chromium } from '@playwright/test';
 import { preview } from 'vite';
+import { giveAnswers, openReadyFor, startLesson } from '../e2e/learner.mjs';
+import { installSinger, singInto } from '../e2e/microphone.mjs';
+import {
+  BREATH_MS,
+  notesAsked,
+  startSingingLesson,
+  untilListening,
+  voiceOf,
+} from '../e2e/singer.mjs';
 import { PHONE, launchOptions } from '../e2e/chromium.mjs';
-import { hearPair, installMicrophone, nameInterval } from '../e2e/ear.mjs';
+import {
+  hearAnswers,
+  hearPair,
+  installMicrophone,
+  nameInterval,
+  recallNotes,
+} from '../e2e/ear.mjs';
 import { FULL_FORMS } from '../e2e/fullForms.mjs';
 import { historyOf, seedLifetime, seedStorage } from '../e2e/storage.mjs';
 
@@ -23,24 +38,39 @@ const tap = name =>
 await seedStorage(page, url, { ...(await historyOf(1200)), ...FULL_FORMS });
 await seedLifetime(page);
 await page.addInitScript(installMicrophone);
+await page.addInitScript(installSinger);
 await page.goto(url);
 await shoot('light');
-await tap(/^Progress$/);
-await shoot('dark');
-await page.reload();
 await tap(/^Intervals, /);
 await tap(/^Start$/);
 const heard = nameInterval(await hearPair(page));
 await tap(heard === 'Perfect fourth' ? 'Perfect fifth' : 'Perfect fourth');
-await shoot('light');
-await page.reload();
-await tap(/^Melodies, /);
-for (const name of [/^Start$/, 'Replay', 'Degree one', 'Degree three']) {
-  await tap(name);
-}
 await shoot('dark');
-await page.reload();
-await tap('Lesson path');
+
+await openReadyFor(page, url, 'lesson-86');
+await startLesson(page);
+const [first, second, ...rest] = await hearAnswers(page);
+const slip = rest.find(degree => degree !== second) ?? first;
+await giveAnswers(page, [first, slip, ...rest]);
+await page.waitForTimeout(1200);
+await shoot('light');
+
+await startSingingLesson(page, url, 'lesson-97');
+await untilListening(page);
+const [[start], [target]] = [
+  await recallNotes(page, 1),
+  await notesAsked(page),
+];
+await page.waitForTimeout(BREATH_MS);
+await singInto(page, voiceOf([start, target, target], 0.8));
+await page.waitForTimeout(1300);
+await shoot('dark');
+
+await openReadyFor(page, url, 'lesson-123');
+await startLesson(page);
+for (let taps = 0; taps < 4; taps++) {
+  await page.getByRole('button', { name: 'Tap here' }).click({ delay: 300 });
+}
 await shoot('light');
 
 const sheet = await browser.newPage();
