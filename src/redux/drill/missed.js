@@ -1,3 +1,4 @@
+import { countedAs } from '../catalogue/areas';
 import { exerciseOf } from '../exercises/exercises';
 
 /** @typedef {import('./drillSlice').Run} Run */
@@ -36,6 +37,7 @@ function groupedBy(members, groupOf) {
 const partsOf = ({ session, asked }) =>
   session.attempts.map(({ round, exercise, itemId, answerId, correct }) => ({
     target: { ...asked[round], itemId },
+    exercise: countedAs(asked[round].pool),
     sound: `${exercise} ${itemId}`,
     answerId,
     correct,
@@ -56,7 +58,7 @@ export const missedSounds = run =>
     .map(parts => ({
       key: parts[0].sound,
       itemId: parts[0].target.itemId,
-      exercise: parts[0].target.pool.exercise,
+      exercise: parts[0].exercise,
       asked: parts.length,
       missed: parts.filter(part => !part.correct).length,
       /** @type {Confusion[]} */

@@ -9,6 +9,8 @@ import { offeredSounds, optionsOf } from './options';
 
 export const ROUND_LIMITS = { min: 5, max: 100, step: 5 };
 const DEFAULT_ROUNDS = 20;
+/** Where each round is long, as its lesson's few show. */
+const LONG_ROUNDS = 10;
 const NOTES_IN_A_BAR = 3;
 export const MIN_ITEMS = 2;
 
@@ -75,7 +77,10 @@ export const selectionOf = ({ keys = [], levels, bars, ...pool }) =>
     key: keys.length > 1 ? 'both' : keys[0],
     level: levels?.at(-1),
     length: bars ? NOTES_IN_A_BAR * bars : pool.length,
-    rounds: DEFAULT_ROUNDS,
+    rounds:
+      (pool.rounds ?? DEFAULT_ROUNDS) > LONG_ROUNDS
+        ? DEFAULT_ROUNDS
+        : LONG_ROUNDS,
   });
 
 /**

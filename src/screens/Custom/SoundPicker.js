@@ -36,7 +36,14 @@ export function SoundPicker({ selection, onChange }) {
           </Text>
         </View>
         <Row gap={0}>
-          <Link title="All" label="All sounds" onPress={() => onChange(all)} />
+          {/* All the patterns at once would mix metres. */}
+          {track !== 'rhythm' && (
+            <Link
+              title="All"
+              label="All sounds"
+              onPress={() => onChange(all)}
+            />
+          )}
           <Link title="None" onPress={() => onChange([])} />
         </Row>
       </Row>

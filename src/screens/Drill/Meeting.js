@@ -27,7 +27,8 @@ import { WordLinks } from './WordLinks';
 import { Humming } from './singing/Humming';
 import { MicrophoneTrouble } from './singing/Listening';
 
-const TAP_FIRST = 'First tap each one, until you can tell them apart.';
+const TAP_FIRST =
+  'First play each button below, until you can tell them apart.';
 const HUM_FIRST = 'First hum any easy note, and see it drawn.';
 
 /** @param {{example: import('../../redux/exercises/shapes').Example}} props */

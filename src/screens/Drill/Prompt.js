@@ -27,7 +27,7 @@ export function Prompt({ title, detail, sharesStage, isSmall, isPlain }) {
   const isLargeText = useIsLargeText();
   const isCramped = sharesStage
     ? isShort || isLargeText
-    : isShort && isLargeText;
+    : isShort && (isLargeText || isSmall);
   const lacksRoomForTitle = sharesStage && isShort && isLargeText;
   const lacksRoomForDetail = isPlain && isShort && isLargeText;
   const replay = () => dispatch(playPrompt());

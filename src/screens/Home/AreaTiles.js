@@ -7,7 +7,6 @@ import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/look/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { percent, plural } from '../../components/look/format';
-import { useIsShort } from '../../components/layout/useIsShort';
 import { AREAS, idsOfArea } from '../../redux/catalogue/areas';
 import { selectAreaAccuracy } from '../../redux/progress/progressSelectors';
 import { AREA_LOOKS } from '../words/areas';
@@ -32,7 +31,6 @@ function Tile({ area, isNarrow, onOpen, onLocked }) {
       ? (holds ?? plural(itemIds.length, 'sound'))
       : `${percent(accuracy)} right`;
   });
-  const isShort = useIsShort();
   const note = isPremiumOnly ? 'Premium' : standing;
   return (
     <Touchable
@@ -40,9 +38,9 @@ function Tile({ area, isNarrow, onOpen, onLocked }) {
       onPress={() => (isPremiumOnly ? onLocked() : onOpen(area))}
       style={styles.tile}
     >
-      <Card style={[styles.card, isShort && styles.short]}>
+      <Card style={styles.card}>
         <Row spread style={styles.icons}>
-          <Icon name={icon} size={24} tone="accent" />
+          <Icon name={icon} size={20} tone="accent" />
           {isPremiumOnly && <Icon name="lock-closed" size={16} tone="muted" />}
         </Row>
         <Text variant="label" style={[styles.title, isNarrow && styles.narrow]}>
@@ -78,13 +76,12 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   card: {
     flexGrow: 1,
-    gap: 2,
+    gap: 1,
     paddingLeft: 8,
     paddingRight: 3,
-    paddingVertical: 12,
+    paddingVertical: 7,
   },
   icons: { paddingRight: 5 },
-  short: { paddingVertical: 8 },
   title: { marginTop: 'auto' },
   narrow: { fontSize: 13.5, lineHeight: 18, letterSpacing: -0.2 },
 });

@@ -1,4 +1,5 @@
 import { listed } from '../../components/look/format';
+import { getItem } from '../../redux/catalogue/catalogue';
 import { inList, namesOf } from '../words/soundNames';
 import { useStartSession } from '../shared/useStartSession';
 import { StartCard } from './StartCard';
@@ -12,7 +13,9 @@ export function DailyCard({ plan, pathEnd }) {
   const start = useStartSession();
   const { rounds, promised = [] } = plan;
   const plain = `${rounds} rounds from your lessons so far`;
-  const shown = promised.map(({ itemId }) => inList(itemId));
+  const shown = promised.map(({ itemId }) =>
+    getItem(itemId).pattern ? `“${inList(itemId)}”` : inList(itemId),
+  );
   const inFull = promised.map(({ itemId }) => namesOf({ itemId }).spoken);
   const [detail, spoken] =
     promised.length > 0

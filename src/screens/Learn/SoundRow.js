@@ -21,6 +21,8 @@ function Row({ item, isFound, onOpen }) {
     : undefined;
   const caption = [
     ...(isFound ? [TRACK_LOOKS[track].title] : []),
+    // A pattern's first other name is its British one.
+    ...(item.pattern ? item.aliases.slice(0, 1) : []),
     ...(isFound ? songsOf(item) : hooks).map(song => song.title),
   ].join(' · ');
   return (

@@ -105,7 +105,7 @@ export function SettingsScreen({ navigation }) {
         />
         <Text variant="caption" tone="muted">
           Whatever your goal, {STREAK_ANSWERS} answers a day keep your streak.
-          Each note or chord that you take down is one.
+          Each note, chord or rhythm pattern of a longer round is one.
         </Text>
         <Toggle
           title="Play the correction"

@@ -18,6 +18,9 @@ export function MissedList({ missed }) {
   const dispatch = useAppDispatch();
   const soundingId = useAppSelector(state => state.sound.sounding?.tag);
   const [tapped, setTapped] = useState('');
+  /** @param {string} itemId In a set, it may have been missed in two exercises. */
+  const isRepeated = itemId =>
+    missed.filter(each => each.itemId === itemId).length > 1;
   const flexBasis = 120 * useWindowDimensions().fontScale;
 
   return (
@@ -35,7 +38,12 @@ export function MissedList({ missed }) {
                     : 'ink'
                 }
               >
-                {namesOf({ itemId }).shown}
+                {
+                  namesOf({
+                    itemId,
+                    exercise: isRepeated(itemId) ? exercise : undefined,
+                  }).shown
+                }
               </Text>
               <Text variant="caption" tone="muted">
                 {confusions.length > 0 ||

@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/look/Text';
 import { percent, plural } from '../../components/look/format';
-import { selectUnsung } from '../../redux/progress/progressSelectors';
+import { isSung } from '../../redux/catalogue/areas';
+import {
+  selectPractised,
+  selectUnsung,
+} from '../../redux/progress/progressSelectors';
 import { RECENT_RESULTS } from '../../redux/progress/tally';
 import {
   MIN_ATTEMPTS,
@@ -19,12 +23,16 @@ export function WeakestNote({ weakest }) {
   const untold = useShownSelector(selectUnsung).filter(
     ({ recent }) => recent.length < MIN_ATTEMPTS,
   ).length;
+  const aboutSinging =
+    useShownSelector(selectPractised).some(isSung) &&
+    ' Sung answers do not count here.';
   if (weakest.length === 0) {
     return (
       <View style={styles.words}>
         <Text>Practice more to see weak spots</Text>
         <Text variant="caption" tone="muted">
           It takes {MIN_RANKED} sounds with {MIN_ATTEMPTS} answers each.
+          {aboutSinging}
         </Text>
       </View>
     );
@@ -36,6 +44,7 @@ export function WeakestNote({ weakest }) {
         : `None of these is weak: all are at ${percent(STRONG_ACCURACY)} or better over their last ${RECENT_RESULTS} answers.`}
       {untold > 0 &&
         ` Left out, with fewer than ${MIN_ATTEMPTS} answers so far: ${plural(untold, 'sound')}.`}
+      {aboutSinging}
     </Text>
   );
 }

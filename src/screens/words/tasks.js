@@ -84,13 +84,13 @@ const WORDS = {
     asks: 'Each round shows a rhythm and counts a bar, and you tap it on a pad.',
     title: 'Rhythms read',
     choice: 'Read',
-    where: ', read',
+    where: ' (read)',
   },
   'rhythm rhythmDictation': {
     asks: 'Each round counts in a rhythm and plays it. You tap each beat’s pattern in turn, and then Check.',
     title: 'Rhythms taken down',
     choice: 'Take down',
-    where: ', taken down',
+    where: ' (taken down)',
   },
 };
 

@@ -42,7 +42,12 @@ function Tapping({ question, isOpen }) {
   const { count, add, startOver } = useTaps(question, isOpen);
   return (
     <>
-      <Pad isOpen={isOpen} count={count} onTap={add} />
+      <Pad
+        isOpen={isOpen}
+        isLarge={!question.input.isRead}
+        count={count}
+        onTap={add}
+      />
       <Button title="Start over" disabled={count === 0} onPress={startOver} />
     </>
   );

@@ -38,7 +38,7 @@ function Ask({ question }) {
       {!hasFault && <AskedAgain wordsOf={retryWords} />}
       {input.isRead && !isPaused && (
         <Card>
-          <Staff passage={passage} />
+          <Staff passage={passage} isToRead />
         </Card>
       )}
       {!isPaused && (

@@ -41,15 +41,18 @@ export const sung = {
         <Staff
           passage={passage}
           width={useResultWidth()}
-          marks={passage.events.map(event => ({
+          marks={passage.events.map((event, place) => ({
             label: calledIn(event, passage, names),
+            aside: notes.find(note => note.event === place)?.mark,
           }))}
           lit={useLitEvent(QUESTION_TAG)}
+          renderUnder={starts =>
+            !isPractising &&
+            kind !== 'skipped' && <SungNotes facts={facts} starts={starts} />
+          }
         />
-        {isPractising ? (
+        {isPractising && (
           <AimedLine passage={passage} isSingle={notes.length === 1} />
-        ) : (
-          kind !== 'skipped' && <SungNotes facts={facts} />
         )}
         {practice && !isPractising && (
           <Text variant="caption" tone="muted">

@@ -8,9 +8,9 @@ import { useTapEvents } from './useTapEvents';
 
 /**
  * Where a rhythm is tapped. A tap makes no sound, which a phone would play late.
- * @param {{isOpen: boolean, count: number, onTap: (ms: number) => void}} props
+ * @param {{isOpen: boolean, isLarge: boolean, count: number, onTap: (ms: number) => void}} props
  */
-export function Pad({ isOpen, count, onTap }) {
+export function Pad({ isOpen, isLarge, count, onTap }) {
   const styles = useStyles();
   const isShort = useIsShort();
   const tone = isOpen ? 'accent' : 'muted';
@@ -21,7 +21,7 @@ export function Pad({ isOpen, count, onTap }) {
       accessible
       aria-label="Tap here"
       aria-disabled={!isOpen}
-      style={[styles.pad, isOpen && styles.open]}
+      style={[styles.pad, isLarge && styles.large, isOpen && styles.open]}
     >
       {!isShort && <Icon name="finger-print" size={56} tone={tone} />}
       <Text variant="label" tone={tone}>
@@ -51,6 +51,7 @@ const useStyles = themedStyles(colors => ({
       web: { touchAction: 'none', userSelect: /** @type {const} */ ('none') },
     }),
   },
+  large: { flexBasis: '50%', flexShrink: 1 },
   open: { borderColor: colors.accent, backgroundColor: `${colors.accent}1A` },
   dots: {
     flexDirection: 'row',

@@ -67,7 +67,7 @@ describe('tapping back', () => {
     const taps = [first, first + 180, second, ...rest];
     await tapOut(taps);
     expectShown('3 of 4 right');
-    expectShown(/^Beat 1: .+\. There was a tap too many\.$/);
+    expectShown(/^Beat 1 was .+\. There was a tap too many\.$/);
     expect(screen.getAllByTestId('tap')).toHaveLength(taps.length);
     expect(screen.queryByText(/early|late/)).toBeNull();
     await wait(700);

@@ -32,7 +32,7 @@ export function rhythmWords(facts, whatWent = () => '') {
     notes: parts.map(({ itemId }) => inList(itemId)).join(' · '),
     difference:
       first && hasGuess
-        ? `${placeOf(first, facts)}: ${inList(first.itemId)}, “${getItem(first.itemId).abbrev}”. ${whatWent(first)}`.trim()
+        ? `${placeOf(first, facts)} was “${getItem(first.itemId).abbrev}”: ${inList(first.itemId)}. ${whatWent(first)}`.trim()
         : '',
   };
 }

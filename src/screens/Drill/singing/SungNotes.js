@@ -9,31 +9,38 @@ import { pitchPath } from './pitchPath';
 /** @typedef {import('../../../redux/exercises/views').SungNote} SungNote */
 
 const BAR = 14;
-const INSET = 3;
+const INSET = 2;
+const WIDEST_BAR = 72;
 /** In semitones, so that a wobble on one note does not fill the picture. */
 const LEAST_SPAN = 6;
 
-/** @type {Record<NonNullable<SungNote['mark']>, {sign: string, tone: import('../../../components/look/theme').Tone, spoken: string}>} */
+/** @type {Record<NonNullable<SungNote['mark']>, {sign: string, tone: import('../../../components/look/theme').Tone}>} */
 const LOOKS = {
-  right: { sign: '✓', tone: 'right', spoken: 'right' },
-  close: { sign: '≈', tone: 'warm', spoken: 'close' },
-  wrong: { sign: '✕', tone: 'wrong', spoken: 'wrong' },
-  unheard: { sign: '?', tone: 'muted', spoken: 'not heard' },
+  right: { sign: '✓', tone: 'right' },
+  close: { sign: '≈', tone: 'warm' },
+  wrong: { sign: '✕', tone: 'wrong' },
+  unheard: { sign: '?', tone: 'muted' },
 };
 
 /**
- * A bar for each note that was asked, with the voice drawn over it. A take that
- * could not be marked runs across them all.
- * @param {{facts: import('../../../redux/exercises/views').Sung}} props
+ * Under one line of the staff: a bar for each note that was asked, with the voice
+ * drawn over it. A take that could not be marked runs across them all.
+ * @param {object} props
+ * @param {import('../../../redux/exercises/views').Sung} props.facts
+ * @param {import('../../shared/staff/Staff').Starts} props.starts
  */
-export function SungNotes({ facts: { passage, notes, frames, kind } }) {
+export function SungNotes({ facts: { passage, notes, frames, kind }, starts }) {
   const colors = useColors();
   const width = useResultWidth();
-  const height = useIsShort() ? 64 : 112;
-  const columns = passage.events.flatMap(({ notes: [written] }, event) =>
-    written
-      ? { midi: written.midi, sung: notes.find(note => note.event === event) }
-      : [],
+  const height = useIsShort() ? 56 : 96;
+  const gaps = starts.slice(1).map(({ x }, place) => x - starts[place].x);
+  const room = Math.min(WIDEST_BAR, ...gaps) - 2 * INSET;
+  const columns = starts.flatMap(({ event, x }) =>
+    passage.events[event].notes.map(({ midi }) => ({
+      midi,
+      left: x - room / 2,
+      sung: notes.find(note => note.event === event),
+    })),
   );
   const pitches = columns.flatMap(({ midi, sung }) => [
     midi,
@@ -41,20 +48,19 @@ export function SungNotes({ facts: { passage, notes, frames, kind } }) {
   ]);
   const [low, high] = [Math.min(...pitches), Math.max(...pitches)];
   const middle = (low + high) / 2;
-  const scale = (height - 2 * BAR) / Math.max(LEAST_SPAN, high - low);
+  const scale = (height - BAR - 2 * INSET) / Math.max(LEAST_SPAN, high - low);
   /** @param {number} pitch */
   const yOf = pitch =>
     Math.max(1, Math.min(height - 1, height / 2 - scale * (pitch - middle)));
-  const step = width / columns.length;
 
-  /** @type {(part: number[], near: number, left: number, room: number, stroke: string) => import('react').ReactNode} */
-  const curve = (part, near, left, room, stroke) => (
+  /** @type {(part: number[], near: number, left: number, across: number, stroke: string) => import('react').ReactNode} */
+  const curve = (part, near, left, across, stroke) => (
     <Path
       d={
         pitchPath(part, {
           near,
           yOf,
-          xOf: at => left + (room * at) / part.length,
+          xOf: at => left + (across * at) / part.length,
         }).path
       }
       fill="none"
@@ -64,64 +70,70 @@ export function SungNotes({ facts: { passage, notes, frames, kind } }) {
       strokeLinejoin="round"
     />
   );
-  const voiced = frames.slice(
-    frames.findIndex(Boolean),
-    frames.map(Boolean).lastIndexOf(true) + 1,
-  );
-  const marks = notes.flatMap(({ mark }) => (mark ? LOOKS[mark].spoken : []));
+
+  /** This line's share of the whole take. */
+  function unmarked() {
+    const first = frames.findIndex(Boolean);
+    const perEvent =
+      (frames.map(Boolean).lastIndexOf(true) + 1 - first) /
+      passage.events.length;
+    const from = first + perEvent * starts[0].event;
+    const left = starts[0].x - room / 2;
+    const across = starts[starts.length - 1].x + room / 2 - left;
+    return curve(
+      frames.slice(from, from + perEvent * starts.length),
+      middle,
+      left,
+      across,
+      colors.muted,
+    );
+  }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={['Your voice against the notes', ...marks].join(', ')}
-    >
+    <View>
       <Svg width={width} height={height}>
-        {columns.map(({ midi, sung }, place) => {
-          const [left, room] = [place * step + INSET, step - 2 * INSET];
-          return (
-            <G key={place}>
-              <Rect
-                x={left}
-                y={yOf(midi) - BAR / 2}
-                width={room}
-                height={BAR}
-                rx={5}
-                fill={colors.line}
-              />
-              {sung?.mark &&
-                sung.to !== undefined &&
-                curve(
-                  frames.slice(sung.from, sung.to),
-                  sung.sung ?? midi,
-                  left,
-                  room,
-                  colors[LOOKS[sung.mark].tone],
-                )}
-            </G>
-          );
-        })}
-        {kind !== 'marked' &&
-          curve(voiced, middle, INSET, width - 2 * INSET, colors.muted)}
-      </Svg>
-      <View style={styles.signs}>
-        {columns.map(({ sung }, place) => (
-          <Text
-            key={place}
-            variant="captionBold"
-            tone={sung?.mark && LOOKS[sung.mark].tone}
-            centered
-            style={styles.sign}
-          >
-            {sung?.mark && LOOKS[sung.mark].sign}
-          </Text>
+        {columns.map(({ midi, left, sung }) => (
+          <G key={left}>
+            <Rect
+              x={left}
+              y={yOf(midi) - BAR / 2}
+              width={room}
+              height={BAR}
+              rx={5}
+              fill={colors.line}
+            />
+            {sung?.mark &&
+              sung.to !== undefined &&
+              curve(
+                frames.slice(sung.from, sung.to),
+                sung.sung ?? midi,
+                left,
+                room,
+                colors[LOOKS[sung.mark].tone],
+              )}
+          </G>
         ))}
-      </View>
+        {kind !== 'marked' && unmarked()}
+      </Svg>
+      {kind === 'marked' && (
+        <View>
+          <Text variant="captionBold"> </Text>
+          {columns.map(
+            ({ left, sung }) =>
+              sung?.mark && (
+                <View key={left} style={[styles.sign, { left, width: room }]}>
+                  <Text variant="captionBold" tone={LOOKS[sung.mark].tone}>
+                    {LOOKS[sung.mark].sign}
+                  </Text>
+                </View>
+              ),
+          )}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  signs: { flexDirection: 'row' },
-  sign: { flex: 1 },
+  sign: { position: 'absolute', alignItems: 'center' },
 });

@@ -54,6 +54,7 @@ const startsOn = ({ score, scale }, { places }) =>
  * @param {number} [props.width] In dp, if not that of a card's content.
  * @param {Tone} [props.tone] Of all that is not marked.
  * @param {boolean} [props.isBare] A rhythm alone, with no line or clef, for a control that has a name of its own.
+ * @param {boolean} [props.isToRead] It is sung from, and so is kept large.
  * @param {(starts: Starts) => import('react').ReactNode} [props.renderUnder] Drawn under each line.
  */
 export function Staff({
@@ -63,6 +64,7 @@ export function Staff({
   width: given,
   tone = 'ink',
   isBare,
+  isToRead,
   renderUnder,
 }) {
   const names = useNames();
@@ -80,8 +82,15 @@ export function Staff({
       .split('\n')
       .map(label => fontScale * labelWidthOf(label));
     const zoom = isBare ? 1 : Math.min(Math.max(1, fontScale), MOST_ZOOM);
-    return layOut(score, { width, labelWidths, isBare, isSmall, zoom });
-  }, [score, width, labels, fontScale, isBare, isSmall]);
+    return layOut(score, {
+      width,
+      labelWidths,
+      isBare,
+      isSmall,
+      isToRead,
+      zoom,
+    });
+  }, [score, width, labels, fontScale, isBare, isSmall, isToRead]);
   const drawn = useMemo(() => vex && engrave(vex, layout), [vex, layout]);
 
   const asides = marks.map(mark => mark?.aside);

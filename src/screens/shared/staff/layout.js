@@ -35,6 +35,7 @@ import { BARE_REACH, SPACE, openingOf, reachOf, sidesOf } from './extents';
 const STAFF_SPACES = [8, 7.5, 7, 6.5, 6];
 /** The sizes to pass over where height is short, and again for a grand staff. */
 const SIZES_DOWN = 2;
+const SIZES_TO_READ = 3;
 /** On each side of a note, and again beside a bar line or a signature. */
 const MARGIN = 4;
 const END_BAR = 6;
@@ -167,18 +168,22 @@ function stacked(reaches) {
  * @param {number[]} [frame.labelWidths] In dp, by event.
  * @param {boolean} [frame.isBare] The notes alone, in the middle of one line.
  * @param {boolean} [frame.isSmall] Height is short.
+ * @param {boolean} [frame.isToRead] It takes another line before it shrinks much.
  * @param {number} [frame.zoom] Enlarges every size.
  * @returns {Layout}
  */
 export function layOut(
   score,
-  { width, labelWidths = [], isBare = false, isSmall, zoom = 1 },
+  { width, labelWidths = [], isBare = false, isSmall, isToRead, zoom = 1 },
 ) {
   /** @param {number} line */
   const startOf = line => (isBare ? 0 : openingOf(score, line === 0));
 
   const passedOver = SIZES_DOWN * (score.clefs.length - 1 + (isSmall ? 1 : 0));
-  const tries = STAFF_SPACES.slice(passedOver).map(space => {
+  const spaces = isToRead
+    ? STAFF_SPACES.slice(0, SIZES_TO_READ)
+    : STAFF_SPACES.slice(passedOver);
+  const tries = spaces.map(space => {
     const scale = (zoom * space) / SPACE;
     /** @param {number} line */
     const roomOn = line => width / scale - startOf(line);
