@@ -17,8 +17,10 @@ export function renderClick(midi) {
   const turn = 2 * Math.PI * frequencyOf(midi);
   return new Float32Array(length).map((_, i) => {
     const time = i / SAMPLE_RATE;
+    const rise = Math.min(1, time / RISE_SECONDS);
+    // A straight rise would crackle at its corners.
     const level =
-      Math.min(1, time / RISE_SECONDS) *
+      Math.sin((Math.PI * rise) / 2) ** 2 *
       Math.exp(-time / FALL_SECONDS) *
       (1 - i / (length - 1));
     return PEAK * level * Math.sin(turn * time);
