@@ -8,3 +8,9 @@ export {
   renderNote,
 } from '../../../src/redux/playback/synthesis/renderNote';
 export { seededRandom } from '../../../src/redux/base/random';
+export { frameOf } from '../../../src/redux/exercises/rhythm/patterns';
+export { countInTo } from '../../../src/redux/music/passage';
+export {
+  CLICK_MIDI,
+  renderClick,
+} from '../../../src/redux/playback/synthesis/click';

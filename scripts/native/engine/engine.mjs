@@ -15,12 +15,15 @@ const BOUNDS = {
   onset: { most: 1, unit: 'sample' },
   click: { most: -55, unit: 'dB' },
   peak: { most: -1, unit: 'dBFS' },
+  rest: { most: -55, unit: 'dB' },
   stray: { most: -55, unit: 'dB' },
 };
 const FIGURES = Object.keys(BOUNDS);
 
 const show = (figure, value) =>
-  `${figure} ${Number(value.toFixed(2))} ${BOUNDS[figure].unit}`;
+  value === -Infinity
+    ? `${figure} silent`
+    : `${figure} ${Number(value.toFixed(2))} ${BOUNDS[figure].unit}`;
 
 function expectWithinBounds(figures) {
   // Written so that a figure which is not a number fails too.

@@ -11,6 +11,8 @@ import {
 const SEARCH_SAMPLES = 0.02 * RATE;
 /** A sound that is cut short has gone by then. */
 const FADE_SAMPLES = 0.03 * RATE;
+/** The meter of pitch reads this far into a note. */
+const PITCH_SAMPLES = 0.47 * RATE;
 
 const largest = values => Math.max(...values.map(Math.abs));
 
@@ -21,13 +23,13 @@ function addInto(target, samples, at, gain) {
   return target;
 }
 
-/** Where, near `due`, the recording differs least from `samples`. A fade may lie over their start. */
-function locate(recording, samples, due) {
+/** Where, near `due`, the recording differs least from `samples`. A fade may lie over those before `from`. */
+function locate(recording, samples, due, from) {
   let best = { error: Infinity };
   const first = Math.max(0, due - SEARCH_SAMPLES);
   for (let at = first; at <= due + SEARCH_SAMPLES; at++) {
     let error = 0;
-    for (let i = FADE_SAMPLES; i < samples.length && error < best.error; i++) {
+    for (let i = from; i < samples.length && error < best.error; i++) {
       error += (recording[at + i] - samples[i]) ** 2;
     }
     best = error < best.error ? { at, error } : best;
@@ -35,11 +37,12 @@ function locate(recording, samples, due) {
   return best.at;
 }
 
-/** Each step that sounds, with its notes, the sample it is due at and the one it was found at. */
-function findSteps(recording, { steps, volume, askedAt, rate, noteOf }) {
-  const found = [];
+/** What the steps ask for: notes, clicks and rests, each so many samples after the first. */
+function scoreOf({ steps, volume, rate, noteOf, clickOf }) {
+  const score = { chords: [], clicks: [], rests: [] };
+  const samplesIn = seconds => Math.round(seconds * rate);
   let onset = 0;
-  for (const { pitches, seconds, gain } of steps) {
+  for (const { pitches, seconds, gain, clicks = [] } of steps) {
     if (pitches.length > 0) {
       const notes = pitches.map(midi => ({
         midi,
@@ -47,12 +50,43 @@ function findSteps(recording, { steps, volume, askedAt, rate, noteOf }) {
       }));
       const mix = new Float32Array(notes[0].samples.length);
       notes.forEach(({ samples }) => addInto(mix, samples, 0, 1));
-      const due = (found[0]?.at ?? askedAt) + Math.round(onset * rate);
-      found.push({ notes, mix, due, at: locate(recording, mix, due) });
+      score.chords.push({ notes, mix, after: samplesIn(onset) });
+    } else {
+      score.rests.push([onset, onset + seconds].map(samplesIn));
+    }
+    for (const { after, isStrong } of clicks) {
+      const mix = clickOf(isStrong).map(sample => volume * sample);
+      score.clicks.push({ mix, after: samplesIn(onset + after) });
     }
     onset += seconds;
   }
-  return found;
+  return score;
+}
+
+const without = (recording, sounds) =>
+  sounds.reduce(
+    (left, { mix, at }) => addInto(left, mix, at, -1),
+    recording.slice(),
+  );
+
+/** Where the sound starts, and where each chord and click is due and is found. Each kind is sought without the other. */
+function find(recording, score, askedAt) {
+  const [opening] = [...score.clicks, ...score.chords];
+  const fade = opening.notes ? FADE_SAMPLES : 0;
+  const start = locate(recording, opening.mix, askedAt, fade);
+  const seek = (sounds, others, from) => {
+    const alone = without(recording, others);
+    return sounds.map(sound => {
+      const due = start + sound.after;
+      return { ...sound, due, at: locate(alone, sound.mix, due, from) };
+    });
+  };
+  const clicksDue = score.clicks.map(({ mix, after }) => ({
+    mix,
+    at: start + after,
+  }));
+  const chords = seek(score.chords, clicksDue, fade);
+  return { start, chords, clicks: seek(score.clicks, chords, 0) };
 }
 
 /** A note's fundamental, once the notes beside it are taken away: their partials would pull it. */
@@ -66,24 +100,28 @@ function centsOff(recording, { at, mix }, { midi, samples }, rate) {
 
 export function measure(recording, sound, { overlaps, stopsDead }) {
   const { askedAt, rate } = sound;
-  const steps = findSteps(recording, sound);
-  const [first, ...later] = steps;
-  const stray = steps
-    .reduce(
-      (rest, { mix, at }) => addInto(rest, mix, at, -1),
-      recording.slice(),
-    )
-    .subarray(askedAt + (overlaps ? FADE_SAMPLES : 0));
+  const score = scoreOf(sound);
+  const { start, chords, clicks } = find(recording, score, askedAt);
+  const unclicked = without(recording, clicks);
+  const stray = without(unclicked, chords).subarray(
+    askedAt + (overlaps ? FADE_SAMPLES : 0),
+  );
+  const inRests = score.rests.map(([from, to]) =>
+    peak(unclicked.subarray(start + from, start + to)),
+  );
   return {
     pitch: largest(
-      steps.flatMap(step =>
-        step.notes.map(note => centsOff(recording, step, note, rate)),
-      ),
+      chords
+        .filter(({ mix }) => mix.length >= PITCH_SAMPLES)
+        .flatMap(chord =>
+          chord.notes.map(note => centsOff(unclicked, chord, note, rate)),
+        ),
     ),
-    delay: (1000 * Math.abs(first.at - askedAt)) / rate,
-    onset: largest([0, ...later.map(({ at, due }) => at - due)]),
+    delay: (1000 * Math.abs(start - askedAt)) / rate,
+    onset: largest([...chords, ...clicks].map(({ at, due }) => at - due)),
     click: clickDb(recording.subarray(stopsDead ? askedAt : 0)),
     peak: decibels(peak(recording)),
+    rest: decibels(largest([0, ...inRests]) / peak(recording)),
     stray: decibels(peak(stray) / peak(recording)),
   };
 }

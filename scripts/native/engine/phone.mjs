@@ -76,6 +76,8 @@ export function createPhone(engine, loadApp, timbre) {
         ...latest,
         rate: host.sampleRate(),
         noteOf: (midi, seconds) => app.renderNote(timbre, midi, seconds),
+        clickOf: isStrong =>
+          app.renderClick(app.CLICK_MIDI[isStrong ? 'strong' : 'weak']),
       };
     },
   };

@@ -17,6 +17,15 @@ function keyAndLine(app) {
   return [lead.cadence, passage].flatMap(app.perform);
 }
 
+/** Patterns after their bar of clicks, as quick as the tempo setting makes them. */
+const rhythm =
+  (...itemIds) =>
+  app => {
+    const pool = { exercise: 'tapBack', itemIds, modes: ['ascending'] };
+    const { passage } = app.frameOf(itemIds, pool, { tempoBpm: 160 });
+    return [app.countInTo(passage), passage].flatMap(app.perform);
+  };
+
 const plays = stepsOf => phone => phone.play(stepsOf(phone.app));
 
 /** Breaks into the first note, waits, and asks for the interval again. */
@@ -36,6 +45,14 @@ export const SCENES = [
   { name: 'a melodic interval', act: plays(interval) },
   { name: 'a chord', act: plays(chord) },
   { name: 'a key and its line', act: plays(keyAndLine) },
+  {
+    name: 'sixteenths, a rest and triplets',
+    act: plays(rhythm('rhy-ssss', 'rhy-rq', 'rhy-3eee', 'rhy-q')),
+  },
+  {
+    name: 'a rhythm in 6/8',
+    act: plays(rhythm('rhy-c-esse', 'rhy-c-rqd', 'rhy-c-qe', 'rhy-c-qd')),
+  },
   { name: 'Replay', act: playsAgainAfter(() => {}, 0), overlaps: true },
   {
     name: 'Replay at half volume',

@@ -6,6 +6,7 @@ import { expectEqual } from '../expect.mjs';
 import { PLATFORMS, captures, read } from '../project.mjs';
 import { createLearner } from './learner.mjs';
 import { createPhone, launch } from './phone.mjs';
+import { lessonsWalk } from './lessonsWalk.mjs';
 import { singingWalk } from './singingWalk.mjs';
 import { walk } from './walk.mjs';
 
@@ -34,6 +35,7 @@ async function checkPlatform(platform, scratch) {
   await walk(newPhone, open).catch(complain);
   // Before any singing, so that every screen has been seen to leave the microphone alone.
   const unvisited = ROUTES.filter(route => !visited.has(route));
+  await lessonsWalk(newPhone, open).catch(complain);
   await singingWalk(newPhone, open).catch(complain);
   process.off('unhandledRejection', complain);
 
@@ -50,5 +52,5 @@ export async function checkPhone(scratch) {
   for (const platform of PLATFORMS) {
     await checkPlatform(platform, scratch);
   }
-  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, draw a staff, buy Premium, relaunch and restore a backup, with the microphone untouched, and then sing through its mishaps, with nothing logged`;
+  return `both bundles pass a lesson by ear, show ${ROUTES.length} screens, draw a staff, buy Premium, relaunch and restore a backup, with the microphone untouched, and then tap, read and take down a rhythm, answer a tune and a bass line, and sing through its mishaps, with nothing logged`;
 }

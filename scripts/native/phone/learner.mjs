@@ -1,7 +1,7 @@
 /** Uses one run of the app as a learner does: by what is shown and what is heard. */
 import assert from 'node:assert/strict';
 import { midiOf } from '../../../testing/acoustics.mjs';
-import { identify } from '../../../testing/identify.mjs';
+import { identify, keyLengthIn } from '../../../testing/identify.mjs';
 import { readPaths } from '../../../testing/readPaths.mjs';
 import { readJson } from '../project.mjs';
 import { descendants } from './fabric.mjs';
@@ -10,6 +10,12 @@ const ITEMS = readJson('src/redux/catalogue/items.json');
 const PRESS_MS = 80;
 /** Longer than the app waits for the second half of a double tap. */
 const UNHURRIED_MS = 700;
+const PLACE = { pageX: 100, pageY: 100, locationX: 10, locationY: 10 };
+/** Most of a sixteenth, so that taps timed by their arrival would be wrong. */
+const BUSY_MS = 180;
+
+/** It is too short to be a note. */
+const isClick = ({ samples }) => samples.length < 2000;
 
 /** A stack shows only its top screen. */
 const shownChildren = ({ type, children }) =>
@@ -63,23 +69,39 @@ export function createLearner(app, visited) {
     visited.add(route());
   }
 
+  const fingers = new Map();
+
+  /** Lands or lifts a finger, which did so at `timestamp`. */
+  function moveFinger(type, node, identifier, timestamp = timers.uptime()) {
+    const touch = { ...PLACE, identifier, target: node.tag, timestamp };
+    if (type === 'topTouchStart') {
+      fingers.set(identifier, touch);
+    } else {
+      fingers.delete(identifier);
+    }
+    const touches = [...fingers.values()];
+    fabric.send(node, type, { ...touch, touches, changedTouches: [touch] });
+  }
+
   async function press(node) {
-    const place = { pageX: 100, pageY: 100, locationX: 10, locationY: 10 };
-    const send = (type, isDown) => {
-      const touch = {
-        ...place,
-        identifier: 0,
-        target: node.tag,
-        timestamp: timers.uptime(),
-      };
-      const touches = isDown ? [touch] : [];
-      fabric.send(node, type, { ...touch, touches, changedTouches: [touch] });
-    };
-    send('topTouchStart', true);
+    moveFinger('topTouchStart', node, 0);
     await timers.advance(PRESS_MS);
     speaker.length = 0;
-    send('topTouchEnd', false);
+    moveFinger('topTouchEnd', node, 0);
     await wait();
+  }
+
+  /** The events on a staff of one line, read from its paths alone. */
+  function readsEvents() {
+    const paths = descendants([control(/^Staff[,:]/)]).filter(
+      node => node.type === 'RNSVGPath',
+    );
+    return readPaths([
+      paths.map(({ props }) => ({
+        d: props.d,
+        strokeWidth: props.stroke && props.strokeWidth,
+      })),
+    ]).events;
   }
 
   /** The pitches of each step that has played since the last tap, from its samples alone. */
@@ -105,6 +127,22 @@ export function createLearner(app, visited) {
       for (const name of names) {
         await press(control(name));
       }
+    },
+
+    /** Two fingers take turns at these ms, each landing before the other lifts. One's touches reach the app late. */
+    async drum(name, times) {
+      const origin = timers.uptime() - times[0];
+      for (const [i, ms] of times.entries()) {
+        const finger = i % 2;
+        const landedAt = Math.round(origin + ms);
+        await timers.advance(landedAt + finger * BUSY_MS - timers.uptime());
+        moveFinger('topTouchStart', control(name), finger, landedAt);
+        if (i > 0) {
+          moveFinger('topTouchEnd', control(name), 1 - finger);
+        }
+      }
+      await timers.advance(PRESS_MS);
+      moveFinger('topTouchEnd', control(name), (times.length - 1) % 2);
     },
 
     async type(label, text) {
@@ -146,17 +184,32 @@ export function createLearner(app, visited) {
         `view ${type}`,
       ),
 
-    /** The notes on a staff of one line, read from its paths alone. */
-    readsStaff() {
-      const paths = descendants([control(/^Staff, \w+ clef/)]).filter(
-        node => node.type === 'RNSVGPath',
-      );
-      return readPaths([
-        paths.map(({ props }) => ({
-          d: props.d,
-          strokeWidth: props.stroke && props.strokeWidth,
+    readsEvents,
+    readsStaff: () => readsEvents().flatMap(event => event.notes),
+
+    /** When the clicks and the notes since the last tap start, in ms. */
+    hearsRhythm() {
+      const startsOf = sounds => sounds.map(({ when }) => 1000 * when);
+      return {
+        clicks: startsOf(speaker.filter(isClick)),
+        notes: startsOf(speaker.filter(sound => !isClick(sound))),
+      };
+    },
+
+    /** The pitches of what has played since the last tap, parted at the pause after its key. */
+    hearsInKey() {
+      const steps = hearsPitches();
+      const onsets = [
+        ...new Map(speaker.map(note => [note.when, note])).values(),
+      ];
+      const length = keyLengthIn(
+        onsets.map(({ when, samples, sampleRate }, i) => ({
+          voices: steps[i].length,
+          start: when,
+          end: when + samples.length / sampleRate,
         })),
-      ]).events.flatMap(event => event.notes);
+      );
+      return { tonic: steps[length - 1][0], steps: steps.slice(length) };
     },
 
     /** Names what has played since the last tap, from its samples alone. */

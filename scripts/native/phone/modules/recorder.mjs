@@ -142,8 +142,13 @@ export function permissionCalls(app) {
         app.setState(isIos ? 'inactive' : 'background');
         await new Promise(resolve => timers.schedule(resolve, DIALOG_MS));
         room.permission = room.answer;
-        // The answer may come before the app is active again.
-        timers.schedule(() => app.setState('active'));
+        if (isIos) {
+          // The answer may come before the app is active again.
+          timers.schedule(() => app.setState('active'));
+        } else {
+          // ReactActivityDelegate.java holds the answer until the app has resumed.
+          app.setState('active');
+        }
       }
       return room.permission === 'granted' ? 'Granted' : 'Denied';
     }),
