@@ -13,6 +13,7 @@ import {
   wait,
 } from './learner';
 import { room } from './room';
+import { touch } from './tapper';
 
 const MAY_SOUND = [
   'Drill',
@@ -25,7 +26,8 @@ const MAY_SOUND = [
 ];
 const TYPED = ['', 'reset', 'm3', 'Set A', '🎷(', 'x'.repeat(40)];
 
-export const nameOf = node => node.props.accessibilityLabel;
+export const nameOf = node =>
+  node.props.accessibilityLabel ?? node.props['aria-label'];
 
 /** What can be reached: the open dialog, or else the top screen. */
 export function look() {
@@ -51,6 +53,21 @@ export function look() {
         !(props.accessibilityState?.disabled ?? props['aria-disabled']),
     ),
   };
+}
+
+/** Presses a control. The pad takes a burst of touches, and no press. */
+export function handle(control, random) {
+  if (nameOf(control) !== 'Tap here') {
+    return tap(control);
+  }
+  let ms = 0;
+  // Too close together for a silence to end the answer among them.
+  return touch(
+    Array.from(
+      { length: 1 + 8 * random() },
+      () => (ms += Math.round(700 * random())),
+    ),
+  );
 }
 
 export const goBack = ({ dialog }) =>
@@ -133,7 +150,7 @@ export function createMonkey(seed) {
         pick([null, '', FROZEN.slice(0, 999)]),
       ]);
     }
-    return tap(chosen);
+    return handle(chosen, random);
   }
 
   return async function move(view) {

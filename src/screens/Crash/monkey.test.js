@@ -35,7 +35,7 @@ async function earnASummary(isPass) {
 
 test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothing`, async () => {
   const storage = await openApp(storageWithPassed(13));
-  const move = createMonkey(Platform.OS === 'ios' ? 1 : 2);
+  const move = createMonkey(Platform.OS === 'ios' ? 1 : 3);
   const offered = new Set();
   const premiumDrills = [];
   let [view, startedFree] = [look(), false];
@@ -66,8 +66,8 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
     }
   }
   expect(new Set(premiumDrills)).toEqual(new Set(['paid']));
-  expect([...offered]).toEqual(
-    expect.arrayContaining([
+  expect(
+    [
       'Skip ahead',
       'Next lesson',
       'Try again',
@@ -75,6 +75,6 @@ test(`${STEPS} random taps, gestures, interruptions and clock jumps break nothin
       'About the word: Semitone',
       'Play the correction',
       'German',
-    ]),
-  );
+    ].filter(name => !offered.has(name)),
+  ).toEqual([]);
 }, 300_000);

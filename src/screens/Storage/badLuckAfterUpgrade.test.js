@@ -4,6 +4,7 @@ import { contentsOf, recordCuts, sessionsIn } from '../../../testing/cuts';
 import { network } from '../../../testing/fakeNetwork';
 import { createFakeStorage, delayedBy } from '../../../testing/fakeStorage';
 import {
+  answerRight,
   choose,
   kill,
   openApp,
@@ -13,12 +14,30 @@ import {
   type,
   wait,
 } from '../../../testing/learner';
+import { findTheWayHome } from '../../../testing/monkey';
+import { singRight } from '../../../testing/singer';
+import { speaker } from '../../../testing/speaker';
+import { tapOut } from '../../../testing/tapper';
 import version2 from '../../redux/persistence/fixtures/version-2.json';
 import { seededRandom } from '../../redux/base/random';
 
 const MELODY_NOTES = 4;
 
 const attemptsIn = values => sessionsIn(values).flatMap(each => each.attempts);
+
+const OLD_ANSWERS = contentsOf(version2).answers;
+
+/** How many answers each round since the upgrade has. */
+function roundsIn(values) {
+  const counts = {};
+  for (const { id, sessionId, round } of attemptsIn(values)) {
+    if (!OLD_ANSWERS.includes(id)) {
+      const name = `${sessionId}/${round}`;
+      counts[name] = (counts[name] ?? 0) + 1;
+    }
+  }
+  return counts;
+}
 
 /** Each skill as docs/daily-practice.md defines it, by exercise, sound and direction. */
 function skillsAfter(attempts) {
@@ -35,6 +54,22 @@ async function play(start) {
   await tap(start);
   await playRounds({ right: 1, wrong: 1 });
   await quit();
+}
+
+async function savePreset(name) {
+  await tap('Save preset');
+  type('Preset name', name);
+  await tap('Save');
+}
+
+/** The form is kept as a preset and as its area's last, and one round of it was all right. */
+function expectFormAndRound(values, area, form, countsAs = form.exercise) {
+  const { list, lastUsed } = JSON.parse(values.presets);
+  expect([list.at(-1), lastUsed[area]]).toMatchObject([form, form]);
+  const { attempts } = sessionsIn(values).at(-1);
+  expect(attempts).toMatchObject(
+    attempts.map(() => ({ exercise: countsAs, round: 0, correct: true })),
+  );
 }
 
 /** What is done after the first launch, and how its last state shows that it was saved. */
@@ -66,9 +101,7 @@ const DOINGS = {
         await choose(name);
       }
       await tap('Increase length');
-      await tap('Save preset');
-      type('Preset name', 'Tunes');
-      await tap('Save');
+      await savePreset('Tunes');
       await play('Start');
     },
     check(values) {
@@ -79,16 +112,77 @@ const DOINGS = {
       expect(sessionsIn(values).at(-1).attempts).toHaveLength(2 * MELODY_NOTES);
     },
   },
+  'a voice, a singing preset and a sung round': {
+    async live() {
+      await tap(/^Singing/);
+      await tap('Increase rounds');
+      await savePreset('Sung');
+      await tap('Start');
+      await choose(/^Low/);
+      await tap('Continue');
+      await singRight();
+      await quit();
+    },
+    check(values) {
+      expect(JSON.parse(values.settings).voice).toBe('low');
+      expectFormAndRound(values, 'singing', { exercise: 'singInterval' });
+    },
+  },
+  'a rhythm preset and a tapped round': {
+    async live() {
+      await tap(/^Rhythm/);
+      await tap('Increase rounds');
+      await savePreset('Tapped');
+      await tap('Start');
+      await tapOut(speaker.lastRhythm().notes);
+      await wait(700);
+      await quit();
+    },
+    check: values =>
+      expectFormAndRound(values, 'rhythm', { exercise: 'tapBack' }),
+  },
+  'a preset of real tunes, a round of it, and the staff': {
+    async live() {
+      await tap(/^Melodies/);
+      await choose('Real tune');
+      await tap('Increase level');
+      await savePreset('Songs');
+      await tap('Start');
+      await answerRight();
+      await quit();
+      await findTheWayHome();
+      for (const name of ['Learn', /^Intervals, \d+ sounds/, 'Minor sixth']) {
+        await tap(name);
+      }
+      await choose('Staff');
+    },
+    check(values) {
+      expect(JSON.parse(values.settings).noteView).toBe('staff');
+      expectFormAndRound(
+        values,
+        'melody',
+        { exercise: 'tune', level: 2 },
+        'dictation',
+      );
+    },
+  },
   'new settings': {
     async live() {
       await tap('Settings');
-      await choose('Mixed');
+      for (const name of ['Mixed', 'German', /^la$/i, 'Letters (Ib)']) {
+        await choose(name);
+      }
+      await tap(screen.getByRole('switch', { name: 'Play the correction' }));
       await tap(screen.getByRole('switch', { name: 'Move on when right' }));
     },
     check: ({ settings }) =>
       expect(JSON.parse(settings)).toMatchObject({
         timbre: 'mixed',
         movesOn: true,
+        playsCorrection: false,
+        noteNames: 'german',
+        minorStart: 'la',
+        inversions: 'letters',
       }),
   },
 };
@@ -126,11 +220,8 @@ test.each(Object.keys(DOINGS))(
       const [saved, attempts] = [contentsOf(values), attemptsIn(values)];
       expect(saved.answers).toEqual(expect.arrayContaining(earlier));
       earlier = saved.answers;
-      // A melody is saved whole or not at all.
-      expect(
-        attempts.filter(each => each.exercise === 'dictation').length %
-          MELODY_NOTES,
-      ).toBe(0);
+      // A round is saved whole or not at all.
+      expect(roundsIn(cuts.at(-1))).toMatchObject(roundsIn(values));
 
       kill();
       const storage = await openApp(createFakeStorage(values));
