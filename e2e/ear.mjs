@@ -1,7 +1,12 @@
 import { PitchDetector } from 'pitchy';
 import { readFileSync } from 'node:fs';
 import { partialAt } from '../testing/acoustics.mjs';
-import { identify, identifyInKey, keyLengthIn } from '../testing/identify.mjs';
+import {
+  identify,
+  identifyInKey,
+  keyLengthIn,
+  patternsHeard,
+} from '../testing/identify.mjs';
 
 export const ITEMS = JSON.parse(
   readFileSync('src/redux/catalogue/items.json', 'utf8'),
@@ -34,7 +39,11 @@ export function installMicrophone() {
   const { start } = window.AudioBufferSourceNode.prototype;
   window.AudioBufferSourceNode.prototype.start = function (when, ...rest) {
     microphone.noteStarts.push(when);
-    microphone.endsByStart[when] = when + this.buffer.duration;
+    // The longest, since a click may start with a note.
+    microphone.endsByStart[when] = Math.max(
+      microphone.endsByStart[when] ?? 0,
+      when + this.buffer.duration,
+    );
     start.call(this, when, ...rest);
   };
 
@@ -219,4 +228,37 @@ export async function hearAnswers(page) {
   }
   // A line of chords starts on a given tonic.
   return heard.slice(heard[0].track === 'numeral' ? 1 : 0);
+}
+
+/** Longer than a click, and shorter than any note. */
+const CLICK_SECONDS = 0.1;
+
+/** Listens to the whole of the next rhythm, and gives the ms at which its lone clicks and its notes start. */
+export async function hearRhythm(page) {
+  const onsets = await nextOnsets(page);
+  const rhythm = { clicks: [], notes: [] };
+  for (const { start, end } of onsets) {
+    if (end - start < CLICK_SECONDS) {
+      rhythm.clicks.push(1000 * start);
+    } else {
+      // Past its click, where only a note can be heard.
+      const samples = await record(page, start + 0.06, start + 0.12);
+      if (samples.some(sample => Math.abs(sample) > 0.01)) {
+        rhythm.notes.push(1000 * start);
+      }
+    }
+  }
+  return rhythm;
+}
+
+/** Listens to the next rhythm, and gives its patterns. */
+export async function hearPatterns(page) {
+  const rhythm = await hearRhythm(page);
+  const answers = patternsHeard(rhythm, await choicesShown(page));
+  if (answers.length !== 1) {
+    throw new Error(
+      `${answers.length} answers sound like ${JSON.stringify(rhythm)}`,
+    );
+  }
+  return answers[0];
 }

@@ -14,6 +14,8 @@ import {
 import { seedLifetime, seedStorage } from './storage.mjs';
 import { ROUTES, tour } from './tour.mjs';
 
+test.describe.configure({ mode: 'parallel' });
+
 const controlBoxes = page =>
   page
     .locator(

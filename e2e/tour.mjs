@@ -4,6 +4,7 @@ import { FULL_FORMS } from './fullForms.mjs';
 import { tourKeys } from './inKey.mjs';
 import { button, takeInTheScreen, tapUnhurried } from './learner.mjs';
 import { tourLessons } from './path.mjs';
+import { tourRhythm } from './rhythmTour.mjs';
 import { tourSinging } from './singingTour.mjs';
 import { tourStaff } from './staff.mjs';
 import { historyOf, seedStorage } from './storage.mjs';
@@ -120,6 +121,7 @@ export const ROUTES = {
   'every state of a key or a line': tourKeys,
   'every kind of staff': tourStaff,
   'every state of singing': tourSinging,
+  'every state of rhythm': tourRhythm,
 };
 
 /** Follows one of the routes, and calls `look` with the name of each stop. */
