@@ -5,9 +5,14 @@ let isKeyboardInUse = false;
 /** @param {KeyboardEvent} event */
 function noteKey(event) {
   isKeyboardInUse = true;
-  // Held down, Enter would press each control that the focus moves on to.
-  if (event.repeat && event.key === 'Enter') {
+  // Held down, Enter or space would press each control that the focus moves on to.
+  const isOnButton = event.target instanceof window.HTMLButtonElement;
+  if (
+    event.repeat &&
+    (event.key === 'Enter' || (event.key === ' ' && isOnButton))
+  ) {
     event.preventDefault();
+    event.stopPropagation();
   }
 }
 window.addEventListener('keydown', noteKey, true);

@@ -1,5 +1,7 @@
 import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
+import { useIsLargeText } from '../../../components/layout/useIsLargeText';
+import { useIsShort } from '../../../components/layout/useIsShort';
 import { useAppSelector } from '../../../redux/app/hooks';
 import { Staff } from '../../shared/staff/Staff';
 import { Prompt } from '../Prompt';
@@ -17,22 +19,26 @@ const REASONS = {
 /** @param {{question: import('./inputs').Question}} props */
 function Ask({ question: { input, passage } }) {
   const isPaused = useAppSelector(state => state.drill.paused);
+  const showsStaff = input.isRead && !isPaused;
+  const [isShort, isLargeText] = [useIsShort(), useIsLargeText()];
   return (
     <>
-      <Prompt
-        title={input.isRead ? 'Tap this rhythm' : 'Tap it back'}
-        detail="Start when you like, and end on the last note"
-        isPlain={input.isRead}
-        isSmall
-      />
-      <AskedAgain
-        wordsOf={retries => REASONS[retries[retries.length - 1].reason]}
-      />
-      {input.isRead && !isPaused && (
+      {!(showsStaff && isShort && isLargeText) && (
+        <Prompt
+          title={input.isRead ? 'Tap this rhythm' : 'Tap it back'}
+          detail="Start when you like, and end on the last note"
+          isPlain={input.isRead}
+          isSmall
+        />
+      )}
+      {showsStaff && (
         <Card>
           <Staff passage={passage} />
         </Card>
       )}
+      <AskedAgain
+        wordsOf={retries => REASONS[retries[retries.length - 1].reason]}
+      />
     </>
   );
 }
