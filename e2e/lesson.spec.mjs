@@ -51,7 +51,7 @@ test('checks 1, 4 and 9: a lesson is passed by ear, offline, and is there after 
   await expect(
     page.getByText('20 of 20', { exact: true }).last(),
   ).toBeVisible();
-  await expect(page.getByText('3 lessons unlocked')).toBeVisible();
+  await expect(page.getByText('5 lessons unlocked')).toBeVisible();
   await takeInTheScreen(page);
   await button(page, 'Home').click();
   await expect(page.getByLabel('Today: 20 of 20')).toBeVisible();

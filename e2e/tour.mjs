@@ -1,3 +1,4 @@
+import { passedLessons } from '../testing/passedLessons.mjs';
 import { tourBackup } from './backup.mjs';
 import { tourCustom } from './customTour.mjs';
 import { FULL_FORMS } from './fullForms.mjs';
@@ -106,10 +107,12 @@ async function tourScreens(page, url, visit) {
     await visitDrill(track);
   }
 
+  await seedStorage(page, url, passedLessons(134, {}, ['lesson-112']));
+  await page.goto(url);
+  await page.getByText('Path complete, but for singing').waitFor();
+  await visit('Home with the path complete');
   await seedStorage(page, url, await historyOf(25_000));
   await page.goto(url);
-  await page.getByText('Path complete').waitFor();
-  await visit('Home with the path complete');
   await visit('Insights with secure sounds', 'Progress', 'Insights');
   await visit('a grid unfolded', /^Chords, \d+ sounds practised/);
   await tourLessons(page, url, visit);
