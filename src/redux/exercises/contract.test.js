@@ -127,6 +127,10 @@ describe.each(Object.keys(EXERCISES))('%s', exercise => {
       ]);
       const heard = response => onsetsHeard(soundOf(question, response));
       expect(heard(right)).toEqual(onsetsHeard(question.passage));
+      // Taps are played back as they came, with no rests or click.
+      if (question.input.kind !== 'taps') {
+        expect(soundOf(question, right)).toEqual(question.passage);
+      }
       expect(heard(wrong)).not.toEqual(onsetsHeard(question.passage));
       expect(
         [right, wrong, null].map(

@@ -149,9 +149,12 @@ test('the path is completed by whichever lesson is passed last, with no primer p
   );
   for (const go of all) {
     const before = resultsOf(all.filter(other => other !== go));
-    expect(lessonOutcome(before, sessionOf(go, 999))).toMatchObject({
-      completedPath: true,
-    });
+    const { completedPath, unlocked } = lessonOutcome(
+      before,
+      sessionOf(go, 999),
+    );
+    expect(completedPath).toBe(true);
+    expect(unlocked.filter(lesson => !isSung(lesson))).toEqual([]);
   }
 });
 
