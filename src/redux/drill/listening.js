@@ -1,8 +1,9 @@
 import { isSung } from '../catalogue/areas';
-import { explain, soundOf, soundOfChoice } from '../exercises/exercises';
+import { soundOf, soundOfChoice } from '../exercises/exercises';
 import { SHORT_REST } from '../music/passage';
 import { playSound } from '../sound/soundThunks';
 import { promptEnded } from './drillSlice';
+import { selectExplanation } from './sequel';
 import { onceHearing } from './singing/microphoneThunks';
 
 /** The ways to hear a round. */
@@ -11,7 +12,7 @@ import { onceHearing } from './singing/microphoneThunks';
 /** @typedef {import('../exercises/shapes').Question} Question */
 
 export const QUESTION_TAG = 'question';
-export const PROMPT_TAG = 'prompt';
+const PROMPT_TAG = 'prompt';
 export const GUESS_TAG = 'guess';
 export const EXTRA_TAG = 'extra';
 
@@ -86,19 +87,22 @@ export const playGuess = () =>
  * @param {import('../music/passage').Passage} [lead]
  */
 export const playAnswer = lead =>
-  withQuestion((question, { drill }) => {
-    const { walk = question.passage } = explain(question, drill.response);
+  withQuestion((question, state) => {
+    const walk = selectExplanation(state)?.walk ?? question.passage;
     return playSound({ tag: QUESTION_TAG, lead, passage: walk });
   });
 
 /** A brief wrong guess and then the answer, or else the answer alone. Whatever plays or stops next cuts it short. */
 export const playCorrection = () =>
-  withQuestion((question, { drill: { response } }) => dispatch => {
-    const { hasGuess, isBrief } = explain(question, response);
+  withQuestion((question, state) => dispatch => {
+    const { hasGuess, isBrief } = selectExplanation(state) ?? {};
     dispatch(
       hasGuess && isBrief
         ? playSound(
-            { tag: GUESS_TAG, passage: soundOf(question, response) },
+            {
+              tag: GUESS_TAG,
+              passage: soundOf(question, state.drill.response),
+            },
             () => dispatch(playAnswer(SHORT_REST)),
           )
         : playAnswer(),
@@ -132,7 +136,7 @@ export const playEvent = place =>
 
 /** A result's one more thing: the whole tune, or the bass alone. */
 export const playExtra = () =>
-  withQuestion((question, { drill }) => {
-    const { extra = question.passage } = explain(question, drill.response);
+  withQuestion((question, state) => {
+    const extra = selectExplanation(state)?.extra ?? question.passage;
     return playSound({ tag: EXTRA_TAG, passage: extra });
   });

@@ -3,6 +3,9 @@ export const QUARTER = 12;
 export const HALF = 2 * QUARTER;
 export const WHOLE = 4 * QUARTER;
 
+/** The tempo setting at which a tune or a rhythm has its own pace. */
+export const OWN_PACE_BPM = 100;
+
 /** In ticks. */
 export const METRES = {
   '2/4': { bar: 24, beat: 12 },

@@ -46,9 +46,6 @@ export const selectLatestCleared = createSelector(
 );
 
 /** @param {RootState} state */
-export const selectMemory = state => state.practice.progress.memory;
-
-/** @param {RootState} state */
 export const selectProgress = state => state.practice.progress;
 
 export const selectSecure = createSelector(

@@ -3,7 +3,7 @@ import { gapErrors, misfitOf, slackAt } from './timing';
 /** @import { Marked, Pair, Pairing, PlacedTap, Rhythm } from './shapes' */
 
 /** An extra tap this many beats before a beat was aimed at it. */
-const EXTRA_TAP_LEAD = 1 / 8;
+export const EXTRA_TAP_LEAD = 1 / 8;
 
 /** A rival must lower the summed squared gap errors by more than the square of this. */
 const RIVAL_MARGIN_MS = 90;

@@ -1,5 +1,11 @@
 import { patternOf } from '../../catalogue/catalogue';
-import { METRES, QUARTER, restOf, startsOf } from '../../music/passage';
+import {
+  METRES,
+  OWN_PACE_BPM,
+  QUARTER,
+  restOf,
+  startsOf,
+} from '../../music/passage';
 
 /** Patterns, one after another, as written music. */
 
@@ -8,7 +14,6 @@ import { METRES, QUARTER, restOf, startsOf } from '../../music/passage';
 /** G4, which a phone's speaker carries and every instrument sustains. */
 export const RHYTHM_NOTE = { midi: 67, fifths: 1 };
 
-const OWN_PACE_BPM = 100;
 const MOST_SCALING = 0.2;
 
 /** @param {string} itemId */

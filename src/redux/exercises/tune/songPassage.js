@@ -1,11 +1,14 @@
 import { degreeAt } from '../../catalogue/catalogue';
 import { degreeEvent } from '../../music/keys';
-import { METRES, QUARTER, restOf, unhurried } from '../../music/passage';
+import {
+  METRES,
+  OWN_PACE_BPM,
+  QUARTER,
+  restOf,
+  unhurried,
+} from '../../music/passage';
 
 /** @typedef {import('../../catalogue/songbook').Song} Song */
-
-/** The tempo setting at which a tune has its own pace. */
-const OWN_PACE_BPM = 100;
 
 /**
  * A whole tune, in a key of its own quality.

@@ -1,9 +1,10 @@
 import { Text } from '../../../components/look/Text';
 import { QUESTION_TAG } from '../../../redux/drill/listening';
 import { beatsIn } from '../../../redux/exercises/rhythm/patterns';
+import { EXTRA_TAP_LEAD } from '../../../redux/taps/markBeats';
 import { Staff } from '../../shared/staff/Staff';
 import { useLitEvent } from '../../shared/useSound';
-import { LEEWAY, TapRow } from '../rhythm/TapRow';
+import { TapRow } from '../rhythm/TapRow';
 import { rhythmWords, signsUnder } from '../rhythm/rhythmWords';
 import { useResultWidth } from './useResultWidth';
 
@@ -19,7 +20,8 @@ function whatWent({ taps, missed, beats }, { beat, itemId }) {
   const isLast = end === beats.length;
   /** @param {number} at */
   const isWithin = at =>
-    (at > beat - LEEWAY || beat === 0) && (at < end - LEEWAY || isLast);
+    (at > beat - EXTRA_TAP_LEAD || beat === 0) &&
+    (at < end - EXTRA_TAP_LEAD || isLast);
   const [first] = missed.filter(isWithin);
   if (first !== undefined) {
     return first === beats.length

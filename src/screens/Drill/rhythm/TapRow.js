@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../../components/look/theme';
 import { beatOf } from '../../../redux/exercises/rhythm/patterns';
 import { startsOf } from '../../../redux/music/passage';
+import { EXTRA_TAP_LEAD } from '../../../redux/taps/markBeats';
 
 const DOT = 10;
 /** The dp that a line's last event is taken to fill. */
 const LAST_WIDTH = 14;
-/** A tap this many beats before a beat counts with it. */
-export const LEEWAY = 1 / 8;
 
 /**
  * The taps that fell on one line of the staff, each under its place in time.
@@ -24,11 +23,12 @@ export function TapRow({ facts: { passage, beats, taps, missed }, starts }) {
     ...starts,
     { event: last.event + 1, x: last.x + LAST_WIDTH },
   ].map(({ event, x }) => ({ at: times[event], x }));
-  const from = starts[0].event === 0 ? -Infinity : points[0].at - LEEWAY;
+  const from =
+    starts[0].event === 0 ? -Infinity : points[0].at - EXTRA_TAP_LEAD;
   const to =
     last.event === passage.events.length - 1
       ? Infinity
-      : times[last.event + 1] - LEEWAY;
+      : times[last.event + 1] - EXTRA_TAP_LEAD;
 
   /** @param {number} at In beats. */
   function xOf(at) {
@@ -42,7 +42,9 @@ export function TapRow({ facts: { passage, beats, taps, missed }, starts }) {
 
   /** @param {number} at */
   const isRightAt = at =>
-    beats[Math.max(0, Math.min(beats.length - 1, Math.floor(at + LEEWAY)))];
+    beats[
+      Math.max(0, Math.min(beats.length - 1, Math.floor(at + EXTRA_TAP_LEAD)))
+    ];
   const dots = [
     ...taps.map(({ at, isExtra }) => ({
       at,

@@ -1,8 +1,4 @@
-/**
- * From −6 to 6: how far apart two pitches are, whatever their octaves.
- * @param {number} semitones
- */
-const folded = semitones => semitones - 12 * Math.round(semitones / 12);
+import { fold } from '../../../redux/voice/measures';
 
 /**
  * A voice as an SVG path, broken at each silence. Any octave will do, so each
@@ -21,8 +17,8 @@ export function pitchPath(frames, { near, xOf, yOf }) {
     const move = last === null ? 'M' : 'L';
     /** @type {number} */
     const from =
-      last !== null && Math.abs(folded(pitch - last)) < 1 ? last : near;
-    last = pitch ? from + folded(pitch - from) : null;
+      last !== null && Math.abs(fold(pitch - last)) < 1 ? last : near;
+    last = pitch ? from + fold(pitch - from) : null;
     if (last !== null) {
       path += `${move}${xOf(frame).toFixed(1)} ${yOf(last).toFixed(1)}`;
     }
